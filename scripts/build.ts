@@ -1,0 +1,60 @@
+// Builds the named targets, or all of them, into dist/. One whose inputs are unchanged is skipped.
+import { createHash } from 'node:crypto';
+import { cpSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { basename, resolve } from 'node:path';
+import { build } from 'esbuild';
+import { globSync } from 'tinyglobby';
+import manifest from '../package.json';
+import { exportApp } from './expo';
+import { compileKernel } from './kernel';
+
+interface Target {
+  inputs: string[];
+  make(folder: string): Promise<void>;
+}
+
+const TARGETS: Record<string, Target> = {
+  server: { inputs: ['engine/{src,kernel}/**', 'server/{src,assets}/**'], make: bundleServer },
+  web: { inputs: ['mobile/**'], make: (folder) => exportApp('web', folder) },
+};
+
+async function bundleServer(folder: string): Promise<void> {
+  const workers = globSync('{engine,server}/src/**/*.worker.ts');
+  await build({
+    entryPoints: [
+      { in: 'server/src/cli/main.ts', out: 'echoes' },
+      ...workers.map((file) => ({ in: file, out: basename(file, '.ts') })),
+    ],
+    outdir: folder,
+    bundle: true,
+    splitting: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    external: Object.keys(manifest.dependencies),
+  });
+  await compileKernel(resolve(folder, 'kernel.wasm'));
+  cpSync('server/assets', resolve(folder, 'assets'), { recursive: true });
+}
+
+function fingerprint(inputs: string[]): string {
+  const files = globSync([...inputs, 'core/src/**', 'scripts/**', 'package*.json'], {
+    ignore: ['**/node_modules/**', '**/__tests__/**', 'mobile/{android,ios}/**'],
+  });
+  const hash = createHash('sha256').update(process.env.EXPO_PUBLIC_API_URL ?? '');
+  for (const file of files.sort()) hash.update(file).update(readFileSync(file));
+  return hash.digest('hex');
+}
+
+const names = process.argv.slice(2);
+for (const name of names.length > 0 ? names : Object.keys(TARGETS)) {
+  const target = TARGETS[name];
+  const folder = resolve('dist', name);
+  const stampFile = resolve(folder, '.inputs');
+  const stamp = fingerprint(target.inputs);
+  if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp) continue;
+  console.error(`Building dist/${name}…`);
+  rmSync(folder, { recursive: true, force: true });
+  await target.make(folder);
+  writeFileSync(stampFile, stamp);
+}

@@ -1,0 +1,22 @@
+import type { MarketSymbol, Timeframe } from '@echoes/core';
+
+/** One series, oldest first. A missing volume is NaN. */
+export type CandleColumns = Record<'t' | 'o' | 'h' | 'l' | 'c' | 'v', Float64Array>;
+
+export interface ArchiveSymbol extends MarketSymbol {
+  /** By market value within its kind, 1 first. */
+  rank: number | null;
+  /** In the catalogue, which Shape Search's Today mode covers. */
+  catalogued: boolean;
+  pegged: boolean;
+}
+
+/** One immutable generation of the stored prices. */
+export interface Archive {
+  /** Differs whenever the prices or symbols differ. */
+  generation: string;
+  starter: boolean;
+  /** Sorted by id. `coverage` lists every timeframe that `readSeries` serves, built ones included. */
+  symbols: readonly ArchiveSymbol[];
+  readSeries(symbolId: string, timeframe: Timeframe): Promise<CandleColumns>;
+}
