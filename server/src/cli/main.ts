@@ -1,4 +1,21 @@
 #!/usr/bin/env node
+// Each file in commands/ exports one Command, and imports what is heavy inside its action.
 import { program } from 'commander';
+import { version } from '../../../package.json';
 
-await program.name('echoes').parseAsync();
+program
+  .name('echoes')
+  .description('Find the closest shapes in decades of prices, and see what followed.')
+  .version(version);
+
+// A reader such as `head` may close the pipe early, which is no failure of ours.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+  process.exit();
+});
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  program.error(`error: ${(error as Error).message}`);
+}
