@@ -12,20 +12,16 @@ function wholeNumber(min: number, max: number): z.ZodType<number, string> {
 
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
-/** How many proxies stand in front, or their addresses. */
-const trustProxySchema = z.union(
-  [
-    z.stringbool().transform(Number),
-    wholeNumber(0, 9),
-    z
-      .string()
-      .transform((list) => list.split(',').map((address) => address.trim()))
-      .refine((addresses) => addresses.every((address) => proxyAddress.safeParse(address).success), {
-        abort: true,
-      }),
-  ],
-  'must be true, the number of proxies, or their addresses with commas between',
-);
+/** `true` stands for this machine and the private networks, under the names that Fastify knows them by. */
+function proxiesOf(setting: string, context: z.RefinementCtx): string[] {
+  const { data: trusted } = z.stringbool().safeParse(setting);
+  if (trusted !== undefined) return trusted ? ['loopback', 'uniquelocal'] : [];
+  const addresses = setting.split(',').map((address) => address.trim());
+  if (!z.array(proxyAddress).safeParse(addresses).success) {
+    context.addIssue('must be true, or the addresses or ranges of the proxies with commas between');
+  }
+  return addresses;
+}
 
 const settingsSchema = z
   .object({
@@ -40,7 +36,7 @@ const settingsSchema = z
       .optional(),
     TLS_CERT: z.string().optional(),
     TLS_KEY: z.string().optional(),
-    TRUST_PROXY: trustProxySchema.default(0),
+    TRUST_PROXY: z.string().transform(proxiesOf).default([]),
   })
   .refine((env) => !env.TLS_CERT === !env.TLS_KEY, {
     path: ['TLS_CERT'],
@@ -57,8 +53,8 @@ export interface Settings {
   databaseUrl: string | undefined;
   /** Paths of PEM files. */
   tls: { cert: string; key: string } | undefined;
-  /** The number of proxies in front (0 for none), or their addresses and ranges. */
-  trustProxy: number | string[];
+  /** The addresses and ranges whose forwarding headers are believed. */
+  proxies: string[];
 }
 
 /** An empty variable counts as unset. The error for a bad one names it but not its value, which may be secret. */
@@ -75,6 +71,6 @@ export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
     rateLimit: data.RATE_LIMIT,
     databaseUrl: data.DATABASE_URL,
     tls: data.TLS_CERT && data.TLS_KEY ? { cert: data.TLS_CERT, key: data.TLS_KEY } : undefined,
-    trustProxy: data.TRUST_PROXY,
+    proxies: data.TRUST_PROXY,
   };
 }

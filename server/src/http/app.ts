@@ -1,0 +1,100 @@
+import { constants as zlib } from 'node:zlib';
+import { Refusal } from '@echoes/core';
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import type { Market } from '../market/market';
+import type { Settings } from '../settings';
+import { limitRequests, requireInstallId } from './devices';
+import { BODY_LIMIT_KB, describeInvalid, sendError } from './errors';
+import { marketRoutes } from './routes/market';
+import { serveReference } from './routes/reference';
+import { webRoutes } from './routes/web';
+
+export interface AppOptions extends Pick<Settings, 'rateLimit' | 'proxies'> {
+  market: Market;
+  log?: FastifyBaseLogger;
+  https?: { cert: Buffer; key: Buffer };
+  /** The folder of the web build, if there is one. */
+  webRoot?: string;
+}
+
+/** The page may reach no host but ours. react-native-web writes inline styles, and exports are data or blob addresses. */
+const CONTENT_SECURITY_POLICY = {
+  defaultSrc: ["'self'"],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", 'data:', 'blob:'],
+  fontSrc: ["'self'", 'data:'],
+  connectSrc: ["'self'", 'data:', 'blob:'],
+  objectSrc: ["'none'"],
+  baseUri: ["'none'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
+  const app = Fastify({
+    https: options.https ?? null,
+    // Fastify's line for each request is at the info level: we keep no record of who looked at what.
+    loggerInstance: options.log?.child({}, { level: 'warn' }),
+    trustProxy: options.proxies.length > 0 && options.proxies,
+    bodyLimit: BODY_LIMIT_KB * 1000,
+    requestTimeout: 30_000,
+    // A request that arrives on an open connection during a stop is answered, not turned away.
+    return503OnClosing: false,
+    schemaErrorFormatter: describeInvalid,
+    frameworkErrors: sendError,
+  }) as FastifyInstance;
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(({ method, url }) => {
+    throw new Refusal('not_found', `There is no ${method} ${url.split('?')[0]}.`);
+  });
+
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
+    strictTransportSecurity: { includeSubDomains: false },
+    xFrameOptions: { action: 'deny' },
+  });
+  // Any origin may call: there are no cookies, so a page gains nothing that it does not bring.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    exposedHeaders: ['Retry-After'],
+    maxAge: 7200,
+    strictPreflight: false,
+  });
+  await serveReference(app);
+
+  app.get(
+    '/health',
+    {
+      schema: {
+        summary: 'Answers once searches can be answered',
+        security: [],
+        response: { 200: z.object({ status: z.literal('ok'), generation: z.string() }) },
+      },
+    },
+    () => ({ status: 'ok', generation: options.market.archive.generation }),
+  );
+  await app.register((api) => deviceRoutes(api, options));
+  if (options.webRoot) await app.register(webRoutes, { root: options.webRoot });
+  return app;
+}
+
+/** The calls that carry an installId. */
+async function deviceRoutes(api: FastifyInstance, { market, rateLimit }: AppOptions): Promise<void> {
+  requireInstallId(api);
+  if (rateLimit > 0) await limitRequests(api, rateLimit);
+  // Prices are digits, which the higher levels shrink little further at several times the cost.
+  await api.register(compress, {
+    globalDecompression: false,
+    encodings: ['br', 'gzip'],
+    brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
+    zlibOptions: { level: 1 },
+  });
+  await api.register(marketRoutes, { market });
+}
