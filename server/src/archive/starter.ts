@@ -1,0 +1,42 @@
+import { readFile } from 'node:fs/promises';
+import { gunzipSync } from 'node:zlib';
+import { tickerOf } from '@echoes/core';
+import Papa from 'papaparse';
+import { distPath } from '../paths';
+import { assemble, kindOf, type SeriesTable } from './assemble';
+import { catalogueWith } from './catalogue';
+import { COLUMN_NAMES, makeColumns } from './columns';
+import { summarise, type SeriesSummary } from './summary';
+import type { Archive, CandleColumns } from './types';
+
+const SERIES = [
+  ['crypto:BTC', '1d'],
+  ['stock:AAPL', '1d'],
+  ['stock:AMZN', '1d'],
+  ['stock:NDX', '1d'],
+  ['stock:SPX', '1d'],
+  ['stock:URTH', '1h'],
+] as const;
+
+const LISTINGS = {
+  'stock:NDX': { name: 'Nasdaq-100', rank: null },
+  'stock:SPX': { name: 'S&P 500', rank: null },
+  'stock:URTH': { name: 'iShares MSCI World ETF', rank: null },
+};
+
+/** The few real series that ship with Echoes. They are small enough to stay in memory. */
+export async function openStarter(): Promise<Archive> {
+  const table: SeriesTable<SeriesSummary & { candles: CandleColumns }> = {};
+  for (const [id, timeframe] of SERIES) {
+    const packed = await readFile(distPath(`server/assets/starter/${tickerOf(id)}.csv.gz`));
+    const rows = Papa.parse<string[]>(gunzipSync(packed).toString().trimEnd()).data.slice(1);
+    const candles = makeColumns((name) => {
+      const column = COLUMN_NAMES.indexOf(name);
+      const parse = name === 't' ? Date.parse : parseFloat;
+      return new Float64Array(rows.map((row) => parse(row[column])));
+    });
+    table[id] = { [timeframe]: { ...summarise(candles, kindOf(id), timeframe), candles } };
+  }
+  const contents = assemble(table, catalogueWith(LISTINGS), ({ candles }) => Promise.resolve(candles));
+  return { generation: 'starter', starter: true, ...contents };
+}

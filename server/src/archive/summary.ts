@@ -1,0 +1,30 @@
+import { coverageSchema, interpolateAt, timeframeSchema, type SymbolKind } from '@echoes/core';
+import { z } from 'zod';
+import { BUILT_FROM, buildTimeframe, type StoredTimeframe } from './timeframes';
+import type { CandleColumns } from './types';
+
+const PEG = { minCloses: 90, share: 0.9, tolerance: 0.02 };
+
+/** What is worked out once when a series is stored, so that opening an archive reads no prices. */
+export const seriesSummarySchema = z.object({
+  coverage: z.partialRecord(timeframeSchema, coverageSchema),
+  pegged: z.boolean(),
+});
+export type SeriesSummary = z.infer<typeof seriesSummarySchema>;
+
+export function summarise(candles: CandleColumns, kind: SymbolKind, stored: StoredTimeframe): SeriesSummary {
+  const summary: SeriesSummary = { coverage: {}, pegged: false };
+  for (const timeframe of BUILT_FROM[stored]) {
+    const { t, c } = buildTimeframe(candles, kind, stored, timeframe);
+    if (t.length > 0) summary.coverage[timeframe] = { firstT: t[0], lastT: t[t.length - 1], count: t.length };
+    if (timeframe === '1d' && kind === 'crypto') summary.pegged = isPegged(c);
+  }
+  return summary;
+}
+
+function isPegged(closes: Float64Array): boolean {
+  if (closes.length < PEG.minCloses) return false;
+  const median = interpolateAt(closes.toSorted(), (closes.length - 1) / 2);
+  const near = closes.filter((close) => Math.abs(close - median) <= PEG.tolerance * median);
+  return near.length / closes.length >= PEG.share;
+}
