@@ -1,0 +1,97 @@
+import {
+  TREND_CANDLES,
+  type Baseline,
+  type Horizon,
+  type Match,
+  type Searched,
+  type Source,
+  type TodayMatch,
+} from '@echoes/core';
+import type { Series } from '../indexing/types';
+import { measureOutcome, outcomeAfter } from '../series/outcome';
+import { trendAt } from '../series/trend';
+import { ATR_CANDLES, VOLATILITY_BY_GRADE } from '../series/volatility';
+import type { Candidate } from './ranking';
+import { toSimilarity } from './score';
+import { lastIndexOf, type Span } from './span';
+
+type Identity = Pick<
+  Match,
+  'id' | 'symbolId' | 'ticker' | 'name' | 'startT' | 'endT' | 'length' | 'similarity'
+>;
+
+export function describeMatch(candidate: Candidate, horizon: Horizon): Match {
+  const { series } = candidate;
+  const end = lastIndexOf(candidate);
+  return {
+    ...identify(candidate),
+    ...measureOutcome(series, end, horizon),
+    trend: trendAt(series.c, end),
+    volatility: VOLATILITY_BY_GRADE[series.volatilityGrades[end]],
+    path: pathOf(candidate, horizon),
+  };
+}
+
+export function describeTodayMatch(candidate: Candidate): TodayMatch {
+  return {
+    ...identify(candidate),
+    forwardReturnPct: null,
+    maxUpPct: null,
+    maxDownPct: null,
+    ...contextOf(candidate),
+    path: pathOf(candidate, 0),
+  };
+}
+
+export function describeSource(span: Span, horizon: Horizon): Source {
+  return {
+    ...contextOf(span),
+    outcome: outcomeAfter(span.series, span.series.timeframe, lastIndexOf(span), horizon),
+    path: pathOf(span, horizon),
+  };
+}
+
+export function baselineOf(searched: readonly Series[], horizon: Horizon): Baseline {
+  let spans = 0;
+  let risen = 0;
+  for (const { rises } of searched) {
+    spans += rises[horizon].spans;
+    risen += rises[horizon].risen;
+  }
+  return { upPct: spans === 0 ? null : (100 * risen) / spans };
+}
+
+export function describeSearched(searched: readonly Series[], startedAt: number): Searched {
+  let candles = 0;
+  let firstT = Infinity;
+  let lastT = -Infinity;
+  for (const { t, count } of searched) {
+    candles += count;
+    firstT = Math.min(firstT, t[0]);
+    lastT = Math.max(lastT, t[count - 1]);
+  }
+  const times = candles === 0 ? { firstT: null, lastT: null } : { firstT, lastT };
+  return { symbols: searched.length, candles, ...times, ms: performance.now() - startedAt };
+}
+
+function identify({ series, startT, endT, length, score }: Candidate): Identity {
+  const { symbolId, timeframe, ticker, name } = series;
+  const id = `${symbolId}:${timeframe}:${startT}:${endT}`;
+  return { id, symbolId, ticker, name, startT, endT, length, similarity: toSimilarity(score) };
+}
+
+function contextOf(span: Span): Pick<Source, 'trend' | 'volatility'> {
+  const { c, volatilityGrades } = span.series;
+  const end = lastIndexOf(span);
+  return {
+    trend: end < TREND_CANDLES ? null : trendAt(c, end),
+    volatility: end < ATR_CANDLES ? null : VOLATILITY_BY_GRADE[volatilityGrades[end]],
+  };
+}
+
+function pathOf({ series, start, length }: Span, horizon: number): number[] {
+  const end = Math.min(series.count, start + length + horizon);
+  const path: number[] = [];
+  for (let i = start; i < end; i++) path.push(series.c[i]);
+  return path;
+}

@@ -1,0 +1,48 @@
+import { candlesNeeded, isFlat, Refusal, tickerOf, type PatternWindow } from '@echoes/core';
+import type { OpenIndex } from '../indexing/types';
+import { isUnbroken } from '../series/breaks';
+import { indexOfTime } from '../series/times';
+import { closesOf, lastIndexOf, spanOf, type Span } from './span';
+
+/** Finds the framed candles, or refuses with the reason that they cannot be searched for. */
+export function locateSource(index: OpenIndex, window: PatternWindow): Span {
+  const { symbolId, timeframe, startT, endT, length, horizon } = window;
+  const ticker = tickerOf(symbolId);
+  const series = index.series[timeframe].get(symbolId);
+  if (series === undefined) {
+    throw Object.values(index.series).some((symbols) => symbols.has(symbolId))
+      ? new Refusal('no_prices', `The archive has no ${timeframe} prices for ${ticker}.`)
+      : new Refusal('unknown_symbol', `The archive has no symbol ${symbolId}.`);
+  }
+  if (series.pegged) {
+    throw new Refusal('pegged_symbol', `${ticker} is pegged to a fixed price, so it has no shape to match.`);
+  }
+  const needed = candlesNeeded(length, horizon);
+  if (series.count < needed) {
+    throw new Refusal(
+      'not_enough_history',
+      `Not enough history: this search needs ${needed} candles, and ${ticker} has ${series.count}.`,
+    );
+  }
+  const start = indexOfTime(series.t, startT);
+  if (start < 0 || series.t[start + length - 1] !== endT) {
+    throw new Refusal(
+      'window_mismatch',
+      `The window’s start and end are not the first and last of ${length} ${timeframe} candles of ${ticker}.`,
+    );
+  }
+  const source = spanOf(series, start, length);
+  if (isFlat(closesOf(source))) {
+    throw new Refusal(
+      'flat_window',
+      'This window is flat: its price never moves, so it has no shape to match.',
+    );
+  }
+  if (!isUnbroken(series, timeframe, start, lastIndexOf(source))) {
+    throw new Refusal(
+      'broken_window',
+      'This window holds a break in the prices: a long gap, a fivefold jump or a run of unchanged closes.',
+    );
+  }
+  return source;
+}

@@ -1,0 +1,37 @@
+import type { Series } from '../indexing/types';
+import { countBefore } from '../series/times';
+
+/** Consecutive candles of one series. */
+export interface Span {
+  series: Series;
+  start: number;
+  length: number;
+  startT: number;
+  endT: number;
+}
+
+export function spanOf(series: Series, start: number, length: number): Span {
+  return { series, start, length, startT: series.t[start], endT: series.t[start + length - 1] };
+}
+
+export function lastIndexOf({ start, length }: Span): number {
+  return start + length - 1;
+}
+
+export function closesOf({ series, start, length }: Span): Float64Array {
+  return series.c.subarray(start, start + length);
+}
+
+export function shareTime(a: Span, b: Span): boolean {
+  return a.startT <= b.endT && b.startT <= a.endT;
+}
+
+/** Whether more than half of either one's candles lie within the other's time. */
+export function areOneEpisode(a: Span, b: Span): boolean {
+  return shareTime(a, b) && (liesMostlyWithin(a, b) || liesMostlyWithin(b, a));
+}
+
+function liesMostlyWithin({ series: { t }, start, length }: Span, other: Span): boolean {
+  const pastHalf = countBefore(t, other.startT, start, start + length) + (length >> 1);
+  return pastHalf < length && t[start + pastHalf] <= other.endT;
+}

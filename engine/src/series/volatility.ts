@@ -1,0 +1,46 @@
+import type { Volatility } from '@echoes/core';
+import type { PriceColumns } from '../types';
+
+/** The first candle that has an average true range. */
+export const ATR_CANDLES = 14;
+const LOW_BELOW_PCT = 33;
+const HIGH_ABOVE_PCT = 66;
+
+export const VOLATILITY_BY_GRADE: readonly Volatility[] = ['low', 'normal', 'high'];
+
+/** Writes the grade of each candle from ATR_CANDLES on. */
+export function gradeVolatility(prices: PriceColumns, grades: Uint8Array): void {
+  if (prices.c.length <= ATR_CANDLES) return;
+  const shares = atrShares(prices);
+  const sorted = shares.slice().sort();
+  const low = cutAt(sorted, LOW_BELOW_PCT);
+  const high = cutAt(sorted, HIGH_ABOVE_PCT);
+  for (let i = 0; i < shares.length; i++) {
+    const share = shares[i];
+    const isLow = share === low.value ? low.percentile < LOW_BELOW_PCT : share < low.value;
+    const isHigh = share === high.value ? high.percentile > HIGH_ABOVE_PCT : share > high.value;
+    grades[ATR_CANDLES + i] = 1 - Number(isLow) + Number(isHigh);
+  }
+}
+
+/** Wilder's average true range as a share of the close. */
+function atrShares({ h, l, c }: PriceColumns): Float64Array {
+  const trueRange = (i: number): number => Math.max(h[i], c[i - 1]) - Math.min(l[i], c[i - 1]);
+  const shares = new Float64Array(c.length - ATR_CANDLES);
+  let atr = 0;
+  for (let i = 1; i <= ATR_CANDLES; i++) atr += trueRange(i);
+  atr /= ATR_CANDLES;
+  shares[0] = atr / c[ATR_CANDLES];
+  for (let i = ATR_CANDLES + 1; i < c.length; i++) {
+    atr = (atr * (ATR_CANDLES - 1) + trueRange(i)) / ATR_CANDLES;
+    shares[i - ATR_CANDLES] = atr / c[i];
+  }
+  return shares;
+}
+
+/** The one value whose percentile may fall on either side of `pct`. Equal values share their middle rank. */
+function cutAt(sorted: Float64Array, pct: number): { value: number; percentile: number } {
+  const value = sorted[Math.floor((sorted.length * pct) / 100)];
+  const rank = (sorted.indexOf(value) + sorted.lastIndexOf(value) + 1) / 2;
+  return { value, percentile: (100 * rank) / sorted.length };
+}
