@@ -77,6 +77,8 @@ export default defineConfig(
       ],
     },
   },
+  // Playwright reads a fixture's needs from its first parameter, even when it has none.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   // Metro, Babel and jest load their configs and mocks through CommonJS.
   {
     files: ['mobile/**/*.js', 'mobile/__tests__/**'],

@@ -1,0 +1,33 @@
+import { expect, expectAccessible, openApp, test } from './support/fixtures';
+
+test('the disclaimer is shown once', async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByText('Similarity is not a prediction')).toBeVisible();
+  await page.getByRole('button', { name: 'I understand' }).tap();
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Popular coins' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'I understand' })).toHaveCount(0);
+});
+
+test('Market names the starter archive and finds symbols by name', async ({ page }) => {
+  await openApp(page);
+  await expect(page.getByText('echoes import')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('searchbox').fill('apple');
+  await expect(page.getByRole('button', { name: /Bitcoin/ })).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /AAPL/ })).toBeVisible();
+  await page.getByRole('searchbox').fill('<b>zzz');
+  await expect(page.getByText('No symbols found')).toBeVisible();
+});
+
+test('offline, Market shows a banner and only recent symbols', async ({ page, context }) => {
+  await openApp(page);
+  await page.getByRole('button', { name: /Bitcoin/ }).tap();
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await context.setOffline(true);
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await expect(page.getByRole('button', { name: /Bitcoin/ })).toHaveCount(1);
+  await expect(page.getByRole('button', { name: /AAPL/ })).toHaveCount(0);
+  await context.setOffline(false);
+  await expect(page.getByRole('button', { name: /AAPL/ })).toBeVisible();
+});

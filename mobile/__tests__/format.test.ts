@@ -1,0 +1,39 @@
+import { formatDateRange, formatMove, formatPrice, formatSignedPct, formatSimilarity } from '@/lib/format';
+import { isPrivateInTransit } from '@/services/api/address';
+
+it('keeps four significant digits of any price', () => {
+  expect([0.00003124, 0.5, 3.14159, 242.84, 99920.7].map(formatPrice)).toEqual([
+    '0.00003124',
+    '0.5000',
+    '3.142',
+    '242.84',
+    '99,921',
+  ]);
+});
+
+it('gives moves a sign or a mark', () => {
+  expect([1.84, -2.4, 0, 1234].map(formatSignedPct)).toEqual(['+1.8%', '−2.4%', '0.0%', '+1,234%']);
+  expect(formatMove(-2)).toBe('▼\u00a02.0%');
+});
+
+it('never rounds a similarity up', () => {
+  expect([99.99, 60, 97.3, 100].map(formatSimilarity)).toEqual(['99.9%', '60.0%', '97.3%', '100.0%']);
+});
+
+it('names the first year of a range only when it differs', () => {
+  expect(formatDateRange(Date.UTC(2013, 3, 3), Date.UTC(2013, 4, 30), '1d')).toBe('3 Apr – 30 May 2013');
+  expect(formatDateRange(Date.UTC(1962, 11, 31), Date.UTC(1963, 1, 1), '1d')).toBe(
+    '31 Dec 1962 – 1 Feb 1963',
+  );
+});
+
+it('trusts plain HTTP only on loopback', () => {
+  const trusted = [
+    'https://echoes.example',
+    'http://localhost:8787',
+    'http://127.0.0.1',
+    'http://[::1]:8787',
+  ];
+  const untrusted = ['http://echoes.example', 'http://127.0.0.1.example', 'http://localhost@echoes.example'];
+  expect([...trusted, ...untrusted].filter(isPrivateInTransit)).toEqual(trusted);
+});

@@ -1,0 +1,31 @@
+import { DAY_MS } from '@echoes/core';
+import { act, screen } from '@testing-library/react-native';
+import { refusePurchases } from '@/services/billing/localBilling';
+import { useSubscription } from '@/services/billing/subscription';
+import { launchApp, press } from './support/app';
+
+const tier = () => useSubscription.getState().tier;
+
+it('changes nothing when a purchase is refused', async () => {
+  await refusePurchases(true);
+  await launchApp({ at: 'app/premium' });
+  await press('Get Premium for a month');
+  expect(await screen.findByText(/did not go through/)).toBeOnTheScreen();
+  expect(tier()).toBe('free');
+});
+
+it('lapses when the period ends while the app is open', async () => {
+  await launchApp({ at: 'app/premium' });
+  await press('Get Premium for a month');
+  await screen.findByText('Premium is active.');
+  expect(tier()).toBe('premium');
+  jest.setSystemTime(Date.parse(useSubscription.getState().entitlement.expiresAt) - DAY_MS);
+  await act(async () => jest.runOnlyPendingTimers());
+  expect(tier()).toBe('lapsed');
+});
+
+it('restores nothing for a lapsed user', async () => {
+  await launchApp({ at: 'app/premium', tier: 'lapsed' });
+  await press('Restore purchases');
+  expect(await screen.findByText('There is no active purchase to restore.')).toBeOnTheScreen();
+});

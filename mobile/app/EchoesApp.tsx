@@ -1,0 +1,49 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ThemeProvider } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { usePreferences } from '@/services/preferences';
+import { cachePersistence, queryCache } from '@/services/queryCache';
+import { DisclaimerSheet } from '@/src/screens/DisclaimerSheet';
+import { screenAddresses } from './addresses';
+import { MainStack } from './Navigators';
+import { navigationTheme, paperTheme } from './themes';
+import { Toasts } from './Toasts';
+import { useLaunch } from './useLaunch';
+
+const DOCUMENT_TITLE = { formatter: (): string => 'Echoes' };
+
+export function EchoesApp(): ReactElement | null {
+  const ready = useLaunch();
+  const scheme = usePreferences((preferences) => preferences.scheme);
+  const accepted = usePreferences((preferences) => preferences.disclaimerAcceptedAt !== null);
+  const themes = useMemo(
+    () => ({ paper: paperTheme(scheme), navigation: navigationTheme(scheme) }),
+    [scheme],
+  );
+  const [linking] = useState(screenAddresses);
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <PersistQueryClientProvider client={queryCache} persistOptions={cachePersistence}>
+          <ThemeProvider theme={themes.paper}>
+            <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+            <NavigationContainer theme={themes.navigation} linking={linking} documentTitle={DOCUMENT_TITLE}>
+              <MainStack />
+            </NavigationContainer>
+            {!accepted && (
+              <DisclaimerSheet
+                onAccept={() => usePreferences.setState({ disclaimerAcceptedAt: new Date().toISOString() })}
+              />
+            )}
+            <Toasts />
+          </ThemeProvider>
+        </PersistQueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,47 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import type { StackRoutes, TabRoutes } from '@/constants/routes';
+import { useIsWide } from '@/hooks/useIsWide';
+import { AlertsScreen } from '@/src/features/alerts/AlertsScreen';
+import { EchoScreen } from '@/src/features/echo/EchoScreen';
+import { FrameScreen } from '@/src/features/frame/FrameScreen';
+import { MatchesScreen } from '@/src/features/matches/MatchesScreen';
+import { PaywallScreen } from '@/src/features/premium/PaywallScreen';
+import { SavedScreen } from '@/src/features/saved/SavedScreen';
+import { SettingsScreen } from '@/src/features/settings/SettingsScreen';
+import { ShapesScreen } from '@/src/features/shapes/ShapesScreen';
+import { MarketScreen } from '@/src/screens/MarketScreen';
+import { TabStrip } from './TabStrip';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function MainTabs(): ReactElement {
+  const tabBarPosition = useIsWide() ? 'left' : 'bottom';
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabStrip {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition }}
+    >
+      <Tabs.Screen name="Market" component={MarketScreen} />
+      <Tabs.Screen name="Shapes" component={ShapesScreen} />
+      <Tabs.Screen name="Saved" component={SavedScreen} />
+      <Tabs.Screen name="Alerts" component={AlertsScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}
+
+export function MainStack(): ReactElement {
+  return (
+    // From iOS 26 a swipe anywhere goes back, which would take the drags meant for a chart.
+    <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+      <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="Frame" component={FrameScreen} />
+      <Stack.Screen name="Matches" component={MatchesScreen} />
+      <Stack.Screen name="Echo" component={EchoScreen} />
+      <Stack.Screen name="Paywall" component={PaywallScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,100 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Glyph, type GlyphName } from '@/components/ui/Glyph';
+import { Label } from '@/components/ui/Label';
+import { Tappable } from '@/components/ui/Tappable';
+import type { TabRoutes } from '@/constants/routes';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { useIsWide } from '@/hooks/useIsWide';
+import { themedStyles } from '@/hooks/usePalette';
+
+const GLYPHS: Record<keyof TabRoutes, GlyphName> = {
+  Market: 'line-chart',
+  Shapes: 'pencil',
+  Saved: 'bookmark',
+  Alerts: 'bell',
+  Settings: 'cog',
+};
+
+/** Bottom tabs on a phone, and a side rail when wide. */
+export function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const wide = useIsWide();
+  return (
+    <View
+      role="tablist"
+      style={
+        wide
+          ? [styles.rail, { paddingTop: insets.top + SPACE.sm }]
+          : [styles.bar, { paddingBottom: insets.bottom }]
+      }
+    >
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabRoutes;
+        const current = index === state.index;
+        const tone = current ? 'accentInk' : 'softInk';
+        return (
+          <Tappable
+            key={route.key}
+            role="tab"
+            aria-selected={current}
+            aria-label={t(`tabs.${name}`)}
+            onPress={() => navigation.navigate(name)}
+            style={wide ? [styles.railTab, current && styles.current] : styles.barTab}
+          >
+            <View style={[styles.pill, current && !wide && styles.current]}>
+              <Glyph name={GLYPHS[name]} size={18} tone={tone} />
+            </View>
+            <Label
+              variant={wide ? 'body' : 'caption'}
+              strong={current}
+              tone={tone}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+            >
+              {name === 'Shapes' && !wide ? t('tabs.ShapesShort') : t(`tabs.${name}`)}
+            </Label>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    bar: {
+      flexDirection: 'row',
+      backgroundColor: palette.bar,
+      borderTopWidth: 1,
+      borderTopColor: palette.hairline,
+    },
+    barTab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: SPACE.hair, paddingVertical: SPACE.xs },
+    rail: {
+      minWidth: 220,
+      gap: SPACE.xs,
+      padding: SPACE.sm,
+      backgroundColor: palette.bar,
+      borderRightWidth: 1,
+      borderRightColor: palette.hairline,
+    },
+    railTab: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'flex-start',
+      paddingRight: SPACE.md,
+      borderRadius: RADIUS.card,
+    },
+    pill: {
+      width: 52,
+      height: 30,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADIUS.pill,
+    },
+    current: { backgroundColor: palette.accentWash },
+  }),
+);

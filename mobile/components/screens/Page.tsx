@@ -1,0 +1,99 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GlyphButton } from '@/components/ui/GlyphButton';
+import { Label } from '@/components/ui/Label';
+import { SIZE, SPACE } from '@/constants/tokens';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { themedStyles } from '@/hooks/usePalette';
+
+interface PageProps {
+  title: string;
+  subtitle?: string;
+  /** Sits at the header's right end. */
+  aside?: ReactNode;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
+  /** The content lays itself out and scrolls itself, as a list or pager does. */
+  fixed?: boolean;
+  /** Lets a chart use more of a wide window. */
+  broad?: boolean;
+  /** Replaces plain going back. */
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+/** The frame of every screen: header, safe areas and a centred column. */
+export function Page({
+  title,
+  subtitle,
+  aside,
+  footer,
+  fixed,
+  broad,
+  onBack,
+  children,
+}: PageProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useAppNavigation();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const column = [styles.column, broad && styles.broad];
+  return (
+    <View style={[styles.page, !isTab && { paddingBottom: insets.bottom }]}>
+      <View style={[styles.bar, { paddingTop: insets.top }]}>
+        <View style={[column, styles.header, isTab && styles.tabHeader]}>
+          {!isTab && (
+            <GlyphButton
+              glyph="chevron-left"
+              label={t('common.back')}
+              onPress={onBack ?? (() => navigation.goBack())}
+            />
+          )}
+          <View style={styles.titles}>
+            <Label role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={1}>
+              {title}
+            </Label>
+            {subtitle !== undefined && (
+              <Label variant="caption" tone="softInk" numberOfLines={2}>
+                {subtitle}
+              </Label>
+            )}
+          </View>
+          {aside}
+        </View>
+      </View>
+      {fixed ? (
+        <View style={[column, styles.fill]}>{children}</View>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          automaticallyAdjustKeyboardInsets
+          contentContainerStyle={[column, styles.content]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer !== undefined && <View style={[column, styles.footer]}>{footer}</View>}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    page: { flex: 1, backgroundColor: palette.page },
+    bar: { backgroundColor: palette.bar, borderBottomWidth: 1, borderBottomColor: palette.hairline },
+    column: { width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
+    broad: { maxWidth: SIZE.wideColumn },
+    header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.sm },
+    tabHeader: { paddingLeft: SPACE.md },
+    titles: { flex: 1, paddingVertical: SPACE.xs },
+    fill: { flex: 1 },
+    content: { flexGrow: 1, gap: SPACE.md, padding: SPACE.md },
+    footer: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  }),
+);

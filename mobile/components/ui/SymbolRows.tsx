@@ -1,0 +1,79 @@
+import type { MarketSymbol } from '@echoes/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/usePalette';
+import { formatYears } from '@/lib/format';
+import { Glyph } from './Glyph';
+import { Label } from './Label';
+import { Panel } from './Panel';
+import { Tappable } from './Tappable';
+
+interface SymbolRowsProps {
+  symbols: readonly MarketSymbol[];
+  onPick: (symbol: MarketSymbol) => void;
+}
+
+export function SymbolRows({ symbols, onPick }: SymbolRowsProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Panel flush>
+      {symbols.map((symbol, index) => (
+        <Tappable
+          key={symbol.id}
+          onPress={() => onPick(symbol)}
+          style={[styles.row, index > 0 && styles.divided]}
+        >
+          <View style={styles.disc}>
+            <Glyph name={symbol.kind === 'crypto' ? 'cube' : 'line-chart'} size={14} tone="accentInk" />
+          </View>
+          <View style={styles.names}>
+            <Label variant="heading">{symbol.ticker}</Label>
+            <Label variant="caption" tone="softInk" numberOfLines={1}>
+              {symbol.name}
+            </Label>
+          </View>
+          <View style={styles.facts}>
+            <Label variant="caption" tone="softInk">
+              {t(`common.kind.${symbol.kind}`)}
+            </Label>
+            <Label variant="caption" tone="softInk" figures>
+              {yearsHeld(symbol)}
+            </Label>
+          </View>
+          <Glyph name="angle-right" tone="softInk" />
+        </Tappable>
+      ))}
+    </Panel>
+  );
+}
+
+function yearsHeld({ coverage }: MarketSymbol): string {
+  const daily = coverage['1d'];
+  return daily ? formatYears(daily.firstT, daily.lastT) : '';
+}
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.md,
+      paddingHorizontal: SPACE.md,
+      paddingVertical: SPACE.sm,
+    },
+    divided: { borderTopWidth: 1, borderTopColor: palette.hairline },
+    disc: {
+      width: 32,
+      height: 32,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADIUS.pill,
+      backgroundColor: palette.accentWash,
+    },
+    names: { flex: 1 },
+    facts: { alignItems: 'flex-end' },
+  }),
+);

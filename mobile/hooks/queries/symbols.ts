@@ -1,0 +1,16 @@
+import type { SymbolsResponse } from '@echoes/core';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useSettled } from '@/hooks/useSettled';
+import { fetchSymbols } from '@/services/api/market';
+
+const TYPING_PAUSE_MS = 300;
+
+/** Searches once typing stops. With no text, the answer is the popular picks. */
+export function useSymbolSearch(text: string): UseQueryResult<SymbolsResponse & { query: string }> {
+  const query = useSettled(text.trim(), TYPING_PAUSE_MS);
+  return useQuery({
+    queryKey: ['symbols', query],
+    queryFn: async ({ signal }) => ({ ...(await fetchSymbols(query, signal)), query }),
+    placeholderData: keepPreviousData,
+  });
+}

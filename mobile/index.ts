@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { EchoesApp } from '@/app/EchoesApp';
+
+registerRootComponent(EchoesApp);

@@ -1,0 +1,92 @@
+import type { Timeframe } from '@echoes/core';
+
+const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+const MINUS = '−';
+
+const numberFormats: Intl.NumberFormat[] = [];
+
+export function formatNumber(value: number, decimals = 0): string {
+  numberFormats[decimals] ??= new Intl.NumberFormat('en-US', {
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
+  });
+  return numberFormats[decimals].format(value);
+}
+
+/** Enough decimals for four significant digits, and cents below 10,000. */
+export function priceDecimals(price: number): number {
+  if (price >= 10_000) return 0;
+  return price > 0 ? Math.min(12, Math.max(2, 3 - Math.floor(Math.log10(price)))) : 2;
+}
+
+export function formatPrice(price: number): string {
+  return formatNumber(price, priceDecimals(price));
+}
+
+function formatMoveSize(movePct: number): string {
+  const size = Math.abs(movePct);
+  return `${formatNumber(size, size >= 100 ? 0 : 1)}%`;
+}
+
+/** "+1.8%" */
+export function formatSignedPct(movePct: number): string {
+  return `${movePct > 0 ? '+' : movePct < 0 ? MINUS : ''}${formatMoveSize(movePct)}`;
+}
+
+/** "▲ 1.8%" */
+export function formatMove(movePct: number): string {
+  return `${movePct > 0 ? '▲\u00a0' : movePct < 0 ? '▼\u00a0' : ''}${formatMoveSize(movePct)}`;
+}
+
+/** Rounds down, so that only an exact copy reads 100%. */
+export function formatSimilarity(similarity: number): string {
+  return `${(Math.floor(similarity * 10 + 1e-9) / 10).toFixed(1)}%`;
+}
+
+export interface DateParts {
+  year: number;
+  month: string;
+  day: number;
+  time: string;
+}
+
+/** Trading dates never shift with the phone's zone. Hourly candles are shown in its local time. */
+export function candleDateParts(t: number, timeframe: Timeframe): DateParts {
+  const date = new Date(isIntraday(timeframe) ? t - new Date(t).getTimezoneOffset() * 60_000 : t);
+  return {
+    year: date.getUTCFullYear(),
+    month: MONTHS[date.getUTCMonth()],
+    day: date.getUTCDate(),
+    time: date.toISOString().slice(11, 16),
+  };
+}
+
+export function isIntraday(timeframe: Timeframe): boolean {
+  return timeframe === '1h' || timeframe === '4h';
+}
+
+/** "7 Dec 2024", or "7 Dec 2024 14:00" */
+export function formatCandleDate(t: number, timeframe: Timeframe): string {
+  const { year, month, day, time } = candleDateParts(t, timeframe);
+  return `${day} ${month} ${year}${isIntraday(timeframe) ? ` ${time}` : ''}`;
+}
+
+/** "3 Apr – 30 May 2013" */
+export function formatDateRange(startT: number, endT: number, timeframe: Timeframe): string {
+  const start = candleDateParts(startT, timeframe);
+  const end = candleDateParts(endT, timeframe);
+  const startYear = start.year === end.year ? '' : ` ${start.year}`;
+  return `${start.day} ${start.month}${startYear} – ${end.day} ${end.month} ${end.year}`;
+}
+
+/** The local day of something that the user did: "7 Dec 2024". */
+export function formatLocalDay(isoTime: string): string {
+  const date = new Date(isoTime);
+  return `${date.getDate()} ${MONTHS[date.getMonth()]} ${date.getFullYear()}`;
+}
+
+/** "1962–2024" */
+export function formatYears(firstT: number, lastT: number): string {
+  const [first, last] = [firstT, lastT].map((t) => new Date(t).getUTCFullYear());
+  return first === last ? `${first}` : `${first}–${last}`;
+}

@@ -1,0 +1,10 @@
+export { alerts } from './alerts';
+export { common, disclaimer, failure, tabs } from './common';
+export { echo } from './echo';
+export { frame } from './frame';
+export { market } from './market';
+export { matches } from './matches';
+export { paywall } from './paywall';
+export { saved } from './saved';
+export { settings } from './settings';
+export { shapes } from './shapes';

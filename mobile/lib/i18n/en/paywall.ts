@@ -1,0 +1,25 @@
+export const paywall = {
+  title: 'Echoes Premium',
+  reason: {
+    timeframes: 'The 1h, 4h and 1w timeframes are part of Premium.',
+    workspaces: 'Saving workspaces is part of Premium.',
+    exports: 'Image and GIF export is part of Premium.',
+    alerts: 'The free plan has one active alert. Upgrade to add more.',
+    shapes: "You've used today's free shape search. The next comes at midnight.",
+  },
+  benefit: {
+    timeframes: 'Hourly, 4-hour and weekly charts',
+    workspaces: 'Saved workspaces that show how they played out',
+    alerts: 'Up to {{max}} active alerts',
+    exports: 'Image and animated GIF export',
+    shapes: 'Unlimited shape searches',
+  },
+  plan: { month: 'Get Premium for a month', year: 'Get Premium for a year' },
+  noCharge: 'This build charges nothing: no store is connected, and Premium is kept on this device.',
+  refused: 'The purchase did not go through, and nothing has changed.',
+  restore: 'Restore purchases',
+  restored: 'Premium is restored.',
+  nothingToRestore: 'There is no active purchase to restore.',
+  restoreFailed: 'Purchases could not be restored. Try again.',
+  active: 'Premium is active.',
+} as const;

@@ -1,0 +1,19 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import * as translation from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+export function loadTranslations(): void {
+  void i18next.use(initReactI18next).init({
+    lng: 'en',
+    resources: { en: { translation: { ...translation } } },
+    initAsync: false,
+    // React never reads text as markup.
+    interpolation: { escapeValue: false },
+  });
+}

@@ -1,0 +1,20 @@
+import type {
+  CandlesQuery,
+  CandlesResponse,
+  OverviewResponse,
+  SeriesQuery,
+  SymbolsResponse,
+} from '@echoes/core';
+import { callServer } from './client';
+
+export function fetchSymbols(q: string, signal?: AbortSignal): Promise<SymbolsResponse> {
+  return callServer({ url: '/symbols', params: { q }, signal });
+}
+
+export function fetchCandles(params: CandlesQuery, signal?: AbortSignal): Promise<CandlesResponse> {
+  return callServer({ url: '/candles', params, signal });
+}
+
+export function fetchOverview(params: SeriesQuery, signal?: AbortSignal): Promise<OverviewResponse> {
+  return callServer({ url: '/overview', params, signal });
+}

@@ -1,0 +1,10 @@
+import type { MatchRequest, MatchResponse, ShapeRequest, ShapeResponse } from '@echoes/core';
+import { callServer } from './client';
+
+export function fetchMatches(data: MatchRequest, signal?: AbortSignal): Promise<MatchResponse> {
+  return callServer({ method: 'POST', url: '/match', data, signal });
+}
+
+export function fetchShapeMatches(data: ShapeRequest, signal?: AbortSignal): Promise<ShapeResponse> {
+  return callServer({ method: 'POST', url: '/shape', data, signal });
+}

@@ -1,0 +1,1 @@
+export const cacheStorage: Storage = localStorage;

@@ -1,0 +1,93 @@
+import { MAX_ALERTS } from '@echoes/core';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Awaited } from '@/components/screens/Awaited';
+import { Page } from '@/components/screens/Page';
+import { Bones } from '@/components/ui/Bones';
+import { Glyph, type GlyphName } from '@/components/ui/Glyph';
+import { Label } from '@/components/ui/Label';
+import { MainButton } from '@/components/ui/MainButton';
+import { Notice } from '@/components/ui/Notice';
+import { Panel } from '@/components/ui/Panel';
+import type { PaywallReason, StackRoutes } from '@/constants/routes';
+import { SIZE, SPACE } from '@/constants/tokens';
+import { usePlans, usePurchase } from '@/hooks/queries/billing';
+import { takeBlockedAction } from '@/hooks/useGate';
+import { announce } from '@/services/toast';
+import { RestoreButton } from './RestoreButton';
+
+const BENEFITS: [PaywallReason, GlyphName][] = [
+  ['timeframes', 'clock-o'],
+  ['workspaces', 'bookmark'],
+  ['alerts', 'bell'],
+  ['exports', 'share-square-o'],
+  ['shapes', 'pencil'],
+];
+
+export function PaywallScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<StackRoutes, 'Paywall'>): ReactElement {
+  const { t } = useTranslation();
+  const plans = usePlans();
+  const purchase = usePurchase();
+  const reason = BENEFITS.find(([benefit]) => benefit === route.params?.reason)?.[0];
+
+  // Leaving without Premium abandons what the user was doing.
+  useEffect(() => () => void takeBlockedAction(), []);
+
+  const resume = (): void => {
+    const action = takeBlockedAction();
+    navigation.goBack();
+    action?.();
+  };
+  const buy = (productId: string): void =>
+    purchase.mutate(productId, {
+      onSuccess() {
+        announce(t('paywall.active'));
+        resume();
+      },
+    });
+
+  return (
+    <Page title={t('paywall.title')}>
+      {reason && <Label variant="title">{t(`paywall.reason.${reason}`)}</Label>}
+      <Panel>
+        {BENEFITS.map(([benefit, glyph]) => (
+          <View key={benefit} style={styles.benefit}>
+            <View style={styles.glyph}>
+              <Glyph name={glyph} tone="accentInk" />
+            </View>
+            <Label strong={benefit === reason} style={styles.words}>
+              {t(`paywall.benefit.${benefit}`, { max: MAX_ALERTS })}
+            </Label>
+          </View>
+        ))}
+      </Panel>
+      <Label tone="softInk">{t('paywall.noCharge')}</Label>
+      {purchase.isError && <Notice title={t('paywall.refused')} />}
+      <Awaited query={plans} skeleton={<Bones heights={[SIZE.button, SIZE.button]} />}>
+        {(offered) =>
+          offered.map(({ productId, period }, index) => (
+            <MainButton
+              key={productId}
+              look={index === 0 ? 'filled' : 'outlined'}
+              label={t(`paywall.plan.${period}`)}
+              disabled={purchase.isPending}
+              onPress={() => buy(productId)}
+            />
+          ))
+        }
+      </Awaited>
+      <RestoreButton onRestored={resume} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.xs },
+  glyph: { width: SPACE.lg },
+  words: { flex: 1 },
+});
