@@ -1,8 +1,7 @@
 import { Platform } from 'react-native';
 
 export const API_URL: string =
-  (process.env.EXPO_PUBLIC_API_URL as string | undefined) ??
-  (Platform.OS === 'web' ? location.origin : 'http://127.0.0.1:8787');
+  process.env.EXPO_PUBLIC_API_URL ?? (Platform.OS === 'web' ? location.origin : 'http://127.0.0.1:8787');
 
 /** Whether what we send to this address is encrypted, or never leaves the device. */
 export function isPrivateInTransit(address: string): boolean {
