@@ -6,4 +6,5 @@ export * from './market';
 export * from './match';
 export * from './maths/series';
 export * from './maths/statistics';
+export * from './presets';
 export * from './shape';
