@@ -13,11 +13,12 @@ import { BODY_LIMIT_KB, describeInvalid, sendError } from './errors';
 import { marketRoutes } from './routes/market';
 import { serveReference } from './routes/reference';
 import { webRoutes } from './routes/web';
+import type { Credentials } from './transport';
 
 export interface AppOptions extends Pick<Settings, 'rateLimit' | 'proxies'> {
   market: Market;
   log?: FastifyBaseLogger;
-  https?: { cert: Buffer; key: Buffer };
+  https?: Credentials;
   /** The folder of the web build, if there is one. */
   webRoot?: string;
 }

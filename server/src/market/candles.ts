@@ -1,5 +1,5 @@
-import type { Candle, CandlesQuery, CandlesResponse, OverviewResponse } from '@echoes/core';
-import type { CandleColumns } from '../archive/types';
+import type { CandlesQuery, CandlesResponse, OverviewResponse } from '@echoes/core';
+import { sliceColumns, toCandles, type CandleColumns } from '../archive';
 
 const OVERVIEW_BUCKETS = 200;
 
@@ -7,14 +7,9 @@ export function selectCandles(
   columns: CandleColumns,
   { from = -Infinity, to = Infinity, limit = Infinity }: Pick<CandlesQuery, 'from' | 'to' | 'limit'>,
 ): Pick<CandlesResponse, 'candles' | 'firstIndex'> {
-  const { t, o, h, l, c, v } = columns;
-  const end = t.findLastIndex((time) => time <= to) + 1;
-  const firstIndex = Math.max(t.findLastIndex((time) => time < from) + 1, end - limit);
-  const candles: Candle[] = [];
-  for (let i = firstIndex; i < end; i++) {
-    candles.push({ t: t[i], o: o[i], h: h[i], l: l[i], c: c[i], v: Number.isNaN(v[i]) ? null : v[i] });
-  }
-  return { candles, firstIndex };
+  const end = columns.t.findLastIndex((time) => time <= to) + 1;
+  const firstIndex = Math.max(columns.t.findLastIndex((time) => time < from) + 1, end - limit);
+  return { candles: toCandles(sliceColumns(columns, firstIndex, end)), firstIndex };
 }
 
 /** Keeps both ends and each bucket's lowest and highest close, so that no crash or peak is thinned away. */

@@ -1,0 +1,99 @@
+import {
+  MIN_SIMILARITY,
+  risenCount,
+  wilsonInterval,
+  type MarketSymbol,
+  type Match,
+  type MatchResponse,
+  type OutcomeStats,
+  type PatternWindow,
+  type Timeframe,
+} from '@echoes/core';
+import { formatTable, type TableColumn } from '../table';
+
+const signed = new Intl.NumberFormat('en', {
+  signDisplay: 'exceptZero',
+  minimumFractionDigits: 1,
+  maximumFractionDigits: 1,
+});
+
+function move(percent: number): string {
+  return `${signed.format(percent)}%`;
+}
+
+function when(time: number, timeframe: Timeframe): string {
+  const [day, clock] = new Date(time).toISOString().split('T');
+  return timeframe === '1h' || timeframe === '4h' ? `${day} ${clock.slice(0, 5)}` : day;
+}
+
+function columnsFor(timeframe: Timeframe): TableColumn<Match>[] {
+  return [
+    { title: '#', figures: true, cell: (_, index) => String(index + 1) },
+    { title: 'Symbol', cell: ({ symbolId }) => symbolId },
+    { title: 'From', cell: ({ startT }) => when(startT, timeframe) },
+    { title: 'To', cell: ({ endT }) => when(endT, timeframe) },
+    { title: 'Similarity', figures: true, cell: ({ similarity }) => `${similarity.toFixed(1)}%` },
+    { title: 'Then', figures: true, cell: ({ forwardReturnPct }) => move(forwardReturnPct) },
+    { title: 'Best', figures: true, cell: ({ maxUpPct }) => move(maxUpPct) },
+    { title: 'Worst', figures: true, cell: ({ maxDownPct }) => move(maxDownPct) },
+    { title: 'Trend', cell: ({ trend }) => trend },
+    { title: 'Volatility', cell: ({ volatility }) => volatility },
+  ];
+}
+
+function describeWindow(
+  symbol: MarketSymbol,
+  window: PatternWindow,
+  { source, searched }: MatchResponse,
+): string[] {
+  const { timeframe, length, horizon } = window;
+  const span = (first: number, last: number): string =>
+    `${when(first, timeframe)} to ${when(last, timeframe)}`;
+  const lines = [
+    `${symbol.name} (${symbol.id}), ${length} × ${timeframe}, ${span(window.startT, window.endT)}`,
+  ];
+  if (source.trend) lines.push(`Trend ${source.trend}, volatility ${source.volatility}`);
+  if (source.outcome) {
+    lines.push(`It moved ${move(source.outcome.forwardReturnPct)} in the ${horizon} candles that followed`);
+  }
+  if (searched.firstT !== null && searched.lastT !== null) {
+    const symbols = `${searched.symbols} ${searched.symbols === 1 ? 'symbol' : 'symbols'}`;
+    const candles = searched.candles.toLocaleString('en');
+    lines.push(`Searched ${candles} candles of ${symbols}, ${span(searched.firstT, searched.lastT)}`);
+  }
+  return lines;
+}
+
+function describeOutcomes(stats: OutcomeStats, baselinePct: number | null, horizon: number): string[] {
+  const { count, upPct, medianMovePct, p25, p75 } = stats;
+  const risen = risenCount(stats);
+  const { lowPct, highPct } = wilsonInterval(risen, count);
+  const up = Math.round(upPct);
+  const lines = [
+    `Top ${count}, ${horizon} candles later: ${risen} of ${count} rose (up ${up}%, down ${100 - up}%)`,
+    `Median move ${move(medianMovePct)}, with the middle half from ${move(p25)} to ${move(p75)}`,
+  ];
+  if (baselinePct !== null) {
+    const place = baselinePct >= lowPct && baselinePct <= highPct ? 'inside' : 'outside';
+    const interval = `${Math.round(lowPct)}–${Math.round(highPct)}%`;
+    lines.push(
+      `Baseline: ${Math.round(baselinePct)}% of all spans rose, which is ${place} this sample’s 95% interval of ${interval}`,
+    );
+  }
+  return lines;
+}
+
+export function formatReport(symbol: MarketSymbol, window: PatternWindow, answer: MatchResponse): string {
+  const { matches, stats, baseline } = answer;
+  const findings = stats
+    ? [
+        formatTable(columnsFor(window.timeframe), matches),
+        describeOutcomes(stats, baseline.upPct, window.horizon).join('\n'),
+      ]
+    : [`No close echoes: nothing reaches ${MIN_SIMILARITY}% similarity. Try another --end or --length.`];
+  return [
+    describeWindow(symbol, window, answer).join('\n'),
+    ...findings,
+    'Similarity is not a prediction. Not financial advice.',
+  ].join('\n\n');
+}

@@ -1,0 +1,50 @@
+import { candlesNeeded, DAY_MS, Refusal, type PatternWindow } from '@echoes/core';
+import { z } from 'zod';
+import type { Archive, ArchiveSymbol } from '../../archive/types';
+import { SymbolDirectory } from '../../market/directory';
+
+const SUGGESTIONS = 3;
+
+/** A day means the whole of it, and a time with no zone is UTC. */
+export const endSchema = z.union(
+  [
+    z.iso.date().transform((day) => Date.parse(day) + DAY_MS - 1),
+    z.iso.datetime({ offset: true }).transform(Date.parse),
+    z.iso.datetime({ local: true }).transform((time) => Date.parse(`${time}Z`)),
+  ],
+  'must be a date such as 2020-03-23, or a time such as 2020-03-23T14:30',
+);
+
+/** Finds the one symbol with this ticker or id, in any letter case. */
+export function symbolNamed({ symbols }: Archive, name: string): ArchiveSymbol {
+  const found = symbols.filter(({ id, ticker }) =>
+    [id, ticker].some((known) => known.toUpperCase() === name.toUpperCase()),
+  );
+  if (found.length === 1) return found[0];
+  if (found.length > 1) {
+    throw new Refusal('bad_request', `${name} could be ${found.map(({ id }) => id).join(' or ')}. Name one.`);
+  }
+  const near = new SymbolDirectory(symbols).search(name).slice(0, SUGGESTIONS);
+  const hint =
+    near.length > 0
+      ? `Did you mean ${near.map(({ ticker }) => ticker).join(' or ')}?`
+      : '"echoes list" shows them all.';
+  throw new Refusal('unknown_symbol', `There is no symbol ${name}. ${hint}`);
+}
+
+/** The window whose last candle is the newest one that opened at or before `end`. */
+export function windowEnding(
+  times: Float64Array,
+  end: number,
+  frame: Omit<PatternWindow, 'startT' | 'endT'>,
+): PatternWindow {
+  const count = times.findLastIndex((time) => time <= end) + 1;
+  if (count < frame.length) {
+    const needed = count === times.length ? candlesNeeded(frame.length, frame.horizon) : frame.length;
+    throw new Refusal(
+      'not_enough_history',
+      `Not enough history: ${frame.symbolId} has ${count} candles up to there, and the window needs ${needed}.`,
+    );
+  }
+  return { ...frame, startT: times[count - frame.length], endT: times[count - 1] };
+}

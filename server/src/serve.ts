@@ -1,0 +1,45 @@
+import { existsSync } from 'node:fs';
+import { destination, pino, stdTimeFunctions } from 'pino';
+import { openArchive, type Archive } from './archive';
+import { buildApp } from './http/app';
+import { listen, readCredentials, requireEncryption } from './http/transport';
+import { followImports, indexArchive, STARTER_NOTE } from './market/generations';
+import { Market } from './market/market';
+import { distPath } from './paths';
+import type { Settings } from './settings';
+
+/** How long a stop waits for clients before it hangs up on them. */
+const GRACE_MS = 5000;
+
+/** Serves until SIGTERM or SIGINT, then lets the requests under way finish. */
+export async function serve(settings: Settings, { unencrypted = false }): Promise<void> {
+  if (!unencrypted) requireEncryption(settings);
+  const https = settings.tls && readCredentials(settings.tls);
+  const log = pino(
+    { base: null, timestamp: stdTimeFunctions.isoTime, formatters: { level: (level) => ({ level }) } },
+    destination(process.stderr.fd),
+  );
+
+  const market = new Market(await indexArchive(await openArchive(settings.dataDir), settings.searchThreads));
+  const webRoot = existsSync(distPath('web/index.html')) ? distPath('web') : undefined;
+  const app = await buildApp({ ...settings, market, log, https, webRoot });
+  const address = await listen(app, settings);
+  const stopFollowing = followImports(market, settings, log);
+
+  // The handlers stay: under npm, one Ctrl-C arrives twice.
+  const stopRequested = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  console.log(`Echoes is serving ${webRoot ? 'the app and its' : 'the'} API at ${address}`);
+  console.log(describePrices(market.archive, settings.dataDir));
+  await stopRequested;
+
+  stopFollowing();
+  setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+  await app.close();
+  await market.close();
+}
+
+function describePrices({ starter, symbols }: Archive, dataDir: string): string {
+  return starter
+    ? STARTER_NOTE
+    : `Prices: ${symbols.length} ${symbols.length === 1 ? 'symbol' : 'symbols'} in ${dataDir}`;
+}
