@@ -2,6 +2,7 @@
 import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
+import { brotliCompressSync, constants as zlib, gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import { globSync } from 'tinyglobby';
 import manifest from '../package.json';
@@ -15,7 +16,7 @@ interface Target {
 
 const TARGETS: Record<string, Target> = {
   server: { inputs: ['engine/{src,kernel}/**', 'server/{src,assets}/**'], make: bundleServer },
-  web: { inputs: ['mobile/**'], make: (folder) => exportApp('web', folder) },
+  web: { inputs: ['mobile/**'], make: bundleWeb },
 };
 
 async function bundleServer(folder: string): Promise<void> {
@@ -35,6 +36,16 @@ async function bundleServer(folder: string): Promise<void> {
   });
   await compileKernel(resolve(folder, 'kernel.wasm'));
   cpSync('server/assets', resolve(folder, 'assets'), { recursive: true });
+}
+
+/** Files are compressed here, once, so that serving them costs the searches nothing. */
+async function bundleWeb(folder: string): Promise<void> {
+  await exportApp('web', folder);
+  for (const file of globSync('**/*.{js,css,html,ttf}', { cwd: folder, absolute: true })) {
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [zlib.BROTLI_PARAM_QUALITY]: 9 } }));
+  }
 }
 
 function fingerprint(inputs: string[]): string {

@@ -9,7 +9,7 @@ program
   .name('echoes')
   .description('Find the closest shapes in decades of prices, and see what followed.')
   .version(version)
-  .addCommand(serveCommand, { isDefault: true })
+  .addCommand(serveCommand)
   .addCommand(matchCommand);
 
 // A reader such as `head` may close the pipe early, which is no failure of ours.
@@ -19,7 +19,7 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
 });
 
 try {
-  await program.parseAsync();
+  await program.parseAsync(process.argv.length > 2 ? process.argv : [...process.argv, 'serve']);
 } catch (error) {
   program.error(`error: ${(error as Error).message}`);
 }
