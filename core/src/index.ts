@@ -4,6 +4,8 @@ export * from './errors';
 export * from './limits';
 export * from './market';
 export * from './match';
+export * from './maths/breaks';
+export * from './maths/outcome';
 export * from './maths/series';
 export * from './maths/statistics';
 export * from './presets';

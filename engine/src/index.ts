@@ -1,3 +1,3 @@
 export { startEngine } from './engine';
-export { outcomeAfter } from './series/outcome';
+export { outcomeAfter } from '@echoes/core';
 export type * from './types';

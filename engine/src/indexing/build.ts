@@ -1,6 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { HORIZONS } from '@echoes/core';
-import { unbrokenStretches } from '../series/breaks';
+import { unbrokenStretches, HORIZONS } from '@echoes/core';
 import { countRises } from '../series/outcome';
 import { gradeVolatility } from '../series/volatility';
 import type { SeriesInput } from '../types';

@@ -1,4 +1,4 @@
-import type { Stretch } from '../series/breaks';
+import type { Stretch } from '@echoes/core';
 import { countBefore } from '../series/times';
 
 const CALENDARS_TRIED = 32;

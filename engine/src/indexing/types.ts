@@ -1,5 +1,4 @@
-import type { Horizon, Timeframe } from '@echoes/core';
-import type { Stretch } from '../series/breaks';
+import type { Stretch, Horizon, Timeframe } from '@echoes/core';
 import type { RiseCount } from '../series/outcome';
 import type { PriceColumns, SeriesInput } from '../types';
 

@@ -1,4 +1,6 @@
 import {
+  measureOutcome,
+  outcomeAfter,
   TREND_CANDLES,
   type Baseline,
   type Horizon,
@@ -8,7 +10,6 @@ import {
   type TodayMatch,
 } from '@echoes/core';
 import type { Series } from '../indexing/types';
-import { measureOutcome, outcomeAfter } from '../series/outcome';
 import { trendAt } from '../series/trend';
 import { ATR_CANDLES, VOLATILITY_BY_GRADE } from '../series/volatility';
 import type { Candidate } from './ranking';

@@ -1,6 +1,5 @@
-import { candlesNeeded, isFlat, Refusal, tickerOf, type PatternWindow } from '@echoes/core';
+import { isUnbroken, candlesNeeded, isFlat, Refusal, tickerOf, type PatternWindow } from '@echoes/core';
 import type { OpenIndex } from '../indexing/types';
-import { isUnbroken } from '../series/breaks';
 import { indexOfTime } from '../series/times';
 import { closesOf, lastIndexOf, spanOf, type Span } from './span';
 

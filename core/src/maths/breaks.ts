@@ -1,5 +1,4 @@
-import { DAY_MS, type Timeframe } from '@echoes/core';
-import type { PriceColumns } from '../types';
+import { DAY_MS, type Timeframe } from '../market';
 
 const JUMP_FACTOR = 5;
 const FLAT_RUN = 10;
@@ -10,7 +9,7 @@ export interface Stretch {
   to: number;
 }
 
-type Closes = Pick<PriceColumns, 't' | 'c'>;
+type Closes = Record<'t' | 'c', Float64Array>;
 
 /** The longest stretches of two or more candles that hold no gap, jump or flat run. */
 export function unbrokenStretches({ t, c }: Closes, timeframe: Timeframe): Stretch[] {
