@@ -2,7 +2,11 @@
 // Each file in commands/ exports one Command, and imports what is heavy inside its action.
 import { program } from 'commander';
 import { version } from '../../../package.json';
+import { candlesCommand } from './commands/candles';
+import { importCommand } from './commands/import';
+import { listCommand } from './commands/list';
 import { matchCommand } from './commands/match';
+import { removeCommand } from './commands/remove';
 import { serveCommand } from './commands/serve';
 
 program
@@ -10,6 +14,10 @@ program
   .description('Find the closest shapes in decades of prices, and see what followed.')
   .version(version)
   .addCommand(serveCommand)
+  .addCommand(importCommand)
+  .addCommand(listCommand)
+  .addCommand(removeCommand)
+  .addCommand(candlesCommand)
   .addCommand(matchCommand);
 
 // A reader such as `head` may close the pipe early, which is no failure of ours.

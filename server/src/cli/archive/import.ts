@@ -1,0 +1,43 @@
+import { SingleBar } from 'cli-progress';
+import { importPrices } from '../../importing/importPrices';
+import type { ImportOptions } from '../../importing/options';
+import { describeImport } from '../../importing/report';
+import { zoneOffset } from '../../importing/series/openingTimes';
+import { checkTicker } from '../../importing/symbolNames';
+import { readSettings } from '../../settings';
+import { asText } from '../asText';
+import { announceWait } from './wait';
+
+export async function runImport(paths: string[], given: ImportOptions): Promise<void> {
+  const options = checked(given);
+  // It draws on standard error, and only where that is a terminal.
+  const bar = new SingleBar({
+    format: '{name} [{bar}] {value}/{total}',
+    clearOnComplete: true,
+    linewrap: true,
+  });
+  const report = await importPrices(readSettings().dataDir, paths, options, {
+    waiting: announceWait,
+    step(name, done, total) {
+      if (done === 0) bar.start(total, 0, { name });
+      else bar.update(done);
+    },
+  })
+    .catch((error: Error) => {
+      throw new Error(`The import stopped and the archive is as it was: ${error.message}`, { cause: error });
+    })
+    .finally(() => bar.stop());
+
+  console.log(describeImport(report).join('\n'));
+  for (const { label, cause } of report.refused) console.error(`Refused ${asText(label)}: ${asText(cause)}`);
+  if (report.refused.length > 0) process.exitCode = 1;
+}
+
+function checked(options: ImportOptions): ImportOptions {
+  const { zone, ticker } = options;
+  if (zone !== undefined && Number.isNaN(zoneOffset(zone, 0))) {
+    throw new Error('--zone must be a time zone such as America/New_York, or an offset such as +02:00.');
+  }
+  if (ticker === undefined) return options;
+  return { ...options, ticker: checkTicker(ticker.trim().toUpperCase().replace('/', '-')) };
+}

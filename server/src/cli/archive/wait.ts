@@ -1,0 +1,3 @@
+export function announceWait(): void {
+  console.error('Waiting for another import to finish…');
+}

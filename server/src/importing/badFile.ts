@@ -1,0 +1,14 @@
+/** A fault in one input file. The import names it and goes on with the others. */
+export class BadFile extends Error {
+  constructor(cause: string, line?: number) {
+    super(line === undefined ? cause : `line ${line}: ${cause}`);
+  }
+}
+
+const QUOTED_LENGTH = 40;
+
+/** A file's own text, short enough for a message. */
+export function quoted(text: string): string {
+  const trimmed = text.trim();
+  return `“${trimmed.length > QUOTED_LENGTH ? `${trimmed.slice(0, QUOTED_LENGTH)}…` : trimmed}”`;
+}

@@ -1,0 +1,100 @@
+// Turns the paths on the command line into a list of price files, looking inside folders and zips.
+import { stat } from 'node:fs/promises';
+import { basename, dirname, join, resolve } from 'node:path';
+import { glob } from 'tinyglobby';
+import { BadFile } from '../badFile';
+import { listZip, type ZipEntry } from './zip';
+
+export interface Source {
+  /** How messages name it. */
+  label: string;
+  path: string;
+  entry?: ZipEntry;
+  /** The file's own name, without `.gz` or an extension such as `.csv`. */
+  stem: string;
+  /** The folders and the zip around it, nearest first. */
+  folders: string[];
+}
+
+export interface Refused {
+  label: string;
+  cause: string;
+}
+
+export interface Found {
+  sources: Source[];
+  refused: Refused[];
+  /** Files in folders and zips that are empty, or have no price file's name. */
+  passedOver: number;
+}
+
+const PRICE_FILE = /\.(csv|tsv|txt)(\.gz)?$|^[^.]+\.gz$/i;
+const ZIP_FILE = /\.zip$/i;
+const NOT_PRICES = /^(\.|~\$|(readme|licen[cs]e)\b)/i;
+
+export async function findSources(paths: readonly string[]): Promise<Found> {
+  const found: Found = { sources: [], refused: [], passedOver: 0 };
+  const seen = new Set<string>();
+
+  const addSource = (label: string, path: string, around: string, entry?: ZipEntry): void => {
+    const [name, ...folders] = around.split(/[/\\]/).reverse();
+    found.sources.push({
+      label,
+      path,
+      entry,
+      stem: name.replace(/(\.(csv|tsv|txt))?(\.gz)?$/i, ''),
+      folders,
+    });
+  };
+
+  const addFile = async (path: string, around: string): Promise<void> => {
+    if (seen.has(resolve(path))) return;
+    seen.add(resolve(path));
+    if (!ZIP_FILE.test(path)) return addSource(path, path, around);
+    const entries = await listZip(path);
+    const wanted = entries.filter(({ fileName, uncompressedSize }) => isWanted(fileName, uncompressedSize));
+    if (wanted.length === 0) throw new BadFile('it holds no .csv, .tsv or .txt file.');
+    found.passedOver += entries.length - wanted.length;
+    for (const entry of wanted)
+      addSource(`${path}/${entry.fileName}`, path, `${around}/${entry.fileName}`, entry);
+  };
+
+  const addPath = async (path: string): Promise<void> => {
+    // The folders as typed, and the one the files really lie in, which "." does not name.
+    const typed = dirname(path);
+    const absolute = resolve(path);
+    if (!(await stat(path)).isDirectory()) {
+      return addFile(path, `${typed}/${basename(dirname(absolute))}/${basename(path)}`);
+    }
+    const names = (await glob('**', { cwd: absolute })).sort();
+    const passedOver = found.passedOver + names.length;
+    for (const name of names) {
+      const file = join(path, name);
+      await attempt(file, async () => {
+        if (!isWanted(name, (await stat(file)).size)) found.passedOver++;
+        else await addFile(file, `${typed}/${basename(absolute)}/${name}`);
+      });
+    }
+    if (found.passedOver === passedOver && !names.some((name) => ZIP_FILE.test(name))) {
+      throw new BadFile('it holds no .csv, .tsv, .txt, .gz or .zip file.');
+    }
+  };
+
+  const attempt = (label: string, add: () => Promise<void>): Promise<unknown> =>
+    add().catch((error: Error) => found.refused.push({ label, cause: unreadable(error).message }));
+
+  for (const path of paths) await attempt(path, () => addPath(path));
+  return found;
+}
+
+function isWanted(path: string, size: number): boolean {
+  const name = basename(path);
+  return size > 0 && !NOT_PRICES.test(name) && (PRICE_FILE.test(name) || ZIP_FILE.test(name));
+}
+
+/** Whatever goes wrong in reading or unpacking an input is that file's fault alone. */
+export function unreadable(error: NodeJS.ErrnoException): BadFile {
+  if (error instanceof BadFile) return error;
+  if (error.code === 'ENOENT') return new BadFile('there is no such file or folder.');
+  return new BadFile(`it cannot be read (${error.message}).`);
+}

@@ -1,0 +1,44 @@
+import { createReadStream } from 'node:fs';
+import { readFile, stat } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
+import { gunzipSync } from 'node:zlib';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { BadFile } from '../badFile';
+import { MAX_FILE_BYTES, tooLarge, unpackedLimit } from './limits';
+import { unreadable, type Source } from './sources';
+import { readZipEntry } from './zip';
+
+const OTHER_FORMAT = /\.(xls[xmb]?|ods|numbers|json|parquet|pdf)(\.gz)?$/i;
+
+/** UTF-8, or whatever its byte-order mark says. */
+export async function readText({ label, path, entry }: Source): Promise<string> {
+  if (OTHER_FORMAT.test(label)) throw new BadFile('only delimited text is read; save it as CSV.');
+  if (/\.zip$/i.test(label)) throw new BadFile('a zip inside a zip is not read; unpack the outer one.');
+  try {
+    const bytes = await (entry ? readZipEntry(path, entry) : readBytes(path));
+    return legacyHookDecode(/\.gz$/i.test(label) ? gunzip(bytes) : bytes);
+  } catch (error) {
+    throw unreadable(error as Error);
+  }
+}
+
+async function readBytes(path: string): Promise<Buffer> {
+  const info = await stat(path);
+  if (info.size > MAX_FILE_BYTES) throw tooLarge('is', MAX_FILE_BYTES);
+  if (info.isFile()) return readFile(path);
+  // A pipe does not tell its size beforehand.
+  const bytes = await buffer(createReadStream(path, { end: MAX_FILE_BYTES }));
+  if (bytes.length > MAX_FILE_BYTES) throw tooLarge('is', MAX_FILE_BYTES);
+  return bytes;
+}
+
+function gunzip(packed: Buffer): Buffer {
+  const limit = unpackedLimit(packed.length);
+  try {
+    return gunzipSync(packed, { maxOutputLength: limit, chunkSize: 1 << 20 });
+  } catch (error) {
+    throw (error as NodeJS.ErrnoException).code === 'ERR_BUFFER_TOO_LARGE'
+      ? tooLarge('unpacks to', limit)
+      : error;
+  }
+}

@@ -1,0 +1,106 @@
+// The two steps of an import. Candles pass between them as files, so memory does not grow with the input.
+import { workerData } from 'piscina';
+import { kindOf } from '../archive/assemble';
+import { catalogueWith, type Listing } from '../archive/catalogue';
+import type { StoredSeries } from '../archive/manifest';
+import { DamagedSeries, readSeriesFile, writeSeriesFile } from '../archive/seriesFile';
+import { summarise } from '../archive/summary';
+import type { StoredTimeframe } from '../archive/timeframes';
+import type { CandleColumns } from '../archive/types';
+import { BadFile } from './badFile';
+import type { Refused, Source } from './files/sources';
+import { readText } from './files/text';
+import type { ImportOptions } from './options';
+import { readPrices } from './readPrices';
+import { merge, sameCandles } from './series/merge';
+import { findSplitLikeJumps, type Jump } from './series/splits';
+import { SymbolNamer } from './symbolNames';
+import type { Tally } from './tally';
+
+export interface WorkerSetup {
+  dataDir: string;
+  options: ImportOptions;
+  listings: Record<string, Listing>;
+  now: number;
+}
+
+/** One file's candles for one series, written to the archive's folder and not yet listed. */
+export interface Piece {
+  label: string;
+  symbolId: string;
+  timeframe: StoredTimeframe;
+  series: StoredSeries;
+  jumps: Jump[];
+}
+
+export type Staged = { pieces: Piece[]; tally: Tally } | Refused;
+
+export interface JoinTask {
+  stored: StoredSeries | undefined;
+  /** Of one symbol and timeframe, in the order in which to merge them. */
+  pieces: Piece[];
+}
+
+export interface Joined {
+  series: StoredSeries | undefined;
+  accepted: Piece[];
+  refused: Refused[];
+  scales: number[];
+}
+
+const { dataDir, options, listings, now } = workerData as WorkerSetup;
+const namer = new SymbolNamer(catalogueWith(listings), options);
+
+async function store(
+  candles: CandleColumns,
+  symbolId: string,
+  timeframe: StoredTimeframe,
+): Promise<StoredSeries> {
+  return { ...summarise(candles, kindOf(symbolId), timeframe), ...(await writeSeriesFile(dataDir, candles)) };
+}
+
+export async function stage(source: Source): Promise<Staged> {
+  const { label } = source;
+  try {
+    const { series, tally } = readPrices(await readText(source), source, { options, namer, now });
+    const pieces: Piece[] = [];
+    for (const { symbolId, timeframe, candles } of series) {
+      const jumps = kindOf(symbolId) === 'stock' ? findSplitLikeJumps(candles) : [];
+      pieces.push({ label, symbolId, timeframe, jumps, series: await store(candles, symbolId, timeframe) });
+    }
+    return { pieces, tally };
+  } catch (error) {
+    if (error instanceof BadFile) return { label, cause: error.message };
+    throw error;
+  }
+}
+
+export async function join({ stored, pieces }: JoinTask): Promise<Joined> {
+  const { symbolId, timeframe } = pieces[0];
+  const name = `${symbolId} ${timeframe}`;
+  const joined: Joined = { series: stored, accepted: [], refused: [], scales: [] };
+  let before: CandleColumns | undefined;
+  try {
+    before = stored && (await readSeriesFile(dataDir, stored, name));
+  } catch (error) {
+    if (!(error instanceof DamagedSeries)) throw error;
+    if (!options.replace)
+      return { ...joined, refused: pieces.map(({ label }) => ({ label, cause: error.message })) };
+  }
+
+  let candles = options.replace ? undefined : before;
+  for (const piece of pieces) {
+    const incoming = await readSeriesFile(dataDir, piece.series, name);
+    try {
+      const merged = candles ? merge(candles, incoming, kindOf(symbolId)) : { candles: incoming, scale: 1 };
+      candles = merged.candles;
+      joined.accepted.push(piece);
+      if (merged.scale !== 1) joined.scales.push(merged.scale);
+    } catch (error) {
+      if (!(error instanceof BadFile)) throw error;
+      joined.refused.push({ label: piece.label, cause: `${name}: ${error.message}` });
+    }
+  }
+  if (!candles || (before && sameCandles(before, candles))) return { ...joined, scales: [] };
+  return { ...joined, series: await store(candles, symbolId, timeframe) };
+}

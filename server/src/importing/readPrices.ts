@@ -1,0 +1,74 @@
+// The whole way from a file's text to candles, with no files or threads involved.
+import { tickerOf } from '@echoes/core';
+import { kindOf } from '../archive/assemble';
+import type { StoredTimeframe } from '../archive/timeframes';
+import type { CandleColumns } from '../archive/types';
+import { BadFile } from './badFile';
+import type { Source } from './files/sources';
+import type { ImportOptions } from './options';
+import { FIELD, type RowList } from './reading/rowList';
+import { readTable } from './reading/table';
+import { toCandleColumns } from './series/candles';
+import { timeframeOf } from './series/spacing';
+import type { SymbolNamer } from './symbolNames';
+import { emptyTally, type Tally } from './tally';
+
+export interface ReadSeries {
+  symbolId: string;
+  timeframe: StoredTimeframe;
+  candles: CandleColumns;
+}
+
+export interface ReadContext {
+  options: ImportOptions;
+  namer: SymbolNamer;
+  /** Candles that end after this time are still open. */
+  now: number;
+}
+
+export function readPrices(
+  text: string,
+  source: Pick<Source, 'stem' | 'folders'>,
+  { options, namer, now }: ReadContext,
+): { series: ReadSeries[]; tally: Tally } {
+  const tally = emptyTally();
+  const instruments = chosen([...readTable(text, options, tally)], namer, options);
+  if (instruments.length === 0) throw new BadFile('it has no row with a date.');
+
+  // A file has one timeframe, which its longest series shows best.
+  const [, longest] = instruments.reduce((a, b) => (b[1].count > a[1].count ? b : a));
+  const names = [source.stem, ...source.folders.slice(0, 2)];
+  const timeframe = timeframeOf(longest.column(FIELD.wall), names, options.timeframe);
+
+  const series = instruments.flatMap(([label, rows]) => {
+    const symbolId = namer.symbolId(source, label, rows.get(0, FIELD.line));
+    try {
+      if (rows !== longest) timeframeOf(rows.column(FIELD.wall), names, timeframe);
+      const candles = toCandleColumns(
+        rows,
+        { kind: kindOf(symbolId), timeframe, zone: options.zone, now },
+        tally,
+      );
+      return candles.t.length > 0 ? [{ symbolId, timeframe, candles }] : [];
+    } catch (error) {
+      if (error instanceof BadFile && instruments.length > 1)
+        error.message = `${tickerOf(symbolId)}: ${error.message}`;
+      throw error;
+    }
+  });
+  if (series.length === 0 && tally.stillOpen === 0) throw new BadFile('no row has a positive close.');
+  return { series, tally };
+}
+
+function chosen(
+  all: [string, RowList][],
+  namer: SymbolNamer,
+  { ticker }: ImportOptions,
+): [string, RowList][] {
+  if (ticker === undefined || all.length <= 1) return all;
+  const picked = all.filter(([label]) => namer.isChosen(label));
+  if (picked.length > 0) return picked;
+  throw new BadFile(
+    `it holds ${all.length} tickers and ${ticker} is not among them. Leave out --ticker to import them all.`,
+  );
+}

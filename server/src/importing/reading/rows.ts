@@ -1,0 +1,65 @@
+import Papa from 'papaparse';
+import { BadFile } from '../badFile';
+import { MAX_LINE_LENGTH } from '../files/limits';
+
+export const DELIMITERS = [',', ';', '\t', '|'] as const;
+
+/** Returning true ends the walk. `line` counts from 1. */
+export type RowVisitor = (cells: string[], line: number) => boolean | void;
+
+const FIRST_BLOCK = 1024;
+
+export function withPlainLineEnds(text: string): string {
+  return text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
+}
+
+/** Parses block by block, so that a look at the first rows is cheap and a large file's cells never pile up. */
+export function eachRow(text: string, delimiter: string, visit: RowVisitor): void {
+  let line = 1;
+  for (
+    let start = 0, size = FIRST_BLOCK;
+    start < text.length;
+    size = Math.min(2 * size, MAX_LINE_LENGTH + 1)
+  ) {
+    const block = text.slice(start, start + size);
+    const more = start + size < text.length;
+    const parser = new Papa.Parser({ delimiter, newline: '\n' });
+    const { data, errors, meta } = parser.parse(block, 0, more) as Papa.ParseResult<string[]>;
+    const quotes = block.includes('"');
+    if (data.length === 0 && size > MAX_LINE_LENGTH) {
+      const hint = quotes ? ', or a quote is not closed' : '';
+      throw new BadFile(`it is longer than the limit of ${MAX_LINE_LENGTH} characters${hint}.`, line);
+    }
+    const brokenRow = errors.at(0)?.row;
+    for (let row = 0; row < data.length; row++) {
+      if (row === brokenRow) throw new BadFile('a quote is not closed where its cell ends.', line);
+      if (visit(data[row], line)) return;
+      line += quotes ? data[row].join('').split('\n').length : 1;
+    }
+    start += more ? meta.cursor : size;
+  }
+}
+
+export interface Row {
+  cells: string[];
+  line: number;
+}
+
+export function isBlank(cells: readonly string[]): boolean {
+  return cells.every((cell) => cell.trim() === '');
+}
+
+/** The first rows that are not blank, with trimmed cells, and the fault that cut them short, if any. */
+export function firstRows(text: string, delimiter: string, count: number): { rows: Row[]; fault?: BadFile } {
+  const rows: Row[] = [];
+  try {
+    eachRow(text, delimiter, (cells, line) => {
+      if (!isBlank(cells)) rows.push({ cells: cells.map((cell) => cell.trim()), line });
+      return rows.length === count;
+    });
+  } catch (fault) {
+    if (fault instanceof BadFile) return { rows, fault };
+    throw fault;
+  }
+  return { rows };
+}

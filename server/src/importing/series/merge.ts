@@ -1,0 +1,137 @@
+// Joins a file's candles to a stored series, provided that they are the same instrument.
+import { DAY_MS, mean, quartiles, zScores, type SymbolKind } from '@echoes/core';
+import { COLUMN_NAMES, makeColumns, sliceColumns } from '../../archive/columns';
+import type { CandleColumns } from '../../archive/types';
+import { timeText } from '../../archive/timeText';
+import { BadFile } from '../badFile';
+
+const MIN_SHARED = 5;
+/** Two vendors of one share agree at 0.99, while different companies reach 0.91. */
+const MIN_CORRELATION = 0.97;
+/** A three-for-two split, give or take that day's move. */
+const SPLIT_SIZED = 1.4;
+const BREAK_GAP_MS = 14 * DAY_MS;
+/** Closer than this, two prices differ only by the rounding of their files. */
+const SAME_PRICE = 1e-6;
+
+export interface Merged {
+  candles: CandleColumns;
+  /** What the series that ends earlier was multiplied by. */
+  scale: number;
+}
+
+/** The closes of both series at each time that they share. */
+interface Shared {
+  times: number[];
+  earlier: number[];
+  later: number[];
+}
+
+export function merge(stored: CandleColumns, incoming: CandleColumns, kind: SymbolKind): Merged {
+  const incomingWins = lastTime(incoming) >= lastTime(stored);
+  const [earlier, later] = incomingWins ? [stored, incoming] : [incoming, stored];
+  const shared = sharedCloses(earlier, later);
+  // Each side's last candle was often still open when it was saved.
+  const settled = shared.times.length - (shared.times.at(-1) === lastTime(earlier) ? 1 : 0);
+  if (settled < MIN_SHARED) {
+    checkJoin(earlier, later, shared, kind);
+    return { candles: union(earlier, later, 1), scale: 1 };
+  }
+  const [before, after] = [shared.earlier.slice(0, settled), shared.later.slice(0, settled)];
+  const ratios = after.map((close, i) => close / before[i]);
+  checkSameInstrument(before, after, ratios);
+  // The median, so that one corrected close at the join rescales nothing.
+  const ratio = quartiles(ratios.slice(0, MIN_SHARED)).median;
+  const scale = Math.abs(ratio - 1) < SAME_PRICE ? 1 : ratio;
+  const candles = union(earlier, later, scale);
+  return { candles, scale: candles.t.length > later.t.length ? scale : 1 };
+}
+
+function lastTime({ t }: CandleColumns): number {
+  return t[t.length - 1];
+}
+
+function sharedCloses(earlier: CandleColumns, later: CandleColumns): Shared {
+  const shared: Shared = { times: [], earlier: [], later: [] };
+  for (let i = 0, j = 0; i < earlier.t.length; i++) {
+    while (later.t[j] < earlier.t[i]) j++;
+    if (later.t[j] !== earlier.t[i]) continue;
+    shared.times.push(earlier.t[i]);
+    shared.earlier.push(earlier.c[i]);
+    shared.later.push(later.c[j]);
+  }
+  return shared;
+}
+
+function checkSameInstrument(before: number[], after: number[], ratios: number[]): void {
+  // In a short overlap one corrected close can sink the correlation, and flat closes have none.
+  const middle = quartiles(ratios.slice(0, MIN_SHARED)).median;
+  if (ratios.filter((ratio) => Math.abs(ratio / middle - 1) < SAME_PRICE).length >= 0.8 * ratios.length)
+    return;
+  const [left, right] = [before, after].map((closes) =>
+    zScores(closes.slice(1).map((close, i) => close / closes[i])),
+  );
+  const correlation = mean(left.map((score, i) => score * right[i]));
+  if (correlation >= MIN_CORRELATION) return;
+  throw new BadFile(
+    `it looks like another instrument: over ${ratios.length} shared candles its returns correlate with the ` +
+      `stored ones at ${(Math.floor(correlation * 100) / 100).toFixed(2)}, below ${MIN_CORRELATION}. ` +
+      'Give it its own --ticker, or overwrite the stored series with --replace.',
+  );
+}
+
+/** Too few shared candles to rescale by, so the prices must already meet. */
+function checkJoin(earlier: CandleColumns, later: CandleColumns, shared: Shared, kind: SymbolKind): void {
+  const check = (from: number, to: number, time: number): void => {
+    if (Math.max(to / from, from / to) < SPLIT_SIZED) return;
+    throw new BadFile(
+      `where it meets the stored prices, on ${timeText(time, '1d')}, the close jumps from ${from} to ${to}, as after ` +
+        `a split. Import a file that overlaps them by ${MIN_SHARED + 1} candles or more, or use --replace.`,
+    );
+  };
+  if (shared.times.length > 0) return check(shared.earlier[0], shared.later[0], shared.times[0]);
+  for (let i = 0, j = 0; i < earlier.t.length; i++) {
+    while (later.t[j] < earlier.t[i]) j++;
+    if (earlier.t[i + 1] < later.t[j]) continue;
+    // Coins do not split, and no match reaches across so long a gap.
+    if (kind === 'stock' || later.t[j] - earlier.t[i] <= BREAK_GAP_MS)
+      check(earlier.c[i], later.c[j], later.t[j]);
+  }
+}
+
+/** Every time of either series. On a shared one, `later` wins. */
+function union(earlier: CandleColumns, later: CandleColumns, scale: number): CandleColumns {
+  const all = makeColumns(() => new Float64Array(earlier.t.length + later.t.length));
+  let count = 0;
+  const copy = (from: CandleColumns, start: number, end: number, factor: number): void => {
+    for (const name of COLUMN_NAMES) {
+      const run = from[name].subarray(start, end);
+      all[name].set(
+        factor === 1 || name === 't' || name === 'v' ? run : run.map((price) => price * factor),
+        count,
+      );
+    }
+    count += end - start;
+  };
+  for (let i = 0, j = 0; j < later.t.length;) {
+    const [earlierStart, laterStart] = [i, j];
+    while (earlier.t[i] < later.t[j]) i++;
+    copy(earlier, earlierStart, i, scale);
+    for (; j < later.t.length && !(earlier.t[i] < later.t[j]); j++) if (earlier.t[i] === later.t[j]) i++;
+    copy(later, laterStart, j, 1);
+  }
+  return sliceColumns(all, 0, count);
+}
+
+/** Rescaling there and back moves a price in its last digits, which is no change. */
+export function sameCandles(a: CandleColumns, b: CandleColumns): boolean {
+  if (a.t.length !== b.t.length) return false;
+  return COLUMN_NAMES.every((name) => {
+    const [left, right] = [a[name], b[name]];
+    const slack = name === 't' ? 0 : 1e-12;
+    for (let i = 0; i < left.length; i++) {
+      if (!Object.is(left[i], right[i]) && !(Math.abs(left[i] - right[i]) <= slack * left[i])) return false;
+    }
+    return true;
+  });
+}

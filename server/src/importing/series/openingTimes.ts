@@ -1,0 +1,65 @@
+// Turns times as written into candles' opening times.
+import { tzOffset } from '@date-fns/tz/tzOffset';
+import { DAY_MS, HOUR_MS } from '@echoes/core';
+import { floorTo } from '../../archive/timeframes';
+import { BadFile } from '../badFile';
+
+/** Minutes; NaN for a zone that does not exist. */
+export function zoneOffset(zone: string, time: number): number {
+  return /^[+-]\d\d:?\d\d$|^[a-z][\w/]*(-[a-z][\w/-]*)?$|^Etc\/GMT[+-]\d+$/i.test(zone)
+    ? tzOffset(zone, new Date(time))
+    : NaN;
+}
+
+/** Asks for the offset only where it differs between the two ends of a day. */
+function offsetsIn(zone: string): (time: number) => number {
+  const byDay = new Map<number, number>();
+  const atMidnight = (day: number): number => {
+    if (!byDay.has(day)) byDay.set(day, zoneOffset(zone, day));
+    return byDay.get(day) as number;
+  };
+  return (time) => {
+    const day = floorTo(time, DAY_MS);
+    return 60_000 * (atMidnight(day) === atMidnight(day + DAY_MS) ? atMidnight(day) : zoneOffset(zone, time));
+  };
+}
+
+/** Midnight UTC of each date as written. A zone moves only times in UTC, which write no local date. */
+export function tradingDates(walls: Float64Array, offsets: Float64Array, zone?: string): Float64Array {
+  const offsetAt = zone === undefined ? undefined : offsetsIn(zone);
+  return walls.map((wall, i) => {
+    const local = offsetAt && offsets[i] === 0 && wall % DAY_MS !== 0;
+    return floorTo(local ? wall + offsetAt(wall) : wall, DAY_MS);
+  });
+}
+
+/** A market east of Greenwich begins its day on UTC's evening before, which puts its week on Sunday to Thursday. */
+export function checkWeekdays(walls: Float64Array, offsets: Float64Array): void {
+  const weekdays = new Array<number>(7).fill(0);
+  for (let i = 0; i < walls.length; i++) {
+    if (offsets[i] !== 0 || walls[i] - floorTo(walls[i], DAY_MS) < 11 * HOUR_MS) return;
+    weekdays[new Date(walls[i]).getUTCDay()]++;
+  }
+  if (weekdays[0] > 0 && weekdays[5] === 0) {
+    throw new BadFile(
+      "in UTC its days fall on Sundays and not on Fridays. Give the market's zone with --zone.",
+    );
+  }
+}
+
+export function instants(walls: Float64Array, offsets: Float64Array, zone?: string): Float64Array {
+  if (zone === undefined) return walls.map((wall, i) => wall - (offsets[i] || 0));
+  const offsetAt = offsetsIn(zone);
+  const newestFirst = walls[0] > walls[walls.length - 1];
+  const seenOnce = new Set<number>();
+  return walls.map((wall, i) => {
+    if (!Number.isNaN(offsets[i])) return wall - offsets[i];
+    const readings = [offsetAt(wall - DAY_MS), offsetAt(wall + DAY_MS)].map((offset) => wall - offset);
+    const [earlier, later] = readings.filter((time) => time + offsetAt(time) === wall);
+    if (later === undefined || earlier === later) return earlier ?? readings[0];
+    // When the clocks go back, an hour is written twice.
+    const again = seenOnce.has(wall);
+    seenOnce.add(wall);
+    return again === newestFirst ? earlier : later;
+  });
+}

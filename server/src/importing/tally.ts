@@ -1,0 +1,25 @@
+/** What can happen to a row short of refusing its file, in the words of the report. */
+export const ROW_NOTES = {
+  notPrices: 'skipped: not a price row',
+  noClose: 'skipped: no positive close',
+  repeated: 'skipped: a later row has the same time',
+  stillOpen: 'skipped: the candle has not closed',
+  noOpen: 'repaired: a missing open became the close',
+  range: 'repaired: high or low did not span the prices',
+  noAdjustment: 'repaired: a missing adjusted close was worked out from its neighbour',
+  offGrid: 'folded: off the hourly grid',
+  rolledUp: 'rolled up into hours',
+} as const;
+
+export type RowNote = keyof typeof ROW_NOTES;
+export type Tally = Record<RowNote, number>;
+
+const NOTES = Object.keys(ROW_NOTES) as RowNote[];
+
+export function emptyTally(): Tally {
+  return Object.fromEntries(NOTES.map((note) => [note, 0])) as Tally;
+}
+
+export function addTally(total: Tally, part: Tally): void {
+  for (const note of NOTES) total[note] += part[note];
+}
