@@ -20,10 +20,11 @@ export const alertStrengthSchema = z.number().int().min(ALERT_STRENGTH.min).max(
 const instantSchema = z.iso.datetime({ offset: true });
 const tokenSchema = z.string().regex(/^[ -~]+$/, 'must be printable ASCII');
 
-export const idParamsSchema = z.object({ id: z.guid() });
+const idSchema = z.guid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
 
 export const alertSchema = z.object({
-  id: z.guid(),
+  id: idSchema,
   type: z.enum(['outcome', 'projection']),
   symbolId: symbolIdSchema,
   timeframe: timeframeSchema,
@@ -74,7 +75,7 @@ const projectionSchema = z.object({
 export type Projection = z.infer<typeof projectionSchema>;
 
 const firingSchema = z.object({
-  id: z.guid(),
+  id: idSchema,
   firedAt: instantSchema,
   alert: alertSchema.describe('As it was just after it fired.'),
   window: patternWindowSchema,

@@ -6,6 +6,23 @@ import type { Archive } from './types';
 
 const POLL_MS = 250;
 
+function manifestStamp(dataDir: string): Promise<string> {
+  return stat(manifestPath(dataDir)).then(
+    ({ ino, mtimeMs, size }) => `${ino} ${mtimeMs} ${size}`,
+    () => 'absent',
+  );
+}
+
+/** Makes a quick test of whether an archive is the one that the folder holds at this moment. */
+export function latestCheck(dataDir: string): (archive: Archive) => Promise<boolean> {
+  let latest = { stamp: '', generation: '' };
+  return async ({ generation }) => {
+    const stamp = await manifestStamp(dataDir);
+    if (stamp !== latest.stamp) latest = { stamp, generation: (await openArchive(dataDir)).generation };
+    return generation === latest.generation;
+  };
+}
+
 /**
  * Calls `onChange` with each new generation, and waits for it before looking again. When opening or
  * `onChange` fails, `onError` hears of it once, and the next manifest gets a new try. It polls, since file
@@ -22,10 +39,7 @@ export function watchArchive(
   let seen: string | undefined;
 
   const look = async (): Promise<void> => {
-    const stamp = await stat(manifestPath(dataDir)).then(
-      ({ ino, mtimeMs, size }) => `${ino} ${mtimeMs} ${size}`,
-      () => 'absent',
-    );
+    const stamp = await manifestStamp(dataDir);
     if (stamp === seen) return;
     seen = stamp;
     const archive = await openArchive(dataDir);

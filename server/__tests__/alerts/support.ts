@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { DAY_MS, type Alert, type AlertEvent, type PatternWindow } from '@echoes/core';
+import pg from 'pg';
+import { expect, vi } from 'vitest';
+import { runEchoes, scratchFolder } from '../../../testing/product';
+
+/** Set by `npm run test:postgres`. Without it the tests run on PGlite. */
+export const POSTGRES = process.env.TEST_DATABASE_URL;
+
+/** The settings of a server that shares nothing with another test's. */
+export async function freshSettings() {
+  const DATA_DIR = scratchFolder();
+  if (!POSTGRES) return { DATA_DIR, DATABASE_URL: '', RATE_LIMIT: '0', SEARCH_THREADS: '1' };
+  const url = new URL(POSTGRES);
+  url.pathname = `test_${randomUUID().replaceAll('-', '')}`;
+  const admin = new pg.Client(POSTGRES);
+  await admin.connect();
+  await admin.query(`create database ${url.pathname.slice(1)}`);
+  await admin.end();
+  return { DATA_DIR, DATABASE_URL: url.href, RATE_LIMIT: '0', SEARCH_THREADS: '1' };
+}
+export type TestSettings = Awaited<ReturnType<typeof freshSettings>>;
+
+export function locationOf({ DATA_DIR, DATABASE_URL }: TestSettings) {
+  return { dataDir: DATA_DIR, databaseUrl: DATABASE_URL || undefined };
+}
+
+export function eventually<T>(check: () => Promise<T> | T): Promise<T> {
+  return vi.waitFor(check, { timeout: 45_000, interval: 50 });
+}
+
+export const dayT = (day: number) => Date.UTC(2015, 0, 1) + day * DAY_MS;
+
+/** A wave on a slope steep enough that every 20 days end higher: each window has 20 close echoes that rose. */
+export const risingClose = (day: number) =>
+  10 * Math.exp(0.004 * day + 0.03 * Math.sin((day * Math.PI) / 25));
+
+export const RISE = { symbolId: 'crypto:RISE', timeframe: '1d' } as const;
+
+export function windowEnding(day: number, change: Partial<PatternWindow> = {}): PatternWindow {
+  return { ...RISE, startT: dayT(day - 39), endT: dayT(day), length: 40, horizon: 10, ...change };
+}
+
+/** Imports a coin's days from 0 to `lastDay`. */
+export async function importDays(
+  settings: TestSettings,
+  lastDay: number,
+  ticker = 'RISE',
+  close = risingClose,
+) {
+  const rows = Array.from({ length: lastDay + 1 }, (_, day) =>
+    [new Date(dayT(day)).toISOString().slice(0, 10), ...Array(4).fill(close(day)), 1].join(),
+  );
+  const file = join(scratchFolder(), `${ticker}.csv`);
+  writeFileSync(file, ['Date,Open,High,Low,Close,Volume', ...rows].join('\n'));
+  expect(await runEchoes(['import', file, '--kind', 'crypto'], settings)).toMatchObject({ exitCode: 0 });
+}
+
+/** A phone with its own installId. `server` is asked at each call, so a test may restart it. */
+export function phone(server: () => { url: string }, installId: string = randomUUID()) {
+  async function call(method: string, path: string, body?: unknown) {
+    const response = await fetch(server().url + path, {
+      method,
+      headers: {
+        'x-install-id': installId,
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+      },
+      body: JSON.stringify(body),
+    });
+    const text = await response.text();
+    return { status: response.status, headers: response.headers, body: text && JSON.parse(text) };
+  }
+  async function ok(method: string, path: string, body?: unknown) {
+    const answer = await call(method, path, body);
+    expect(answer.status, JSON.stringify(answer.body)).toBeLessThan(300);
+    return answer.body;
+  }
+  const events = async (): Promise<AlertEvent[]> => (await ok('GET', '/events')).events;
+  return {
+    installId,
+    call,
+    ok,
+    events,
+    save: (body: Partial<Alert>): Promise<Alert> => ok('PUT', `/alerts/${body.id ?? randomUUID()}`, body),
+    alerts: async (): Promise<Alert[]> => (await ok('GET', '/alerts')).alerts,
+    nextEvent: () =>
+      eventually(async () => {
+        const inbox = await events();
+        expect(inbox).toHaveLength(1);
+        return inbox[0];
+      }),
+  };
+}
+
+export async function searchStarter(caller: ReturnType<typeof phone>) {
+  const { candles } = await caller.ok('GET', '/candles?symbolId=crypto:BTC&timeframe=1d&limit=40');
+  const window = windowEnding(0, { symbolId: 'crypto:BTC', startT: candles[0].t, endT: candles[39].t });
+  expect((await caller.ok('POST', '/match', window)).matches).not.toEqual([]);
+}

@@ -1,0 +1,30 @@
+import { mayHoldData, type DatabaseLocation } from '../db/location';
+import type { Market } from '../market/market';
+import type { AlertService } from './service';
+
+/** Loads the database and its libraries only when there is something to store or to judge. */
+export class Alerts {
+  private service: Promise<AlertService> | undefined;
+
+  constructor(
+    private readonly location: DatabaseLocation,
+    private readonly market: Market,
+    private readonly warn: (message: string) => void,
+  ) {}
+
+  open(): Promise<AlertService> {
+    this.service ??= import('./service').then(
+      ({ AlertService }) => new AlertService(this.location, this.market, this.warn),
+    );
+    return this.service;
+  }
+
+  /** Undefined while nothing has ever been stored. */
+  async openIfUsed(): Promise<AlertService | undefined> {
+    return this.service ?? (mayHoldData(this.location) ? this.open() : undefined);
+  }
+
+  async close(): Promise<void> {
+    await (await this.service)?.close();
+  }
+}

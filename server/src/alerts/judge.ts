@@ -1,0 +1,150 @@
+import { createHash } from 'node:crypto';
+import {
+  percentChange,
+  shouldFire,
+  type AlertEvent,
+  type PatternWindow,
+  type SeriesQuery,
+} from '@echoes/core';
+import { and, eq, lt, min, sql, type SQL } from 'drizzle-orm';
+import type { Archive } from '../archive/types';
+import type { Database, Tables } from '../db/database';
+import { alerts, events, type AlertRow } from '../db/schema';
+import type { Market } from '../market/market';
+import { isDue, newestCandleTime, projectNewest } from './prices';
+import { toAlert } from './rows';
+
+/** The alerts of one type on one series, which are judged together. It names no device. */
+export type AlertGroup = SeriesQuery & Pick<AlertRow, 'type'>;
+
+type Finding<Event = AlertEvent> = Event extends unknown ? Omit<Event, 'id' | 'firedAt' | 'alert'> : never;
+type Verdict = Finding | 'waiting' | 'expired';
+type Rule = (row: AlertRow, now: number) => Verdict;
+
+/** Alerts per transaction, which keeps the database free for requests in between. */
+const BATCH = 250;
+
+const FIRED: Record<AlertRow['type'], Partial<AlertRow>> = {
+  projection: {},
+  outcome: { state: 'triggered', active: false },
+};
+
+/** The same firing always gets the same id, so a device knows it even from a server that lost its records. */
+function eventId(alertId: string, { symbolId, timeframe, endT, horizon }: PatternWindow): string {
+  return createHash('sha256')
+    .update([alertId, symbolId, timeframe, endT, horizon].join())
+    .digest('hex')
+    .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+}
+
+async function change(tables: Tables, rows: AlertRow[], values: Partial<AlertRow>): Promise<void> {
+  if (rows.length === 0) return;
+  const deviceIds = sql.param(rows.map((row) => row.deviceId));
+  const ids = sql.param(rows.map((row) => row.id));
+  await tables
+    .update(alerts)
+    .set(values)
+    .where(
+      sql`(${alerts.deviceId}, ${alerts.id}) in (select * from unnest(${deviceIds}::text[], ${ids}::uuid[]))`,
+    );
+}
+
+/** Records each row's verdict and the candle it was judged on, in the caller's transaction. */
+async function record(tables: Tables, rows: AlertRow[], rule: Rule, judgedT?: number): Promise<void> {
+  const now = Date.now();
+  const sorted: Record<'waiting' | 'expired' | 'fired', AlertRow[]> = { waiting: [], expired: [], fired: [] };
+  const firing = { ...FIRED[rows[0].type], lastFiredAt: now };
+  const fired: (typeof events.$inferInsert)[] = [];
+  for (const row of rows) {
+    const verdict = rule(row, now);
+    sorted[typeof verdict === 'string' ? verdict : 'fired'].push(row);
+    if (typeof verdict === 'string') continue;
+    const id = eventId(row.id, verdict.window);
+    const alert = toAlert({ ...row, ...firing }, now);
+    const body = { ...verdict, id, firedAt: new Date(now).toISOString(), alert };
+    fired.push({ deviceId: row.deviceId, id, alertId: row.id, firedAt: now, body });
+  }
+  await change(tables, sorted.waiting, { judgedT });
+  await change(tables, sorted.expired, { state: 'expired', active: false });
+  await change(tables, sorted.fired, { ...firing, judgedT });
+  if (fired.length > 0) await tables.insert(events).values(fired).onConflictDoNothing();
+}
+
+/** Judges each alert once per newest candle, however often and by however many servers it is asked to. */
+export class Judge {
+  constructor(
+    private readonly database: Database,
+    private readonly market: Market,
+    /** Whether no later import has been published. */
+    private readonly isLatest: (archive: Archive) => Promise<boolean>,
+  ) {}
+
+  /** False while this server has yet to switch to the newest prices. */
+  isReady(): Promise<boolean> {
+    return this.isLatest(this.market.archive);
+  }
+
+  async dueGroups(): Promise<AlertGroup[]> {
+    const group = { symbolId: alerts.symbolId, timeframe: alerts.timeframe, type: alerts.type };
+    const watched = await this.database.use((tables) =>
+      tables
+        .select({ group, judgedT: min(alerts.judgedT) })
+        .from(alerts)
+        .where(eq(alerts.active, true))
+        .groupBy(...Object.values(group)),
+    );
+    return watched
+      .filter(({ group, judgedT }) => isDue(this.market.archive, { ...group, judgedT: Number(judgedT) }))
+      .map(({ group }) => group);
+  }
+
+  async judge(group: AlertGroup): Promise<void> {
+    const { archive } = this.market;
+    const lastT = newestCandleTime(archive, group);
+    const due = and(
+      eq(alerts.active, true),
+      eq(alerts.symbolId, group.symbolId),
+      eq(alerts.timeframe, group.timeframe),
+      eq(alerts.type, group.type),
+      lastT === undefined ? undefined : lt(alerts.judgedT, lastT),
+    );
+    if ((await this.database.use(async (tables) => tables.$count(alerts, due))) === 0) return;
+    const rule: Rule = lastT === undefined ? () => 'expired' : await this.ruleFor(group, archive);
+    let judged: number;
+    do {
+      judged = await this.database.transaction(async (tables) => {
+        const rows = await this.lockBatch(tables, due);
+        // Asked with the rows in hand: none of them can then stem from prices that this server has not seen.
+        if (rows.length === 0 || !(await this.isLatest(archive))) return 0;
+        await record(tables, rows, rule, lastT);
+        return rows.length;
+      });
+    } while (judged === BATCH);
+  }
+
+  /** Whoever waits for these locks finds the rows no longer due. Deletion locks in the same order. */
+  private lockBatch(tables: Tables, due: SQL | undefined): Promise<AlertRow[]> {
+    return tables
+      .select()
+      .from(alerts)
+      .where(due)
+      .orderBy(alerts.deviceId, alerts.id)
+      .limit(BATCH)
+      .for('update');
+  }
+
+  private async ruleFor({ type, symbolId, timeframe }: AlertGroup, archive: Archive): Promise<Rule> {
+    if (type === 'projection') {
+      const projection = await projectNewest(this.market, { symbolId, timeframe });
+      return (row, now) =>
+        projection && shouldFire(toAlert(row, now), projection, now) ? { type, ...projection } : 'waiting';
+    }
+    const { t, c } = await archive.readSeries(symbolId, timeframe);
+    return ({ window }) => {
+      const end = window ? t.lastIndexOf(window.endT) : -1;
+      if (!window || end < 0) return 'expired';
+      if (end + window.horizon >= t.length) return 'waiting';
+      return { type, window, realisedMovePct: percentChange(c[end], c[end + window.horizon]) };
+    };
+  }
+}
