@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { destination, pino, stdTimeFunctions } from 'pino';
+import { Alerts } from './alerts';
 import { openArchive, type Archive } from './archive';
 import { buildApp } from './http/app';
 import { listen, readCredentials, requireEncryption } from './http/transport';
@@ -22,7 +23,8 @@ export async function serve(settings: Settings, { unencrypted = false }): Promis
 
   const market = new Market(await indexArchive(await openArchive(settings.dataDir), settings.searchThreads));
   const webRoot = existsSync(distPath('web/index.html')) ? distPath('web') : undefined;
-  const app = await buildApp({ ...settings, market, log, https, webRoot });
+  const alerts = new Alerts(settings, market, (message) => log.warn(message));
+  const app = await buildApp({ ...settings, market, alerts, log, https, webRoot });
   const address = await listen(app, settings);
   const stopFollowing = followImports(market, settings, log);
 
@@ -30,11 +32,13 @@ export async function serve(settings: Settings, { unencrypted = false }): Promis
   const stopRequested = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   console.log(`Echoes is serving ${webRoot ? 'the app and its' : 'the'} API at ${address}`);
   console.log(describePrices(market.archive, settings.dataDir));
+  await alerts.openIfUsed();
   await stopRequested;
 
   stopFollowing();
   setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
   await app.close();
+  await alerts.close();
   await market.close();
 }
 

@@ -6,10 +6,12 @@ import helmet from '@fastify/helmet';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import type { Alerts } from '../alerts';
 import type { Market } from '../market/market';
 import type { Settings } from '../settings';
 import { limitRequests, requireInstallId } from './devices';
 import { BODY_LIMIT_KB, describeInvalid, sendError } from './errors';
+import { alertRoutes } from './routes/alerts';
 import { marketRoutes } from './routes/market';
 import { serveReference } from './routes/reference';
 import { webRoutes } from './routes/web';
@@ -17,6 +19,7 @@ import type { Credentials } from './transport';
 
 export interface AppOptions extends Pick<Settings, 'rateLimit' | 'proxies'> {
   market: Market;
+  alerts: Alerts;
   log?: FastifyBaseLogger;
   https?: Credentials;
   /** The folder of the web build, if there is one. */
@@ -87,7 +90,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
 }
 
 /** The calls that carry an installId. */
-async function deviceRoutes(api: FastifyInstance, { market, rateLimit }: AppOptions): Promise<void> {
+async function deviceRoutes(api: FastifyInstance, { market, alerts, rateLimit }: AppOptions): Promise<void> {
   requireInstallId(api);
   if (rateLimit > 0) await limitRequests(api, rateLimit);
   // Prices are digits, which the higher levels shrink little further at several times the cost.
@@ -98,4 +101,5 @@ async function deviceRoutes(api: FastifyInstance, { market, rateLimit }: AppOpti
     zlibOptions: { level: 1 },
   });
   await api.register(marketRoutes, { market });
+  await api.register(alertRoutes, { alerts });
 }
