@@ -1,0 +1,102 @@
+import type { Match, Timeframe, TodayMatch } from '@echoes/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Label, toneOfMove } from '@/components/ui/Label';
+import { Tappable } from '@/components/ui/Tappable';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/usePalette';
+import { formatDateRange, formatMove, formatSignedPct, formatSimilarity } from '@/lib/format';
+import { Sparkline } from './Sparkline';
+
+export interface RowLayout {
+  rank: number;
+  sparkline: number;
+  figures: number;
+  /** With little room for its text, a row puts its picture and figures on a second line. */
+  stacked: boolean;
+}
+
+export function rowLayout(width: number, textScale: number): RowLayout {
+  const [rank, figures] = [18 * textScale, 56 * textScale];
+  const room = width - 2 * SPACE.md - 3 * SPACE.sm - rank - figures;
+  const stacked = room - 72 < 100 * textScale;
+  const sparkline = stacked ? room + SPACE.sm : Math.max(72, Math.min(200, room - 168 * textScale));
+  return { rank, sparkline, figures, stacked };
+}
+
+interface MatchRowProps {
+  match: Match | TodayMatch;
+  rank: number;
+  shape: readonly number[];
+  timeframe: Timeframe;
+  layout: RowLayout;
+  onPress: () => void;
+}
+
+export function MatchRow({ match, rank, shape, timeframe, layout, onPress }: MatchRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { ticker, name, forwardReturnPct: move } = match;
+  const dates = formatDateRange(match.startT, match.endT, timeframe);
+  const similarity = formatSimilarity(match.similarity);
+  const facts = { rank, ticker, dates, similarity };
+  const spoken =
+    move === null
+      ? t('matches.row', facts)
+      : t('matches.rowWithMove', { ...facts, move: formatSignedPct(move) });
+  return (
+    <Tappable aria-label={spoken} onPress={onPress} style={[styles.row, layout.stacked && styles.stacked]}>
+      <Label variant="caption" tone="softInk" figures style={{ minWidth: layout.rank }}>
+        {rank}
+      </Label>
+      <View style={layout.stacked ? { width: layout.sparkline + SPACE.sm + layout.figures } : styles.names}>
+        <Label variant="heading" numberOfLines={1}>
+          {ticker}
+          {name !== ticker && <Label variant="caption" tone="softInk">{`  ${name}`}</Label>}
+        </Label>
+        <Label variant="caption" tone="softInk">
+          {dates}
+        </Label>
+      </View>
+      <Sparkline match={match} shape={shape} width={layout.sparkline} />
+      <View style={[styles.figures, { minWidth: layout.figures }]}>
+        <Label strong figures>
+          {similarity}
+        </Label>
+        <View style={styles.track}>
+          <View style={[styles.bar, { width: `${match.similarity}%` }]} />
+        </View>
+        {move !== null && (
+          <Label variant="caption" strong figures tone={toneOfMove(move)}>
+            {formatMove(move)}
+          </Label>
+        )}
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      columnGap: SPACE.sm,
+      paddingHorizontal: SPACE.md,
+      paddingVertical: SPACE.sm,
+      borderTopWidth: 1,
+      borderTopColor: palette.hairline,
+    },
+    stacked: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+    names: { flex: 1 },
+    figures: { alignItems: 'flex-end' },
+    track: {
+      alignSelf: 'stretch',
+      marginBottom: SPACE.xs,
+      borderRadius: RADIUS.pill,
+      backgroundColor: palette.well,
+    },
+    bar: { height: 3, borderRadius: RADIUS.pill, backgroundColor: palette.echo },
+  }),
+);

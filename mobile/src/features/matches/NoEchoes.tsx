@@ -1,0 +1,28 @@
+import { MIN_SIMILARITY, type MatchFilters } from '@echoes/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Vacancy } from '@/components/ui/Vacancy';
+import type { SearchParams } from '@/constants/routes';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+
+const NO_FILTERS: MatchFilters = { scope: undefined, earlierOnly: undefined, similarSize: undefined };
+
+export function NoEchoes({ search }: { search: SearchParams }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { symbolId, timeframe, endT, length, horizon, scope = 'all', earlierOnly, similarSize } = search;
+  const filtered = scope !== 'all' || earlierOnly || similarSize;
+  const clear = { label: t('matches.filters.clear'), onPress: () => navigation.setParams(NO_FILTERS) };
+  const reframe = {
+    label: t('matches.reframe'),
+    onPress: () => navigation.popTo('Frame', { symbolId, timeframe, endT, length, horizon }),
+  };
+  return (
+    <Vacancy
+      glyph="search"
+      title={t('matches.none')}
+      hint={t(filtered ? 'matches.noneFilteredHint' : 'matches.noneHint', { floor: MIN_SIMILARITY })}
+      action={filtered ? clear : reframe}
+    />
+  );
+}

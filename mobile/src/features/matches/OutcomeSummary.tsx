@@ -1,0 +1,72 @@
+import type { Baseline, OutcomeStats, Searched } from '@echoes/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Label } from '@/components/ui/Label';
+import { Panel } from '@/components/ui/Panel';
+import { SPACE } from '@/constants/tokens';
+import { useTextScale } from '@/hooks/useTextScale';
+import { formatNumber, formatSignedPct, formatYears } from '@/lib/format';
+import { RiseCount } from './RiseCount';
+
+interface OutcomeSummaryProps {
+  stats: OutcomeStats;
+  baseline: Baseline;
+  horizon: number;
+  searched: Searched;
+  /** A small drawing of the shape that was searched for. */
+  picture?: ReactNode;
+}
+
+export function OutcomeSummary({
+  stats,
+  baseline,
+  horizon,
+  searched,
+  picture,
+}: OutcomeSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const textScale = useTextScale();
+  return (
+    <Panel>
+      <View style={styles.row}>
+        {picture}
+        <View style={[styles.words, { flexBasis: 140 * textScale }]}>
+          <RiseCount stats={stats} baseline={baseline} />
+          <Label variant="caption" tone="softInk">
+            {t('matches.median', { move: formatSignedPct(stats.medianMovePct), horizon })}
+          </Label>
+        </View>
+      </View>
+      <SearchedLine searched={searched} />
+    </Panel>
+  );
+}
+
+/** "Searched 563 symbols · 4.3M candles · 1962–2024" */
+export function SearchedLine({ searched }: { searched: Searched }): ReactElement {
+  const { t } = useTranslation();
+  const { symbols, candles, firstT, lastT } = searched;
+  return (
+    <Label variant="caption" tone="softInk">
+      {firstT === null || lastT === null
+        ? t('matches.searchedNothing')
+        : t('matches.searched', {
+            count: symbols,
+            candles: candles < 1e6 ? formatNumber(candles) : `${formatNumber(candles / 1e6, 1)}M`,
+            years: formatYears(firstT, lastT),
+          })}
+    </Label>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.md,
+    rowGap: SPACE.sm,
+  },
+  words: { flexGrow: 1, flexShrink: 1, gap: SPACE.hair },
+});

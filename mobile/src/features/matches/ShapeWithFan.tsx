@@ -1,0 +1,32 @@
+import type { Match } from '@echoes/core';
+import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { fitPrices } from '@/components/charts/scale';
+import { usePalette } from '@/hooks/usePalette';
+import { areaBetween, lineThrough, pointsOf, type Point } from './lines';
+import { fanOf, pricesFrom } from './paths';
+
+const [WIDTH, HEIGHT, INSET] = [84, 52, 2];
+
+/** The user's closes, and the band and median of what followed their top matches. */
+export function ShapeWithFan({ closes, matches }: { closes: number[]; matches: Match[] }): ReactElement {
+  const palette = usePalette();
+  const fan = fanOf(matches);
+  const [low, median, high] = [fan.p25, fan.median, fan.p75].map((moves) =>
+    pricesFrom(closes[closes.length - 1], moves),
+  );
+  const scale = fitPrices(Math.min(...closes, ...low), Math.max(...closes, ...high), INSET, HEIGHT - INSET);
+  const end = INSET + ((WIDTH - INSET) * (closes.length - 1)) / (closes.length + median.length - 2);
+  const after = (values: number[]): Point[] => pointsOf({ values, from: end, to: WIDTH }, scale);
+  return (
+    <Svg width={WIDTH} height={HEIGHT} fill="none" strokeLinejoin="round" aria-hidden>
+      <Path d={areaBetween(after(high), after(low))} fill={palette.echoWash} />
+      <Path d={lineThrough(after(median))} stroke={palette.softInk} strokeDasharray="2 2" />
+      <Path
+        d={lineThrough(pointsOf({ values: closes, from: INSET, to: end }, scale))}
+        stroke={palette.accentInk}
+        strokeWidth={1.6}
+      />
+    </Svg>
+  );
+}
