@@ -1,6 +1,74 @@
-import type { ReactElement } from 'react';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Awaited } from '@/components/screens/Awaited';
 import { Page } from '@/components/screens/Page';
+import { Bones } from '@/components/ui/Bones';
+import { Notice } from '@/components/ui/Notice';
+import type { SearchParams, StackRoutes } from '@/constants/routes';
+import { matchesQuery } from '@/hooks/queries/matches';
+import { windowCandlesQuery } from '@/hooks/queries/windowCandles';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { Findings, FramedSubject } from '@/lib/findings';
+import { NoEchoes } from '../matches/NoEchoes';
+import { SearchGate } from '../matches/SearchGate';
+import { EchoView } from './EchoView';
 
-export function EchoScreen(): ReactElement {
-  return <Page title="Echo">{null}</Page>;
+const SKELETON = [360, 64, 110, 64];
+
+export function EchoScreen({ route }: NativeStackScreenProps<StackRoutes, 'Echo'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SearchGate title={t('echo.untitled')} params={route.params}>
+      {(search) => <SearchedEcho search={search} matchId={route.params.matchId} />}
+    </SearchGate>
+  );
+}
+
+function SearchedEcho({ search, matchId }: { search: SearchParams; matchId?: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const matches = useQuery(matchesQuery(search));
+  const candles = useQuery(windowCandlesQuery(search));
+
+  const { symbolId, timeframe, startT, endT, length, horizon } = search;
+  const findings = useMemo((): Findings<FramedSubject> | undefined => {
+    if (!matches.data?.stats || !candles.data) return undefined;
+    const { stats, baseline, source } = matches.data;
+    const window = { symbolId, timeframe, startT, endT, length, horizon };
+    const subject = { kind: 'window' as const, window, candles: candles.data, source };
+    return { subject, matches: matches.data.matches, stats, baseline };
+  }, [matches.data, candles.data, symbolId, timeframe, startT, endT, length, horizon]);
+
+  if (!findings) {
+    const skeleton = <Bones heights={SKELETON} />;
+    return (
+      <Page title={t('echo.untitled')}>
+        <Awaited query={matches} skeleton={skeleton}>
+          {({ stats }) =>
+            stats ? (
+              <Awaited query={candles} skeleton={skeleton}>
+                {() => null}
+              </Awaited>
+            ) : (
+              <NoEchoes search={search} />
+            )
+          }
+        </Awaited>
+      </Page>
+    );
+  }
+
+  const missing = matchId !== undefined && !findings.matches.some(({ id }) => id === matchId);
+  return (
+    <EchoView
+      findings={findings}
+      initialMatchId={matchId}
+      sort={search.sort}
+      onMatchChange={({ id }) => navigation.setParams({ matchId: id })}
+      notice={missing && <Notice calm title={t('echo.missing')} hint={t('echo.missingHint')} />}
+      actions={() => <></>}
+    />
+  );
 }

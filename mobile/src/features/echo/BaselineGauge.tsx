@@ -1,0 +1,93 @@
+import type { Baseline, OutcomeStats } from '@echoes/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Label } from '@/components/ui/Label';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/usePalette';
+import { formatNumber } from '@/lib/format';
+import { RiseCount, riseCountText } from '../matches/RiseCount';
+import { Explained, QuestionMark } from './Explained';
+import { compareWithBaseline } from './readings';
+
+const DOT = 10;
+
+/** The share that rose as a dot, its 95% interval as a bar, and the usual share as a tick, from 0 to 100%. */
+export function BaselineGauge({
+  stats,
+  baseline,
+}: {
+  stats: OutcomeStats;
+  baseline: Baseline;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { lowPct, highPct, verdict, decimals } = compareWithBaseline(stats, baseline);
+  const [low, high, usual] = [lowPct, highPct, baseline.upPct ?? 0].map((share) =>
+    formatNumber(share, decimals),
+  );
+  const reading = t(`echo.interval.${verdict ?? 'alone'}`, { low, high, baseline: usual });
+  return (
+    <Explained
+      figure="baseline"
+      spoken={`${riseCountText(t, stats, baseline).join('')}. ${reading}`}
+      style={styles.card}
+    >
+      <View style={styles.heading}>
+        <View style={styles.words}>
+          <RiseCount stats={stats} baseline={baseline} />
+        </View>
+        <QuestionMark />
+      </View>
+      <View style={styles.gauge}>
+        <View style={styles.track} />
+        <View style={[styles.interval, { left: `${lowPct}%`, width: `${highPct - lowPct}%` }]} />
+        <View style={[styles.dot, { left: `${stats.upPct}%` }]} />
+        {baseline.upPct !== null && <View style={[styles.usual, { left: `${baseline.upPct}%` }]} />}
+      </View>
+      <Label variant="caption" tone="softInk">
+        {reading}
+      </Label>
+    </Explained>
+  );
+}
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    card: {
+      gap: SPACE.sm,
+      padding: SPACE.md,
+      borderRadius: RADIUS.card,
+      borderWidth: 1,
+      borderColor: palette.hairline,
+      backgroundColor: palette.card,
+    },
+    heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+    words: { flex: 1 },
+    gauge: { height: 18, justifyContent: 'center' },
+    track: { height: 4, borderRadius: RADIUS.pill, backgroundColor: palette.well },
+    interval: {
+      position: 'absolute',
+      height: DOT,
+      borderRadius: RADIUS.pill,
+      backgroundColor: palette.echo,
+      opacity: 0.35,
+    },
+    dot: {
+      position: 'absolute',
+      width: DOT,
+      height: DOT,
+      marginLeft: -DOT / 2,
+      borderRadius: RADIUS.pill,
+      backgroundColor: palette.echo,
+    },
+    usual: {
+      position: 'absolute',
+      top: 0,
+      bottom: 0,
+      width: 2,
+      marginLeft: -1,
+      backgroundColor: palette.ink,
+    },
+  }),
+);

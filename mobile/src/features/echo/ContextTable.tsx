@@ -1,0 +1,161 @@
+import { TOP_MATCHES, type Match, type Trend, type Volatility } from '@echoes/core';
+import type { TFunction } from 'i18next';
+import { memo, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Group } from '@/components/ui/Group';
+import { Label } from '@/components/ui/Label';
+import { Panel } from '@/components/ui/Panel';
+import type { Palette } from '@/constants/palette';
+import { SPACE } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/usePalette';
+import { useTextScale } from '@/hooks/useTextScale';
+import type { Findings } from '@/lib/findings';
+import { formatSignedPct } from '@/lib/format';
+import { Explained, QuestionMark } from './Explained';
+import { medianWindowMove, mostCommon, windowMove } from './readings';
+
+const ROWS = ['size', 'trend', 'volatility'] as const;
+type Row = (typeof ROWS)[number];
+
+interface Column {
+  title: string;
+  tone: keyof Palette;
+  values: Record<Row, string>;
+  notes?: Record<Row, string>;
+}
+
+interface Context {
+  trend: Trend | null;
+  volatility: Volatility | null;
+}
+
+function describe(
+  t: TFunction,
+  movePct: number,
+  { trend, volatility }: Context,
+  absent: string,
+): Column['values'] {
+  return {
+    size: formatSignedPct(movePct),
+    trend: trend ? t(`echo.trend.${trend}`) : absent,
+    volatility: volatility ? t(`echo.volatility.${volatility}`) : absent,
+  };
+}
+
+function fixedColumns(t: TFunction, { subject, matches }: Findings): Column[] {
+  const top = matches.slice(0, TOP_MATCHES);
+  const trend = mostCommon(top.map((match) => match.trend));
+  const volatility = mostCommon(top.map((match) => match.volatility));
+  const share = ({ value, count }: { value: unknown; count: number }): string =>
+    value === null ? '' : t('echo.share', { part: count, total: top.length });
+  const topColumn: Column = {
+    title: t('echo.columns.top', { top: top.length }),
+    tone: 'softInk',
+    values: describe(
+      t,
+      medianWindowMove(top),
+      { trend: trend.value, volatility: volatility.value },
+      t('echo.mixed'),
+    ),
+    notes: { size: t('echo.medianNote'), trend: share(trend), volatility: share(volatility) },
+  };
+  if (subject.kind === 'shape') return [topColumn];
+  const { source, window } = subject;
+  const values = describe(
+    t,
+    windowMove({ path: source.path, length: window.length }),
+    source,
+    t('echo.unknown'),
+  );
+  return [{ title: t('echo.columns.own'), tone: 'accentInk', values }, topColumn];
+}
+
+interface ContextTableProps {
+  findings: Findings;
+  match: Match;
+  width: number;
+}
+
+/** The market around this echo, beside the user's own and the top matches'. */
+export const ContextTable = memo(function ContextTable({
+  findings,
+  match,
+  width,
+}: ContextTableProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const fixed = useMemo(() => fixedColumns(t, findings), [t, findings]);
+  const columns: Column[] = [
+    { title: t('echo.columns.echo'), tone: 'echoInk', values: describe(t, windowMove(match), match, '') },
+    ...fixed,
+  ];
+  // Without room for a column of names, each name takes a line above its values.
+  const stacked = width / useTextScale() < 88 * (columns.length + 1);
+  const nameStyle = [styles.name, stacked ? styles.ownLine : styles.cell];
+  return (
+    <Group title={t('echo.context')}>
+      <Panel flush>
+        <View style={styles.row} aria-hidden>
+          {!stacked && <View style={nameStyle} />}
+          {columns.map(({ title, tone }) => (
+            <Label key={title} variant="caption" strong tone={tone} style={[styles.cell, styles.value]}>
+              {title}
+            </Label>
+          ))}
+        </View>
+        {ROWS.map((row) => {
+          const name = t(`echo.figure.${row}.label`);
+          const cells = columns.map(({ title, values, notes }) =>
+            `${title} ${values[row]} ${notes?.[row] ?? ''}`.trim(),
+          );
+          return (
+            <Explained
+              key={row}
+              figure={row}
+              spoken={`${name}: ${cells.join(', ')}`}
+              style={[styles.row, styles.divided]}
+            >
+              <View style={nameStyle}>
+                <Label variant="caption" tone="softInk" style={styles.shrink}>
+                  {name}
+                </Label>
+                <QuestionMark />
+              </View>
+              {columns.map(({ title, values, notes }) => (
+                <View key={title} style={styles.cell}>
+                  <Label variant="caption" strong style={styles.value}>
+                    {values[row]}
+                  </Label>
+                  {notes?.[row] ? (
+                    <Label variant="caption" tone="softInk" style={styles.value}>
+                      {notes[row]}
+                    </Label>
+                  ) : null}
+                </View>
+              ))}
+            </Explained>
+          );
+        })}
+      </Panel>
+    </Group>
+  );
+});
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      padding: SPACE.sm,
+      rowGap: SPACE.xs,
+    },
+    divided: { borderTopWidth: 1, borderTopColor: palette.hairline },
+    name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+    ownLine: { width: '100%', justifyContent: 'center' },
+    cell: { flex: 1 },
+    value: { textAlign: 'center' },
+    shrink: { flexShrink: 1 },
+  }),
+);

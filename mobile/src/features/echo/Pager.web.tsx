@@ -1,0 +1,73 @@
+import { useLayoutEffect, useRef, type CSSProperties, type KeyboardEvent, type ReactElement } from 'react';
+import type { PagerProps } from './pagerProps';
+
+const ARROW_STEPS: Partial<Record<string, number>> = { ArrowLeft: -1, ArrowRight: 1 };
+
+const STRIP: CSSProperties = {
+  display: 'flex',
+  overflowX: 'auto',
+  overflowY: 'hidden',
+  overscrollBehaviorX: 'contain',
+  scrollSnapType: 'x mandatory',
+  scrollbarWidth: 'none',
+  outlineOffset: -2,
+};
+const PAGE: CSSProperties = {
+  flex: '0 0 100%',
+  contain: 'strict',
+  scrollSnapAlign: 'start',
+  scrollSnapStop: 'always',
+};
+
+/** react-native-pager-view has no web version. Scroll snapping swipes off the main thread, as it does. */
+export function Pager({
+  count,
+  index,
+  width,
+  height,
+  label,
+  onChange,
+  renderPage,
+}: PagerProps): ReactElement {
+  const strip = useRef<HTMLDivElement>(null);
+  const shown = useRef({ index: -1, width });
+
+  useLayoutEffect(() => {
+    if (shown.current.index === index && shown.current.width === width) return;
+    shown.current = { index, width };
+    strip.current?.scrollTo({ left: index * width });
+  }, [index, width]);
+
+  const follow = ({ scrollLeft, clientWidth }: HTMLDivElement): void => {
+    // A screen that another one covers has no width.
+    if (clientWidth === 0) return;
+    const page = Math.max(0, Math.min(count - 1, Math.round(scrollLeft / width)));
+    if (page === shown.current.index) return;
+    shown.current.index = page;
+    onChange(page);
+  };
+  const step = (event: KeyboardEvent): void => {
+    const by = ARROW_STEPS[event.key];
+    if (by === undefined || event.altKey || event.metaKey) return;
+    event.preventDefault();
+    if (index + by >= 0 && index + by < count) onChange(index + by);
+  };
+
+  return (
+    <div
+      ref={strip}
+      role="group"
+      aria-label={label}
+      tabIndex={0}
+      style={{ ...STRIP, width, height }}
+      onScroll={({ currentTarget }) => follow(currentTarget)}
+      onKeyDown={step}
+    >
+      {Array.from({ length: count }, (_, page) => (
+        <div key={page} aria-hidden={page !== index} style={PAGE}>
+          {Math.abs(page - index) <= 1 && renderPage(page)}
+        </div>
+      ))}
+    </div>
+  );
+}

@@ -1,0 +1,44 @@
+import { tickerOf, TOP_MATCHES } from '@echoes/core';
+import type { TFunction } from 'i18next';
+import type { Palette } from '@/constants/palette';
+import type { Findings } from '@/lib/findings';
+import { realisedOf } from './overlay';
+
+export type Mark = 'shape' | 'echo' | 'forward' | 'median' | 'band' | 'realised';
+
+export interface Stroke {
+  stroke: string;
+  strokeWidth: number;
+  strokeDasharray?: string;
+}
+
+/** How each mark looks, on the chart and as a short line in a legend. */
+export function strokesOf(palette: Palette): Record<Mark, Stroke> {
+  const own = { stroke: palette.accentInk, strokeWidth: 2 };
+  return {
+    shape: own,
+    realised: own,
+    echo: { stroke: palette.echo, strokeWidth: 2 },
+    forward: { stroke: palette.echo, strokeWidth: 2, strokeDasharray: '5 3' },
+    median: { stroke: palette.softInk, strokeWidth: 1.25, strokeDasharray: '1.5 2' },
+    band: { stroke: palette.echoWash, strokeWidth: 10 },
+  };
+}
+
+export function legendOf(t: TFunction, { subject, matches }: Findings): { mark: Mark; label: string }[] {
+  const framed = subject.kind === 'window';
+  const labels: [Mark, string | false][] = [
+    ['shape', !framed && t('echo.legend.shape')],
+    ['echo', t(framed ? 'echo.legend.fitted' : 'echo.legend.echo')],
+    ['forward', t('echo.legend.forward')],
+    [
+      'realised',
+      framed &&
+        realisedOf(subject) !== null &&
+        t('echo.legend.realised', { ticker: tickerOf(subject.window.symbolId) }),
+    ],
+    ['median', t('echo.legend.median', { top: Math.min(TOP_MATCHES, matches.length) })],
+    ['band', t('echo.legend.band')],
+  ];
+  return labels.flatMap(([mark, label]) => (label === false ? [] : [{ mark, label }]));
+}
