@@ -14,7 +14,10 @@ export function apiOf(url: string, installId: string = randomUUID()): ApiCall {
   return async (method, path, body) => {
     const response = await fetch(url + path, {
       method,
-      headers: { 'x-install-id': installId, ...(body !== undefined && { 'content-type': 'application/json' }) },
+      headers: {
+        'x-install-id': installId,
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+      },
       body: JSON.stringify(body),
     });
     const text = await response.text();

@@ -3,14 +3,11 @@ import { destination, pino, stdTimeFunctions } from 'pino';
 import { Alerts } from './alerts';
 import { openArchive, type Archive } from './archive';
 import { buildApp } from './http/app';
-import { listen, readCredentials, requireEncryption } from './http/transport';
+import { drain, listen, readCredentials, requireEncryption } from './http/transport';
 import { followImports, indexArchive, STARTER_NOTE } from './market/generations';
 import { Market } from './market/market';
 import { distPath } from './paths';
 import type { Settings } from './settings';
-
-/** How long a stop waits for clients before it hangs up on them. */
-const GRACE_MS = 5000;
 
 /** Serves until SIGTERM or SIGINT, then lets the requests under way finish. */
 export async function serve(settings: Settings, { unencrypted = false }): Promise<void> {
@@ -36,8 +33,7 @@ export async function serve(settings: Settings, { unencrypted = false }): Promis
   await stopRequested;
 
   stopFollowing();
-  setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
-  await app.close();
+  await drain(app);
   await alerts.close();
   await market.close();
 }

@@ -44,7 +44,8 @@ describe('on the starter archive', () => {
   });
 
   it('pages back through a series without a gap or a repeat', async () => {
-    const get = (range) => answer(candlesResponseSchema, 'GET', `/candles?symbolId=stock:NDX&timeframe=1d${range}`);
+    const get = (range) =>
+      answer(candlesResponseSchema, 'GET', `/candles?symbolId=stock:NDX&timeframe=1d${range}`);
     const whole = await get('');
     expect(whole.candles).toHaveLength(whole.symbol.coverage['1d'].count);
     let page = await get('&limit=2500');
@@ -58,23 +59,37 @@ describe('on the starter archive', () => {
   });
 
   it('keeps the close of the crash of 1987 in the overview', async () => {
-    const { points } = await answer(overviewResponseSchema, 'GET', '/overview?symbolId=stock:NDX&timeframe=1d');
+    const { points } = await answer(
+      overviewResponseSchema,
+      'GET',
+      '/overview?symbolId=stock:NDX&timeframe=1d',
+    );
     expect(points.map(({ t }) => t)).toContain(Date.UTC(1987, 9, 26));
   });
 
   it('answers POST /match as the float64 reference does, on 20 seeded windows', async () => {
     const requests = fc.record({
-      series: fc.constantFrom(...reference.filter(({ count, timeframe }) => count > 250 && !timeframe.endsWith('h'))),
+      series: fc.constantFrom(
+        ...reference.filter(({ count, timeframe }) => count > 250 && !timeframe.endsWith('h')),
+      ),
       position: fc.nat(),
       length: fc.integer({ min: 20, max: 120 }),
       horizon: fc.constantFrom(10, 20, 40),
       filters: fc.record(
-        { scope: fc.constantFrom('all', 'stock', 'symbol'), earlierOnly: fc.boolean(), similarSize: fc.boolean() },
+        {
+          scope: fc.constantFrom('all', 'stock', 'symbol'),
+          earlierOnly: fc.boolean(),
+          similarSize: fc.boolean(),
+        },
         { requiredKeys: [] },
       ),
     });
     let matches = 0;
-    for (const { series, position, ...rest } of fc.sample(requests, { seed: 2, numRuns: 20, unbiased: true })) {
+    for (const { series, position, ...rest } of fc.sample(requests, {
+      seed: 2,
+      numRuns: 20,
+      unbiased: true,
+    })) {
       const { symbolId, timeframe, t } = series;
       const start = position % (t.length - rest.length);
       const request = { symbolId, timeframe, startT: t[start], endT: t[start + rest.length - 1], ...rest };
@@ -93,7 +108,10 @@ describe('on the starter archive', () => {
 });
 
 describe('a refusal', () => {
-  const refusal = (status, code, words) => ({ status, body: { error: { code, message: expect.stringMatching(words) } } });
+  const refusal = (status, code, words) => ({
+    status,
+    body: { error: { code, message: expect.stringMatching(words) } },
+  });
 
   it.each([
     [{ length: 15 }, 400, 'bad_request', /^length/],
@@ -107,7 +125,9 @@ describe('a refusal', () => {
     [{ length: 41 }, 422, 'window_mismatch', /41/],
     [{ timeframe: '1w' }, 422, 'not_enough_history', /^Not enough history/],
   ])('of a search names its cause: case %#', async (change, status, code, words) => {
-    expect(await call('POST', '/match', { ...bitcoin, ...change })).toMatchObject(refusal(status, code, words));
+    expect(await call('POST', '/match', { ...bitcoin, ...change })).toMatchObject(
+      refusal(status, code, words),
+    );
   });
 
   it.each([[[1, 2, 3]], [Array(65).fill(1)], [[...Array(63).fill(1), null]], ['points'], [undefined]])(
@@ -150,6 +170,9 @@ it('serves an OpenAPI document of every call, without an installId', async () =>
     '/alerts /alerts/{id} /candles /deletion /device /events /events/{id} /health /match /overview /shape /symbols',
   );
   const { requestBody, responses } = paths['/match'].post;
-  expect(requestBody.content['application/json'].schema.properties.length).toMatchObject({ minimum: 20, maximum: 120 });
+  expect(requestBody.content['application/json'].schema.properties.length).toMatchObject({
+    minimum: 20,
+    maximum: 120,
+  });
   expect(responses.default.content['application/json'].schema.required).toEqual(['error']);
 });

@@ -5,7 +5,8 @@ import { selectCandles, thinCloses } from '../../src/market/candles';
 
 const columnsOf = (closes) =>
   makeColumns((name) => Float64Array.from(closes, (close, i) => (name === 't' ? i * 10 : close)));
-const closes = (maxLength) => fc.array(fc.integer({ min: 1, max: 999 }), { minLength: 1, maxLength, size: 'max' });
+const closes = (maxLength) =>
+  fc.array(fc.integer({ min: 1, max: 999 }), { minLength: 1, maxLength, size: 'max' });
 const maybe = (arbitrary) => fc.option(arbitrary, { nil: undefined });
 
 it('selects the candles that a plain filter would', () => {

@@ -4,7 +4,18 @@ import { SymbolDirectory } from '../../src/market/directory';
 function symbol(id, name, rank = null, rest = {}) {
   const [kind, ticker] = id.split(':');
   const coverage = { '1d': { firstT: 0, lastT: 1, count: 500 } };
-  return { id, kind, ticker, name, providerId: ticker, coverage, rank, catalogued: true, pegged: false, ...rest };
+  return {
+    id,
+    kind,
+    ticker,
+    name,
+    providerId: ticker,
+    coverage,
+    rank,
+    catalogued: true,
+    pegged: false,
+    ...rest,
+  };
 }
 
 const directory = new SymbolDirectory([
@@ -58,12 +69,17 @@ describe('symbol search', () => {
   });
 
   it('picks the top coins, then the eight largest stocks', () => {
-    expect(found(' ').join(' ').replace(/\w+:/g, '')).toBe('BTC WBTC BCH STX AAPL BRK-B MCD DIS AMAT T STX A');
+    expect(found(' ').join(' ').replace(/\w+:/g, '')).toBe(
+      'BTC WBTC BCH STX AAPL BRK-B MCD DIS AMAT T STX A',
+    );
   });
 
   it('picks the longest histories where no rank is known', () => {
     const long = { coverage: { '1d': { firstT: 0, lastT: 1, count: 9000 } } };
-    const unranked = new SymbolDirectory([symbol('stock:NEW', 'New'), symbol('stock:OLD', 'Old', null, long)]);
+    const unranked = new SymbolDirectory([
+      symbol('stock:NEW', 'New'),
+      symbol('stock:OLD', 'Old', null, long),
+    ]);
     expect(unranked.search('').map(({ ticker }) => ticker)).toEqual(['OLD', 'NEW']);
   });
 });

@@ -39,6 +39,11 @@ const CONTENT_SECURITY_POLICY = {
   frameAncestors: ["'none'"],
 };
 
+/** An empty value counts as left out, or `to=` would be read as the year 1970. */
+function readQuery(text: string): Record<string, string> {
+  return Object.fromEntries([...new URLSearchParams(text)].filter(([, value]) => value !== ''));
+}
+
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const app = Fastify({
     https: options.https ?? null,
@@ -49,6 +54,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     requestTimeout: 30_000,
     // A request that arrives on an open connection during a stop is answered, not turned away.
     return503OnClosing: false,
+    routerOptions: { querystringParser: readQuery },
     schemaErrorFormatter: describeInvalid,
     frameworkErrors: sendError,
   }) as FastifyInstance;
@@ -93,6 +99,14 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
 async function deviceRoutes(api: FastifyInstance, { market, alerts, rateLimit }: AppOptions): Promise<void> {
   requireInstallId(api);
   if (rateLimit > 0) await limitRequests(api, rateLimit);
+  api.removeContentTypeParser('text/plain');
+  api.addHook('onRequest', ({ headers }, reply, done) => {
+    // Some clients name a type for a body that they do not send, which Fastify would refuse.
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
+    // No cache knows that the installId tells one device's answers from another's.
+    reply.header('cache-control', 'no-store');
+    done();
+  });
   // Prices are digits, which the higher levels shrink little further at several times the cost.
   await api.register(compress, {
     globalDecompression: false,

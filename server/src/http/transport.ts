@@ -6,6 +6,9 @@ import type { Settings } from '../settings';
 
 export type Credentials = Record<'cert' | 'key', Buffer>;
 
+const GRACE_MS = 5000;
+const IDLE_SWEEP_MS = 50;
+
 const LOOPBACK = new BlockList();
 LOOPBACK.addSubnet('127.0.0.0', 8);
 LOOPBACK.addAddress('::1', 'ipv6');
@@ -48,4 +51,13 @@ export async function listen(app: FastifyInstance, { host, port }: Settings): Pr
     const { code = '', message } = cause as NodeJS.ErrnoException;
     throw new Error(`Cannot listen on ${host} port ${port}: ${LISTEN_FAULTS[code] ?? message}.`, { cause });
   }
+}
+
+/** Stops listening, and hangs up on each client once it is answered or the grace has run out. */
+export async function drain(app: FastifyInstance): Promise<void> {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
 }

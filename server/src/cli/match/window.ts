@@ -10,6 +10,7 @@ export const endSchema = z.union(
   [
     z.iso.date().transform((day) => Date.parse(day) + DAY_MS - 1),
     z.iso.datetime({ offset: true }).transform(Date.parse),
+    z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }).transform(Date.parse),
     z.iso.datetime({ local: true }).transform((time) => Date.parse(`${time}Z`)),
   ],
   'must be a date such as 2020-03-23, or a time such as 2020-03-23T14:30',

@@ -9,6 +9,10 @@ export const webRoutes: FastifyPluginAsync<{ root: string }> = async (app, { roo
     root,
     wildcard: false,
     preCompressed: true,
+    acceptRanges: false,
+    // Validators come from a file's size and time, which two releases of the page can share.
+    etag: false,
+    lastModified: false,
     cacheControl: false,
     globIgnore: ['**/*.{br,gz}'],
     setHeaders: (reply, path) => {
