@@ -10,6 +10,7 @@ import {
   type MarketSymbol,
   type Match,
 } from '@echoes/core';
+import { createFakeAlerts } from './fake-alerts';
 
 const FIRST_T = Date.UTC(2023, 0, 1);
 
@@ -85,11 +86,14 @@ export interface FakeRequest {
 }
 
 export function createFakeServer() {
+  const alerts = createFakeAlerts();
   const server = {
+    alerts,
     rateLimited: false,
     requests: [] as FakeRequest[],
     /** Keyed by method and first path segment. A test may add or replace one; a thrown Refusal becomes its error. */
     routes: {
+      ...alerts.routes,
       'GET /symbols': ({ query: { q = '' } }) => ({
         symbols: FAKE_SYMBOLS.filter(({ ticker, name }) =>
           `${ticker} ${name}`.toLowerCase().includes(q.toLowerCase()),

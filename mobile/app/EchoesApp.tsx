@@ -5,6 +5,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DURATION_MS } from '@/constants/tokens';
+import { useSettled } from '@/hooks/useSettled';
 import { usePreferences } from '@/services/preferences';
 import { cachePersistence, queryCache } from '@/services/queryCache';
 import { DisclaimerSheet } from '@/src/screens/DisclaimerSheet';
@@ -20,6 +22,8 @@ export function EchoesApp(): ReactElement | null {
   const ready = useLaunch();
   const scheme = usePreferences((preferences) => preferences.scheme);
   const accepted = usePreferences((preferences) => preferences.disclaimerAcceptedAt !== null);
+  // After a deletion the disclaimer returns, and iOS drops a sheet that opens while another is closing.
+  const wasAccepted = useSettled(accepted, 2 * DURATION_MS.slow);
   const themes = useMemo(
     () => ({ paper: paperTheme(scheme), navigation: navigationTheme(scheme) }),
     [scheme],
@@ -35,7 +39,7 @@ export function EchoesApp(): ReactElement | null {
             <NavigationContainer theme={themes.navigation} linking={linking} documentTitle={DOCUMENT_TITLE}>
               <MainStack />
             </NavigationContainer>
-            {!accepted && (
+            {!accepted && !wasAccepted && (
               <DisclaimerSheet
                 onAccept={() => usePreferences.setState({ disclaimerAcceptedAt: new Date().toISOString() })}
               />

@@ -3,13 +3,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import type { StackRoutes, TabRoutes } from '@/constants/routes';
 import { useIsWide } from '@/hooks/useIsWide';
-import { AlertsScreen } from '@/src/features/alerts/AlertsScreen';
+import { AlertsTab } from '@/src/features/alerts/AlertsTab';
+import { AlertWatch } from '@/src/features/alerts/AlertWatch';
+import { NewAlertScreen } from '@/src/features/alerts/NewAlertScreen';
 import { EchoScreen } from '@/src/features/echo/EchoScreen';
 import { FrameScreen } from '@/src/features/frame/FrameScreen';
 import { MatchesScreen } from '@/src/features/matches/MatchesScreen';
 import { PaywallScreen } from '@/src/features/premium/PaywallScreen';
 import { SavedScreen } from '@/src/features/saved/SavedScreen';
-import { SettingsScreen } from '@/src/features/settings/SettingsScreen';
+import { SettingsTab } from '@/src/features/settings/SettingsTab';
 import { ShapesScreen } from '@/src/features/shapes/ShapesScreen';
 import { MarketScreen } from '@/src/screens/MarketScreen';
 import { TabStrip } from './TabStrip';
@@ -20,16 +22,19 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 function MainTabs(): ReactElement {
   const tabBarPosition = useIsWide() ? 'left' : 'bottom';
   return (
-    <Tabs.Navigator
-      tabBar={(props) => <TabStrip {...props} />}
-      screenOptions={{ headerShown: false, tabBarPosition }}
-    >
-      <Tabs.Screen name="Market" component={MarketScreen} />
-      <Tabs.Screen name="Shapes" component={ShapesScreen} />
-      <Tabs.Screen name="Saved" component={SavedScreen} />
-      <Tabs.Screen name="Alerts" component={AlertsScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        tabBar={(props) => <TabStrip {...props} />}
+        screenOptions={{ headerShown: false, tabBarPosition }}
+      >
+        <Tabs.Screen name="Market" component={MarketScreen} />
+        <Tabs.Screen name="Shapes" component={ShapesScreen} />
+        <Tabs.Screen name="Saved" component={SavedScreen} />
+        <Tabs.Screen name="Alerts" component={AlertsTab} />
+        <Tabs.Screen name="Settings" component={SettingsTab} />
+      </Tabs.Navigator>
+      <AlertWatch />
+    </>
   );
 }
 
@@ -41,6 +46,7 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="Frame" component={FrameScreen} />
       <Stack.Screen name="Matches" component={MatchesScreen} />
       <Stack.Screen name="Echo" component={EchoScreen} />
+      <Stack.Screen name="NewAlert" component={NewAlertScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
     </Stack.Navigator>
   );

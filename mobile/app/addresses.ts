@@ -31,6 +31,7 @@ export function screenAddresses(): LinkingOptions<StackRoutes> {
         Frame: { path: 'app/frame', parse },
         Matches: { path: 'app/matches', parse },
         Echo: { path: 'app/echo', parse },
+        NewAlert: 'app/new-alert',
         Paywall: 'app/premium',
       },
     },

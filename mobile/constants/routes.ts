@@ -20,5 +20,6 @@ export type StackRoutes = {
   Matches: SearchParams;
   /** Opens on the most similar match unless `matchId` names another. */
   Echo: SearchParams & { matchId?: string };
+  NewAlert: undefined;
   Paywall: { reason?: PaywallReason } | undefined;
 };

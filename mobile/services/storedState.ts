@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { create, type Mutate, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-export type StoredState<State> = UseBoundStore<StoreApi<State>>;
+/** Its `setState` returns a promise of the write. */
+export type StoredState<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', unknown]]>>;
 
 const FORMAT_VERSION = 1;
-const registered: { load(): Promise<void> | void; reset(): void }[] = [];
+const registered: { load(): Promise<void> | void; reset(): unknown }[] = [];
 
 /** A small store that AsyncStorage keeps under `echoes.<name>`. */
 export function createStoredState<State extends object>(name: string, initial: State): StoredState<State> {
@@ -15,9 +17,11 @@ export function createStoredState<State extends object>(name: string, initial: S
       version: FORMAT_VERSION,
       storage: createJSONStorage(() => AsyncStorage),
       skipHydration: true,
+      // Loading again what is already in memory renders nothing.
+      merge: (stored, current) => replaceEqualDeep(current, { ...current, ...(stored as Partial<State>) }),
     }),
   );
-  registered.push({ load: store.persist.rehydrate, reset: () => void store.setState(initial, true) });
+  registered.push({ load: store.persist.rehydrate, reset: () => store.setState(initial, true) });
   return store;
 }
 
@@ -25,6 +29,6 @@ export async function loadStoredState(): Promise<void> {
   await Promise.all(registered.map(async (store) => store.load()));
 }
 
-export function resetStoredState(): void {
-  for (const store of registered) store.reset();
+export async function resetStoredState(): Promise<void> {
+  await Promise.all(registered.map((store) => store.reset()));
 }

@@ -11,6 +11,7 @@ import { cachePersistence, queryCache } from '@/services/queryCache';
 import { resetStoredState } from '@/services/storedState';
 import { useToastMessage } from '@/services/toast';
 import { createFakeServer } from '../../../testing/fake-server';
+import { phone } from './notifications';
 
 // Timers are fake, so waiting costs nothing and none outlives its test.
 jest.useFakeTimers();
@@ -22,9 +23,10 @@ afterEach(async () => {
   // The persister writes on a timer, and takes no further write until it has.
   await jest.advanceTimersByTimeAsync(2000);
   await cachePersistence.persister.removeClient();
-  resetStoredState();
+  await resetStoredState();
   useToastMessage.setState({ message: null });
   await AsyncStorage.clear();
+  phone.reset();
   onlineManager.setOnline(true);
 });
 

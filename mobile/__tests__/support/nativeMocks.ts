@@ -31,3 +31,7 @@ jest.mock('expo-sqlite/kv-store', () => {
     removeItemSync: (key) => values.delete(key),
   };
 });
+
+jest.mock('expo-notifications', () => require('./notifications').notificationsModule);
+jest.mock('expo-background-task', () => require('./notifications').backgroundTaskModule);
+jest.mock('expo-task-manager', () => require('./notifications').taskManagerModule);

@@ -29,6 +29,11 @@ export async function refreshSubscription(): Promise<void> {
   adoptEntitlement(await billing.getEntitlement());
 }
 
+/** From the store itself, for work that may run before any screen has loaded the subscription. */
+export async function currentAccess(): Promise<Access> {
+  return ACCESS[tierOf(await billing.getEntitlement(), Date.now())];
+}
+
 export function useAccess(): Access {
   return ACCESS[useSubscription(({ tier }) => tier)];
 }

@@ -11,6 +11,7 @@ import { matchesQuery } from '@/hooks/queries/matches';
 import { windowCandlesQuery } from '@/hooks/queries/windowCandles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Findings, FramedSubject } from '@/lib/findings';
+import { OutcomeAlertButton } from '../alerts/OutcomeAlertButton';
 import { NoEchoes } from '../matches/NoEchoes';
 import { SearchGate } from '../matches/SearchGate';
 import { EchoView } from './EchoView';
@@ -68,7 +69,7 @@ function SearchedEcho({ search, matchId }: { search: SearchParams; matchId?: str
       sort={search.sort}
       onMatchChange={({ id }) => navigation.setParams({ matchId: id })}
       notice={missing && <Notice calm title={t('echo.missing')} hint={t('echo.missingHint')} />}
-      actions={() => <></>}
+      actions={() => <OutcomeAlertButton subject={findings.subject} />}
     />
   );
 }

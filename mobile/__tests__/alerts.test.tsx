@@ -1,0 +1,222 @@
+import { DAY_MS, MAX_ALERTS, Refusal } from '@echoes/core';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
+import { openSettings } from 'expo-linking';
+import { lapsePremium } from '@/services/billing/localBilling';
+import { LATEST_WINDOW, poll, serverWith } from './support/alerts';
+import { launchApp, press, setOnline } from './support/app';
+import { phone } from './support/notifications';
+
+const at = 'app/alerts';
+const echoOf = (window) => `app/echo?${new URLSearchParams(window)}`;
+const held = (server) => [...server.alerts.held.values()];
+const setStrength = (text) => fireEvent.changeText(screen.getByLabelText(/Minimum strength/), text);
+const returnToApp = () => act(async () => focusManager.onFocus());
+
+async function fillForm(symbol = /Bitcoin/) {
+  await press('New alert');
+  await press(symbol);
+}
+
+async function createAlert(symbol) {
+  await fillForm(symbol);
+  await press('Create alert');
+}
+
+it('asks the server and the user nothing until the first alert', async () => {
+  const server = await launchApp({ at, tier: 'premium' });
+  await poll();
+  expect(server.requests.filter(({ path }) => path !== '/symbols')).toEqual([]);
+  expect([phone.prompts, phone.registeredTasks.size]).toEqual([0, 0]);
+  expect(screen.queryByText('Notifications are off')).toBeNull();
+
+  await createAlert();
+  expect(await screen.findByText('Projection · either way, strength 90+')).toBeOnTheScreen();
+  await waitFor(() => expect(server.alerts.pushToken).toBe('local-push-token'));
+  expect([phone.prompts, phone.registeredTasks.size]).toEqual([1, 1]);
+
+  await press(/^Delete BTC/);
+  await press('Delete alert');
+  await screen.findByText('No alerts yet');
+  server.requests.length = 0;
+  await poll();
+  expect([held(server), server.requests, phone.registeredTasks.size]).toEqual([[], [], 0]);
+});
+
+it('check 8: a free user with an active alert gets the upgrade prompt, and no second alert', async () => {
+  const server = await launchApp({ at });
+  await createAlert();
+  await screen.findByText('Watching');
+  await press('New alert');
+  expect(await screen.findByText(/The free plan has one active alert/)).toBeOnTheScreen();
+  expect(held(server)).toHaveLength(1);
+});
+
+it('holds the free limit in the form too, and makes the alert after a purchase', async () => {
+  const server = await launchApp({ server: await serverWith({}), at: 'app/new-alert' });
+  await press(/Apple/);
+  await press('Create alert');
+  await screen.findByText(/The free plan has one active alert/);
+  expect(held(server)).toHaveLength(1);
+  await press('Get Premium for a month');
+  expect(await screen.findByText('AAPL 1d')).toBeOnTheScreen();
+  expect(held(server)).toHaveLength(2);
+});
+
+it('lets two quick taps turn on only one free alert', async () => {
+  const server = await launchApp({ server: await serverWith({ active: false }, { active: false }), at });
+  const switches = await screen.findAllByRole('switch');
+  await act(async () => switches.forEach((target) => fireEvent.press(target)));
+  await screen.findByText(/Alert not changed/);
+  expect(held(server).filter(({ active }) => active)).toHaveLength(1);
+});
+
+it('check 10: a denied permission still makes the alert, and shows a banner that opens settings', async () => {
+  phone.answer = 'denied';
+  const server = await launchApp({ at, tier: 'premium' });
+  await createAlert();
+  expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalledTimes(1);
+
+  await createAlert(/Apple/);
+  await screen.findByText('AAPL 1d');
+  expect([held(server).length, phone.prompts]).toEqual([2, 1]);
+
+  phone.permission = 'granted';
+  await returnToApp();
+  await waitFor(() => expect(screen.queryByText('Notifications are off')).toBeNull());
+});
+
+it('names what is wrong with the form, and sends nothing', async () => {
+  const server = await launchApp({ at: 'app/new-alert', tier: 'premium' });
+  await press('Create alert');
+  await screen.findByText('Pick a symbol.');
+  await press(/Bitcoin/);
+  for (const text of ['59', '96', '75.5', '', 'high']) {
+    setStrength(text);
+    await press('Create alert');
+    expect(screen.getByText('Enter a whole number from 60 to 95.')).toBeOnTheScreen();
+  }
+  setStrength('95');
+  await press('4h', 'radio');
+  await press('Create alert');
+  expect(await screen.findByText('This symbol has no prices in this timeframe.')).toBeOnTheScreen();
+  expect(held(server)).toEqual([]);
+});
+
+it('keeps other timeframes for Premium', async () => {
+  await launchApp({ at: 'app/new-alert' });
+  await press('4h, Premium', 'radio');
+  await screen.findByText(/timeframes are part of Premium/);
+  await press('Back');
+  expect(screen.getByRole('radio', { name: '1d' })).toBeChecked();
+});
+
+it('tells a Premium user of the cap, and offers no upgrade', async () => {
+  const server = await serverWith(...Array(MAX_ALERTS).fill({}));
+  await launchApp({ server, at: 'app/new-alert', tier: 'premium' });
+  await press(/Apple/);
+  await press('Create alert');
+  expect(await screen.findByText('Too many alerts')).toBeOnTheScreen();
+  expect(held(server)).toHaveLength(MAX_ALERTS);
+});
+
+it('keeps only the oldest active daily alert on after a lapse', async () => {
+  const server = await serverWith({ timeframe: '1h' }, { active: false }, {}, {});
+  await launchApp({ server, at, tier: 'premium' });
+  const actives = () => held(server).map(({ active }) => active);
+  await poll();
+  expect(actives()).toEqual([true, false, true, true]);
+  await lapsePremium();
+  await returnToApp();
+  await waitFor(() => expect(screen.getAllByText('Paused')).toHaveLength(3));
+  expect(actives()).toEqual([false, false, true, false]);
+
+  await press(/BTC 1h/, 'switch');
+  expect(await screen.findByText(/timeframes are part of Premium/)).toBeOnTheScreen();
+});
+
+it('lists alerts offline, and shows a change as not made', async () => {
+  const server = await launchApp({ server: await serverWith({}), at });
+  await setOnline(false);
+  await press(/BTC/, 'switch');
+  expect(await screen.findByText("Alert not changed. You're offline.")).toBeOnTheScreen();
+  expect(screen.getByRole('switch')).toBeChecked();
+  await press(/^Delete BTC/);
+  await press('Delete alert');
+  expect(await screen.findByText('Reconnect, then try again.')).toBeOnTheScreen();
+  await press('Cancel');
+
+  await setOnline(true);
+  await poll();
+  expect(held(server)).toMatchObject([{ active: true }]);
+  await press(/BTC/, 'switch');
+  await screen.findByText('Paused');
+  expect(held(server)).toMatchObject([{ active: false }]);
+});
+
+it('makes one alert when the answer to the first try is lost', async () => {
+  const server = await launchApp({ at, tier: 'premium' });
+  const save = server.routes['PUT /alerts'];
+  server.routes['PUT /alerts'] = (request) => {
+    server.routes['PUT /alerts'] = save;
+    save(request);
+    throw new AxiosError('Timed out', AxiosError.ECONNABORTED);
+  };
+  await createAlert();
+  await screen.findByText("Can't reach the server");
+  await press('Create alert');
+  await screen.findByText('Alert added.');
+  expect(held(server)).toHaveLength(1);
+});
+
+it('sends the server the alerts that it has lost, and expires one that it refuses', async () => {
+  const lastFiredAt = new Date().toISOString();
+  const server = await serverWith({ symbolId: 'stock:GONE' }, { state: 'triggered', lastFiredAt });
+  await launchApp({ server, at, tier: 'premium' });
+  await poll();
+  server.alerts.forget();
+  const save = server.routes['PUT /alerts'];
+  server.routes['PUT /alerts'] = (request) => {
+    if (request.body.symbolId === 'stock:GONE' && request.body.active)
+      throw new Refusal('unknown_symbol', '');
+    return save(request);
+  };
+  await poll();
+  expect(held(server)).toMatchObject([
+    { active: true, lastFiredAt },
+    { active: false, state: 'expired' },
+  ]);
+  expect(server.alerts.pushToken).not.toBeNull();
+  expect(screen.getByText(/Expired/)).toBeOnTheScreen();
+});
+
+it('follows a window from Echo, reports its move once, and frees the slot', async () => {
+  const server = await launchApp({ at: echoOf(LATEST_WINDOW) });
+  await press('Add alert');
+  await press('Alert on');
+  expect(held(server)).toMatchObject([{ type: 'outcome', window: LATEST_WINDOW }]);
+
+  server.alerts.playOut(-4.06);
+  await poll();
+  expect(phone.shown).toMatchObject([{ content: { title: 'BTC 1d played out: ▼\u00a04.1%' } }]);
+  expect(screen.queryByRole('switch')).toBeNull();
+  await createAlert();
+  await screen.findByText('Watching');
+});
+
+it('check 8: the same prompt appears on Echo', async () => {
+  const server = await launchApp({ server: await serverWith({}), at: echoOf(LATEST_WINDOW) });
+  await press('Add alert');
+  expect(await screen.findByText(/The free plan has one active alert/)).toBeOnTheScreen();
+  expect(held(server)).toHaveLength(1);
+});
+
+it('offers no alert for a window whose horizon has passed', async () => {
+  const [startT, endT] = [LATEST_WINDOW.startT, LATEST_WINDOW.endT].map((t) => t - 20 * DAY_MS);
+  await launchApp({ at: echoOf({ ...LATEST_WINDOW, startT, endT }) });
+  await screen.findByRole('heading', { name: /^Echo 1/ });
+  expect(screen.queryByRole('button', { name: 'Add alert' })).toBeNull();
+});

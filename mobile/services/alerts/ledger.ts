@@ -1,0 +1,65 @@
+import type { Alert, AlertEvent } from '@echoes/core';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createStoredState } from '@/services/storedState';
+
+/** What the device knows of its alerts. */
+export interface AlertLedger {
+  /** As the server last confirmed them. */
+  alerts: Alert[];
+  /** The latest that arrived, newest first. */
+  events: AlertEvent[];
+  /** Events whose notification must never be shown again. */
+  notifiedIds: string[];
+  /** A request went unanswered, so the server may hold an alert that is not listed here. */
+  inDoubt: boolean;
+  permissionAsked: boolean;
+  registeredToken: string | null;
+}
+
+export const useAlertLedger = createStoredState<AlertLedger>('alerts', {
+  alerts: [],
+  events: [],
+  notifiedIds: [],
+  inDoubt: false,
+  permissionAsked: false,
+  registeredToken: null,
+});
+
+/** While this is false, the server is asked nothing about alerts. */
+export function hasAlerts({ alerts, inDoubt }: AlertLedger): boolean {
+  return inDoubt || alerts.length > 0;
+}
+
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/**
+ * Runs one piece of work on the ledger at a time, on what is stored right now: a background launch has loaded
+ * nothing, and another browser tab may have written since. The work must not call this again.
+ */
+export function withLedger<Result>(work: () => Promise<Result>): Promise<Result> {
+  const run = async (): Promise<Result> => {
+    await useAlertLedger.persist.rehydrate();
+    return work();
+  };
+  // Only browsers have locks, and only they run several copies of the app.
+  const locks = (globalThis.navigator as Navigator | undefined)?.locks;
+  const turn = lastTurn.then(async () => (locks ? await locks.request('echoes.alerts', run) : run()));
+  lastTurn = turn.catch(() => undefined);
+  return turn;
+}
+
+/** Resolves once the change is stored. Call it within `withLedger`. */
+export async function writeLedger(change: Partial<AlertLedger>): Promise<void> {
+  const before = useAlertLedger.getState();
+  const after = replaceEqualDeep(before, { ...before, ...change });
+  if (after !== before) await useAlertLedger.setState(after, true);
+}
+
+/** Adds the alert, or replaces the one of its id. */
+export function writeAlert(alert: Alert): Promise<void> {
+  const { alerts } = useAlertLedger.getState();
+  const known = alerts.some(({ id }) => id === alert.id);
+  return writeLedger({
+    alerts: known ? alerts.map((other) => (other.id === alert.id ? alert : other)) : [...alerts, alert],
+  });
+}

@@ -1,0 +1,29 @@
+import { useAlertLedger, withLedger, writeLedger } from './alerts/ledger';
+import { requestDeletion } from './api/alerts';
+import { renewInstallId } from './installId';
+import { tray } from './push/tray';
+import { cachePersistence, queryCache } from './queryCache';
+import { resetStoredState } from './storedState';
+import { eraseWorkspaces } from './workspaces/store';
+
+/** The server has erased its records, but the device still holds some. */
+export class PartialErasure extends Error {}
+
+/** Erases the server's records, then the device's, then takes a new identity. The entitlement stays. */
+export function eraseEverything(): Promise<void> {
+  // Holding the ledger keeps a sync from sending the alerts back to the server that just erased them.
+  return withLedger(async () => {
+    await requestDeletion();
+    try {
+      await writeLedger(useAlertLedger.getInitialState());
+      await eraseWorkspaces();
+      await tray.clear();
+      queryCache.clear();
+      await cachePersistence.persister.removeClient();
+      await resetStoredState();
+      renewInstallId();
+    } catch (cause) {
+      throw new PartialErasure('The data on this device could not be erased.', { cause });
+    }
+  });
+}

@@ -1,0 +1,34 @@
+import type { AlertEvent, PatternWindow } from '@echoes/core';
+
+/** An event whose handler rejects is delivered again, and any event may be. */
+export type EventHandler = (event: AlertEvent) => Promise<void>;
+
+/** How alert events reach the device. A push vendor would implement this. */
+export interface Push {
+  requestPermission(): Promise<void>;
+  getToken(): Promise<string>;
+  /** Returns a function that unsubscribes. */
+  onReceive(handler: EventHandler): () => void;
+}
+
+export interface TrayMessage {
+  /** A message shown again under one id does not appear twice. */
+  id: string;
+  title: string;
+  body: string;
+  /** What a tap opens. */
+  window: PatternWindow;
+}
+
+/** The platform's own notifications. */
+export interface Tray {
+  /** `askable`: not granted, but a request would still prompt the user. */
+  permission(): Promise<'granted' | 'askable' | 'denied'>;
+  requestPermission(): Promise<void>;
+  /** Null where the platform lets no app open them. */
+  openSettings: (() => Promise<void>) | null;
+  show(message: TrayMessage): Promise<void>;
+  clear(): Promise<void>;
+  /** Also reports the tap that launched the app. Returns a function that unsubscribes. */
+  onTap(handler: (window: PatternWindow) => void): () => void;
+}

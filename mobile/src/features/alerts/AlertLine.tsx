@@ -1,0 +1,96 @@
+import type { Alert } from '@echoes/core';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { GlyphButton } from '@/components/ui/GlyphButton';
+import { Label } from '@/components/ui/Label';
+import { Tappable } from '@/components/ui/Tappable';
+import type { Palette } from '@/constants/palette';
+import { SPACE } from '@/constants/tokens';
+import { useSwitchAlert } from '@/hooks/queries/alerts';
+import { themedStyles } from '@/hooks/usePalette';
+import { describeAlert } from '@/lib/alertWords';
+import { formatLocalDay } from '@/lib/format';
+import { failureCode } from '@/services/api/failure';
+import { announce } from '@/services/toast';
+import { useAlertGate } from './useAlertGate';
+
+type Standing = Alert['state'] | 'paused';
+
+const TONES: Record<Standing, keyof Palette> = {
+  watching: 'accentInk',
+  triggered: 'ink',
+  paused: 'softInk',
+  expired: 'cautionInk',
+};
+
+/** In a browser the switch is an input, which would otherwise take the keyboard's focus. */
+const INERT = { inert: true };
+
+interface AlertLineProps {
+  alert: Alert;
+  divided: boolean;
+  onRemove: (id: string) => void;
+}
+
+export const AlertLine = memo(function AlertLine({ alert, divided, onRemove }: AlertLineProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { title, body } = describeAlert(alert);
+  const name = `${title}, ${body}`;
+  const finished = alert.type === 'outcome' && alert.state === 'triggered';
+  const standing = alert.active || finished || alert.state === 'expired' ? alert.state : 'paused';
+  return (
+    <View role="listitem" style={[styles.row, divided && styles.divided]}>
+      <View style={styles.words}>
+        <Label variant="heading">{title}</Label>
+        <Label variant="caption" tone="softInk">
+          {body}
+        </Label>
+        <Label variant="caption" strong tone={TONES[standing]}>
+          {t(`alerts.state.${standing}`, { day: alert.lastFiredAt ? formatLocalDay(alert.lastFiredAt) : '' })}
+        </Label>
+      </View>
+      {!finished && <ActiveSwitch alert={alert} name={name} />}
+      <GlyphButton
+        glyph="trash-o"
+        tone="softInk"
+        label={t('alerts.removeOne', { name })}
+        onPress={() => onRemove(alert.id)}
+      />
+    </View>
+  );
+});
+
+/** Shows the wanted position while the server is asked, and springs back if it does not agree. */
+function ActiveSwitch({ alert, name }: { alert: Alert; name: string }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const gate = useAlertGate();
+  const change = useSwitchAlert(alert.id);
+  const on = change.isPending ? change.variables : alert.active;
+  const turn = (active: boolean): void =>
+    change.mutate(active, {
+      onError: (error) =>
+        announce(t('alerts.notChanged', { reason: t(`failure.${failureCode(error)}.title`) })),
+    });
+  const flip = (): void => (on ? turn(false) : gate(alert, () => turn(true)));
+  return (
+    // A switch is smaller than a thumb, so it only draws the state of a larger target.
+    <Tappable role="switch" aria-checked={on} aria-label={name} onPress={flip}>
+      <View aria-hidden {...INERT} style={styles.drawn}>
+        <Switch value={on} />
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingLeft: SPACE.md },
+    divided: { borderTopWidth: 1, borderTopColor: palette.hairline },
+    drawn: { pointerEvents: 'none' },
+    words: { flex: 1, gap: SPACE.hair, paddingVertical: SPACE.sm },
+  }),
+);

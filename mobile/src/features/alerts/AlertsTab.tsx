@@ -1,0 +1,65 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '@/components/screens/Page';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { Group } from '@/components/ui/Group';
+import { MainButton } from '@/components/ui/MainButton';
+import { Notice } from '@/components/ui/Notice';
+import { Panel } from '@/components/ui/Panel';
+import { Vacancy } from '@/components/ui/Vacancy';
+import { useAlertSync } from '@/hooks/queries/alerts';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { oldestFirst } from '@/lib/alertAllowance';
+import { useAlertLedger } from '@/services/alerts/ledger';
+import { useSubscription } from '@/services/billing/subscription';
+import { AlertLine } from './AlertLine';
+import { PermissionNotice } from './PermissionNotice';
+import { RecentEvents } from './RecentEvents';
+import { RemoveAlertSheet } from './RemoveAlertSheet';
+import { useAlertGate } from './useAlertGate';
+
+export function AlertsTab(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const online = useIsOnline();
+  const lapsed = useSubscription(({ tier }) => tier === 'lapsed');
+  const alerts = useAlertLedger((ledger) => ledger.alerts);
+  const gate = useAlertGate();
+  const [removingId, setRemovingId] = useState<string>();
+  const removing = alerts.find(({ id }) => id === removingId);
+
+  const { error, refetch } = useAlertSync();
+  const check = useCallback(() => void refetch({ cancelRefetch: false }), [refetch]);
+  useFocusEffect(check);
+
+  const create = {
+    label: t('alerts.create'),
+    onPress: () => gate({ timeframe: '1d' }, () => navigation.navigate('NewAlert')),
+  };
+  const any = alerts.length > 0;
+  return (
+    <Page title={t('tabs.Alerts')} footer={any ? <MainButton glyph="plus" {...create} /> : undefined}>
+      <PermissionNotice />
+      {!online && <Notice title={t('common.offline')} hint={any ? t('alerts.offlineHint') : undefined} />}
+      {online && any && error && <FailureNotice error={error} onRetry={check} />}
+      {lapsed && any && <Notice calm title={t('alerts.lapsed')} hint={t('alerts.lapsedHint')} />}
+      <RecentEvents />
+      {any ? (
+        <Group title={t('alerts.yours')}>
+          <Panel flush role="list">
+            {oldestFirst(alerts)
+              .reverse()
+              .map((alert, index) => (
+                <AlertLine key={alert.id} alert={alert} divided={index > 0} onRemove={setRemovingId} />
+              ))}
+          </Panel>
+        </Group>
+      ) : (
+        <Vacancy glyph="bell-o" title={t('alerts.none')} hint={t('alerts.noneHint')} action={create} />
+      )}
+      {removing && <RemoveAlertSheet alert={removing} onClose={() => setRemovingId(undefined)} />}
+    </Page>
+  );
+}

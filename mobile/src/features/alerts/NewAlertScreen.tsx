@@ -1,0 +1,169 @@
+import {
+  ALERT_DIRECTIONS,
+  ALERT_STRENGTH,
+  alertDirectionSchema,
+  alertStrengthSchema,
+  marketSymbolSchema,
+  PROJECTION_AGREEMENT_PCT,
+  TIMEFRAMES,
+  timeframeSchema,
+  TOP_MATCHES,
+  WINDOW_LENGTH,
+} from '@echoes/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement, ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { LabelledInput } from '@/components/form/LabelledInput';
+import { PillSwitch } from '@/components/form/PillSwitch';
+import { Page } from '@/components/screens/Page';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { Label } from '@/components/ui/Label';
+import { MainButton } from '@/components/ui/MainButton';
+import { Notice } from '@/components/ui/Notice';
+import { SPACE } from '@/constants/tokens';
+import { useAddAlert } from '@/hooks/queries/alerts';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useGate } from '@/hooks/useGate';
+import { useAccess } from '@/services/billing/subscription';
+import { announce } from '@/services/toast';
+import { SymbolField } from './SymbolField';
+import { useAlertGate } from './useAlertGate';
+
+const projectionFormSchema = z
+  .object({
+    symbol: marketSymbolSchema.nullable().pipe(marketSymbolSchema),
+    timeframe: timeframeSchema,
+    direction: alertDirectionSchema,
+    minStrength: z.string().transform(Number).pipe(alertStrengthSchema),
+  })
+  .refine(({ symbol, timeframe }) => symbol.coverage[timeframe] !== undefined, { path: ['timeframe'] });
+
+const RULE = { top: TOP_MATCHES, length: WINDOW_LENGTH.default, agreement: PROJECTION_AGREEMENT_PCT };
+const RANGE = { min: ALERT_STRENGTH.min, max: ALERT_STRENGTH.max };
+
+/** The form for a projection alert. */
+export function NewAlertScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { timeframes } = useAccess();
+  const gate = useGate();
+  const alertGate = useAlertGate();
+  const adding = useAddAlert();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(projectionFormSchema),
+    defaultValues: {
+      symbol: null,
+      timeframe: '1d',
+      direction: 'either',
+      minStrength: `${ALERT_STRENGTH.default}`,
+    },
+  });
+  const { errors } = formState;
+
+  const onSuccess = (): void => {
+    announce(t('alerts.added'));
+    navigation.popTo('Tabs', { screen: 'Alerts' });
+  };
+  const submit = handleSubmit(({ symbol, ...rule }) =>
+    alertGate(rule, () => adding.mutate({ type: 'projection', symbolId: symbol.id, ...rule }, { onSuccess })),
+  );
+
+  return (
+    <Page title={t('alerts.create')} subtitle={t('alerts.form.subtitle')}>
+      <Field label={t('alerts.form.symbol')} error={errors.symbol && t('alerts.form.symbolNeeded')}>
+        <Controller
+          control={control}
+          name="symbol"
+          render={({ field }) => <SymbolField symbol={field.value} onChange={field.onChange} />}
+        />
+      </Field>
+      <Field label={t('alerts.form.timeframe')} error={errors.timeframe && t('alerts.form.noPrices')}>
+        <Controller
+          control={control}
+          name="timeframe"
+          render={({ field }) => (
+            <PillSwitch
+              label={t('alerts.form.timeframe')}
+              options={TIMEFRAMES.map((value) => ({
+                value,
+                label: value,
+                locked: !timeframes.includes(value),
+              }))}
+              value={field.value}
+              onChange={(value) =>
+                gate(timeframes.includes(value), 'timeframes', () => field.onChange(value))
+              }
+            />
+          )}
+        />
+      </Field>
+      <Field label={t('alerts.form.direction')}>
+        <Controller
+          control={control}
+          name="direction"
+          render={({ field }) => (
+            <PillSwitch
+              label={t('alerts.form.direction')}
+              options={ALERT_DIRECTIONS.map((value) => ({
+                value,
+                label: t(`alerts.form.directions.${value}`),
+              }))}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Field>
+      <Controller
+        control={control}
+        name="minStrength"
+        render={({ field }) => (
+          <LabelledInput
+            label={t('alerts.form.strength', RANGE)}
+            error={errors.minStrength && t('alerts.form.strengthRange', RANGE)}
+            value={field.value}
+            onChangeText={field.onChange}
+            inputMode="numeric"
+            enterKeyHint="done"
+            selectTextOnFocus
+          />
+        )}
+      />
+      <Label variant="caption" tone="softInk">
+        {t('alerts.form.rule', RULE)}
+      </Label>
+      <Notice calm title={t('alerts.form.often')} hint={t('alerts.form.oftenHint')} />
+      {adding.isError && <FailureNotice error={adding.error} />}
+      <MainButton label={t('alerts.form.submit')} busy={adding.isPending} onPress={() => void submit()} />
+    </Page>
+  );
+}
+
+function Field({
+  label,
+  error,
+  children,
+}: {
+  label: string;
+  error?: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.field}>
+      <Label variant="caption" tone="softInk" strong>
+        {label}
+      </Label>
+      {children}
+      {error !== undefined && (
+        <Label role="alert" variant="caption" tone="fallingInk">
+          {error}
+        </Label>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: SPACE.xs } });

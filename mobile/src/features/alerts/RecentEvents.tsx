@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Glyph } from '@/components/ui/Glyph';
+import { Group } from '@/components/ui/Group';
+import { Label } from '@/components/ui/Label';
+import { MainButton } from '@/components/ui/MainButton';
+import { Panel } from '@/components/ui/Panel';
+import { Tappable } from '@/components/ui/Tappable';
+import { SPACE } from '@/constants/tokens';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { themedStyles } from '@/hooks/usePalette';
+import { describeEvent } from '@/lib/alertWords';
+import { formatLocalDay } from '@/lib/format';
+import { useAlertLedger } from '@/services/alerts/ledger';
+
+const SHOWN_AT_FIRST = 3;
+
+export function RecentEvents(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const events = useAlertLedger((ledger) => ledger.events);
+  const [all, setAll] = useState(false);
+  if (events.length === 0) return null;
+  return (
+    <Group title={t('alerts.recent')}>
+      <Panel flush>
+        {events.slice(0, all ? undefined : SHOWN_AT_FIRST).map((event, index) => {
+          const { title, body } = describeEvent(event);
+          return (
+            <Tappable
+              key={event.id}
+              onPress={() => navigation.navigate('Echo', event.window)}
+              style={[styles.row, index > 0 && styles.divided]}
+            >
+              <View style={styles.words}>
+                <Label variant="heading">{title}</Label>
+                <Label variant="caption">{body}</Label>
+                <Label variant="caption" tone="softInk">
+                  {formatLocalDay(event.firedAt)}
+                </Label>
+              </View>
+              <Glyph name="angle-right" tone="softInk" />
+            </Tappable>
+          );
+        })}
+        {events.length > SHOWN_AT_FIRST && (
+          <MainButton
+            look="plain"
+            label={all ? t('alerts.showFewer') : t('alerts.showAll', { total: events.length })}
+            onPress={() => setAll(!all)}
+          />
+        )}
+      </Panel>
+    </Group>
+  );
+}
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.md },
+    divided: { borderTopWidth: 1, borderTopColor: palette.hairline },
+    words: { flex: 1, gap: SPACE.hair, paddingVertical: SPACE.sm },
+  }),
+);
