@@ -23,6 +23,12 @@ export function formatPrice(price: number): string {
   return formatNumber(price, priceDecimals(price));
 }
 
+/** "31.4M" */
+export function formatVolume(volume: number): string {
+  const thousands = Math.min(4, Math.max(0, Math.floor(Math.log10(volume / 0.99995) / 3)));
+  return `${formatNumber(volume / 1000 ** thousands, volume < 1 ? 3 : 1)}${['', 'K', 'M', 'B', 'T'][thousands]}`;
+}
+
 function formatMoveSize(movePct: number): string {
   const size = Math.abs(movePct);
   return `${formatNumber(size, size >= 100 ? 0 : 1)}%`;
@@ -50,9 +56,13 @@ export interface DateParts {
   time: string;
 }
 
-/** Trading dates never shift with the phone's zone. Hourly candles are shown in its local time. */
+/** Read it in UTC. Trading dates never shift with the phone's zone; hourly candles show its local time. */
+export function candleClock(t: number, timeframe: Timeframe): Date {
+  return new Date(isIntraday(timeframe) ? t - new Date(t).getTimezoneOffset() * 60_000 : t);
+}
+
 export function candleDateParts(t: number, timeframe: Timeframe): DateParts {
-  const date = new Date(isIntraday(timeframe) ? t - new Date(t).getTimezoneOffset() * 60_000 : t);
+  const date = candleClock(t, timeframe);
   return {
     year: date.getUTCFullYear(),
     month: MONTHS[date.getUTCMonth()],

@@ -9,6 +9,7 @@ import {
 import { cacheStorage } from './cacheStorage';
 
 const FORMAT_VERSION = '1';
+const STILL_MS = 1000;
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -43,13 +44,36 @@ function serializeNewest(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+const storing = createSyncStoragePersister({
+  storage: cacheStorage,
+  key: 'echoes.cache',
+  throttleTime: 0,
+  serialize: serializeNewest,
+  retry: removeOldestQuery,
+});
+
+let unwritten: PersistedClient | null = null;
+let busyUntil = 0;
+
+/** Call it while something moves on screen. A write takes a frame or more, so it waits for a still moment. */
+export function postponeCacheWrite(): void {
+  busyUntil = Date.now() + STILL_MS;
+}
+
+function writeWhenStill(): void {
+  if (Date.now() < busyUntil) return void setTimeout(writeWhenStill, STILL_MS);
+  if (unwritten) void storing.persistClient(unwritten);
+  unwritten = null;
+}
+
 export const cachePersistence: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createSyncStoragePersister({
-    storage: cacheStorage,
-    key: 'echoes.cache',
-    serialize: serializeNewest,
-    retry: removeOldestQuery,
-  }),
+  persister: {
+    ...storing,
+    persistClient(client) {
+      if (!unwritten) setTimeout(writeWhenStill, STILL_MS);
+      unwritten = client;
+    },
+  },
   buster: FORMAT_VERSION,
   maxAge: 30 * DAY_MS,
   dehydrateOptions: {

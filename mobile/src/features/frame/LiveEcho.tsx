@@ -1,0 +1,64 @@
+import type { PatternWindow } from '@echoes/core';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Glyph } from '@/components/ui/Glyph';
+import { Label } from '@/components/ui/Label';
+import { Tappable } from '@/components/ui/Tappable';
+import { SIZE, SPACE, TYPE } from '@/constants/tokens';
+import { useLiveEchoes } from '@/hooks/queries/liveEchoes';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { formatDateRange, formatSimilarity } from '@/lib/format';
+
+/** The best echo of the window at rest. A search that fails here says nothing, as nobody asked for it. */
+export const LiveEcho = memo(function LiveEcho({ search }: { search: PatternWindow | null }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { data, isLoading } = useLiveEchoes(search);
+  const best = data?.matches[0];
+  if (!search || !best)
+    return (
+      <View style={styles.line}>
+        <Label variant="caption" tone="softInk" numberOfLines={2} style={styles.waiting}>
+          {t(`frame.live.${data ? 'none' : isLoading ? 'searching' : 'idle'}`)}
+        </Label>
+      </View>
+    );
+  const dates = formatDateRange(best.startT, best.endT, search.timeframe);
+  const similarity = formatSimilarity(best.similarity);
+  return (
+    <Tappable
+      aria-label={t('frame.live.open', { ticker: best.ticker, dates, similarity })}
+      onPress={() => navigation.navigate('Echo', search)}
+      style={styles.line}
+    >
+      <View style={styles.words}>
+        <Label variant="caption" tone="softInk" numberOfLines={1}>
+          {`${t('frame.live.best')} · `}
+          <Label variant="caption" tone="echoInk" strong>
+            {best.ticker}
+          </Label>
+        </Label>
+        <Label variant="caption" numberOfLines={1}>
+          {dates}
+        </Label>
+      </View>
+      <Label variant="heading" tone="echoInk" figures>
+        {similarity}
+      </Label>
+      <Glyph name="chevron-right" size={12} tone="softInk" />
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  // Every state is as tall as the next, or the chart above would resize as the window moves.
+  line: {
+    minHeight: Math.max(SIZE.touch, 2 * TYPE.caption.lineHeight),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+  },
+  words: { flex: 1 },
+  waiting: { flex: 1, textAlign: 'center' },
+});

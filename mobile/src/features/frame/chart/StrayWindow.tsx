@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { scheduleOnUI } from 'react-native-worklets';
+import { Glyph, type GlyphName } from '@/components/ui/Glyph';
+import { Label } from '@/components/ui/Label';
+import { Tappable } from '@/components/ui/Tappable';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/usePalette';
+import { centredOn, edgesOf, endingAt, lengthOf, xToPosition } from './geometry';
+import { glideTo, revealWindow, setFramed, viewOf, type Chart } from './useChart';
+import { useMirror } from './useMirror';
+
+function frameHere(chart: Chart): void {
+  'worklet';
+  const view = viewOf(chart);
+  const length = lengthOf(chart.framed.get());
+  setFramed(chart, endingAt(xToPosition(view, view.width / 2) + length / 2 - 1, length, chart.count));
+  revealWindow(chart);
+}
+
+function returnToWindow(chart: Chart): void {
+  'worklet';
+  glideTo(chart, centredOn(viewOf(chart), chart.framed.get(), chart.count));
+}
+
+function Offer({
+  label,
+  glyph,
+  onPress,
+}: {
+  label: string;
+  glyph: GlyphName;
+  onPress: () => void;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tappable aria-label={label} onPress={onPress}>
+      <View style={styles.offer}>
+        <Glyph name={glyph} size={12} tone="accentInk" />
+        <Label variant="caption" tone="accentInk" strong>
+          {label}
+        </Label>
+      </View>
+    </Tappable>
+  );
+}
+
+/** A pan leaves the window on its candles. Once it is out of view, this offers to fetch it or go back to it. */
+export function StrayWindow({ chart, plotWidth }: { chart: Chart; plotWidth: number }): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { right, pitch, width, framed } = chart;
+  const side = useMirror(() => {
+    'worklet';
+    const edges = edgesOf(viewOf({ right, pitch, width }), framed.get());
+    return edges.right < 0 ? 'left' : edges.left > width.get() ? 'right' : null;
+  });
+  if (!side) return null;
+  return (
+    <View style={[styles.offers, { width: plotWidth }]}>
+      <Offer label={t('frame.frameHere')} glyph="crop" onPress={() => scheduleOnUI(frameHere, chart)} />
+      <Offer
+        label={t('frame.backToWindow')}
+        glyph={`arrow-${side}`}
+        onPress={() => scheduleOnUI(returnToWindow, chart)}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    offers: {
+      position: 'absolute',
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'center',
+      columnGap: SPACE.sm,
+      pointerEvents: 'box-none',
+    },
+    offer: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.xs,
+      padding: SPACE.sm,
+      borderRadius: RADIUS.pill,
+      borderWidth: 1,
+      borderColor: palette.accent,
+      backgroundColor: palette.card,
+    },
+  }),
+);

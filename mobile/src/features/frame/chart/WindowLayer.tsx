@@ -1,0 +1,114 @@
+import type { Timeframe } from '@echoes/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/usePalette';
+import { formatCandleDate } from '@/lib/format';
+import { adjustable } from './adjustable';
+import { DESKTOP_STYLES } from './desktop';
+import { edgesOf, within } from './geometry';
+import { nudge, revealWindow, viewOf, type Chart } from './useChart';
+import { useRestingWindow } from './useRestingWindow';
+
+const KNOB = { width: 14, height: 40 };
+
+/** The wash is stretched, not resized, so that moving it lays nothing out. */
+export function WindowWash({
+  chart: { right, pitch, width, framed },
+  plotWidth,
+}: {
+  chart: Chart;
+  plotWidth: number;
+}): ReactElement {
+  const place = useAnimatedStyle(() => {
+    const edges = edgesOf(viewOf({ right, pitch, width }), framed.get());
+    const from = within(Math.round(edges.left), 0, plotWidth);
+    const to = within(Math.round(edges.right), 0, plotWidth);
+    return {
+      opacity: to > from ? 1 : 0,
+      transform: [
+        { translateX: (from + to - plotWidth) / 2 },
+        { scaleX: Math.max(1, to - from) / plotWidth },
+      ],
+    };
+  });
+  return <Animated.View style={[useStyles().wash, place]} />;
+}
+
+function revealIfHidden(chart: Chart, part: 'start' | 'end'): void {
+  'worklet';
+  const edges = edgesOf(viewOf(chart), chart.framed.get());
+  const x = part === 'start' ? edges.left : edges.right;
+  if (x < 0 || x > chart.width.get()) revealWindow(chart);
+}
+
+interface HandleProps {
+  chart: Chart;
+  part: 'start' | 'end';
+  timeframe: Timeframe;
+}
+
+/** Only drawn and announced here. The plot's one drag gesture decides what a finger has hold of. */
+export function WindowHandle({ chart, part, timeframe }: HandleProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { right, pitch, width, framed, count } = chart;
+  const { window } = useRestingWindow(chart);
+  const place = useAnimatedStyle(() => {
+    const edges = edgesOf(viewOf({ right, pitch, width }), framed.get());
+    const x = within(part === 'start' ? edges.left : edges.right, -SIZE.touch, width.get() + SIZE.touch);
+    return { transform: [{ translateX: Math.round(x) - SIZE.touch / 2 }] };
+  });
+  const text = window
+    ? t('frame.handleValue', { date: formatCandleDate(window[`${part}T`], timeframe), length: window.length })
+    : t('common.loading');
+  return (
+    <Animated.View
+      {...adjustable(t(`frame.handle.${part}`), { now: window?.[part] ?? 0, max: count - 1, text }, (steps) =>
+        scheduleOnUI(nudge, chart, part, steps),
+      )}
+      onFocus={() => scheduleOnUI(revealIfHidden, chart, part)}
+      style={[styles.handle, place]}
+    >
+      <View style={styles.line} />
+      <View style={[styles.knob, styles[part]]}>
+        <View style={styles.groove} />
+      </View>
+    </Animated.View>
+  );
+}
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    wash: {
+      ...StyleSheet.absoluteFill,
+      backgroundColor: palette.accentWash,
+      ...DESKTOP_STYLES.window,
+      ...DESKTOP_STYLES.moving,
+    },
+    handle: {
+      position: 'absolute',
+      top: 0,
+      bottom: 0,
+      width: SIZE.touch,
+      alignItems: 'center',
+      justifyContent: 'center',
+      ...DESKTOP_STYLES.handle,
+      ...DESKTOP_STYLES.moving,
+    },
+    line: { position: 'absolute', top: 0, bottom: 0, width: SPACE.hair, backgroundColor: palette.accent },
+    knob: { ...KNOB, alignItems: 'center', justifyContent: 'center', backgroundColor: palette.accent },
+    // The knobs hang outside the window, so that they hide none of its candles.
+    start: { marginRight: KNOB.width, borderTopLeftRadius: RADIUS.card, borderBottomLeftRadius: RADIUS.card },
+    end: { marginLeft: KNOB.width, borderTopRightRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+    groove: {
+      width: SPACE.hair,
+      height: SPACE.md,
+      borderRadius: RADIUS.pill,
+      backgroundColor: palette.onAccent,
+    },
+  }),
+);

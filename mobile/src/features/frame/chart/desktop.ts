@@ -1,0 +1,15 @@
+// What a mouse and a keyboard add. Phones have neither; see desktop.web.ts.
+import type { RefObject } from 'react';
+import type { View, ViewProps, ViewStyle } from 'react-native';
+import type { Chart } from './useChart';
+
+export const DESKTOP_STYLES: Record<'plot' | 'window' | 'handle' | 'moving', ViewStyle> = {
+  plot: {},
+  window: {},
+  handle: {},
+  moving: {},
+};
+
+export const useWheel: (plot: RefObject<View | null>, chart: Chart) => void = () => {};
+
+export const arrowKeys: (onStep: (steps: number) => void) => ViewProps = () => ({});

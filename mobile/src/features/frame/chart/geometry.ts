@@ -1,0 +1,144 @@
+// The rules of framing, panning and zooming, as worklets. Candle `i` fills the positions `i` to `i + 1`.
+import { WINDOW_LENGTH } from '@echoes/core';
+import { SIZE } from '@/constants/tokens';
+
+/** The framed candles, as indexes into the whole series with both ends included. */
+export interface Framed {
+  start: number;
+  end: number;
+}
+
+/** `right` is the position at the plot's right edge, and `pitch` the points that a candle takes. */
+export interface Viewport {
+  right: number;
+  pitch: number;
+  width: number;
+}
+
+export type WindowPart = 'start' | 'end' | 'whole';
+
+/** Handles rest this far inside the plot. On the left, that keeps them off the back-swipe edge. */
+export const INSET = { left: 44, right: 20 };
+
+const REACH = SIZE.touch / 2;
+const WIDEST_PITCH = 28;
+const MOST_CANDLES_IN_VIEW = 400;
+
+export function within(value: number, low: number, high: number): number {
+  'worklet';
+  return Math.min(high, Math.max(low, value));
+}
+
+export function lengthOf({ start, end }: Framed): number {
+  'worklet';
+  return end - start + 1;
+}
+
+export function positionToX({ right, pitch, width }: Viewport, position: number): number {
+  'worklet';
+  return width - (right - position) * pitch;
+}
+
+export function xToPosition({ right, pitch, width }: Viewport, x: number): number {
+  'worklet';
+  return right - (width - x) / pitch;
+}
+
+export function edgesOf(view: Viewport, { start, end }: Framed): { left: number; right: number } {
+  'worklet';
+  return { left: positionToX(view, start), right: positionToX(view, end + 1) };
+}
+
+/** The window of this length that ends on `end`, or the nearest one that the series holds. */
+export function endingAt(end: number, length: number, count: number): Framed {
+  'worklet';
+  const last = within(Math.round(end), length - 1, count - 1);
+  return { start: Math.max(0, last - length + 1), end: last };
+}
+
+/** Moves one part by whole candles, as far as the length limits and the series allow. */
+export function shiftPart(framed: Framed, part: WindowPart, candles: number, count: number): Framed {
+  'worklet';
+  const { start, end } = framed;
+  const { min, max } = WINDOW_LENGTH;
+  if (part === 'whole') return endingAt(end + candles, lengthOf(framed), count);
+  return part === 'start'
+    ? { start: within(start + candles, Math.max(0, end - max + 1), end - min + 1), end }
+    : { start, end: within(end + candles, start + min - 1, Math.min(count - 1, start + max - 1)) };
+}
+
+export function distanceMoved(from: Framed, to: Framed, part: WindowPart): number {
+  'worklet';
+  return part === 'start' ? to.start - from.start : to.end - from.end;
+}
+
+/** What a finger at `x` takes hold of. On a narrow window the handles reach outwards, to leave it a middle. */
+export function partAt(view: Viewport, framed: Framed, x: number): WindowPart | null {
+  'worklet';
+  const { left, right } = edgesOf(view, framed);
+  const inner = Math.min(REACH, (right - left) / 3);
+  const outer = 2 * REACH - inner;
+  if (x < left - outer || x > right + outer) return null;
+  if (x <= left + inner) return left < 0 || left > view.width ? null : 'start';
+  if (x >= right - inner) return right < 0 || right > view.width ? null : 'end';
+  // A window that fills the plot would leave nowhere to pan from.
+  return left < 0 && right > view.width ? null : 'whole';
+}
+
+/** How far a part can be dragged, in points, before the chart must scroll under it. */
+export function travelRoom(view: Viewport, framed: Framed, part: WindowPart): [number, number] {
+  'worklet';
+  const { left, right } = edgesOf(view, framed);
+  return [
+    Math.min(0, INSET.left - (part === 'end' ? right : left)),
+    Math.max(0, view.width - INSET.right - (part === 'start' ? left : right)),
+  ];
+}
+
+/** The lowest and highest `right`. A series too short to fill the plot stays at its right side. */
+export function panLimits({ pitch, width }: Viewport, count: number): [number, number] {
+  'worklet';
+  const newest = count + INSET.right / pitch;
+  return [Math.min(newest, (width - INSET.left) / pitch), newest];
+}
+
+export function panTo(view: Viewport, right: number, count: number): Viewport {
+  'worklet';
+  const limits = panLimits(view, count);
+  return { ...view, right: within(right, limits[0], limits[1]) };
+}
+
+function withPitch(view: Viewport, pitch: number): Viewport {
+  'worklet';
+  return { ...view, pitch: within(pitch, Math.max(1, view.width / MOST_CANDLES_IN_VIEW), WIDEST_PITCH) };
+}
+
+/** Zooms to `pitch`, with `position` at `x`. */
+export function zoomTo(view: Viewport, pitch: number, position: number, x: number, count: number): Viewport {
+  'worklet';
+  const zoomed = withPitch(view, pitch);
+  return panTo(zoomed, position + (view.width - x) / zoomed.pitch, count);
+}
+
+/** The nearest view that shows the whole window with both handles inside the insets. */
+export function revealing(view: Viewport, framed: Framed, count: number): Viewport {
+  'worklet';
+  const fitting = (view.width - INSET.left - INSET.right) / lengthOf(framed);
+  const zoomed = withPitch(view, Math.min(view.pitch, fitting));
+  const least = framed.end + 1 + INSET.right / zoomed.pitch;
+  const most = framed.start + (view.width - INSET.left) / zoomed.pitch;
+  return panTo(zoomed, within(view.right, least, most), count);
+}
+
+export function centredOn(view: Viewport, framed: Framed, count: number): Viewport {
+  'worklet';
+  const middle = (framed.start + framed.end + 1) / 2;
+  return revealing(panTo(view, middle + view.width / 2 / view.pitch, count), framed, count);
+}
+
+/** The window takes a little over half of a phone's plot, and less of a wide one. */
+export function openingView(width: number, framed: Framed, count: number): Viewport {
+  'worklet';
+  const pitch = Math.min(9, (0.6 * width) / lengthOf(framed));
+  return centredOn(withPitch({ right: count, pitch, width }, pitch), framed, count);
+}

@@ -1,0 +1,62 @@
+import type { CandleColumns } from '@/components/charts/candlePaths';
+import { fitPrices, type PriceScale } from '@/components/charts/scale';
+import { SPACE } from '@/constants/tokens';
+import { positionToX, within, xToPosition, type Viewport } from './geometry';
+
+const VOLUME_SHARE = 0.16;
+
+/** Where everything in view is drawn. */
+export interface Scene {
+  /** The first and last candle in view. */
+  from: number;
+  to: number;
+  origin: number;
+  pitch: number;
+  /** Null while no candle in view has loaded. */
+  scale: PriceScale | null;
+  volume: { floor: number; height: number; peak: number };
+}
+
+/**
+ * The highest value in view, or with `sign` −1 the lowest; NaN if there is none. A candle at the edge
+ * counts by the share of it that shows, so that scales glide during a pan and never jump.
+ */
+function extremeInView(values: Float64Array, left: number, right: number, sign: number): number {
+  'worklet';
+  let inner = -Infinity;
+  const last = Math.min(values.length, Math.floor(right)) - 1;
+  for (let i = Math.max(0, Math.ceil(left)); i <= last; i++)
+    if (sign * values[i] > inner) inner = sign * values[i];
+  if (inner === -Infinity) return NaN;
+  const excess = (index: number, share: number): number => share * (sign * values[index] - inner) || 0;
+  const leftExcess = excess(Math.floor(left), Math.ceil(left) - left);
+  const rightExcess = excess(Math.floor(right), right - Math.floor(right));
+  return sign * (inner + Math.max(0, leftExcess, rightExcess));
+}
+
+export function layOutScene(
+  columns: CandleColumns,
+  view: Viewport,
+  { height, log, hasVolume }: { height: number; log: boolean; hasVolume: boolean },
+): Scene {
+  'worklet';
+  const left = xToPosition(view, 0);
+  const last = columns.c.length - 1;
+  const low = extremeInView(columns.l, left, view.right, -1);
+  const high = extremeInView(columns.h, left, view.right, 1);
+  const volumeHeight = hasVolume ? height * VOLUME_SHARE : 0;
+  return {
+    from: within(Math.floor(left), 0, last),
+    to: within(Math.floor(view.right), 0, last),
+    origin: positionToX(view, 0),
+    pitch: view.pitch,
+    scale: Number.isNaN(low) ? null : fitPrices(low, high, SPACE.md, height - volumeHeight - SPACE.md, log),
+    volume: { floor: height, height: volumeHeight, peak: extremeInView(columns.v, left, view.right, 1) || 1 },
+  };
+}
+
+/** The candle in view that is nearest to `x`. */
+export function candleAt({ from, to, origin, pitch }: Scene, x: number): number {
+  'worklet';
+  return within(Math.floor((x - origin) / pitch), from, to);
+}
