@@ -58,9 +58,12 @@ export interface RunningServer {
 }
 
 /** Serves the starter archive on a free loopback port, unless `env` says otherwise. */
-export async function startServer(env: NodeJS.ProcessEnv = {}): Promise<RunningServer> {
+export async function startServer(
+  env: NodeJS.ProcessEnv = {},
+  args = [ECHOES, 'serve'],
+): Promise<RunningServer> {
   const dataDir = env.DATA_DIR ?? scratchFolder();
-  const child = spawn(process.execPath, [ECHOES, 'serve'], {
+  const child = spawn(process.execPath, args, {
     env: { ...process.env, PORT: '0', ...env, DATA_DIR: dataDir },
   });
   cleanUps.push(() => child.kill('SIGKILL'));
