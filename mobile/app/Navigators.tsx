@@ -12,6 +12,7 @@ import { MatchesScreen } from '@/src/features/matches/MatchesScreen';
 import { PaywallScreen } from '@/src/features/premium/PaywallScreen';
 import { SavedScreen } from '@/src/features/saved/SavedScreen';
 import { SettingsTab } from '@/src/features/settings/SettingsTab';
+import { WorkspaceScreen } from '@/src/features/saved/WorkspaceScreen';
 import { ShapesScreen } from '@/src/features/shapes/ShapesScreen';
 import { MarketScreen } from '@/src/screens/MarketScreen';
 import { TabStrip } from './TabStrip';
@@ -47,6 +48,7 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="Matches" component={MatchesScreen} />
       <Stack.Screen name="Echo" component={EchoScreen} />
       <Stack.Screen name="NewAlert" component={NewAlertScreen} />
+      <Stack.Screen name="Workspace" component={WorkspaceScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
     </Stack.Navigator>
   );

@@ -32,6 +32,7 @@ export function screenAddresses(): LinkingOptions<StackRoutes> {
         Matches: { path: 'app/matches', parse },
         Echo: { path: 'app/echo', parse },
         NewAlert: 'app/new-alert',
+        Workspace: 'app/workspace',
         Paywall: 'app/premium',
       },
     },

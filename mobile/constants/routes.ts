@@ -21,5 +21,6 @@ export type StackRoutes = {
   /** Opens on the most similar match unless `matchId` names another. */
   Echo: SearchParams & { matchId?: string };
   NewAlert: undefined;
+  Workspace: { id: string };
   Paywall: { reason?: PaywallReason } | undefined;
 };

@@ -35,3 +35,6 @@ jest.mock('expo-sqlite/kv-store', () => {
 jest.mock('expo-notifications', () => require('./notifications').notificationsModule);
 jest.mock('expo-background-task', () => require('./notifications').backgroundTaskModule);
 jest.mock('expo-task-manager', () => require('./notifications').taskManagerModule);
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-media-library', () => ({ requestPermissionsAsync: jest.fn(), Asset: { create: jest.fn() } }));
+jest.mock('expo-file-system', () => require('./memoryFiles'));

@@ -1,6 +1,7 @@
 export { alerts } from './alerts';
 export { common, disclaimer, failure, tabs } from './common';
 export { echo } from './echo';
+export { exporting } from './exporting';
 export { frame } from './frame';
 export { market } from './market';
 export { matches } from './matches';

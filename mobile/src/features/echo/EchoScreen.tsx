@@ -12,8 +12,10 @@ import { windowCandlesQuery } from '@/hooks/queries/windowCandles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Findings, FramedSubject } from '@/lib/findings';
 import { OutcomeAlertButton } from '../alerts/OutcomeAlertButton';
+import { ExportButton } from '../export/ExportButton';
 import { NoEchoes } from '../matches/NoEchoes';
 import { SearchGate } from '../matches/SearchGate';
+import { SaveButton } from '../saved/SaveButton';
 import { EchoView } from './EchoView';
 
 const SKELETON = [360, 64, 110, 64];
@@ -69,7 +71,13 @@ function SearchedEcho({ search, matchId }: { search: SearchParams; matchId?: str
       sort={search.sort}
       onMatchChange={({ id }) => navigation.setParams({ matchId: id })}
       notice={missing && <Notice calm title={t('echo.missing')} hint={t('echo.missingHint')} />}
-      actions={() => <OutcomeAlertButton subject={findings.subject} />}
+      actions={(match) => (
+        <>
+          <SaveButton findings={findings} matchId={match.id} />
+          <ExportButton findings={findings} match={match} />
+          <OutcomeAlertButton subject={findings.subject} />
+        </>
+      )}
     />
   );
 }

@@ -1,0 +1,24 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGate } from '@/hooks/useGate';
+import { useAccess } from '@/services/billing/subscription';
+import { EchoAction } from '../echo/EchoAction';
+import { ExportSheet, type ExportProps } from './ExportSheet';
+
+export function ExportButton(echo: ExportProps): ReactElement {
+  const { t } = useTranslation();
+  const gate = useGate();
+  const allowed = useAccess().exports;
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <EchoAction
+        glyph="share-square-o"
+        label={t('exporting.export')}
+        locked={!allowed}
+        onPress={() => gate(allowed, 'exports', () => setOpen(true))}
+      />
+      {open && allowed && <ExportSheet {...echo} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

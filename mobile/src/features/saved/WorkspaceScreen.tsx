@@ -1,0 +1,81 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Awaited } from '@/components/screens/Awaited';
+import { Page } from '@/components/screens/Page';
+import { Notice } from '@/components/ui/Notice';
+import { Vacancy } from '@/components/ui/Vacancy';
+import type { StackRoutes } from '@/constants/routes';
+import { useOpenSettling, useSavedFindings, useWorkspaces } from '@/hooks/queries/workspaces';
+import type { Findings, FramedSubject } from '@/lib/findings';
+import { formatLocalDay } from '@/lib/format';
+import { withRealPath, type Workspace } from '@/lib/workspace';
+import { ApiFailure, isTransient } from '@/services/api/failure';
+import { EchoView } from '../echo/EchoView';
+import { ExportButton } from '../export/ExportButton';
+import { describeStanding } from './standing';
+
+export function WorkspaceScreen({ route }: NativeStackScreenProps<StackRoutes, 'Workspace'>): ReactElement {
+  const { t } = useTranslation();
+  const id = route.params?.id ?? '';
+  const list = useWorkspaces();
+  const findings = useSavedFindings(id);
+  const workspace = list.data?.workspaces.find((candidate) => candidate.id === id);
+  if (workspace && findings.data)
+    return <OpenWorkspace key={id} workspace={workspace} saved={findings.data} />;
+  return (
+    <Page title={workspace?.name ?? t('saved.workspace')}>
+      <Awaited query={list} skeleton={null}>
+        {({ unreadableIds }) => (
+          <Awaited query={findings} skeleton={null}>
+            {() =>
+              workspace || unreadableIds.includes(id) ? (
+                <Vacancy glyph="exclamation" title={t('saved.unreadable')} hint={t('saved.unreadableHint')} />
+              ) : (
+                <Vacancy glyph="bookmark" title={t('saved.gone')} hint={t('saved.goneHint')} />
+              )
+            }
+          </Awaited>
+        )}
+      </Awaited>
+    </Page>
+  );
+}
+
+function OpenWorkspace({
+  workspace,
+  saved,
+}: {
+  workspace: Workspace;
+  saved: Findings<FramedSubject>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { error, refetch } = useOpenSettling(workspace);
+  const findings = useMemo(() => withRealPath(saved, workspace), [saved, workspace]);
+  return (
+    <EchoView
+      findings={findings}
+      title={workspace.name}
+      initialMatchId={workspace.matchId}
+      notice={
+        <>
+          <Notice
+            calm
+            title={describeStanding(t, workspace)}
+            hint={t('saved.asSaved', { date: formatLocalDay(workspace.savedAt) })}
+          />
+          {error && (
+            <Notice
+              title={t('saved.uncheckedTitle')}
+              hint={t(error instanceof ApiFailure ? `failure.${error.code}.title` : 'saved.writeFailedHint')}
+              action={
+                isTransient(error) ? { label: t('common.retry'), onPress: () => void refetch() } : undefined
+              }
+            />
+          )}
+        </>
+      }
+      actions={(match) => <ExportButton findings={findings} match={match} />}
+    />
+  );
+}
