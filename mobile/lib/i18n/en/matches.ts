@@ -10,6 +10,7 @@ export const matches = {
   searchedNothing: 'The archive holds no prices within these filters.',
   listed_one: '1 echo',
   listed_other: '{{count}} echoes',
+  listedHint: '▲▼ is what followed',
   sort: { label: 'Sort by', similarity: 'Similarity', date: 'Date' },
   filters: {
     label: 'Filters',

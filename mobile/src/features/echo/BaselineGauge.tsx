@@ -39,11 +39,19 @@ export function BaselineGauge({
         </View>
         <QuestionMark />
       </View>
-      <View style={styles.gauge}>
-        <View style={styles.track} />
-        <View style={[styles.interval, { left: `${lowPct}%`, width: `${highPct - lowPct}%` }]} />
-        <View style={[styles.dot, { left: `${stats.upPct}%` }]} />
-        {baseline.upPct !== null && <View style={[styles.usual, { left: `${baseline.upPct}%` }]} />}
+      <View style={styles.heading}>
+        <Label variant="caption" tone="softInk">
+          0%
+        </Label>
+        <View style={styles.gauge}>
+          <View style={styles.track} />
+          <View style={[styles.interval, { left: `${lowPct}%`, width: `${highPct - lowPct}%` }]} />
+          <View style={[styles.dot, { left: `${stats.upPct}%` }]} />
+          {baseline.upPct !== null && <View style={[styles.usual, { left: `${baseline.upPct}%` }]} />}
+        </View>
+        <Label variant="caption" tone="softInk">
+          100%
+        </Label>
       </View>
       <Label variant="caption" tone="softInk">
         {reading}
@@ -64,7 +72,7 @@ const useStyles = themedStyles((palette) =>
     },
     heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
     words: { flex: 1 },
-    gauge: { height: 18, justifyContent: 'center' },
+    gauge: { flex: 1, height: 18, justifyContent: 'center' },
     track: { height: 4, borderRadius: RADIUS.pill, backgroundColor: palette.well },
     interval: {
       position: 'absolute',

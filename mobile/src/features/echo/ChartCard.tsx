@@ -11,6 +11,7 @@ import { useTextScale } from '@/hooks/useTextScale';
 import type { Findings, FramedSubject } from '@/lib/findings';
 import { formatDateRange, formatMove, formatSignedPct, formatSimilarity } from '@/lib/format';
 import type { Ranked } from '../matches/order';
+import { TickerAndName } from '../matches/TickerAndName';
 import { Explained, QuestionMark } from './Explained';
 import { legendOf, strokesOf, type Mark } from './marks';
 import { realisedOf } from './overlay';
@@ -49,12 +50,13 @@ export function ChartCard({
     <Panel flush>
       <View style={styles.heading}>
         <View style={styles.names}>
-          <Label role="heading" aria-level={2} variant="title" numberOfLines={1}>
-            {match.ticker}
-            {match.name !== match.ticker && (
-              <Label variant="caption" tone="softInk">{`  ${match.name}`}</Label>
-            )}
-          </Label>
+          <TickerAndName
+            role="heading"
+            aria-level={2}
+            variant="title"
+            ticker={match.ticker}
+            name={match.name}
+          />
           <Label variant="caption" tone="softInk">
             {formatDateRange(match.startT, match.endT, timeframe)}
           </Label>

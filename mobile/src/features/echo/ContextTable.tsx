@@ -18,6 +18,10 @@ import { medianWindowMove, mostCommon, windowMove } from './readings';
 const ROWS = ['size', 'trend', 'volatility'] as const;
 type Row = (typeof ROWS)[number];
 
+const CELL_WIDTH = 80;
+/** The column of names is as wide as this many cells. */
+const NAME_CELLS = 1.4;
+
 interface Column {
   title: string;
   tone: keyof Palette;
@@ -91,8 +95,8 @@ export const ContextTable = memo(function ContextTable({
     ...fixed,
   ];
   // Without room for a column of names, each name takes a line above its values.
-  const stacked = width / useTextScale() < 88 * (columns.length + 1);
-  const nameStyle = [styles.name, stacked ? styles.ownLine : styles.cell];
+  const stacked = width / useTextScale() < CELL_WIDTH * (columns.length + NAME_CELLS);
+  const nameStyle = [styles.name, stacked ? styles.ownLine : styles.nameCell];
   return (
     <Group title={t('echo.context')}>
       <Panel flush>
@@ -148,12 +152,14 @@ const useStyles = themedStyles((palette) =>
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
+      alignContent: 'center',
       padding: SPACE.sm,
       rowGap: SPACE.xs,
     },
     divided: { borderTopWidth: 1, borderTopColor: palette.hairline },
     name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
     ownLine: { width: '100%', justifyContent: 'center' },
+    nameCell: { flex: NAME_CELLS },
     cell: { flex: 1 },
     value: { textAlign: 'center' },
     shrink: { flexShrink: 1 },

@@ -142,13 +142,14 @@ function Axes({ layout, box: { width, fontSize }, palette, dates, ended }: AxesP
               width={tagWidth}
               height={tagHeight}
               rx={tagHeight / 4}
-              fill={of === 'forward' ? palette.echoInk : palette.accentInk}
+              fill={of === 'forward' ? palette.echoInk : palette.card}
+              stroke={of === 'forward' ? palette.echoInk : palette.accentInk}
             />
             <Text
               x={column}
               y={y + toBaseline}
               textAnchor="middle"
-              fill={palette.card}
+              fill={of === 'forward' ? palette.card : palette.accentInk}
               fontFamily={`${FONT.strong}, sans-serif`}
             >
               {text}

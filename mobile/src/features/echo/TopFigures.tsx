@@ -1,7 +1,7 @@
 import { TOP_MATCHES } from '@echoes/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Group } from '@/components/ui/Group';
 import { Label } from '@/components/ui/Label';
 import { SPACE } from '@/constants/tokens';
@@ -40,8 +40,10 @@ export const TopFigures = memo(function TopFigures({ findings }: { findings: Fin
         />
         <FigureTile broad figure="frequency" value={t('echo.episodes', { count: matches.length, years })} />
       </Tiles>
-      {later > 0 && <Caveat figure="later" text={t('echo.later', { later, total: stats.count })} />}
-      <Caveat figure="survivors" text={survivors} />
+      <View>
+        {later > 0 && <Caveat figure="later" text={t('echo.later', { later, total: stats.count })} />}
+        <Caveat figure="survivors" text={survivors} />
+      </View>
     </Group>
   );
 });
@@ -62,7 +64,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    marginBottom: -SPACE.sm,
+
     paddingHorizontal: SPACE.sm,
   },
   words: { flex: 1 },

@@ -82,7 +82,7 @@ export function layOutOverlay(findings: Findings, match: Match, box: ChartBox): 
       text: formatSignedPct(own.movePct),
       y: priceToY(scale, realised[realised.length - 1]),
     });
-    keepApart(tags, tagHeight + 1, tagHeight / 2, floor - tagHeight / 2);
+    keepApart(tags, tagHeight + 3, tagHeight / 2, floor - tagHeight / 2);
   }
 
   // Sized for the window's price too, so that the candles stand still from one match to the next.
@@ -114,7 +114,7 @@ export function layOutOverlay(findings: Findings, match: Match, box: ChartBox): 
       realised: after(realised),
     },
     grid: axis.map(({ y }) => y),
-    labels: axis.filter(({ y }) => tags.every((tag) => Math.abs(tag.y - y) > (tagHeight + fontSize) / 2)),
+    labels: axis.filter(({ y }) => tags.every((tag) => Math.abs(tag.y - y) > (tagHeight + fontSize) / 2 + 2)),
     tags,
     tagHeight,
   };

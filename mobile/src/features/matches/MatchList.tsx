@@ -1,19 +1,23 @@
 import { TOP_MATCHES, type Match, type Timeframe, type TodayMatch } from '@echoes/core';
-import { useMemo, type ReactElement } from 'react';
+import { startTransition, useEffect, useMemo, useRef, useState, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Label } from '@/components/ui/Label';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 import { useTextScale } from '@/hooks/useTextScale';
-import { MatchRow, rowLayout } from './MatchRow';
+import { MatchRow, ROW_HEIGHT, rowLayout } from './MatchRow';
 import { inOrder, type Sort } from './order';
+
+/** At least this much of the window goes to the title and to whatever stands above the rows. */
+const HEADER_ROOM = 280;
+const ROWS_PER_STEP = 6;
 
 interface MatchListProps<Item> {
   /** Ranked by similarity. */
   matches: readonly Item[];
   sort?: Sort;
-  /** The user's closes or drawn points, of any number. */
+  /** The user's closes or drawn points, of any number. Keep it the same array between renders. */
   shape: readonly number[];
   timeframe: Timeframe;
   onOpen: (match: Item) => void;
@@ -22,7 +26,10 @@ interface MatchListProps<Item> {
   empty?: ReactElement;
 }
 
-/** Scrolls itself and runs to the edges, so it belongs in a `fixed` Page. */
+/**
+ * Scrolls itself and runs to the edges, so it belongs in a `fixed` Page. Fifty rows need no recycling,
+ * and a virtual list measures before it paints: this paints the rows in view, then adds the rest.
+ */
 export function MatchList<Item extends Match | TodayMatch>({
   matches,
   sort = 'similarity',
@@ -34,27 +41,48 @@ export function MatchList<Item extends Match | TodayMatch>({
 }: MatchListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const layout = rowLayout(Math.min(useWindowDimensions().width, SIZE.column), useTextScale());
+  const { width, height } = useWindowDimensions();
+  const textScale = useTextScale();
+  const layout = useMemo(() => rowLayout(Math.min(width, SIZE.column), textScale), [width, textScale]);
   const entries = useMemo(() => inOrder(matches, sort), [matches, sort]);
+  const shown = useGrowingCount(entries.length, Math.max(1, Math.ceil((height - HEADER_ROOM) / ROW_HEIGHT)));
+
+  // One callback for good, so that rows already drawn are skipped as the list grows.
+  const latest = useRef({ matches, onOpen });
+  useEffect(() => void (latest.current = { matches, onOpen }));
+  const open = useCallback((rank: number) => latest.current.onOpen(latest.current.matches[rank - 1]), []);
+
+  const rows = entries
+    .slice(0, shown)
+    .map(({ match, rank }) => (
+      <MatchRow key={match.id} {...{ match, rank, shape, timeframe, layout }} onOpen={open} />
+    ));
+  if (sort === 'similarity' && rows.length > TOP_MATCHES && matches[0].forwardReturnPct !== null) {
+    const cut = (
+      <Label key="cut" variant="caption" tone="softInk" style={styles.cut}>
+        {t('matches.uncounted', { top: TOP_MATCHES })}
+      </Label>
+    );
+    rows.splice(TOP_MATCHES, 0, cut);
+  }
   return (
-    <FlatList
-      data={entries}
-      keyExtractor={({ match }) => match.id}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
-      contentContainerStyle={styles.content}
-      renderItem={({ item: { match, rank } }) => (
-        <>
-          {sort === 'similarity' && rank === TOP_MATCHES + 1 && match.forwardReturnPct !== null && (
-            <Label variant="caption" tone="softInk" style={styles.cut}>
-              {t('matches.uncounted', { top: TOP_MATCHES })}
-            </Label>
-          )}
-          <MatchRow {...{ match, rank, shape, timeframe, layout }} onPress={() => onOpen(match)} />
-        </>
-      )}
-    />
+    <ScrollView contentContainerStyle={styles.content}>
+      {header}
+      {entries.length === 0 ? empty : rows}
+    </ScrollView>
   );
+}
+
+/** Starts at `first` and climbs to `total`, a step after each painted frame. It starts over once emptied. */
+function useGrowingCount(total: number, first: number): number {
+  const [count, setCount] = useState(first);
+  if (total === 0 && count > first) setCount(first);
+  useEffect(() => {
+    if (count >= total) return;
+    const frame = requestAnimationFrame(() => startTransition(() => setCount(count + ROWS_PER_STEP)));
+    return () => cancelAnimationFrame(frame);
+  }, [count, total]);
+  return count;
 }
 
 const useStyles = themedStyles((palette) =>

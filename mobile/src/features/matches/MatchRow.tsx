@@ -1,5 +1,5 @@
 import type { Match, Timeframe, TodayMatch } from '@echoes/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label, toneOfMove } from '@/components/ui/Label';
@@ -8,8 +8,12 @@ import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 import { formatDateRange, formatMove, formatSignedPct, formatSimilarity } from '@/lib/format';
 import { Sparkline } from './Sparkline';
+import { TickerAndName } from './TickerAndName';
 
-export interface RowLayout {
+/** The least that a row takes. */
+export const ROW_HEIGHT = 62;
+
+interface RowLayout {
   rank: number;
   sparkline: number;
   figures: number;
@@ -31,10 +35,17 @@ interface MatchRowProps {
   shape: readonly number[];
   timeframe: Timeframe;
   layout: RowLayout;
-  onPress: () => void;
+  onOpen: (rank: number) => void;
 }
 
-export function MatchRow({ match, rank, shape, timeframe, layout, onPress }: MatchRowProps): ReactElement {
+export const MatchRow = memo(function MatchRow({
+  match,
+  rank,
+  shape,
+  timeframe,
+  layout,
+  onOpen,
+}: MatchRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { ticker, name, forwardReturnPct: move } = match;
@@ -46,15 +57,16 @@ export function MatchRow({ match, rank, shape, timeframe, layout, onPress }: Mat
       ? t('matches.row', facts)
       : t('matches.rowWithMove', { ...facts, move: formatSignedPct(move) });
   return (
-    <Tappable aria-label={spoken} onPress={onPress} style={[styles.row, layout.stacked && styles.stacked]}>
+    <Tappable
+      aria-label={spoken}
+      onPress={() => onOpen(rank)}
+      style={[styles.row, layout.stacked && styles.stacked]}
+    >
       <Label variant="caption" tone="softInk" figures style={{ minWidth: layout.rank }}>
         {rank}
       </Label>
       <View style={layout.stacked ? { width: layout.sparkline + SPACE.sm + layout.figures } : styles.names}>
-        <Label variant="heading" numberOfLines={1}>
-          {ticker}
-          {name !== ticker && <Label variant="caption" tone="softInk">{`  ${name}`}</Label>}
-        </Label>
+        <TickerAndName variant="heading" ticker={ticker} name={name} />
         <Label variant="caption" tone="softInk">
           {dates}
         </Label>
@@ -75,11 +87,12 @@ export function MatchRow({ match, rank, shape, timeframe, layout, onPress }: Mat
       </View>
     </Tappable>
   );
-}
+});
 
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
     row: {
+      minHeight: ROW_HEIGHT,
       flexDirection: 'row',
       alignItems: 'center',
       columnGap: SPACE.sm,

@@ -1,7 +1,7 @@
 import { tickerOf, type Match } from '@echoes/core';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PillSwitch } from '@/components/form/PillSwitch';
@@ -43,7 +43,7 @@ function Results({ search }: { search: SearchParams }): ReactElement {
   const { data } = query;
   const { startT, endT, timeframe, length, horizon, sort = 'similarity' } = search;
   const ticker = tickerOf(search.symbolId);
-  const closes = data?.source.path.slice(0, length) ?? [];
+  const closes = useMemo(() => data?.source.path.slice(0, length) ?? [], [data, length]);
 
   const found = Boolean(data?.stats);
   useEffect(() => {
@@ -62,7 +62,12 @@ function Results({ search }: { search: SearchParams }): ReactElement {
             picture={<ShapeWithFan closes={closes} matches={data.matches} />}
           />
           <View style={styles.sorting}>
-            <Label strong>{t('matches.listed', { count: data.matches.length })}</Label>
+            <View>
+              <Label strong>{t('matches.listed', { count: data.matches.length })}</Label>
+              <Label variant="caption" tone="softInk">
+                {t('matches.listedHint')}
+              </Label>
+            </View>
             <PillSwitch
               label={t('matches.sort.label')}
               options={SORTS.map((value) => ({ value, label: t(`matches.sort.${value}`) }))}

@@ -28,7 +28,7 @@ export function Sparkline({ match, shape, width }: SparklineProps): ReactElement
     lineThrough(pointsOf({ values, from, to }, scale));
   return (
     <Svg width={width} height={HEIGHT} fill="none" strokeWidth={1.4} strokeLinejoin="round" aria-hidden>
-      <Path d={line(fitted, INSET, end)} stroke={palette.accentInk} strokeOpacity={0.7} />
+      <Path d={line(fitted, INSET, end)} stroke={palette.accent} strokeOpacity={0.6} strokeWidth={3.5} />
       <Path d={line(closes, INSET, end)} stroke={palette.echo} />
       {path.length > length && (
         <Path d={line(path.slice(length - 1), end, right)} stroke={palette.echo} strokeDasharray="2.5 1.5" />
