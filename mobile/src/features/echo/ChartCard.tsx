@@ -2,7 +2,7 @@ import { tickerOf, type Match, type Timeframe } from '@echoes/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { Label, toneOfMove } from '@/components/ui/Label';
 import { Panel } from '@/components/ui/Panel';
 import { SPACE } from '@/constants/tokens';
@@ -12,6 +12,7 @@ import type { Findings, FramedSubject } from '@/lib/findings';
 import { formatDateRange, formatMove, formatSignedPct, formatSimilarity } from '@/lib/format';
 import type { Ranked } from '../matches/order';
 import { TickerAndName } from '../matches/TickerAndName';
+import { Traces } from '../matches/Traces';
 import { Explained, QuestionMark } from './Explained';
 import { legendOf, strokesOf, type Mark } from './marks';
 import { realisedOf } from './overlay';
@@ -122,9 +123,7 @@ const LegendEntry = memo(function LegendEntry({ mark, label }: { mark: Mark; lab
   const styles = useStyles();
   return (
     <View style={styles.inline}>
-      <Svg width={14} height={10} aria-hidden>
-        <Path d="M0 5H14" {...strokesOf(usePalette())[mark]} />
-      </Svg>
+      <Traces width={14} height={10} traces={[{ d: 'M0 5H14', ...strokesOf(usePalette())[mark] }]} />
       <Label variant="caption" tone="softInk">
         {label}
       </Label>

@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Awaited } from '@/components/screens/Awaited';
 import { Page } from '@/components/screens/Page';
@@ -10,6 +10,7 @@ import type { SearchParams, StackRoutes } from '@/constants/routes';
 import { matchesQuery } from '@/hooks/queries/matches';
 import { windowCandlesQuery } from '@/hooks/queries/windowCandles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useSettled } from '@/hooks/useSettled';
 import type { Findings, FramedSubject } from '@/lib/findings';
 import { OutcomeAlertButton } from '../alerts/OutcomeAlertButton';
 import { ExportButton } from '../export/ExportButton';
@@ -19,12 +20,16 @@ import { SaveButton } from '../saved/SaveButton';
 import { EchoView } from './EchoView';
 
 const SKELETON = [360, 64, 110, 64];
+/** Rewriting the address renders the navigator, so it waits until swiping has stopped. */
+const ADDRESS_PAUSE_MS = 500;
 
 export function EchoScreen({ route }: NativeStackScreenProps<StackRoutes, 'Echo'>): ReactElement {
   const { t } = useTranslation();
   return (
     <SearchGate title={t('echo.untitled')} params={route.params}>
-      {(search) => <SearchedEcho search={search} matchId={route.params.matchId} />}
+      {(search) => (
+        <SearchedEcho key={JSON.stringify(search)} search={search} matchId={route.params.matchId} />
+      )}
     </SearchGate>
   );
 }
@@ -34,6 +39,12 @@ function SearchedEcho({ search, matchId }: { search: SearchParams; matchId?: str
   const navigation = useAppNavigation();
   const matches = useQuery(matchesQuery(search));
   const candles = useQuery(windowCandlesQuery(search));
+
+  const [viewedId, setViewedId] = useState(matchId);
+  const settledId = useSettled(viewedId, ADDRESS_PAUSE_MS);
+  useEffect(() => {
+    if (settledId !== matchId) navigation.setParams({ matchId: settledId });
+  }, [navigation, settledId, matchId]);
 
   const { symbolId, timeframe, startT, endT, length, horizon } = search;
   const findings = useMemo((): Findings<FramedSubject> | undefined => {
@@ -63,13 +74,13 @@ function SearchedEcho({ search, matchId }: { search: SearchParams; matchId?: str
     );
   }
 
-  const missing = matchId !== undefined && !findings.matches.some(({ id }) => id === matchId);
+  const missing = viewedId !== undefined && !findings.matches.some(({ id }) => id === viewedId);
   return (
     <EchoView
       findings={findings}
       initialMatchId={matchId}
       sort={search.sort}
-      onMatchChange={({ id }) => navigation.setParams({ matchId: id })}
+      onMatchChange={({ id }) => setViewedId(id)}
       notice={missing && <Notice calm title={t('echo.missing')} hint={t('echo.missingHint')} />}
       actions={(match) => (
         <>

@@ -1,4 +1,11 @@
-import { useLayoutEffect, useRef, type CSSProperties, type KeyboardEvent, type ReactElement } from 'react';
+import {
+  startTransition,
+  useLayoutEffect,
+  useRef,
+  type CSSProperties,
+  type KeyboardEvent,
+  type ReactElement,
+} from 'react';
 import type { PagerProps } from './pagerProps';
 
 const ARROW_STEPS: Partial<Record<string, number>> = { ArrowLeft: -1, ArrowRight: 1 };
@@ -44,7 +51,8 @@ export function Pager({
     const page = Math.max(0, Math.min(count - 1, Math.round(scrollLeft / width)));
     if (page === shown.current.index) return;
     shown.current.index = page;
-    onChange(page);
+    // Rendered in slices between the frames of the swipe.
+    startTransition(() => onChange(page));
   };
   const step = (event: KeyboardEvent): void => {
     const by = ARROW_STEPS[event.key];

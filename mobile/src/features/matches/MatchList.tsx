@@ -10,8 +10,10 @@ import { MatchRow, ROW_HEIGHT, rowLayout } from './MatchRow';
 import { inOrder, type Sort } from './order';
 
 /** At least this much of the window goes to the title and to whatever stands above the rows. */
-const HEADER_ROOM = 280;
+const HEADER_ROOM = 290;
 const ROWS_PER_STEP = 6;
+/** Long enough for the last step to have been painted. */
+const STEP_PAUSE_MS = 40;
 
 interface MatchListProps<Item> {
   /** Ranked by similarity. */
@@ -73,14 +75,14 @@ export function MatchList<Item extends Match | TodayMatch>({
   );
 }
 
-/** Starts at `first` and climbs to `total`, a step after each painted frame. It starts over once emptied. */
+/** Starts at `first` and climbs to `total` in steps. It starts over once emptied. */
 function useGrowingCount(total: number, first: number): number {
   const [count, setCount] = useState(first);
   if (total === 0 && count > first) setCount(first);
   useEffect(() => {
     if (count >= total) return;
-    const frame = requestAnimationFrame(() => startTransition(() => setCount(count + ROWS_PER_STEP)));
-    return () => cancelAnimationFrame(frame);
+    const timer = setTimeout(() => startTransition(() => setCount(count + ROWS_PER_STEP)), STEP_PAUSE_MS);
+    return () => clearTimeout(timer);
   }, [count, total]);
   return count;
 }

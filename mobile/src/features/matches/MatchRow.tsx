@@ -1,6 +1,7 @@
 import type { Match, Timeframe, TodayMatch } from '@echoes/core';
+import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+
 import { StyleSheet, View } from 'react-native';
 import { Label, toneOfMove } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
@@ -46,7 +47,6 @@ export const MatchRow = memo(function MatchRow({
   layout,
   onOpen,
 }: MatchRowProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { ticker, name, forwardReturnPct: move } = match;
   const dates = formatDateRange(match.startT, match.endT, timeframe);

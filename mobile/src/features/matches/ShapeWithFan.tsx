@@ -1,10 +1,10 @@
 import type { Match } from '@echoes/core';
 import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
 import { fitPrices } from '@/components/charts/scale';
 import { usePalette } from '@/hooks/usePalette';
 import { areaBetween, lineThrough, pointsOf, type Point } from './lines';
 import { fanOf, pricesFrom } from './paths';
+import { Traces } from './Traces';
 
 const [WIDTH, HEIGHT, INSET] = [84, 52, 2];
 
@@ -18,15 +18,11 @@ export function ShapeWithFan({ closes, matches }: { closes: number[]; matches: M
   const scale = fitPrices(Math.min(...closes, ...low), Math.max(...closes, ...high), INSET, HEIGHT - INSET);
   const end = INSET + ((WIDTH - INSET) * (closes.length - 1)) / (closes.length + median.length - 2);
   const after = (values: number[]): Point[] => pointsOf({ values, from: end, to: WIDTH }, scale);
-  return (
-    <Svg width={WIDTH} height={HEIGHT} fill="none" strokeLinejoin="round" aria-hidden>
-      <Path d={areaBetween(after(high), after(low))} fill={palette.echoWash} />
-      <Path d={lineThrough(after(median))} stroke={palette.softInk} strokeDasharray="2 2" />
-      <Path
-        d={lineThrough(pointsOf({ values: closes, from: INSET, to: end }, scale))}
-        stroke={palette.accentInk}
-        strokeWidth={1.6}
-      />
-    </Svg>
-  );
+  const own = pointsOf({ values: closes, from: INSET, to: end }, scale);
+  const traces = [
+    { d: areaBetween(after(high), after(low)), fill: palette.echoWash },
+    { d: lineThrough(after(median)), stroke: palette.softInk, strokeDasharray: '2 2' },
+    { d: lineThrough(own), stroke: palette.accentInk, strokeWidth: 1.6 },
+  ];
+  return <Traces width={WIDTH} height={HEIGHT} traces={traces} />;
 }

@@ -1,10 +1,10 @@
 import type { Match } from '@echoes/core';
 import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
 import { fitPrices } from '@/components/charts/scale';
 import { usePalette } from '@/hooks/usePalette';
-import { lineThrough, pointsOf } from './lines';
+import { lineThrough, pointsOf, type Trace } from './lines';
 import { fitOnto, windowCloses } from './paths';
+import { Traces } from './Traces';
 
 const HEIGHT = 40;
 const INSET = 2;
@@ -26,13 +26,12 @@ export function Sparkline({ match, shape, width }: SparklineProps): ReactElement
   const end = INSET + ((right - INSET) * (length - 1)) / (path.length - 1);
   const line = (values: number[], from: number, to: number): string =>
     lineThrough(pointsOf({ values, from, to }, scale));
-  return (
-    <Svg width={width} height={HEIGHT} fill="none" strokeWidth={1.4} strokeLinejoin="round" aria-hidden>
-      <Path d={line(fitted, INSET, end)} stroke={palette.accent} strokeOpacity={0.6} strokeWidth={3.5} />
-      <Path d={line(closes, INSET, end)} stroke={palette.echo} />
-      {path.length > length && (
-        <Path d={line(path.slice(length - 1), end, right)} stroke={palette.echo} strokeDasharray="2.5 1.5" />
-      )}
-    </Svg>
-  );
+  const echo = { stroke: palette.echo, strokeWidth: 1.4 };
+  const traces: Trace[] = [
+    { d: line(fitted, INSET, end), stroke: palette.accent, strokeOpacity: 0.6, strokeWidth: 3.5 },
+    { d: line(closes, INSET, end), ...echo },
+  ];
+  if (path.length > length)
+    traces.push({ d: line(path.slice(length - 1), end, right), ...echo, strokeDasharray: '2.5 1.5' });
+  return <Traces width={width} height={HEIGHT} traces={traces} />;
 }

@@ -24,3 +24,19 @@ export function lineThrough(points: readonly Point[]): string {
 export function areaBetween(upper: readonly Point[], lower: readonly Point[]): string {
   return `${lineThrough([...upper, ...[...lower].reverse()])}z`;
 }
+
+/** The attributes of one SVG path. */
+export interface Trace {
+  d: string;
+  fill?: string;
+  stroke?: string;
+  strokeWidth?: number;
+  strokeOpacity?: number;
+  strokeDasharray?: string;
+}
+
+export interface TracesProps {
+  width: number;
+  height: number;
+  traces: Trace[];
+}
