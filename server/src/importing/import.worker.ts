@@ -89,10 +89,13 @@ export async function join({ stored, pieces }: JoinTask): Promise<Joined> {
   }
 
   let candles = options.replace ? undefined : before;
+  // A file that brings the whole history again is already stored as it will stay.
+  let staged: StoredSeries | undefined;
   for (const piece of pieces) {
     const incoming = await readSeriesFile(dataDir, piece.series, name);
     try {
       const merged = candles ? merge(candles, incoming, kindOf(symbolId)) : { candles: incoming, scale: 1 };
+      if (merged.candles !== candles) staged = merged.candles === incoming ? piece.series : undefined;
       candles = merged.candles;
       joined.accepted.push(piece);
       if (merged.scale !== 1) joined.scales.push(merged.scale);
@@ -102,5 +105,5 @@ export async function join({ stored, pieces }: JoinTask): Promise<Joined> {
     }
   }
   if (!candles || (before && sameCandles(before, candles))) return { ...joined, scales: [] };
-  return { ...joined, series: await store(candles, symbolId, timeframe) };
+  return { ...joined, series: staged ?? (await store(candles, symbolId, timeframe)) };
 }

@@ -6,7 +6,7 @@ import type { CandleColumns } from '../archive/types';
 import { BadFile } from './badFile';
 import type { Source } from './files/sources';
 import type { ImportOptions } from './options';
-import { FIELD, type RowList } from './reading/rowList';
+import type { Rows } from './reading/collector';
 import { readTable } from './reading/table';
 import { toCandleColumns } from './series/candles';
 import { timeframeOf } from './series/spacing';
@@ -32,18 +32,18 @@ export function readPrices(
   { options, namer, now }: ReadContext,
 ): { series: ReadSeries[]; tally: Tally } {
   const tally = emptyTally();
-  const instruments = chosen([...readTable(text, options, tally)], namer, options);
+  const instruments = chosen(readTable(text, options, tally), namer, options);
   if (instruments.length === 0) throw new BadFile('it has no row with a date.');
 
   // A file has one timeframe, which its longest series shows best.
-  const [, longest] = instruments.reduce((a, b) => (b[1].count > a[1].count ? b : a));
+  const [, longest] = instruments.reduce((a, b) => (b[1].wall.length > a[1].wall.length ? b : a));
   const names = [source.stem, ...source.folders.slice(0, 2)];
-  const timeframe = timeframeOf(longest.column(FIELD.wall), names, options.timeframe);
+  const timeframe = timeframeOf(longest.wall, names, options.timeframe);
 
   const series = instruments.flatMap(([label, rows]) => {
-    const symbolId = namer.symbolId(source, label, rows.get(0, FIELD.line));
+    const symbolId = namer.symbolId(source, label, rows.line[0]);
     try {
-      if (rows !== longest) timeframeOf(rows.column(FIELD.wall), names, timeframe);
+      if (rows !== longest) timeframeOf(rows.wall, names, timeframe);
       const candles = toCandleColumns(
         rows,
         { kind: kindOf(symbolId), timeframe, zone: options.zone, now },
@@ -60,11 +60,7 @@ export function readPrices(
   return { series, tally };
 }
 
-function chosen(
-  all: [string, RowList][],
-  namer: SymbolNamer,
-  { ticker }: ImportOptions,
-): [string, RowList][] {
+function chosen(all: [string, Rows][], namer: SymbolNamer, { ticker }: ImportOptions): [string, Rows][] {
   if (ticker === undefined || all.length <= 1) return all;
   const picked = all.filter(([label]) => namer.isChosen(label));
   if (picked.length > 0) return picked;

@@ -7,7 +7,7 @@ import type { Source } from './files/sources';
 import type { ImportOptions } from './options';
 
 /** It cannot begin as a spreadsheet formula does. */
-const TICKER = /^[A-Z\d^][A-Z\d.=&_-]{0,23}$/;
+const TICKER = /^(?=.{1,24}$)\^?[A-Z\d]+([.=&_-]{1,2}[A-Z\d]+)*$/;
 
 const DOLLARS = ['USD', 'USDT', 'USDC', 'BUSD', 'TUSD', 'FDUSD'];
 const CURRENCIES =
@@ -37,7 +37,7 @@ interface Reading {
 export function checkTicker(ticker: string, line?: number): string {
   if (TICKER.test(ticker)) return ticker;
   throw new BadFile(
-    `${quoted(ticker)} is not a ticker, which has up to 24 letters, digits or . - _ = & and begins with a letter, a digit or ^.`,
+    `${quoted(ticker)} is not a ticker, which is up to 24 letters and digits, with any of . - _ = & between them.`,
     line,
   );
 }

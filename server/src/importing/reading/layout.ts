@@ -30,6 +30,14 @@ export interface Layout {
   prices: PriceColumns[];
 }
 
+export const NUMBER_ROLES = ['open', 'high', 'low', 'close', 'adjusted', 'volume'] as const;
+
+/** From left to right. */
+export function numberColumns({ prices }: Layout): number[] {
+  const columns = prices.flatMap((set) => NUMBER_ROLES.map((role) => set[role]));
+  return columns.filter((column) => column >= 0).sort((a, b) => a - b);
+}
+
 const HEAD_ROWS = 60;
 const TICKER_LIKE = /^\^?(?=.*[A-Z])[A-Z\d][A-Z\d./=-]*$/;
 
@@ -81,9 +89,12 @@ function headedLayout(rows: Row[], delimiter: string, fault: BadFile | undefined
 
   // pandas writes the date as an index, whose name is missing or on a row of its own.
   const named = findColumn(names, 'date');
-  const date = named < 0 ? sample.cells.findIndex(looksLikeTime) : named;
-  if (date < 0 || (named < 0 && looksNumeric(sample.cells[date]) && date > 0)) throw noLayout(header);
-  if (named < 0) names[date] = '';
+  const unnamed = sample.cells.findIndex((cell) => looksLikeTime(cell) && !looksNumeric(cell));
+  const date = named >= 0 ? named : Math.max(unnamed, 0);
+  if (named < 0 && !looksLikeTime(sample.cells[date])) throw noLayout(header);
+  if (named < 0 && date < names.length) names[date] = '';
+  if (date >= names.length || Math.max(findColumn(names, 'close'), findColumn(names, 'adjusted')) < 0)
+    throw noLayout(header);
 
   const neighbours = [...rows.slice(at + 1, Math.max(first, 0)), ...rows.slice(Math.max(at - 1, 0), at)];
   const tickerRow = neighbours.find(({ cells }) => namesTickers(cells, names, date));
@@ -192,15 +203,10 @@ function bareLayout(rows: Row[], delimiter: string): Layout | undefined {
   const clock = cells[1].includes(':') || compactClock ? 1 : -1;
   const start = clock < 0 ? 1 : 2;
   const count = filled(cells) - start;
-  if (
-    (count !== 1 && count < 4) ||
-    !cells
-      .slice(start, start + 4)
-      .filter(Boolean)
-      .every(looksNumeric)
-  ) {
+  const numeric = (row: Row): boolean =>
+    row.cells.slice(start, start + Math.min(count, 4)).every(looksNumeric);
+  if ((count !== 1 && count < 4) || !rows.slice(at).some((row) => row.cells.length > start && numeric(row)))
     return undefined;
-  }
   const [open, high, low, close] =
     count === 1 ? [-1, -1, -1, start] : [start, start + 1, start + 2, start + 3];
   const volume = count > 4 ? close + 1 : -1;

@@ -1,7 +1,7 @@
 // Settles, over the whole file, what one cell leaves open: 01/02/2024, 1.234 and 86400000.
 import { BadFile, quoted } from '../badFile';
 import type { DateOrder, DecimalMark, ImportOptions } from '../options';
-import type { Layout } from './layout';
+import { numberColumns, type Layout } from './layout';
 import { markShownBy } from './numbers';
 import { eachRow, type RowVisitor } from './rows';
 import {
@@ -63,16 +63,7 @@ function dateOrder(
 }
 
 function decimalMark(eachPriceRow: (visit: RowVisitor) => void, layout: Layout): DecimalMark {
-  const priceColumns = new Set(
-    layout.prices.flatMap(({ open, high, low, close, adjusted, volume }) => [
-      open,
-      high,
-      low,
-      close,
-      adjusted,
-      volume,
-    ]),
-  );
+  const priceColumns = new Set(numberColumns(layout));
   let mark: DecimalMark | undefined;
   let markElsewhere: DecimalMark | undefined;
   let doubt: Doubt | undefined;

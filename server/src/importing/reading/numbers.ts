@@ -24,6 +24,7 @@ function bare(cell: string): string {
 /** NaN for a cell that says it has no value, and undefined for one that is no number. */
 export function readNumber(cell: string, mark: DecimalMark): number | undefined {
   if (cell.length > MAX_LENGTH) return undefined;
+  if (mark === 'point' && /^\d+(\.\d+)?$/.test(cell)) return Number(cell);
   const text = bare(cell);
   if (MISSING.test(text)) return NaN;
   const parts = GRAMMARS[mark].exec(text);
@@ -32,26 +33,6 @@ export function readNumber(cell: string, mark: DecimalMark): number | undefined 
   const power = suffix ? SUFFIX_EXPONENTS[suffix.toLowerCase()] : (exponent ?? 0);
   const value = Number(`${sign}${whole.replace(/\D/g, '')}.${fraction}e${power}`);
   return Number.isFinite(value) ? value : undefined;
-}
-
-const POWERS_OF_TEN = Float64Array.from({ length: 23 }, (_, power) => Number(`1e${power}`));
-
-/** `readNumber`, with a short cut for plain digits: a safe integer over a power of ten rounds exactly. */
-export function readNumberFast(cell: string, mark: DecimalMark): number | undefined {
-  const markCode = mark === 'point' ? 46 : 44;
-  const { length } = cell;
-  let digits = 0;
-  let markAt = -1;
-  for (let i = 0; i < length; i++) {
-    const code = cell.charCodeAt(i);
-    if (code >= 48 && code <= 57) digits = digits * 10 + (code - 48);
-    else if (code === markCode && markAt < 0 && i > 0) markAt = i;
-    else return readNumber(cell, mark);
-  }
-  if (length === 0) return NaN;
-  if (length > POWERS_OF_TEN.length) return readNumber(cell, mark);
-  if (digits > Number.MAX_SAFE_INTEGER) return Number(mark === 'point' ? cell : cell.replace(',', '.'));
-  return markAt < 0 ? digits : digits / POWERS_OF_TEN[length - 1 - markAt];
 }
 
 export function looksNumeric(cell: string): boolean {

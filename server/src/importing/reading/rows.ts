@@ -7,20 +7,31 @@ export const DELIMITERS = [',', ';', '\t', '|'] as const;
 /** Returning true ends the walk. `line` counts from 1. */
 export type RowVisitor = (cells: string[], line: number) => boolean | void;
 
-const FIRST_BLOCK = 1024;
+const FIRST_BLOCK = 256;
 
 export function withPlainLineEnds(text: string): string {
   return text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
 }
 
+export interface Place {
+  start: number;
+  line: number;
+}
+
+export interface ShortCut {
+  /** May move `place` past whole lines that it has dealt with itself. */
+  advance(text: string, place: Place): void;
+}
+
 /** Parses block by block, so that a look at the first rows is cheap and a large file's cells never pile up. */
-export function eachRow(text: string, delimiter: string, visit: RowVisitor): void {
-  let line = 1;
-  for (
-    let start = 0, size = FIRST_BLOCK;
-    start < text.length;
-    size = Math.min(2 * size, MAX_LINE_LENGTH + 1)
-  ) {
+export function eachRow(text: string, delimiter: string, visit: RowVisitor, shortCut?: ShortCut): void {
+  const place = { start: 0, line: 1 };
+  for (let size = FIRST_BLOCK; ; size = Math.min(2 * size, MAX_LINE_LENGTH + 1)) {
+    const before = place.start;
+    shortCut?.advance(text, place);
+    const { start } = place;
+    if (start >= text.length) return;
+    if (start > before) size = FIRST_BLOCK;
     const block = text.slice(start, start + size);
     const more = start + size < text.length;
     const parser = new Papa.Parser({ delimiter, newline: '\n' });
@@ -28,15 +39,15 @@ export function eachRow(text: string, delimiter: string, visit: RowVisitor): voi
     const quotes = block.includes('"');
     if (data.length === 0 && size > MAX_LINE_LENGTH) {
       const hint = quotes ? ', or a quote is not closed' : '';
-      throw new BadFile(`it is longer than the limit of ${MAX_LINE_LENGTH} characters${hint}.`, line);
+      throw new BadFile(`it is longer than the limit of ${MAX_LINE_LENGTH} characters${hint}.`, place.line);
     }
     const brokenRow = errors.at(0)?.row;
     for (let row = 0; row < data.length; row++) {
-      if (row === brokenRow) throw new BadFile('a quote is not closed where its cell ends.', line);
-      if (visit(data[row], line)) return;
-      line += quotes ? data[row].join('').split('\n').length : 1;
+      if (row === brokenRow) throw new BadFile('a quote is not closed where its cell ends.', place.line);
+      if (visit(data[row], place.line)) return;
+      place.line += quotes ? data[row].join('').split('\n').length : 1;
     }
-    start += more ? meta.cursor : size;
+    place.start += more ? meta.cursor : size;
   }
 }
 

@@ -1,5 +1,5 @@
 // Reads one time as a file writes it. What a single cell cannot show comes settled in the notation.
-import { DAY_MS, HOUR_MS } from '@echoes/core';
+import { HOUR_MS } from '@echoes/core';
 import type { DateOrder } from '../options';
 
 export interface TimeNotation {
@@ -60,7 +60,7 @@ function monthNamed(name: string): number {
 }
 
 /** NaN for a day that the calendar lacks. */
-function dayStart(year: number, month: number, day: number): number {
+export function dayStart(year: number, month: number, day: number): number {
   if (!(year >= YEARS.first && year <= YEARS.last && month >= 1 && month <= 12 && day >= 1)) return NaN;
   const time = Date.UTC(year, month - 1, day);
   return day > 28 && time >= Date.UTC(year, month, 1) ? NaN : time;
@@ -104,7 +104,7 @@ function readOffset(text: string): number | undefined {
 }
 
 /** What follows a date: a clock and a zone, both optional. */
-function readClock(rest: string): WrittenTime | undefined {
+export function readClock(rest: string): WrittenTime | undefined {
   const text = rest.replace(/^(T|,? (at |- )?|_)/i, '');
   const clock = CLOCK.exec(text);
   const offset = readOffset(text.slice(clock?.[0].length).trim());
@@ -117,7 +117,7 @@ function readClock(rest: string): WrittenTime | undefined {
   return { wall: hours * HOUR_MS + +minutes * MINUTE_MS + +seconds * 1000 + milliseconds, offset };
 }
 
-function readCount(count: number, numbers: TimeNotation['numbers']): WrittenTime | undefined {
+export function readCount(count: number, numbers: TimeNotation['numbers']): WrittenTime | undefined {
   if (numbers === 'compact' || (numbers === 'serial' && count < 10_000)) return undefined;
   let wall = count;
   // A spreadsheet's fraction of a day is seldom exact to the second.
@@ -128,12 +128,14 @@ function readCount(count: number, numbers: TimeNotation['numbers']): WrittenTime
   return { wall: Math.round(wall), offset: numbers === 'serial' ? NaN : 0 };
 }
 
+/** Less a weekday and what spreadsheets add, such as the thousands marks of 1,381,017,600. */
 export function plainTime(cell: string): string {
   return cell
     .trim()
     .replace(/^=?["']|"$/g, '')
     .replace(/\s+/g, ' ')
-    .replace(WEEKDAY, '');
+    .replace(WEEKDAY, '')
+    .replace(/^\d{1,3}([,. ]\d{3}){2,}$/, (number) => number.replace(/\D/g, ''));
 }
 
 export function readTime(cell: string, { dateOrder, numbers }: TimeNotation): WrittenTime | undefined {
@@ -154,38 +156,6 @@ export function readTime(cell: string, { dateOrder, numbers }: TimeNotation): Wr
   return clock && { wall: date.day + clock.wall, offset: clock.offset };
 }
 
-/** `readTime`, with a short cut for a date that begins as ISO 8601: a file repeats few clocks and months. */
-export function fastTimeReader(notation: TimeNotation): (cell: string) => WrittenTime | undefined {
-  const clocks = new Map<string, WrittenTime | undefined>();
-  let [lastRest, lastClock] = ['', readClock('')];
-  let [lastMonth, monthStart, monthEnd] = [-1, NaN, NaN];
-  const digit = (cell: string, at: number): number => {
-    const value = cell.charCodeAt(at) - 48;
-    return value >= 0 && value <= 9 ? value : NaN;
-  };
-  const pair = (cell: string, at: number): number => digit(cell, at) * 10 + digit(cell, at + 1);
-  return (cell) => {
-    if (cell.charCodeAt(4) !== 45 || cell.charCodeAt(7) !== 45) return readTime(cell, notation);
-    const year = pair(cell, 0) * 100 + pair(cell, 2);
-    const month = pair(cell, 5);
-    if (year * 100 + month !== lastMonth) {
-      lastMonth = year * 100 + month;
-      monthStart = dayStart(year, month, 1);
-      monthEnd = Date.UTC(year, month, 1);
-    }
-    const rest = cell.slice(10);
-    if (rest !== lastRest) {
-      if (clocks.size > 4096) clocks.clear();
-      if (!clocks.has(rest))
-        clocks.set(rest, /^[T ]\d.{0,30}\S$/.test(rest) || !rest ? readClock(rest) : undefined);
-      [lastRest, lastClock] = [rest, clocks.get(rest)];
-    }
-    const day = monthStart + (pair(cell, 8) - 1) * DAY_MS;
-    if (!lastClock || !(day >= monthStart && day < monthEnd)) return readTime(cell, notation);
-    return { wall: day + lastClock.wall, offset: lastClock.offset };
-  };
-}
-
 /** A column of clocks beside the dates: 09:30, or 93000 for a file that drops the colons. */
 export function readClockCell(cell: string): WrittenTime | undefined {
   const text = plainTime(cell);
@@ -198,6 +168,7 @@ export function looksLikeClock(cell: string): boolean {
 }
 
 export function looksLikeTime(cell: string): boolean {
+  if (cell.length > MAX_LENGTH) return false;
   const text = plainTime(cell);
   if (BARE_NUMBER.test(text)) return /^(\d{5}|-?\d{8,19})([.,]\d+)?$/.test(text);
   return (['dmy', 'mdy'] as const).some((dateOrder) => readTime(text, { dateOrder, numbers: 'compact' }));

@@ -4,7 +4,7 @@ import { makeColumns, sliceColumns } from '../../archive/columns';
 import type { StoredTimeframe } from '../../archive/timeframes';
 import type { CandleColumns } from '../../archive/types';
 import { BadFile } from '../badFile';
-import { FIELD, type RowList } from '../reading/rowList';
+import type { Rows } from '../reading/collector';
 import type { Tally } from '../tally';
 import { foldOffGrid, rollUpToHours } from './hours';
 import { checkWeekdays, instants, tradingDates } from './openingTimes';
@@ -22,9 +22,9 @@ export interface SeriesFacts {
   now: number;
 }
 
-export function toCandleColumns(rows: RowList, facts: SeriesFacts, tally: Tally): CandleColumns {
+export function toCandleColumns(rows: Rows, facts: SeriesFacts, tally: Tally): CandleColumns {
   const { kind, timeframe, zone, now } = facts;
-  const [walls, offsets] = [rows.column(FIELD.wall), rows.column(FIELD.offset)];
+  const { wall: walls, offset: offsets } = rows;
   if (timeframe === '1d' && kind === 'stock' && zone === undefined) checkWeekdays(walls, offsets);
   const times = (timeframe === '1d' ? tradingDates : instants)(walls, offsets, zone);
   let candles = repaired(rows, times, usableRows(rows, times, tally), tally);
@@ -45,16 +45,16 @@ function isOneStrayBar(times: Float64Array): boolean {
 }
 
 /** The rows with a positive close, oldest first. Of those with the same time, the last in the file counts. */
-function usableRows(rows: RowList, times: Float64Array, tally: Tally): Uint32Array {
-  let order = new Uint32Array(rows.count);
+function usableRows(rows: Rows, times: Float64Array, tally: Tally): Uint32Array {
+  let order = new Uint32Array(rows.wall.length);
   let count = 0;
   let ascending = true;
-  for (let row = 0; row < rows.count; row++) {
-    if (!(rows.get(row, FIELD.close) > 0) || rows.get(row, FIELD.adjusted) <= 0) continue;
+  for (let row = 0; row < rows.wall.length; row++) {
+    if (!(rows.close[row] > 0) || rows.adjusted[row] <= 0) continue;
     if (count > 0 && times[row] <= times[order[count - 1]]) ascending = false;
     order[count++] = row;
   }
-  tally.noClose += rows.count - count;
+  tally.noClose += rows.wall.length - count;
   order = order.subarray(0, count);
   if (ascending) return order;
 
@@ -63,11 +63,11 @@ function usableRows(rows: RowList, times: Float64Array, tally: Tally): Uint32Arr
   const kept = order.filter((row, i) => {
     const next = order[i + 1];
     if (times[next] !== times[row]) return true;
-    if (rows.get(next, FIELD.close) !== rows.get(row, FIELD.close)) corrections.push(i);
+    if (rows.close[next] !== rows.close[row]) corrections.push(i);
     return false;
   });
   if (corrections.length > Math.max(1, MAX_CORRECTED_SHARE * kept.length)) {
-    const [first, second] = [0, 1].map((step) => rows.get(order[corrections[0] + step], FIELD.line));
+    const [first, second] = [0, 1].map((step) => rows.line[order[corrections[0] + step]]);
     throw new BadFile(
       `it has the time of line ${first} and another close, as do ${corrections.length - 1} more rows. ` +
         'Several instruments need a ticker column, and intraday candles need their time of day.',
@@ -78,20 +78,20 @@ function usableRows(rows: RowList, times: Float64Array, tally: Tally): Uint32Arr
   return kept;
 }
 
-function repaired(rows: RowList, times: Float64Array, order: Uint32Array, tally: Tally): CandleColumns {
+function repaired(rows: Rows, times: Float64Array, order: Uint32Array, tally: Tally): CandleColumns {
   const candles = makeColumns(() => new Float64Array(order.length));
   const { t, o, h, l, c, v } = candles;
-  const firstAdjusted = order.find((row) => rows.get(row, FIELD.adjusted) > 0);
-  let factor =
-    firstAdjusted === undefined
-      ? 1
-      : rows.get(firstAdjusted, FIELD.adjusted) / rows.get(firstAdjusted, FIELD.close);
+  let firstAdjusted: number | undefined;
+  for (let i = 0; i < order.length && firstAdjusted === undefined; i++) {
+    if (rows.adjusted[order[i]] > 0) firstAdjusted = order[i];
+  }
+  let factor = firstAdjusted === undefined ? 1 : rows.adjusted[firstAdjusted] / rows.close[firstAdjusted];
   for (let i = 0; i < order.length; i++) {
     const row = order[i];
-    const close = rows.get(row, FIELD.close);
-    const high = rows.get(row, FIELD.high);
-    const low = rows.get(row, FIELD.low);
-    let open = rows.get(row, FIELD.open);
+    const close = rows.close[row];
+    const high = rows.high[row];
+    const low = rows.low[row];
+    let open = rows.open[row];
     if (!(open > 0)) {
       open = close;
       tally.noOpen++;
@@ -100,7 +100,7 @@ function repaired(rows: RowList, times: Float64Array, order: Uint32Array, tally:
     const bottom = Math.min(open, close, high > 0 ? high : close, low > 0 ? low : close);
     if (top !== high || bottom !== low) tally.range++;
 
-    const adjusted = rows.get(row, FIELD.adjusted);
+    const adjusted = rows.adjusted[row];
     if (adjusted > 0) factor = adjusted / close;
     else if (firstAdjusted !== undefined) tally.noAdjustment++;
     t[i] = times[row];
@@ -108,10 +108,10 @@ function repaired(rows: RowList, times: Float64Array, order: Uint32Array, tally:
     o[i] = open === close ? c[i] : open * factor;
     h[i] = Math.max(top === close ? 0 : top * factor, o[i], c[i]);
     l[i] = Math.min(bottom === close ? Infinity : bottom * factor, o[i], c[i]);
-    const volume = rows.get(row, FIELD.volume);
+    const volume = rows.volume[row];
     v[i] = volume >= 0 && volume <= PRICE_RANGE.max ? volume : NaN;
     if (!(l[i] >= PRICE_RANGE.min && h[i] <= PRICE_RANGE.max)) {
-      throw new BadFile('a price is too large or too small to be one.', rows.get(row, FIELD.line));
+      throw new BadFile('a price is too large or too small to be one.', rows.line[row]);
     }
   }
   return candles;

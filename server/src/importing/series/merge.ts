@@ -1,5 +1,5 @@
 // Joins a file's candles to a stored series, provided that they are the same instrument.
-import { DAY_MS, mean, quartiles, zScores, type SymbolKind } from '@echoes/core';
+import { DAY_MS, HOUR_MS, quartiles, type SymbolKind } from '@echoes/core';
 import { COLUMN_NAMES, makeColumns, sliceColumns } from '../../archive/columns';
 import type { CandleColumns } from '../../archive/types';
 import { timeText } from '../../archive/timeText';
@@ -8,6 +8,7 @@ import { BadFile } from '../badFile';
 const MIN_SHARED = 5;
 /** Two vendors of one share agree at 0.99, while different companies reach 0.91. */
 const MIN_CORRELATION = 0.97;
+const MIN_AGREEING = 0.8;
 /** A three-for-two split, give or take that day's move. */
 const SPLIT_SIZED = 1.4;
 const BREAK_GAP_MS = 14 * DAY_MS;
@@ -22,9 +23,9 @@ export interface Merged {
 
 /** The closes of both series at each time that they share. */
 interface Shared {
-  times: number[];
-  earlier: number[];
-  later: number[];
+  times: Float64Array;
+  earlier: Float64Array;
+  later: Float64Array;
 }
 
 export function merge(stored: CandleColumns, incoming: CandleColumns, kind: SymbolKind): Merged {
@@ -37,14 +38,13 @@ export function merge(stored: CandleColumns, incoming: CandleColumns, kind: Symb
     checkJoin(earlier, later, shared, kind);
     return { candles: union(earlier, later, 1), scale: 1 };
   }
-  const [before, after] = [shared.earlier.slice(0, settled), shared.later.slice(0, settled)];
-  const ratios = after.map((close, i) => close / before[i]);
-  checkSameInstrument(before, after, ratios);
+  const [before, after] = [shared.earlier.subarray(0, settled), shared.later.subarray(0, settled)];
   // The median, so that one corrected close at the join rescales nothing.
-  const ratio = quartiles(ratios.slice(0, MIN_SHARED)).median;
+  const ratio = quartiles(Array.from({ length: MIN_SHARED }, (_, i) => after[i] / before[i])).median;
+  checkSameInstrument(before, after, ratio);
   const scale = Math.abs(ratio - 1) < SAME_PRICE ? 1 : ratio;
-  const candles = union(earlier, later, scale);
-  return { candles, scale: candles.t.length > later.t.length ? scale : 1 };
+  if (shared.times.length === earlier.t.length) return { candles: later, scale: 1 };
+  return { candles: union(earlier, later, scale), scale };
 }
 
 function lastTime({ t }: CandleColumns): number {
@@ -52,32 +52,54 @@ function lastTime({ t }: CandleColumns): number {
 }
 
 function sharedCloses(earlier: CandleColumns, later: CandleColumns): Shared {
-  const shared: Shared = { times: [], earlier: [], later: [] };
+  const [times, before, after] = [0, 1, 2].map(
+    () => new Float64Array(Math.min(earlier.t.length, later.t.length)),
+  );
+  let count = 0;
   for (let i = 0, j = 0; i < earlier.t.length; i++) {
     while (later.t[j] < earlier.t[i]) j++;
     if (later.t[j] !== earlier.t[i]) continue;
-    shared.times.push(earlier.t[i]);
-    shared.earlier.push(earlier.c[i]);
-    shared.later.push(later.c[j]);
+    times[count] = earlier.t[i];
+    before[count] = earlier.c[i];
+    after[count++] = later.c[j];
   }
-  return shared;
+  return {
+    times: times.subarray(0, count),
+    earlier: before.subarray(0, count),
+    later: after.subarray(0, count),
+  };
 }
 
-function checkSameInstrument(before: number[], after: number[], ratios: number[]): void {
+function checkSameInstrument(before: Float64Array, after: Float64Array, ratio: number): void {
   // In a short overlap one corrected close can sink the correlation, and flat closes have none.
-  const middle = quartiles(ratios.slice(0, MIN_SHARED)).median;
-  if (ratios.filter((ratio) => Math.abs(ratio / middle - 1) < SAME_PRICE).length >= 0.8 * ratios.length)
-    return;
-  const [left, right] = [before, after].map((closes) =>
-    zScores(closes.slice(1).map((close, i) => close / closes[i])),
-  );
-  const correlation = mean(left.map((score, i) => score * right[i]));
+  let agreeing = 0;
+  for (let i = 0; i < after.length; i++)
+    if (Math.abs(after[i] / before[i] / ratio - 1) < SAME_PRICE) agreeing++;
+  if (agreeing >= MIN_AGREEING * after.length) return;
+  const correlation = returnCorrelation(before, after);
   if (correlation >= MIN_CORRELATION) return;
   throw new BadFile(
-    `it looks like another instrument: over ${ratios.length} shared candles its returns correlate with the ` +
+    `it looks like another instrument: over ${after.length} shared candles its returns correlate with the ` +
       `stored ones at ${(Math.floor(correlation * 100) / 100).toFixed(2)}, below ${MIN_CORRELATION}. ` +
       'Give it its own --ticker, or overwrite the stored series with --replace.',
   );
+}
+
+/** 0 where either series is flat. */
+function returnCorrelation(left: Float64Array, right: Float64Array): number {
+  const count = left.length - 1;
+  let [sumX, sumY, sumXX, sumYY, sumXY] = [0, 0, 0, 0, 0];
+  for (let i = 0; i < count; i++) {
+    const x = left[i + 1] / left[i] - 1;
+    const y = right[i + 1] / right[i] - 1;
+    sumX += x;
+    sumY += y;
+    sumXX += x * x;
+    sumYY += y * y;
+    sumXY += x * y;
+  }
+  const spread = Math.sqrt((count * sumXX - sumX ** 2) * (count * sumYY - sumY ** 2));
+  return spread > 0 ? (count * sumXY - sumX * sumY) / spread : 0;
 }
 
 /** Too few shared candles to rescale by, so the prices must already meet. */
@@ -93,6 +115,11 @@ function checkJoin(earlier: CandleColumns, later: CandleColumns, shared: Shared,
   for (let i = 0, j = 0; i < earlier.t.length; i++) {
     while (later.t[j] < earlier.t[i]) j++;
     if (earlier.t[i + 1] < later.t[j]) continue;
+    if (later.t[j] - earlier.t[i] < HOUR_MS) {
+      throw new BadFile(
+        `its hours begin at other minutes than the stored ones, on ${timeText(later.t[j], '1d')}. Keep to one source, or use --replace.`,
+      );
+    }
     // Coins do not split, and no match reaches across so long a gap.
     if (kind === 'stock' || later.t[j] - earlier.t[i] <= BREAK_GAP_MS)
       check(earlier.c[i], later.c[j], later.t[j]);
@@ -125,12 +152,14 @@ function union(earlier: CandleColumns, later: CandleColumns, scale: number): Can
 
 /** Rescaling there and back moves a price in its last digits, which is no change. */
 export function sameCandles(a: CandleColumns, b: CandleColumns): boolean {
+  if (a === b) return true;
   if (a.t.length !== b.t.length) return false;
   return COLUMN_NAMES.every((name) => {
     const [left, right] = [a[name], b[name]];
     const slack = name === 't' ? 0 : 1e-12;
     for (let i = 0; i < left.length; i++) {
-      if (!Object.is(left[i], right[i]) && !(Math.abs(left[i] - right[i]) <= slack * left[i])) return false;
+      if (left[i] === right[i] || Math.abs(left[i] - right[i]) <= slack * left[i]) continue;
+      if (!Number.isNaN(left[i]) || !Number.isNaN(right[i])) return false;
     }
     return true;
   });

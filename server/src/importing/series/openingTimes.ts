@@ -27,10 +27,15 @@ function offsetsIn(zone: string): (time: number) => number {
 /** Midnight UTC of each date as written. A zone moves only times in UTC, which write no local date. */
 export function tradingDates(walls: Float64Array, offsets: Float64Array, zone?: string): Float64Array {
   const offsetAt = zone === undefined ? undefined : offsetsIn(zone);
-  return walls.map((wall, i) => {
-    const local = offsetAt && offsets[i] === 0 && wall % DAY_MS !== 0;
-    return floorTo(local ? wall + offsetAt(wall) : wall, DAY_MS);
-  });
+  const dates = new Float64Array(walls.length);
+  for (let i = 0; i < dates.length; i++) {
+    const wall = walls[i];
+    dates[i] = floorTo(
+      offsetAt && offsets[i] === 0 && wall % DAY_MS !== 0 ? wall + offsetAt(wall) : wall,
+      DAY_MS,
+    );
+  }
+  return dates;
 }
 
 /** A market east of Greenwich begins its day on UTC's evening before, which puts its week on Sunday to Thursday. */

@@ -5,7 +5,7 @@ import { BadFile } from '../badFile';
 const MINUTE_MS = 60_000;
 /** From this many rows on, the spacing counts for more than the file's name. */
 const TELLING_ROWS = 5;
-const GAP_SAMPLE = 2000;
+const GAP_SAMPLE = 500;
 
 /**
  * The usual time between rows, or NaN for a single one. It is the lower quartile of the gaps, as nights,
@@ -27,7 +27,7 @@ export function isFinerThanHours(spacing: number): boolean {
 /** `walls` are the times as written, skipped rows included. `names` are the file's and its folder's. */
 export function timeframeOf(walls: Float64Array, names: string[], stated?: StoredTimeframe): StoredTimeframe {
   const spacing = spacingOf(walls);
-  const allMidnight = walls.every((wall) => wall % DAY_MS === 0);
+  const allMidnight = walls.subarray(-GAP_SAMPLE).every((wall) => wall % DAY_MS === 0);
   const days = Math.round(spacing / DAY_MS);
   const hourly = spacing <= HOUR_MS + MINUTE_MS;
   // An hour either way allows for daylight saving.

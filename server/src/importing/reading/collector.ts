@@ -1,0 +1,89 @@
+import { BadFile } from '../badFile';
+import type { Layout } from './layout';
+import type { RowSink } from './plainLines';
+import type { WrittenTime } from './times';
+
+const FIELDS = ['wall', 'offset', 'line', 'open', 'high', 'low', 'close', 'adjusted', 'volume'] as const;
+const MAX_INSTRUMENTS = 100_000;
+const FIRST_CAPACITY = 8;
+
+/** One instrument's rows in file order, as they are written. A missing value is NaN. */
+export type Rows = Record<(typeof FIELDS)[number], Float64Array>;
+
+function makeRows(make: (field: keyof Rows, index: number) => Float64Array): Rows {
+  return Object.fromEntries(FIELDS.map((field, index) => [field, make(field, index)])) as Rows;
+}
+
+function allocate(capacity: number): Rows {
+  const all = new Float64Array(capacity * FIELDS.length);
+  return makeRows((_, index) => all.subarray(index * capacity, (index + 1) * capacity));
+}
+
+interface Growing {
+  rows: Rows;
+  count: number;
+}
+
+/** Sorts a file's rows by instrument. */
+export class RowCollector implements RowSink {
+  readonly numbers: Float64Array;
+  private readonly lists = new Map<string, Growing>();
+  private lastLabel = '';
+  private lastList: Growing | undefined;
+
+  /** `expectedRows` is a guess, which spares a file of one instrument the growing. */
+  constructor(
+    private readonly layout: Layout,
+    private readonly expectedRows: number,
+  ) {
+    this.numbers = new Float64Array(layout.width);
+  }
+
+  accept(time: WrittenTime, label: string, line: number): void {
+    const { numbers, layout } = this;
+    for (const { ticker, open, high, low, close, adjusted, volume } of layout.prices) {
+      const list = this.listOf(layout.ticker < 0 ? (ticker ?? '') : label, line);
+      const at = list.count++;
+      if (at === list.rows.wall.length) {
+        const grown = allocate(2 * at);
+        for (const field of FIELDS) grown[field].set(list.rows[field]);
+        list.rows = grown;
+      }
+      const { rows } = list;
+      rows.wall[at] = time.wall;
+      rows.offset[at] = time.offset;
+      rows.line[at] = line;
+      // The close stands in for an absent column, which is no fault of the row.
+      rows.open[at] = numbers[open < 0 ? close : open];
+      rows.high[at] = numbers[high < 0 ? close : high];
+      rows.low[at] = numbers[low < 0 ? close : low];
+      rows.close[at] = numbers[close];
+      rows.adjusted[at] = adjusted < 0 ? NaN : numbers[adjusted];
+      rows.volume[at] = volume < 0 ? NaN : numbers[volume];
+    }
+  }
+
+  /** By the ticker as the file writes it, or '' where it writes none. */
+  instruments(): [string, Rows][] {
+    return [...this.lists].map(([ticker, { rows, count }]) => [
+      ticker,
+      makeRows((field) => rows[field].subarray(0, count)),
+    ]);
+  }
+
+  private listOf(label: string, line: number): Growing {
+    if (label === this.lastLabel && this.lastList) return this.lastList;
+    const ticker = label.trim().toUpperCase();
+    if (ticker === '' && this.layout.ticker >= 0) throw new BadFile('the ticker is missing.', line);
+    let list = this.lists.get(ticker);
+    if (!list) {
+      if (this.lists.size === MAX_INSTRUMENTS) {
+        throw new BadFile(`it passes the limit of ${MAX_INSTRUMENTS} tickers in a file.`, line);
+      }
+      list = { rows: allocate(FIRST_CAPACITY + (ticker === '' ? this.expectedRows : 0)), count: 0 };
+      this.lists.set(ticker, list);
+    }
+    this.lastLabel = label;
+    return (this.lastList = list);
+  }
+}

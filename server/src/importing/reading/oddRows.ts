@@ -1,0 +1,98 @@
+// Tells the rows that may be passed over from those that would be misread, and names the fault of the latter.
+import { BadFile, quoted } from '../badFile';
+import type { DecimalMark } from '../options';
+import type { Rows } from './collector';
+import { NUMBER_ROLES, numberColumns, type Layout } from './layout';
+import { looksNumeric, readNumber } from './numbers';
+import { isBlank, type Row } from './rows';
+import { looksLikeTime, type TimeNotation } from './times';
+
+const SUMMARY = /^\s?(grand )?(totals?|sum|summe|average|avg|mean|count|minimum|maximum|highest|lowest)\b/i;
+/** A date and four numbers, all in one cell. */
+const UNSPLIT_PRICES = /^"?\d[^;,\t|]{5,30}([;,\t|]"?[\d.]+(,\d+)?"?){4}/;
+
+function hasClose({ cells }: Row, { prices }: Layout): boolean {
+  return prices.some(({ close }) => looksNumeric(cells[close] ?? ''));
+}
+
+/** Some sources list dividends and splits among the prices. */
+export function isEventRow(row: Row, layout: Layout): boolean {
+  return !hasClose(row, layout) && row.cells.some((cell) => /dividend|split/i.test(cell));
+}
+
+export function notANumber(
+  { cells, line }: Row,
+  column: number,
+  { prices }: Layout,
+  decimal: DecimalMark,
+): BadFile {
+  const role = NUMBER_ROLES.find((name) => prices.some((columns) => columns[name] === column));
+  const cell = cells[column];
+  const fault = looksNumeric(cell)
+    ? `does not fit the decimal ${decimal} that the file is read with`
+    : 'is not a number';
+  return new BadFile(`the ${role === 'adjusted' ? 'adjusted close' : role} ${quoted(cell)} ${fault}.`, line);
+}
+
+/** For a dated row of another width than the header: false if it has no prices, a fault if they may have slipped. */
+export function hasPricesInPlace({ cells, line }: Row, layout: Layout, decimal: DecimalMark): boolean {
+  const { width, prices } = layout;
+  if (cells.length > width && isBlank(cells.slice(width))) return true;
+  if (cells.length < width) {
+    if (!cells.some((cell, column) => column !== layout.date && looksNumeric(cell))) return false;
+    const inPlace = prices.every((columns) => {
+      const [low, close, high] = [columns.low, columns.close, columns.high].map(
+        (column) => readNumber(cells[column < 0 ? columns.close : column] ?? '', decimal) ?? NaN,
+      );
+      return low <= close && close <= high;
+    });
+    if (inPlace) return true;
+  }
+  const hint =
+    cells.length > width && layout.delimiter === ',' ? ' A number with a comma in it needs quotes.' : '';
+  throw new BadFile(`it has ${cells.length} cells where ${width} are expected.${hint}`, line);
+}
+
+/** Notes, totals and repeated headers are passed over. Prices without a readable date are not. */
+export function checkUndated(row: Row, layout: Layout, { dateOrder }: TimeNotation): void {
+  const { cells, line } = row;
+  const cell = cells[layout.date] ?? '';
+  if (!hasClose(row, layout)) {
+    if (!UNSPLIT_PRICES.test(cells.join(layout.delimiter))) return;
+    throw new BadFile('its separator is not that of the rows above.', line);
+  }
+  if (cells.some((text) => SUMMARY.test(text)) && (!/\d/.test(cell) || looksNumeric(cell))) return;
+  if (cell.trim() === '') throw new BadFile('the date is missing.', line);
+  if (/^\d[.,]\d+e\+?\d+$/i.test(cell.trim())) {
+    throw new BadFile(
+      `a spreadsheet has rounded the time to ${quoted(cell)}; import the original file.`,
+      line,
+    );
+  }
+  if (!looksLikeTime(cell) || /^[\d\s]+$/.test(cell))
+    throw new BadFile(`${quoted(cell)} is not a date.`, line);
+  const fault = dateOrder
+    ? `does not fit the ${dateOrder} order that the file is read in.`
+    : 'may be day-first or month-first. Say which with --date-order dmy or --date-order mdy.';
+  throw new BadFile(`${quoted(cell)} ${fault}`, line);
+}
+
+/** A download that broke off leaves a short last row, whose last number may have lost digits. */
+export function checkEnding({ cells, line }: Row, layout: Layout): void {
+  const lastRead = numberColumns(layout).at(-1) ?? 0;
+  if (cells.length < layout.width && cells.length - 1 <= lastRead) {
+    throw new BadFile('the file ends in the middle of this row; download it again.', line);
+  }
+}
+
+/** Without a header the order of the columns is an assumption, which the prices must bear out. */
+export function checkColumnOrder({ open, high, low, close }: Rows): void {
+  const misfits = close.filter(
+    (last, row) => high[row] < Math.max(open[row], last) || low[row] > Math.min(open[row] || last, last),
+  );
+  if (misfits.length > close.length / 5) {
+    throw new BadFile(
+      'it has no header, and its columns are not open, high, low, close. Add a header that names them.',
+    );
+  }
+}
