@@ -113,6 +113,8 @@ async function deviceRoutes(api: FastifyInstance, { market, alerts, rateLimit }:
     encodings: ['br', 'gzip'],
     brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
     zlibOptions: { level: 1 },
+    // An answer to a search is compressed sooner than it can be handed to another thread and back.
+    syncThreshold: 128 * 1024,
   });
   await api.register(marketRoutes, { market });
   await api.register(alertRoutes, { alerts });
