@@ -83,7 +83,10 @@ const firingSchema = z.object({
 
 export const alertEventSchema = z.discriminatedUnion('type', [
   firingSchema.extend({ type: z.literal('projection'), ...projectionSchema.shape }),
-  firingSchema.extend({ type: z.literal('outcome'), realisedMovePct: z.number() }),
+  firingSchema.extend({
+    type: z.literal('outcome'),
+    realisedMovePct: z.number().nullable().describe('Null if a break in the prices lies in the horizon.'),
+  }),
 ]);
 export type AlertEvent = z.infer<typeof alertEventSchema>;
 

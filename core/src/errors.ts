@@ -13,7 +13,6 @@ export const ERROR_STATUS = {
   pegged_symbol: 422,
   flat_shape: 422,
   alert_limit: 422,
-  horizon_passed: 422,
   rate_limited: 429,
   internal: 500,
   busy: 503,

@@ -1,3 +1,2 @@
 export { startEngine } from './engine';
-export { outcomeAfter } from '@echoes/core';
 export type * from './types';

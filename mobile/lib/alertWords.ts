@@ -29,8 +29,10 @@ export function describeEvent(event: AlertEvent): Wording {
   const series = seriesName(window);
   if (event.type === 'outcome') {
     const end = formatCandleDate(window.endT, window.timeframe);
+    const move =
+      event.realisedMovePct === null ? t('alerts.event.broken') : formatMove(event.realisedMovePct);
     return {
-      title: t('alerts.event.outcome', { series, move: formatMove(event.realisedMovePct) }),
+      title: t('alerts.event.outcome', { series, move }),
       body: t('alerts.event.outcomeBody', { horizon: window.horizon, end }),
     };
   }

@@ -38,7 +38,7 @@ function addsTo(workspace: Workspace, settlement: Settlement): boolean {
 /** Marks the workspaces that an outcome alert's event speaks of, with no request. Opening one adds its path. */
 export async function settleFromEvent(event: {
   window: PatternWindow;
-  realisedMovePct: number;
+  realisedMovePct: number | null;
 }): Promise<void> {
   const { window, realisedMovePct } = event;
   const ids = (await workspacesOf(window))

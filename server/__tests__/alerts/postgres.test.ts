@@ -49,13 +49,12 @@ describe.skipIf(!POSTGRES)('two servers on one database', () => {
     let turn = 0;
     const [me, leaver] = [phone(() => servers[turn++ % 2]), phone(() => servers[turn++ % 2])];
     const outcome = { type: 'outcome', ...RISE, window: windowEnding(1491) };
+    for (let i = 0; i < MAX_ALERTS - 20; i++) await me.save(i % 4 === 0 ? outcome : projection);
     const answers = await Promise.all(
-      Array.from({ length: MAX_ALERTS + 30 }, (_, i) =>
-        me.call('PUT', `/alerts/${randomUUID()}`, i % 4 === 0 ? outcome : projection),
-      ),
+      Array.from({ length: 50 }, () => me.call('PUT', `/alerts/${randomUUID()}`, projection)),
     );
     expect(answers.map(({ status }) => status).sort()).toEqual([
-      ...Array(MAX_ALERTS).fill(200),
+      ...Array(20).fill(200),
       ...Array(30).fill(422),
     ]);
 

@@ -1,17 +1,17 @@
 import { createHash } from 'node:crypto';
 import {
-  percentChange,
+  outcomeAfter,
   shouldFire,
   type AlertEvent,
   type PatternWindow,
   type SeriesQuery,
 } from '@echoes/core';
-import { and, eq, lt, min, sql, type SQL } from 'drizzle-orm';
+import { and, eq, max, min, ne, sql, type SQL } from 'drizzle-orm';
 import type { Archive } from '../archive/types';
 import type { Database, Tables } from '../db/database';
 import { alerts, events, type AlertRow } from '../db/schema';
 import type { Market } from '../market/market';
-import { isDue, newestCandleTime, projectNewest } from './prices';
+import { newestCandleTime, projectNewest } from './prices';
 import { toAlert } from './rows';
 
 /** The alerts of one type on one series, which are judged together. It names no device. */
@@ -84,17 +84,21 @@ export class Judge {
     return this.isLatest(this.market.archive);
   }
 
+  /** The groups whose series has a different newest candle than when they were judged, or is gone. */
   async dueGroups(): Promise<AlertGroup[]> {
     const group = { symbolId: alerts.symbolId, timeframe: alerts.timeframe, type: alerts.type };
     const watched = await this.database.use((tables) =>
       tables
-        .select({ group, judgedT: min(alerts.judgedT) })
+        .select({ group, earliest: min(alerts.judgedT), latest: max(alerts.judgedT) })
         .from(alerts)
         .where(eq(alerts.active, true))
         .groupBy(...Object.values(group)),
     );
     return watched
-      .filter(({ group, judgedT }) => isDue(this.market.archive, { ...group, judgedT: Number(judgedT) }))
+      .filter(({ group, earliest, latest }) => {
+        const lastT = newestCandleTime(this.market.archive, group);
+        return earliest !== lastT || latest !== lastT;
+      })
       .map(({ group }) => group);
   }
 
@@ -106,7 +110,7 @@ export class Judge {
       eq(alerts.symbolId, group.symbolId),
       eq(alerts.timeframe, group.timeframe),
       eq(alerts.type, group.type),
-      lastT === undefined ? undefined : lt(alerts.judgedT, lastT),
+      lastT === undefined ? undefined : ne(alerts.judgedT, lastT),
     );
     if ((await this.database.use(async (tables) => tables.$count(alerts, due))) === 0) return;
     const rule: Rule = lastT === undefined ? () => 'expired' : await this.ruleFor(group, archive);
@@ -136,15 +140,20 @@ export class Judge {
   private async ruleFor({ type, symbolId, timeframe }: AlertGroup, archive: Archive): Promise<Rule> {
     if (type === 'projection') {
       const projection = await projectNewest(this.market, { symbolId, timeframe });
-      return (row, now) =>
-        projection && shouldFire(toAlert(row, now), projection, now) ? { type, ...projection } : 'waiting';
+      return (row, now) => {
+        // A series that has been replaced by a shorter one has no new candle.
+        if (!projection || projection.window.endT < row.judgedT) return 'waiting';
+        return shouldFire(toAlert(row, now), projection, now) ? { type, ...projection } : 'waiting';
+      };
     }
-    const { t, c } = await archive.readSeries(symbolId, timeframe);
+    const prices = await archive.readSeries(symbolId, timeframe);
     return ({ window }) => {
-      const end = window ? t.lastIndexOf(window.endT) : -1;
-      if (!window || end < 0) return 'expired';
-      if (end + window.horizon >= t.length) return 'waiting';
-      return { type, window, realisedMovePct: percentChange(c[end], c[end + window.horizon]) };
+      if (!window) return 'expired';
+      const end = prices.t.findLastIndex((t) => t <= window.endT);
+      if (end + window.horizon >= prices.t.length) return 'waiting';
+      if (prices.t[end] !== window.endT) return 'expired';
+      const outcome = outcomeAfter(prices, timeframe, end, window.horizon);
+      return { type, window, realisedMovePct: outcome?.forwardReturnPct ?? null };
     };
   }
 }

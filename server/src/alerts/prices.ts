@@ -28,11 +28,6 @@ export function newestCandleTime(archive: Archive, { symbolId, timeframe }: Seri
   return findSymbol(archive, symbolId)?.coverage[timeframe]?.lastT;
 }
 
-/** Whether the series has gained a candle since `judgedT`, or is gone. */
-export function isDue(archive: Archive, watch: SeriesQuery & { judgedT: number }): boolean {
-  return watch.judgedT < (newestCandleTime(archive, watch) ?? Infinity);
-}
-
 /** The time after which a new alert's candles count. Refuses one that could not fire. */
 export async function watchFrom(market: Market, { symbolId, timeframe, window }: Target): Promise<number> {
   const { candles, symbol, firstIndex } = await market.candles({

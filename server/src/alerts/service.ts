@@ -5,7 +5,7 @@ import type { DatabaseLocation } from '../db/location';
 import type { Market } from '../market/market';
 import { AlertJobs } from './jobs';
 import { Judge } from './judge';
-import { isDue, watchFrom } from './prices';
+import { newestCandleTime, watchFrom } from './prices';
 import { targetOf, toAlert, type SentAlert } from './rows';
 import { DeviceStore } from './store';
 
@@ -37,7 +37,7 @@ export class AlertService {
       return start;
     });
     // An outcome's horizon may have passed already, or a candle may have arrived meanwhile.
-    if (row.active && isDue(this.market.archive, row)) this.jobs.wake();
+    if (row.active && row.judgedT !== newestCandleTime(this.market.archive, row)) this.jobs.wake();
     return toAlert(row, Date.now());
   }
 

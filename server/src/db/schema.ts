@@ -44,7 +44,7 @@ export const alerts = pgTable(
     state: text('state').$type<Alert['state']>().notNull(),
     lastFiredAt: bigint('last_fired_at', TIME),
     createdAt: bigint('created_at', TIME).notNull(),
-    /** An active alert is due once its series has a candle later than this. */
+    /** The series' newest candle when the alert was last judged. An active alert is due once that differs. */
     judgedT: bigint('judged_t', TIME).notNull(),
   },
   (table) => [

@@ -64,6 +64,7 @@ export const alerts = {
     },
     usually: '{{tally}}; usually {{usual}}%',
     outcome: '{{series}} played out: {{move}}',
+    broken: 'a break in the prices hides the move',
     outcomeBody: 'Over the {{horizon}} candles after {{end}}',
   },
 } as const;

@@ -59,7 +59,6 @@ export const failure = {
   },
   flat_shape: { title: 'That shape is flat', hint: 'Draw one that rises or falls.' },
   alert_limit: { title: 'Too many alerts', hint: 'Delete one to add another.' },
-  horizon_passed: { title: 'This window has already played out', hint: 'Its outcome is shown on the echo.' },
   rate_limited: { title: 'Too many requests', hint: 'Wait a moment, then try again.' },
   internal: { title: 'Something went wrong', hint: 'Try again in a moment.' },
   busy: { title: 'The server is busy', hint: 'Try again in a moment.' },
