@@ -13,6 +13,9 @@ import { PaywallScreen } from '@/src/features/premium/PaywallScreen';
 import { SavedScreen } from '@/src/features/saved/SavedScreen';
 import { SettingsTab } from '@/src/features/settings/SettingsTab';
 import { WorkspaceScreen } from '@/src/features/saved/WorkspaceScreen';
+import { SettingsScreen } from '@/src/features/settings/SettingsScreen';
+import { ShapeEchoScreen } from '@/src/features/shapes/ShapeEchoScreen';
+import { ShapeResultsScreen } from '@/src/features/shapes/ShapeResultsScreen';
 import { ShapesScreen } from '@/src/features/shapes/ShapesScreen';
 import { MarketScreen } from '@/src/screens/MarketScreen';
 import { TabStrip } from './TabStrip';
@@ -49,6 +52,8 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="Echo" component={EchoScreen} />
       <Stack.Screen name="NewAlert" component={NewAlertScreen} />
       <Stack.Screen name="Workspace" component={WorkspaceScreen} />
+      <Stack.Screen name="ShapeResults" component={ShapeResultsScreen} />
+      <Stack.Screen name="ShapeEcho" component={ShapeEchoScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
     </Stack.Navigator>
   );

@@ -33,6 +33,8 @@ export function screenAddresses(): LinkingOptions<StackRoutes> {
         Echo: { path: 'app/echo', parse },
         NewAlert: 'app/new-alert',
         Workspace: 'app/workspace',
+        ShapeResults: 'app/shapes/results',
+        ShapeEcho: 'app/shapes/echo',
         Paywall: 'app/premium',
       },
     },

@@ -22,5 +22,7 @@ export type StackRoutes = {
   Echo: SearchParams & { matchId?: string };
   NewAlert: undefined;
   Workspace: { id: string };
+  ShapeResults: undefined;
+  ShapeEcho: { matchId?: string } | undefined;
   Paywall: { reason?: PaywallReason } | undefined;
 };

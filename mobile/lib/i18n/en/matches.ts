@@ -23,6 +23,7 @@ export const matches = {
   },
   row: '{{rank}}. {{ticker}}, {{dates}}, {{similarity}} similar',
   rowWithMove: '{{rank}}. {{ticker}}, {{dates}}, {{similarity}} similar, then {{move}}',
+  span: 'Last {{length}} candles',
   uncounted: 'The statistics count only the {{top}} above',
   none: 'No close echoes',
   noneHint: 'Nothing is {{floor}}% similar to this shape. Try a different window: shorter ones find more.',

@@ -1,1 +1,44 @@
-export const shapes = {} as const;
+export const shapes = {
+  canvas: 'Drawing canvas. Draw a shape with a finger, or pick a preset below.',
+  invitation: 'Draw a shape here, or pick a preset',
+  clear: 'Clear',
+  presets: 'Presets',
+  preset: {
+    doubleBottom: 'Double bottom',
+    doubleTop: 'Double top',
+    cupAndHandle: 'Cup and handle',
+    headAndShoulders: 'Head and shoulders',
+    vRecovery: 'V recovery',
+  },
+  drawn: 'Your shape',
+  modeLabel: 'Where to search',
+  mode: { today: 'Today', history: 'History' },
+  modeHint: {
+    today: 'Finds symbols whose latest daily candles trace this shape.',
+    history: 'Finds this shape in past daily prices, and shows what followed.',
+  },
+  search: 'Search',
+  left_one: '{{count}} free search left today',
+  left_other: '{{count}} free searches left today',
+  unlimited: 'Unlimited searches',
+  fault: {
+    short: { title: 'Draw a longer shape', hint: 'Keep your finger down from one side to the other.' },
+    flat: { title: 'That shape is flat', hint: 'Draw one that rises or falls.' },
+    upright: {
+      title: 'That stroke is upright',
+      hint: 'Time runs across the canvas, so draw from side to side.',
+    },
+  },
+  none: 'No charts trace this shape closely',
+  noneHint: 'Try a simpler shape, or the other mode. This search was not counted.',
+  shares: 'Up {{up}}% · Down {{down}}%',
+  lastResults: 'Last results',
+  found: {
+    today_one: '1 symbol traces it on its latest candles',
+    today_other: '{{count}} symbols trace it on their latest candles',
+    history_one: '1 episode in history',
+    history_other: '{{count}} episodes in history',
+  },
+  gone: 'No results to show',
+  goneHint: 'Go back and search for a shape.',
+} as const;

@@ -69,6 +69,7 @@ export const MatchRow = memo(function MatchRow({
         <TickerAndName variant="heading" ticker={ticker} name={name} />
         <Label variant="caption" tone="softInk">
           {dates}
+          {move === null && `\n${t('matches.span', { length: match.length })}`}
         </Label>
       </View>
       <Sparkline match={match} shape={shape} width={layout.sparkline} />

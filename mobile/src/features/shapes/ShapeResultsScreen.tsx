@@ -1,0 +1,76 @@
+import {
+  DEFAULT_HORIZON,
+  PRESET_IDS,
+  type Match,
+  type ShapeQuery,
+  type ShapeResponse,
+  type TodayMatch,
+} from '@echoes/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Page } from '@/components/screens/Page';
+import { Label } from '@/components/ui/Label';
+import { SPACE } from '@/constants/tokens';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { sharesOf } from '../echo/readings';
+import { MatchList } from '../matches/MatchList';
+import { OutcomeSummary, SearchedLine } from '../matches/OutcomeSummary';
+import { LastSearch } from './LastSearch';
+
+export function ShapeResultsScreen(): ReactElement {
+  return <LastSearch>{(query, response) => <ShapeResults query={query} response={response} />}</LastSearch>;
+}
+
+function ShapeResults({ query, response }: { query: ShapeQuery; response: ShapeResponse }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const presetId = PRESET_IDS.find((id) => id === query.presetId);
+  const { mode, matches, searched } = response;
+
+  const open = ({ id, symbolId, startT, endT, length }: Match | TodayMatch): void => {
+    if (mode === 'history') return navigation.navigate('ShapeEcho', { matchId: id });
+    navigation.navigate('Echo', {
+      symbolId,
+      timeframe: '1d',
+      startT,
+      endT,
+      length,
+      horizon: DEFAULT_HORIZON,
+    });
+  };
+
+  return (
+    <Page
+      fixed
+      title={t(presetId ? `shapes.preset.${presetId}` : 'shapes.drawn')}
+      subtitle={t(`shapes.found.${mode}`, { count: matches.length })}
+    >
+      <MatchList<Match | TodayMatch>
+        matches={matches}
+        shape={query.points}
+        timeframe="1d"
+        onOpen={open}
+        header={
+          <View style={styles.header}>
+            {response.stats ? (
+              <>
+                <Label variant="title">{t('shapes.shares', sharesOf(response.stats))}</Label>
+                <OutcomeSummary
+                  stats={response.stats}
+                  baseline={response.baseline}
+                  horizon={DEFAULT_HORIZON}
+                  searched={searched}
+                />
+              </>
+            ) : (
+              <SearchedLine searched={searched} />
+            )}
+          </View>
+        }
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: SPACE.sm, padding: SPACE.md } });
