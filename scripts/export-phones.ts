@@ -3,4 +3,4 @@ import { resolve } from 'node:path';
 import { exportApp } from './expo';
 
 for (const platform of ['ios', 'android'] as const)
-  await exportApp(platform, resolve('mobile/dist', platform));
+  await exportApp(platform, resolve('mobile/.expo/export', platform));

@@ -17,6 +17,7 @@ it('searches for a drawn stroke, and gives a free user the next search at midnig
   });
   const rising = Array.from({ length: 20 }, (_, i) => ({ state: State.ACTIVE, x: 10 * i, y: 190 - 5 * i }));
   await act(async () => fireGestureHandler(getByGestureTestId('draw'), rising));
+  await act(() => jest.advanceTimersByTimeAsync(0));
   await press('History', 'radio');
   await press('Search');
   expect(await screen.findByText('8 episodes in history')).toBeOnTheScreen();

@@ -11,7 +11,7 @@ import { SPACE } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 import type { StrokePoint } from './stroke';
 
-const HEIGHT = 200;
+const HEIGHT = 260;
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 interface DrawingCanvasProps {
