@@ -1,1 +1,44 @@
-export {};
+// AssemblyScript. It only ever rules spans out; docs/matching.md says why it cannot rule out a match.
+import { siftCells } from './cells';
+import { siftCloses } from './fine';
+import {
+  BLOCK_BYTES,
+  BLOCK_FROM,
+  BLOCK_ROUGHNESS,
+  BLOCK_SERIES,
+  BLOCK_SLOT,
+  BLOCK_STARTS_TO,
+  BLOCK_UNBROKEN_TO,
+  SCANNED_STARTS,
+  SURVIVOR_COUNT,
+  TESTED_STARTS,
+  USABLE,
+} from './layout';
+import { tally } from './tally';
+
+export { aimCells, listClearBits, skipCells } from './cells';
+export { aimFine } from './fine';
+export { roughness, toSteps, toTotals, writeCells } from './sketch';
+
+/**
+ * Scans the table's rows from `row` until one has survivors, and returns that row, or else `end`.
+ * A span starts at `earliest` or later, and has `reach` unbroken and usable candles from its start.
+ */
+export function scan(scratch: usize, row: usize, end: usize, earliest: i32, reach: i32): usize {
+  for (; row < end; row += BLOCK_BYTES) {
+    const from = load<i32>(row, BLOCK_FROM);
+    const usable = load<i32>(scratch + 4 * load<i32>(row, BLOCK_SERIES), USABLE);
+    const to = min(usable, load<i32>(row, BLOCK_UNBROKEN_TO));
+    const first = max(0, earliest - from);
+    const last = min(load<i32>(row, BLOCK_STARTS_TO) - 1, to - reach) - from;
+    if (first > last) continue;
+    const slot = load<u32>(row, BLOCK_SLOT);
+    const starts = siftCells(scratch, slot, last, load<f32>(row, BLOCK_ROUGHNESS));
+    tally(scratch + SCANNED_STARTS, last + 1);
+    tally(scratch + TESTED_STARTS, starts);
+    const survivors = starts == 0 ? 0 : siftCloses(scratch, slot, starts, first, last);
+    store<i32>(scratch, survivors, SURVIVOR_COUNT);
+    if (survivors > 0) break;
+  }
+  return row;
+}

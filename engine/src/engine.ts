@@ -1,43 +1,28 @@
-import { Refusal } from '@echoes/core';
-import { Piscina } from 'piscina';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { buildIndex } from './indexing/build';
-import { builtFile } from './paths';
-import { Lanes } from './pool/lanes';
-import type { Reply, Searches } from './pool/messages';
-import type { SearchEngine, SearchOptions, SeriesInput } from './types';
+import { Threads } from './pool/threads';
+import type { SearchEngine, SeriesInput } from './types';
 
 /** Indexes the series without holding the event loop for long, and starts the threads that search them. */
 export async function startEngine(
   series: readonly SeriesInput[],
-  { threads }: { threads: number },
+  options: { threads: number },
 ): Promise<SearchEngine> {
-  const pool = new Piscina({
-    filename: builtFile('search.worker.js'),
-    name: 'match',
-    workerData: await buildIndex(series),
-    minThreads: threads,
-    maxThreads: threads,
-    recordTiming: false,
-  });
-  const lanes = new Lanes(threads);
-
-  async function search<Name extends keyof Searches>(
-    name: Name,
-    request: Searches[Name]['request'],
-    options?: SearchOptions,
-  ): Promise<Searches[Name]['response']> {
-    const run = (): Promise<Reply<Name>> => pool.run({ request }, { name }) as Promise<Reply<Name>>;
-    const reply = await lanes.run(run, options?.signal);
-    if ('refusal' in reply) throw new Refusal(reply.refusal.code, reply.refusal.message);
-    return reply.response;
-  }
-
+  const threads = new Threads(await buildIndex(series, options.threads), options.threads);
+  await threads.ready();
   return {
-    match: (request, options) => search('match', request, options),
-    shape: (request, options) => search('shape', request, options),
+    match: (request, { signal } = {}) => threads.search('match', request, signal),
+    shape: (request, { signal } = {}) => threads.search('shape', request, signal),
     async close() {
-      await lanes.drain();
-      await pool.destroy();
+      await threads.stop();
+      collectGarbage();
     },
   };
+}
+
+/** V8 does not count shared memory as pressure, so it could leave a dropped index in place indefinitely. */
+function collectGarbage(): void {
+  setFlagsFromString('--expose-gc');
+  (runInNewContext('gc') as () => void)();
 }

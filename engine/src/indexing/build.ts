@@ -1,23 +1,24 @@
-import { setImmediate } from 'node:timers/promises';
-import { unbrokenStretches, HORIZONS } from '@echoes/core';
-import { countRises } from '../series/outcome';
+import { HORIZONS, unbrokenStretches, type Timeframe } from '@echoes/core';
+import { countRises } from '../series/rises';
 import { gradeVolatility } from '../series/volatility';
 import type { SeriesInput } from '../types';
+import { cutIntoBlocks } from './blocks';
 import { Calendars } from './calendars';
+import { writeSketches, type SeriesBlock } from './sketches';
+import { inTurns } from './turns';
 import type { Columns, SeriesEntry, SharedIndex } from './types';
 
-/** The longest that building holds the event loop, give or take one series. */
-const TURN_MS = 4;
-
-export async function buildIndex(inputs: readonly SeriesInput[]): Promise<SharedIndex> {
+/** `lanes` is how many searches may run at once. */
+export async function buildIndex(inputs: readonly SeriesInput[], lanes: number): Promise<SharedIndex> {
   const columns = sharedColumns(inputs.reduce((sum, { count }) => sum + count, 0));
   const calendars = new Calendars(columns.t);
   const entries: SeriesEntry[] = [];
+  const blocks: Record<Timeframe, SeriesBlock[]> = { '1h': [], '4h': [], '1d': [], '1w': [] };
   let pricesAt = 0;
-  let turnEnds = performance.now() + TURN_MS;
 
   // Longest first, so that the shorter series find their calendar already stored.
-  for (const input of inputs.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count)) {
+  const longestFirst = inputs.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count);
+  for await (const input of inTurns(longestFirst)) {
     const { symbolId, kind, ticker, name, timeframe, count, pegged, catalogued } = input;
     const prices = await input.read();
     if (prices.c.length !== count) {
@@ -25,21 +26,22 @@ export async function buildIndex(inputs: readonly SeriesInput[]): Promise<Shared
     }
     for (const column of ['h', 'l', 'c'] as const) columns[column].set(prices[column], pricesAt);
     gradeVolatility(prices, columns.volatilityGrades.subarray(pricesAt, pricesAt + count));
-    const stretches = unbrokenStretches(prices, timeframe);
-    const rises = Object.fromEntries(
-      HORIZONS.map((horizon) => [horizon, countRises(prices.c, stretches, horizon)]),
-    ) as SeriesEntry['rises'];
-    const timesAt = calendars.place(prices.t);
-    const symbol = { symbolId, kind, ticker, name, pegged, catalogued };
-    entries.push({ ...symbol, timeframe, count, timesAt, pricesAt, stretches, rises });
-    pricesAt += count;
 
-    if (performance.now() > turnEnds) {
-      await setImmediate();
-      turnEnds = performance.now() + TURN_MS;
+    const closes = columns.c.subarray(pricesAt, pricesAt + count);
+    const stretches = unbrokenStretches(prices, timeframe);
+    for (const block of pegged ? [] : stretches.flatMap((stretch) => cutIntoBlocks(closes, stretch))) {
+      blocks[timeframe].push({ block, series: entries.length, closes });
     }
+    const rises = Object.fromEntries(
+      HORIZONS.map((horizon) => [horizon, countRises(closes, stretches, horizon)]),
+    ) as SeriesEntry['rises'];
+    const tail = stretches.at(-1);
+    const unbrokenTail = tail?.to === count ? count - tail.from : 1;
+    const timesAt = calendars.place(prices.t);
+    entries.push({ symbolId, kind, ticker, name, timeframe, count, pegged, catalogued, timesAt, pricesAt, unbrokenTail, rises });
+    pricesAt += count;
   }
-  return { entries, columns };
+  return { entries, columns, sketches: await writeSketches(blocks, entries.length, lanes) };
 }
 
 /** Pages that are never written, as most of `t` is not, take no memory. */

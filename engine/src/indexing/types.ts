@@ -1,6 +1,7 @@
-import type { Stretch, Horizon, Timeframe } from '@echoes/core';
-import type { RiseCount } from '../series/outcome';
+import type { Horizon, Timeframe } from '@echoes/core';
+import type { RiseCount } from '../series/rises';
 import type { PriceColumns, SeriesInput } from '../types';
+import type { Sketches } from './sketches';
 
 export interface Columns extends PriceColumns {
   volatilityGrades: Uint8Array;
@@ -11,20 +12,28 @@ export interface SeriesEntry extends Omit<SeriesInput, 'read'> {
   timesAt: number;
   /** Where it begins in the other shared columns. */
   pricesAt: number;
-  stretches: Stretch[];
+  /** How many of its last candles hold no break. */
+  unbrokenTail: number;
   rises: Record<Horizon, RiseCount>;
 }
 
-/** All that a search thread is given. The columns are shared between threads, and never change. */
+/** All that a search thread is given. The columns and sketches are shared between threads. */
 export interface SharedIndex {
   entries: SeriesEntry[];
   columns: Columns;
+  sketches: Sketches;
 }
 
-export interface Series extends SeriesEntry, Columns {}
+export interface Series extends SeriesEntry, Columns {
+  /** Its place in the index. */
+  number: number;
+  firstT: number;
+  lastT: number;
+}
 
 /** One thread's view of the shared index. */
 export interface OpenIndex {
+  series: Series[];
   /** Keyed by symbol id. */
-  series: Record<Timeframe, Map<string, Series>>;
+  byTimeframe: Record<Timeframe, Map<string, Series>>;
 }

@@ -7,6 +7,8 @@ export interface Searches {
 
 export interface Task<Name extends keyof Searches> {
   request: Searches[Name]['request'];
+  /** No other running search has this number, so its scratch area is this one's alone. */
+  lane: number;
 }
 
 /** A thrown error loses its class and code between threads, so a refusal travels as data. */

@@ -1,19 +1,29 @@
 import { Refusal } from '@echoes/core';
 import { workerData } from 'piscina';
+import { openLane, type Lane } from '../filter/lane';
 import { openIndex } from '../indexing/open';
 import type { SharedIndex } from '../indexing/types';
 import { searchWindow } from '../search/match';
 import { searchShape } from '../search/shape';
 import type { Reply, Searches, Task } from './messages';
 
-const index = openIndex(workerData as SharedIndex);
+const shared = workerData as SharedIndex;
+const index = openIndex(shared);
+const lanes: Lane[] = [];
 
-export function match({ request }: Task<'match'>): Reply<'match'> {
-  return reply<'match'>(() => searchWindow(index, request));
+/** Answers once the thread has loaded. */
+export function ready(): void {}
+
+export function match({ request, lane }: Task<'match'>): Reply<'match'> {
+  return reply<'match'>(() => searchWindow(index, laneOf(lane), request));
 }
 
-export function shape({ request }: Task<'shape'>): Reply<'shape'> {
-  return reply<'shape'>(() => searchShape(index, request));
+export function shape({ request, lane }: Task<'shape'>): Reply<'shape'> {
+  return reply<'shape'>(() => searchShape(index, laneOf(lane), request));
+}
+
+function laneOf(number: number): Lane {
+  return (lanes[number] ??= openLane(shared.sketches, number));
 }
 
 function reply<Name extends keyof Searches>(search: () => Searches[Name]['response']): Reply<Name> {

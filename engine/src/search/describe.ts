@@ -24,24 +24,16 @@ type Identity = Pick<
 export function describeMatch(candidate: Candidate, horizon: Horizon): Match {
   const { series } = candidate;
   const end = lastIndexOf(candidate);
-  return {
-    ...identify(candidate),
-    ...measureOutcome(series, end, horizon),
+  return Object.assign(identify(candidate), measureOutcome(series, end, horizon), {
     trend: trendAt(series.c, end),
     volatility: VOLATILITY_BY_GRADE[series.volatilityGrades[end]],
     path: pathOf(candidate, horizon),
-  };
+  });
 }
 
 export function describeTodayMatch(candidate: Candidate): TodayMatch {
-  return {
-    ...identify(candidate),
-    forwardReturnPct: null,
-    maxUpPct: null,
-    maxDownPct: null,
-    ...contextOf(candidate),
-    path: pathOf(candidate, 0),
-  };
+  const unknown = { forwardReturnPct: null, maxUpPct: null, maxDownPct: null };
+  return Object.assign(identify(candidate), unknown, contextOf(candidate), { path: pathOf(candidate, 0) });
 }
 
 export function describeSource(span: Span, horizon: Horizon): Source {
@@ -66,10 +58,10 @@ export function describeSearched(searched: readonly Series[], startedAt: number)
   let candles = 0;
   let firstT = Infinity;
   let lastT = -Infinity;
-  for (const { t, count } of searched) {
-    candles += count;
-    firstT = Math.min(firstT, t[0]);
-    lastT = Math.max(lastT, t[count - 1]);
+  for (const series of searched) {
+    candles += series.count;
+    firstT = Math.min(firstT, series.firstT);
+    lastT = Math.max(lastT, series.lastT);
   }
   const times = candles === 0 ? { firstT: null, lastT: null } : { firstT, lastT };
   return { symbols: searched.length, candles, ...times, ms: performance.now() - startedAt };

@@ -1,33 +1,61 @@
-import { MAX_MATCHES, TREND_CANDLES } from '@echoes/core';
-import type { Series } from '../indexing/types';
-import { countBefore } from '../series/times';
+import { MAX_MATCHES } from '@echoes/core';
 import { MIN_SCORE, rankEpisodes, type Candidate } from './ranking';
-import { spanOf, type Span } from './span';
+import type { Span } from './span';
+import type { Part, Sweep } from './sweep';
 
-export interface EpisodeSearch {
-  series: readonly Series[];
-  lengths: readonly number[];
-  horizon: number;
-  /** A candidate's horizon must end by this time. */
-  latestT: number;
-  /** The exact score, or 0 for a span that a filter rules out. */
-  scoreOf: (span: Span) => number;
+/**
+ * Once each share of the archive is swept, the score of the episode of this rank is the next threshold.
+ * The ranks are well above the share's part of the final 50, so that a guess is seldom too high.
+ */
+const STAGES = [
+  { share: 0.0001, rank: 2 },
+  { share: 0.001, rank: 3 },
+  { share: 0.008, rank: 6 },
+  { share: 0.04, rank: 10 },
+  { share: 0.15, rank: 20 },
+  { share: 0.4, rank: 38 },
+  { share: 1, rank: MAX_MATCHES },
+];
+
+/** How much further from 1 a threshold moves when it is first lowered. Each further time squares this. */
+const FIRST_LOOSENING = 1.2;
+const LEAST_DISTANCE = 0.01;
+
+interface Batch {
+  part: Part;
+  threshold: number;
+  candidates: Candidate[];
 }
 
-export function findEpisodes({ series, lengths, horizon, latestT, scoreOf }: EpisodeSearch): Candidate[] {
-  const candidates: Candidate[] = [];
-  for (const one of series) {
-    const usable = countBefore(one.t, latestT + 1);
-    for (const length of lengths) {
-      for (const { from, to } of one.stretches) {
-        const last = Math.min(to, usable) - horizon - length;
-        for (let start = Math.max(from, TREND_CANDLES + 1 - length); start <= last; start++) {
-          const span = spanOf(one, start, length);
-          const score = scoreOf(span);
-          if (score >= MIN_SCORE) candidates.push({ ...span, score, exact: true });
-        }
-      }
-    }
+/**
+ * Ranks the whole archive exactly. Thresholds are guesses, and are checked: the ranking stands only when no
+ * part was swept above the last match's score (or above the floor, if there are too few matches).
+ */
+export function findEpisodes(sweep: Sweep, scoreOf: (span: Span) => number): Candidate[] {
+  const batches: Batch[] = [];
+  let kept: Candidate[] = [];
+  let cutOff = MIN_SCORE;
+  const rankTo = (limit: number): void => {
+    const all = ([] as Candidate[]).concat(...batches.map(({ candidates }) => candidates));
+    kept = rankEpisodes(all, limit, scoreOf);
+    cutOff = kept.length === limit ? kept[limit - 1].score : MIN_SCORE;
+  };
+
+  for (const { share, rank } of STAGES) {
+    const part = { fromShare: batches.at(-1)?.part.toShare ?? 0, toShare: share };
+    batches.push({ part, threshold: cutOff, candidates: sweep(part, cutOff) });
+    rankTo(rank);
   }
-  return rankEpisodes(candidates, MAX_MATCHES, scoreOf);
+
+  for (let loosening = FIRST_LOOSENING; ; loosening **= 2) {
+    const highest = Math.max(...batches.map(({ threshold }) => threshold));
+    if (highest <= cutOff) return kept;
+    // The cut-off may be low only for want of what the high thresholds hid, so approach it in steps.
+    const lowered = Math.max(cutOff, 1 - Math.max(LEAST_DISTANCE, 1 - highest) * loosening);
+    for (const batch of batches.filter(({ threshold }) => threshold > lowered)) {
+      batch.threshold = lowered;
+      batch.candidates = sweep(batch.part, lowered);
+    }
+    rankTo(MAX_MATCHES);
+  }
 }

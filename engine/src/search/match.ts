@@ -1,35 +1,38 @@
-import { deviation, mean, outcomeStats, type MatchRequest, type MatchResponse } from '@echoes/core';
-import type { OpenIndex } from '../indexing/types';
+import { outcomeStats, type MatchRequest, type MatchResponse } from '@echoes/core';
+import { windowProbe } from '../filter/probe';
+import type { Lane } from '../filter/lane';
+import type { OpenIndex, Series } from '../indexing/types';
 import { baselineOf, describeMatch, describeSearched, describeSource } from './describe';
 import { findEpisodes } from './episodes';
-import { scorerFor } from './score';
+import { scorerFor, sizeOf, unitPattern } from './score';
 import { locateSource } from './source';
 import { closesOf, shareTime, type Span } from './span';
+import { startSweeping } from './sweep';
 
 const SIZE_FACTOR = 2;
 
-export function searchWindow(index: OpenIndex, request: MatchRequest): MatchResponse {
+export function searchWindow(index: OpenIndex, lane: Lane, request: MatchRequest): MatchResponse {
   const startedAt = performance.now();
-  const { timeframe, length, horizon } = request;
+  const { timeframe, horizon } = request;
   const { scope = 'all', earlierOnly = false, similarSize = false } = request.filters ?? {};
   const source = locateSource(index, request);
-  const series =
-    scope === 'symbol'
-      ? [source.series]
-      : [...index.series[timeframe].values()].filter(
-          ({ kind, pegged }) => !pegged && (scope === 'all' || scope === kind),
-        );
+  const isSearched = (one: Series): boolean =>
+    !one.pegged && (scope === 'all' || scope === one.kind || (scope === 'symbol' && one === source.series));
+  const series = [...index.byTimeframe[timeframe].values()].filter(isSearched);
 
   const score = scorerFor(closesOf(source));
-  const size = sizeOf(source);
+  const size = sizeOf(closesOf(source));
   const sizes = similarSize ? { min: size / SIZE_FACTOR, max: size * SIZE_FACTOR } : undefined;
   const scoreOf = (span: Span): number => {
     if (shareTime(span, source)) return 0;
-    if (sizes && (sizeOf(span) < sizes.min || sizeOf(span) > sizes.max)) return 0;
-    return score(closesOf(span));
+    const closes = closesOf(span);
+    if (sizes === undefined) return score(closes);
+    const spanSize = sizeOf(closes);
+    return spanSize >= sizes.min && spanSize <= sizes.max ? score(closes) : 0;
   };
-  const latestT = earlierOnly ? source.endT : Infinity;
-  const episodes = findEpisodes({ series, lengths: [length], horizon, latestT, scoreOf });
+  const probes = [windowProbe(unitPattern(closesOf(source)))];
+  const latestT = earlierOnly ? source.endT : undefined;
+  const episodes = findEpisodes(startSweeping(index, lane, { timeframe, series, probes, horizon, latestT, sizes }), scoreOf);
 
   const matches = episodes.map((episode) => describeMatch(episode, horizon));
   return {
@@ -39,9 +42,4 @@ export function searchWindow(index: OpenIndex, request: MatchRequest): MatchResp
     source: describeSource(source, horizon),
     searched: describeSearched(series, startedAt),
   };
-}
-
-function sizeOf(span: Span): number {
-  const closes = closesOf(span);
-  return deviation(closes) / mean(closes);
 }

@@ -1,27 +1,57 @@
-import { isFlat, mean } from '@echoes/core';
+import { deviation, isFlat, mean } from '@echoes/core';
+import { centred, norm, scaled, type Vector } from '../filter/vectors';
 
 /** Scores are rounded to this many parts, so that rounding noise never decides an order. */
 const SCORE_PARTS = 1e9;
 
 /** Returns the exact score against `pattern`: Pearson's r in two float64 passes, capped and rounded. */
-export function scorerFor(pattern: Float64Array): (values: Float64Array) => number {
-  const patternMean = mean(pattern);
-  const centred = pattern.map((value) => value - patternMean);
-  const patternNorm = Math.sqrt(centred.reduce((sum, value) => sum + value * value, 0));
+export function scorerFor(pattern: ArrayLike<number>): (values: ArrayLike<number>) => number {
+  const patternOffsets = offsetsOf(pattern, new Float64Array(pattern.length));
+  const patternNorm = Math.sqrt(productOf(patternOffsets, patternOffsets));
+  const offsets = new Float64Array(pattern.length);
 
   return (values) => {
     if (isFlat(values)) return 0;
-    const centre = mean(values);
-    let products = 0;
-    let squares = 0;
-    for (let i = 0; i < values.length; i++) {
-      const offset = values[i] - centre;
-      products += centred[i] * offset;
-      squares += offset * offset;
-    }
-    const r = products / (patternNorm * Math.sqrt(squares));
+    offsetsOf(values, offsets);
+    const r = productOf(patternOffsets, offsets) / (patternNorm * Math.sqrt(productOf(offsets, offsets)));
     return Math.round(Math.min(1, r) * SCORE_PARTS) / SCORE_PARTS;
   };
+}
+
+/** The pattern centred and at unit norm. It is centred twice: one pass leaves a mean if the level dwarfs the moves. */
+export function unitPattern(values: ArrayLike<number>): Vector {
+  const pattern = centred(Array.from(offsetsOf(values, new Float64Array(values.length))));
+  return scaled(pattern, 1 / norm(pattern));
+}
+
+/** Deviation ÷ mean. */
+export function sizeOf(closes: Float64Array): number {
+  const unit = unitOf(closes);
+  const units = closes.map((close) => close / unit);
+  return deviation(units) / mean(units);
+}
+
+/** Writes the values' offsets from their mean, in their own unit. */
+function offsetsOf(values: ArrayLike<number>, offsets: Float64Array): Float64Array {
+  const unit = unitOf(values);
+  let sum = 0;
+  for (let i = 0; i < offsets.length; i++) sum += offsets[i] = values[i] / unit;
+  const centre = sum / offsets.length;
+  for (let i = 0; i < offsets.length; i++) offsets[i] -= centre;
+  return offsets;
+}
+
+/** A power of two near the largest value. Dividing by it changes no digit, and keeps squares in float64's range. */
+function unitOf(values: ArrayLike<number>): number {
+  let largest = 0;
+  for (let i = 0; i < values.length; i++) largest = Math.max(largest, Math.abs(values[i]));
+  return 2 ** Math.min(1023, Math.ceil(Math.log2(largest)));
+}
+
+function productOf(a: Float64Array, b: Float64Array): number {
+  let sum = 0;
+  for (let i = 0; i < a.length; i++) sum += a[i] * b[i];
+  return sum;
 }
 
 /** Out of 100, with no digits beyond the score's own. */

@@ -7,9 +7,9 @@ import { closesOf, lastIndexOf, spanOf, type Span } from './span';
 export function locateSource(index: OpenIndex, window: PatternWindow): Span {
   const { symbolId, timeframe, startT, endT, length, horizon } = window;
   const ticker = tickerOf(symbolId);
-  const series = index.series[timeframe].get(symbolId);
+  const series = index.byTimeframe[timeframe].get(symbolId);
   if (series === undefined) {
-    throw Object.values(index.series).some((symbols) => symbols.has(symbolId))
+    throw Object.values(index.byTimeframe).some((symbols) => symbols.has(symbolId))
       ? new Refusal('no_prices', `The archive has no ${timeframe} prices for ${ticker}.`)
       : new Refusal('unknown_symbol', `The archive has no symbol ${symbolId}.`);
   }

@@ -1,4 +1,5 @@
 import type { Volatility } from '@echoes/core';
+import quickselect from 'quickselect';
 import type { PriceColumns } from '../types';
 
 /** The first candle that has an average true range. */
@@ -12,9 +13,9 @@ export const VOLATILITY_BY_GRADE: readonly Volatility[] = ['low', 'normal', 'hig
 export function gradeVolatility(prices: PriceColumns, grades: Uint8Array): void {
   if (prices.c.length <= ATR_CANDLES) return;
   const shares = atrShares(prices);
-  const sorted = shares.slice().sort();
-  const low = cutAt(sorted, LOW_BELOW_PCT);
-  const high = cutAt(sorted, HIGH_ABOVE_PCT);
+  const pool = shares.slice();
+  const low = cutAt(pool, LOW_BELOW_PCT);
+  const high = cutAt(pool, HIGH_ABOVE_PCT);
   for (let i = 0; i < shares.length; i++) {
     const share = shares[i];
     const isLow = share === low.value ? low.percentile < LOW_BELOW_PCT : share < low.value;
@@ -39,8 +40,11 @@ function atrShares({ h, l, c }: PriceColumns): Float64Array {
 }
 
 /** The one value whose percentile may fall on either side of `pct`. Equal values share their middle rank. */
-function cutAt(sorted: Float64Array, pct: number): { value: number; percentile: number } {
-  const value = sorted[Math.floor((sorted.length * pct) / 100)];
-  const rank = (sorted.indexOf(value) + sorted.lastIndexOf(value) + 1) / 2;
-  return { value, percentile: (100 * rank) / sorted.length };
+function cutAt(pool: Float64Array, pct: number): { value: number; percentile: number } {
+  const place = Math.floor((pool.length * pct) / 100);
+  quickselect(pool as unknown as number[], place);
+  const value = pool[place];
+  let halfRanks = 0;
+  for (let i = 0; i < pool.length; i++) halfRanks += Number(pool[i] < value) + Number(pool[i] <= value);
+  return { value, percentile: (50 * halfRanks) / pool.length };
 }

@@ -1,0 +1,36 @@
+import { USABLE } from '../../kernel/layout';
+import type { Sketches } from '../indexing/sketches';
+import { instantiateKernel, type Kernel } from '../kernel';
+
+/** The most that a stored value is off, in steps: half a step, and the rounding of float64 arithmetic. */
+export const STORED_ERROR = 0.51;
+
+/** A kernel instance and the scratch area that it works in. */
+export interface Lane {
+  kernel: Kernel;
+  sketches: Sketches;
+  scratch: number;
+  /** Two views of the scratch area. */
+  shorts: Int16Array;
+  ints: Int32Array;
+  /** For each series by its number, how many of its candles a scan may use. */
+  usable: Int32Array;
+  /** The whole memory. */
+  memory: DataView;
+}
+
+export function openLane(sketches: Sketches, number: number): Lane {
+  const { buffer } = sketches.memory;
+  const kernel = instantiateKernel(sketches.module, sketches.memory);
+  const scratch = number * sketches.scratchBytes;
+  kernel.listClearBits(scratch);
+  return {
+    kernel,
+    sketches,
+    scratch,
+    shorts: new Int16Array(buffer, scratch, USABLE / 2),
+    ints: new Int32Array(buffer, scratch, USABLE / 4),
+    usable: new Int32Array(buffer, scratch + USABLE, (sketches.scratchBytes - USABLE) / 4),
+    memory: new DataView(buffer),
+  };
+}

@@ -1,0 +1,76 @@
+import type { Stretch, Timeframe } from '@echoes/core';
+import {
+  BLOCK_BYTES,
+  SCANNED_STARTS,
+  SURVIVOR_COUNT,
+  TESTED_POSITIONS,
+  TESTED_STARTS,
+} from '../../kernel/layout';
+import { aimCellTest } from './cell-test';
+import { aimFineTest, SCORE_MARGIN, type Estimate } from './fine-test';
+import type { Lane } from './lane';
+import { cellCount, type Probe } from './probe';
+
+export interface Scan {
+  probe: Probe;
+  threshold: number;
+  rows: Stretch;
+  /** A span starts at `earliest` or later in its series, and has `reach` unbroken candles from there. */
+  earliest: number;
+  reach: number;
+}
+
+/** A scan of enough rows tries each promising cell width on a few, and keeps the one that did least work. */
+const TRIAL_BYTES = 24 * BLOCK_BYTES;
+const FEWEST_BYTES_FOR_TRIALS = 8 * TRIAL_BYTES;
+
+export function rowsOf({ sketches }: Lane, timeframe: Timeframe, fromShare: number, toShare: number): Stretch {
+  const { from, to } = sketches.rows[timeframe];
+  const rowAt = (share: number): number => from + Math.ceil(((to - from) / BLOCK_BYTES) * share) * BLOCK_BYTES;
+  return { from: rowAt(fromShare), to: rowAt(toShare) };
+}
+
+/** Reports every span of the rows that scores the threshold or more, and few others. */
+export function scan(lane: Lane, job: Scan, report: (estimate: Estimate) => void): void {
+  const { kernel, scratch, ints } = lane;
+  const { probe, rows, earliest, reach } = job;
+  const threshold = job.threshold - SCORE_MARGIN;
+  const estimate = aimFineTest(lane, probe, threshold);
+  let row = rows.from;
+  const scanTo = (end: number): void => {
+    for (; (row = kernel.scan(scratch, row, end, earliest, reach)) < end; row += BLOCK_BYTES) {
+      for (let i = 0; i < ints[SURVIVOR_COUNT / 4]; i++) report(estimate(row, i));
+    }
+  };
+
+  let leastCost = fineCost(probe);
+  for (const width of rows.to - rows.from < FEWEST_BYTES_FOR_TRIALS ? [] : probe.widths) {
+    const cells = cellCount(probe.length, width);
+    if (outerCost(width, cells) >= leastCost) break;
+    if (!aimCellTest(lane, probe, width, threshold)) continue;
+    ints.fill(0, SCANNED_STARTS / 4, SURVIVOR_COUNT / 4);
+    scanTo(Math.min(rows.to, row + TRIAL_BYTES));
+    const laterCost = ints[TESTED_POSITIONS / 4] * phasesCost(cells) + ints[TESTED_STARTS / 4] * fineCost(probe);
+    const cost = outerCost(width, cells) + laterCost / Math.max(1, ints[SCANNED_STARTS / 4]);
+    if (cost < leastCost) [leastCost, probe.width] = [cost, width];
+  }
+  aimCellTest(lane, probe, probe.width, threshold);
+  scanTo(rows.to);
+}
+
+// The measured cost of each test, about in nanoseconds. These steer the speed alone, never the result.
+
+/** For each start. */
+function outerCost(width: number, cells: number): number {
+  return (1 + 0.075 * cells) / width;
+}
+
+/** For each position tested. */
+function phasesCost(cells: number): number {
+  return 3 + 0.45 * cells;
+}
+
+/** For each start tested. */
+function fineCost({ pattern, resampled }: Probe): number {
+  return 7 + 0.08 * pattern.length + (resampled ? 20 : 0);
+}

@@ -1,0 +1,91 @@
+import { TIMEFRAMES, type Stretch, type Timeframe } from '@echoes/core';
+import * as layout from '../../kernel/layout';
+import { instantiateKernel, loadKernel } from '../kernel';
+import type { Block } from './blocks';
+import { inTurns } from './turns';
+
+/** The kernel's view of the archive: scratch areas, then the table of blocks, then their cells by width. */
+export interface Sketches {
+  module: WebAssembly.Module;
+  memory: WebAssembly.Memory;
+  scratchBytes: number;
+  /** The addresses of each timeframe's rows. Any first part of them is an even sample of the whole. */
+  rows: Record<Timeframe, Stretch>;
+  /** By width. Cells of width 1 are the closes. */
+  cellsAt: number[];
+}
+
+export interface SeriesBlock {
+  block: Block;
+  /** The series' number in the index. */
+  series: number;
+  closes: Float64Array;
+}
+
+const PAGE_BYTES = 65_536;
+const CACHE_LINE = 64;
+/** Vector loads reach this far past the cells that they use. */
+const OVERREACH = 512;
+const GOLDEN_SHARE = (Math.sqrt(5) - 1) / 2;
+
+/** Cells are stored in the order that they are scanned, so that a search reads memory straight through. */
+export async function writeSketches(
+  blocks: Record<Timeframe, SeriesBlock[]>,
+  seriesCount: number,
+  lanes: number,
+): Promise<Sketches> {
+  const scratchBytes = Math.ceil((layout.USABLE + 4 * seriesCount) / CACHE_LINE) * CACHE_LINE;
+  let bytes = lanes * scratchBytes;
+  const allocate = (size: number): Stretch => ({ from: bytes, to: (bytes += size) });
+  const rows = Object.fromEntries(
+    TIMEFRAMES.map((timeframe) => [timeframe, allocate(blocks[timeframe].length * layout.BLOCK_BYTES)]),
+  ) as Sketches['rows'];
+  const slots = Object.values(blocks).reduce((all, some) => some.reduce((sum, { block }) => sum + block.count, all), 0);
+  const cellsAt = [0];
+  for (let width = 1; width <= layout.WIDEST_CELL; width++) {
+    cellsAt.push(allocate(2 * Math.floor(slots / width)).from);
+  }
+
+  const pages = Math.ceil((bytes + OVERREACH) / PAGE_BYTES);
+  const memory = new WebAssembly.Memory({ initial: pages, maximum: pages, shared: true });
+  const module = await loadKernel();
+  const kernel = instantiateKernel(module, memory);
+  const table = new DataView(memory.buffer);
+  // No search uses the first scratch area yet.
+  const staging = new Float64Array(memory.buffer, 0, layout.BLOCK_STARTS + layout.LONGEST_WINDOW);
+
+  let slot = 0;
+  for (const timeframe of TIMEFRAMES) {
+    let row = rows[timeframe].from;
+    for await (const { block, series, closes } of inTurns(spreadEvenly(blocks[timeframe]))) {
+      const { from, count, centre, step } = block;
+      staging.set(closes.subarray(from, from + count));
+      kernel.toSteps(0, count, centre, step);
+      table.setInt32(row + layout.BLOCK_SLOT, slot, true);
+      table.setInt32(row + layout.BLOCK_SERIES, series, true);
+      table.setInt32(row + layout.BLOCK_FROM, from, true);
+      table.setInt32(row + layout.BLOCK_STARTS_TO, block.startsTo, true);
+      table.setInt32(row + layout.BLOCK_UNBROKEN_TO, block.unbrokenTo, true);
+      table.setFloat32(row + layout.BLOCK_ROUGHNESS, kernel.roughness(0, count), true);
+      table.setFloat64(row + layout.BLOCK_CENTRE, centre / step, true);
+      kernel.toTotals(0, count);
+      for (let width = 1; width <= layout.WIDEST_CELL; width++) {
+        kernel.writeCells(0, count, width, cellsAt[width] + 2 * Math.floor(slot / width));
+      }
+      slot += count;
+      row += layout.BLOCK_BYTES;
+    }
+  }
+  return { module, memory, scratchBytes, rows, cellsAt };
+}
+
+/** Strides through the items by the golden ratio, which visits each once and leaves no wide gap at any time. */
+function* spreadEvenly<Item>(items: readonly Item[]): Generator<Item> {
+  let stride = Math.ceil(items.length * GOLDEN_SHARE);
+  while (greatestDivisor(stride, items.length) > 1) stride++;
+  for (let i = 0; i < items.length; i++) yield items[(i * stride) % items.length];
+}
+
+function greatestDivisor(a: number, b: number): number {
+  return b === 0 ? a : greatestDivisor(b, a % b);
+}

@@ -1,0 +1,50 @@
+import { Refusal } from '@echoes/core';
+import { Piscina } from 'piscina';
+import type { SharedIndex } from '../indexing/types';
+import { builtFile } from '../paths';
+import { Lanes } from './lanes';
+import type { Reply, Searches, Task } from './messages';
+
+/** The search threads over one index. */
+export class Threads {
+  private readonly pool: Piscina;
+  private readonly lanes: Lanes;
+
+  constructor(index: SharedIndex, private readonly count: number) {
+    this.lanes = new Lanes(count);
+    this.pool = new Piscina({
+      filename: builtFile('search.worker.js'),
+      name: 'ready',
+      workerData: index,
+      minThreads: count,
+      maxThreads: count,
+      recordTiming: false,
+    });
+    // The pool replaces a thread that crashes. If the thread had no search to fail, nobody else hears of it.
+    this.pool.on('error', (error: Error) => process.emitWarning(error));
+  }
+
+  async ready(): Promise<void> {
+    await Promise.all(Array.from({ length: this.count }, () => this.pool.run(undefined)));
+  }
+
+  async search<Name extends keyof Searches>(
+    name: Name,
+    request: Searches[Name]['request'],
+    signal?: AbortSignal,
+  ): Promise<Searches[Name]['response']> {
+    const reply = await this.lanes.run(
+      (lane) => this.pool.run({ request, lane } satisfies Task<Name>, { name }) as Promise<Reply<Name>>,
+      signal,
+    );
+    if ('refusal' in reply) throw new Refusal(reply.refusal.code, reply.refusal.message);
+    return reply.response;
+  }
+
+  async stop(): Promise<void> {
+    await this.lanes.drain();
+    await this.pool.destroy();
+    // Timers and handles can keep a stopped pool reachable for a while, and the index must not stay with it.
+    this.pool.options.workerData = undefined;
+  }
+}
