@@ -1,7 +1,16 @@
 // The coarse test. Cells lie on a fixed grid, so the `width` starts that lead up to a cell (its phases) share
 // its position, and one norm. No loop branches on the prices: each pass packs what it keeps into a list.
 // Loops test last, or V8 would remake their constant vectors at every turn.
-import { CLEAR_BITS, CONE_BYTES, NORMS, OUTER_CONES, PHASE_CONES, POSITIONS, STARTS, TESTED_POSITIONS } from './layout';
+import {
+  CLEAR_BITS,
+  CONE_BYTES,
+  NORMS,
+  OUTER_CONES,
+  PHASE_CONES,
+  POSITIONS,
+  STARTS,
+  TESTED_POSITIONS,
+} from './layout';
 import { measureNorms, normAddress } from './norms';
 import { tally } from './tally';
 
@@ -70,7 +79,7 @@ export function siftCells(scratch: usize, slot: u32, last: i32, roughness: f32):
   const error = roundingError + errorPerRoughness * roughness;
   measureNorms(scratch, means, end, cells, error);
   const listEnd = passOuterCones(scratch, means, end, error);
-  tally(scratch + TESTED_POSITIONS, <i32>(listEnd - scratch) >> 1);
+  tally(scratch + TESTED_POSITIONS, (<i32>(listEnd - scratch)) >> 1);
   return listEnd == scratch ? 0 : passPhaseCones(scratch, means, listEnd, error);
 }
 
@@ -104,7 +113,9 @@ function passOuterCones(scratch: usize, means: usize, end: usize, error: f32): u
     even = i32x4.max_s(even, lateEven);
     odd = i32x4.max_s(odd, lateOdd);
     const evenOut = inline.always(isUnder(even, f32x4.sub(f32x4.mul(v128.load(norms, NORMS), gain), slack)));
-    const oddOut = inline.always(isUnder(odd, f32x4.sub(f32x4.mul(v128.load(norms, NORMS + 16), gain), slack)));
+    const oddOut = inline.always(
+      isUnder(odd, f32x4.sub(f32x4.mul(v128.load(norms, NORMS + 16), gain), slack)),
+    );
     const outside = i16x8.bitmask(v128.shuffle<i16>(evenOut, oddOut, 0, 9, 2, 11, 4, 13, 6, 15));
     const position = i16x8.splat(<i16>((at - means) >> 1));
     v128.store(list, i16x8.add(position, v128.load(scratch + 16 * outside, CLEAR_BITS)), POSITIONS);
@@ -147,7 +158,7 @@ function passPhaseCones(scratch: usize, means: usize, listEnd: usize, error: f32
     starts += 16 - 2 * popcnt(outside);
     list += 2;
   } while (list < listEnd);
-  return <i32>(starts - scratch) >> 1;
+  return (<i32>(starts - scratch)) >> 1;
 }
 
 function isUnder(weighted: v128, least: v128): v128 {

@@ -60,7 +60,7 @@ export function siftCloses(scratch: usize, slot: u32, starts: i32, first: i32, l
       survivor += 16;
     }
   } while (++i < starts);
-  return <i32>(survivor - scratch - SURVIVORS) >> 4;
+  return (<i32>(survivor - scratch - SURVIVORS)) >> 4;
 }
 
 /** The totals of `a`, `b` and `c` in the first three lanes. */

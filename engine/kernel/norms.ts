@@ -62,4 +62,3 @@ function normsOf(sum: v128, squares: v128, count: v128, errorSquared: v128): v12
   const spread = f32x4.sub(f32x4.mul(f32x4.convert_i32x4_s(squares), count), f32x4.mul(total, total));
   return f32x4.sqrt(f32x4.sub(spread, errorSquared));
 }
-

@@ -24,9 +24,15 @@ export interface Scan {
 const TRIAL_BYTES = 24 * BLOCK_BYTES;
 const FEWEST_BYTES_FOR_TRIALS = 8 * TRIAL_BYTES;
 
-export function rowsOf({ sketches }: Lane, timeframe: Timeframe, fromShare: number, toShare: number): Stretch {
+export function rowsOf(
+  { sketches }: Lane,
+  timeframe: Timeframe,
+  fromShare: number,
+  toShare: number,
+): Stretch {
   const { from, to } = sketches.rows[timeframe];
-  const rowAt = (share: number): number => from + Math.ceil(((to - from) / BLOCK_BYTES) * share) * BLOCK_BYTES;
+  const rowAt = (share: number): number =>
+    from + Math.ceil(((to - from) / BLOCK_BYTES) * share) * BLOCK_BYTES;
   return { from: rowAt(fromShare), to: rowAt(toShare) };
 }
 
@@ -50,7 +56,8 @@ export function scan(lane: Lane, job: Scan, report: (estimate: Estimate) => void
     if (!aimCellTest(lane, probe, width, threshold)) continue;
     ints.fill(0, SCANNED_STARTS / 4, SURVIVOR_COUNT / 4);
     scanTo(Math.min(rows.to, row + TRIAL_BYTES));
-    const laterCost = ints[TESTED_POSITIONS / 4] * phasesCost(cells) + ints[TESTED_STARTS / 4] * fineCost(probe);
+    const laterCost =
+      ints[TESTED_POSITIONS / 4] * phasesCost(cells) + ints[TESTED_STARTS / 4] * fineCost(probe);
     const cost = outerCost(width, cells) + laterCost / Math.max(1, ints[SCANNED_STARTS / 4]);
     if (cost < leastCost) [leastCost, probe.width] = [cost, width];
   }

@@ -38,7 +38,20 @@ export async function buildIndex(inputs: readonly SeriesInput[], lanes: number):
     const tail = stretches.at(-1);
     const unbrokenTail = tail?.to === count ? count - tail.from : 1;
     const timesAt = calendars.place(prices.t);
-    entries.push({ symbolId, kind, ticker, name, timeframe, count, pegged, catalogued, timesAt, pricesAt, unbrokenTail, rises });
+    entries.push({
+      symbolId,
+      kind,
+      ticker,
+      name,
+      timeframe,
+      count,
+      pegged,
+      catalogued,
+      timesAt,
+      pricesAt,
+      unbrokenTail,
+      rises,
+    });
     pricesAt += count;
   }
   return { entries, columns, sketches: await writeSketches(blocks, entries.length, lanes) };

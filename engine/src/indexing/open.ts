@@ -2,7 +2,12 @@ import type { Columns, OpenIndex, Series, SeriesEntry, SharedIndex } from './typ
 
 export function openIndex({ entries, columns }: SharedIndex): OpenIndex {
   const series = entries.map((entry, number) => openSeries(entry, number, columns));
-  const byTimeframe: OpenIndex['byTimeframe'] = { '1h': new Map(), '4h': new Map(), '1d': new Map(), '1w': new Map() };
+  const byTimeframe: OpenIndex['byTimeframe'] = {
+    '1h': new Map(),
+    '4h': new Map(),
+    '1d': new Map(),
+    '1w': new Map(),
+  };
   for (const one of series) byTimeframe[one.timeframe].set(one.symbolId, one);
   return { series, byTimeframe };
 }
@@ -10,7 +15,8 @@ export function openIndex({ entries, columns }: SharedIndex): OpenIndex {
 /** Not by spreading, which gives each object a layout of its own and slows every search that reads them. */
 function openSeries(entry: SeriesEntry, number: number, { t, h, l, c, volatilityGrades }: Columns): Series {
   const { timesAt, pricesAt, count } = entry;
-  return Object.assign({
+  return Object.assign(
+    {
       number,
       firstT: t[timesAt],
       lastT: t[timesAt + count - 1],
@@ -19,5 +25,7 @@ function openSeries(entry: SeriesEntry, number: number, { t, h, l, c, volatility
       l: l.subarray(pricesAt, pricesAt + count),
       c: c.subarray(pricesAt, pricesAt + count),
       volatilityGrades: volatilityGrades.subarray(pricesAt, pricesAt + count),
-  }, entry);
+    },
+    entry,
+  );
 }

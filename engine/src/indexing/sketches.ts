@@ -40,7 +40,10 @@ export async function writeSketches(
   const rows = Object.fromEntries(
     TIMEFRAMES.map((timeframe) => [timeframe, allocate(blocks[timeframe].length * layout.BLOCK_BYTES)]),
   ) as Sketches['rows'];
-  const slots = Object.values(blocks).reduce((all, some) => some.reduce((sum, { block }) => sum + block.count, all), 0);
+  const slots = Object.values(blocks).reduce(
+    (all, some) => some.reduce((sum, { block }) => sum + block.count, all),
+    0,
+  );
   const cellsAt = [0];
   for (let width = 1; width <= layout.WIDEST_CELL; width++) {
     cellsAt.push(allocate(2 * Math.floor(slots / width)).from);

@@ -10,7 +10,10 @@ export class Threads {
   private readonly pool: Piscina;
   private readonly lanes: Lanes;
 
-  constructor(index: SharedIndex, private readonly count: number) {
+  constructor(
+    index: SharedIndex,
+    private readonly count: number,
+  ) {
     this.lanes = new Lanes(count);
     this.pool = new Piscina({
       filename: builtFile('search.worker.js'),

@@ -32,7 +32,10 @@ export function searchWindow(index: OpenIndex, lane: Lane, request: MatchRequest
   };
   const probes = [windowProbe(unitPattern(closesOf(source)))];
   const latestT = earlierOnly ? source.endT : undefined;
-  const episodes = findEpisodes(startSweeping(index, lane, { timeframe, series, probes, horizon, latestT, sizes }), scoreOf);
+  const episodes = findEpisodes(
+    startSweeping(index, lane, { timeframe, series, probes, horizon, latestT, sizes }),
+    scoreOf,
+  );
 
   const matches = episodes.map((episode) => describeMatch(episode, horizon));
   return {

@@ -41,7 +41,10 @@ export function searchShape(index: OpenIndex, lane: Lane, { points, mode }: Shap
   const horizon = DEFAULT_HORIZON;
   const pattern = unitPattern(points);
   const probes = SHAPE_SPANS.map((length) => shapeProbe(pattern, length));
-  const episodes = findEpisodes(startSweeping(index, lane, { timeframe: '1d', series, probes, horizon }), scoreOf);
+  const episodes = findEpisodes(
+    startSweeping(index, lane, { timeframe: '1d', series, probes, horizon }),
+    scoreOf,
+  );
   const matches = episodes.map((episode) => describeMatch(episode, horizon));
   return {
     mode,

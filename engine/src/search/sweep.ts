@@ -46,7 +46,14 @@ export function startSweeping(index: OpenIndex, lane: Lane, criteria: Criteria):
     const rows = rowsOf(lane, timeframe, fromShare, toShare);
     for (const probe of rows.from < rows.to ? probes : []) {
       const { length } = probe;
-      const consider = ({ series: number, start, lowestScore, highestScore, lowestSize, highestSize }: Estimate): void => {
+      const consider = ({
+        series: number,
+        start,
+        lowestScore,
+        highestScore,
+        lowestSize,
+        highestSize,
+      }: Estimate): void => {
         if (highestScore < threshold) return;
         const series = index.series[number];
         const { t, timesAt } = series;
@@ -57,7 +64,11 @@ export function startSweeping(index: OpenIndex, lane: Lane, criteria: Criteria):
         const endT = t[start + length - 1];
         found.push({ series, start, length, startT: t[start], endT, score: highestScore, exact: false });
       };
-      scan(lane, { probe, threshold, rows, earliest: TREND_CANDLES + 1 - length, reach: length + horizon }, consider);
+      scan(
+        lane,
+        { probe, threshold, rows, earliest: TREND_CANDLES + 1 - length, reach: length + horizon },
+        consider,
+      );
     }
     return found;
   };
