@@ -2,7 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { runEchoes, scratchFolder } from '../../../testing/product';
 import { loadReference, referenceMatch, untimed } from '../../../testing/reference';
 import { openArchive, type Archive } from '../../src/archive';
-import { endSchema, symbolNamed } from '../../src/cli/match/window';
+import { endSchema } from '../../src/cli/match/window';
+import { symbolNamed } from '../../src/cli/symbolNamed';
 import { seriesOf } from '../../src/market/generations';
 
 const DATA_DIR = scratchFolder();

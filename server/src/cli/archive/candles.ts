@@ -2,7 +2,7 @@ import type { Timeframe } from '@echoes/core';
 import { openArchive, toCandles } from '../../archive';
 import { timeText } from '../../archive/timeText';
 import { readSettings } from '../../settings';
-import { symbolNamed } from '../match/window';
+import { symbolNamed } from '../symbolNamed';
 
 export interface CandlesOptions {
   timeframe: Timeframe;

@@ -1,7 +1,7 @@
 import { openArchive } from '../../archive';
 import { updateArchive } from '../../archive/update';
 import { readSettings } from '../../settings';
-import { symbolNamed } from '../match/window';
+import { symbolNamed } from '../symbolNamed';
 import { announceWait } from './wait';
 
 export async function runRemove(name: string): Promise<void> {

@@ -9,6 +9,8 @@ import {
   type PatternWindow,
   type Timeframe,
 } from '@echoes/core';
+import { timeText } from '../../archive/timeText';
+import { asText } from '../asText';
 import { formatTable, type TableColumn } from '../table';
 
 const signed = new Intl.NumberFormat('en', {
@@ -21,17 +23,12 @@ function move(percent: number): string {
   return `${signed.format(percent)}%`;
 }
 
-function when(time: number, timeframe: Timeframe): string {
-  const [day, clock] = new Date(time).toISOString().split('T');
-  return timeframe === '1h' || timeframe === '4h' ? `${day} ${clock.slice(0, 5)}` : day;
-}
-
 function columnsFor(timeframe: Timeframe): TableColumn<Match>[] {
   return [
     { title: '#', figures: true, cell: (_, index) => String(index + 1) },
     { title: 'Symbol', cell: ({ symbolId }) => symbolId },
-    { title: 'From', cell: ({ startT }) => when(startT, timeframe) },
-    { title: 'To', cell: ({ endT }) => when(endT, timeframe) },
+    { title: 'From', cell: ({ startT }) => timeText(startT, timeframe) },
+    { title: 'To', cell: ({ endT }) => timeText(endT, timeframe) },
     { title: 'Similarity', figures: true, cell: ({ similarity }) => `${similarity.toFixed(1)}%` },
     { title: 'Then', figures: true, cell: ({ forwardReturnPct }) => move(forwardReturnPct) },
     { title: 'Best', figures: true, cell: ({ maxUpPct }) => move(maxUpPct) },
@@ -48,9 +45,9 @@ function describeWindow(
 ): string[] {
   const { timeframe, length, horizon } = window;
   const span = (first: number, last: number): string =>
-    `${when(first, timeframe)} to ${when(last, timeframe)}`;
+    `${timeText(first, timeframe)} to ${timeText(last, timeframe)}`;
   const lines = [
-    `${symbol.name} (${symbol.id}), ${length} × ${timeframe}, ${span(window.startT, window.endT)}`,
+    `${asText(symbol.name)} (${symbol.id}), ${length} × ${timeframe}, ${span(window.startT, window.endT)}`,
   ];
   if (source.trend) lines.push(`Trend ${source.trend}, volatility ${source.volatility}`);
   if (source.outcome) {

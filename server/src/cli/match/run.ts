@@ -11,8 +11,9 @@ import { z } from 'zod';
 import { openArchive } from '../../archive';
 import { seriesOf, STARTER_NOTE } from '../../market/generations';
 import { readSettings } from '../../settings';
+import { symbolNamed } from '../symbolNamed';
 import { formatReport } from './report';
-import { endSchema, symbolNamed, windowEnding } from './window';
+import { endSchema, windowEnding } from './window';
 
 export type MatchOptions = MatchFilters & {
   end?: string;

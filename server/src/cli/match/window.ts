@@ -1,9 +1,5 @@
 import { candlesNeeded, DAY_MS, Refusal, type PatternWindow } from '@echoes/core';
 import { z } from 'zod';
-import type { Archive, ArchiveSymbol } from '../../archive/types';
-import { SymbolDirectory } from '../../market/directory';
-
-const SUGGESTIONS = 3;
 
 /** A day means the whole of it, and a time with no zone is UTC. */
 export const endSchema = z.union(
@@ -15,23 +11,6 @@ export const endSchema = z.union(
   ],
   'must be a date such as 2020-03-23, or a time such as 2020-03-23T14:30',
 );
-
-/** Finds the one symbol with this ticker or id, in any letter case. */
-export function symbolNamed({ symbols }: Archive, name: string): ArchiveSymbol {
-  const found = symbols.filter(({ id, ticker }) =>
-    [id, ticker].some((known) => known.toUpperCase() === name.toUpperCase()),
-  );
-  if (found.length === 1) return found[0];
-  if (found.length > 1) {
-    throw new Refusal('bad_request', `${name} could be ${found.map(({ id }) => id).join(' or ')}. Name one.`);
-  }
-  const near = new SymbolDirectory(symbols).search(name).slice(0, SUGGESTIONS);
-  const hint =
-    near.length > 0
-      ? `Did you mean ${near.map(({ ticker }) => ticker).join(' or ')}?`
-      : '"echoes list" shows them all.';
-  throw new Refusal('unknown_symbol', `There is no symbol ${name}. ${hint}`);
-}
 
 /** The window whose last candle is the newest one that opened at or before `end`. */
 export function windowEnding(
