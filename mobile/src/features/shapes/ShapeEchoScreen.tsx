@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import type { StackRoutes } from '@/constants/routes';
 import type { Findings } from '@/lib/findings';
 import { EchoView } from '../echo/EchoView';
+import { ExportButton } from '../export/ExportButton';
 import { LastSearch, NoSearch } from './LastSearch';
 
 type ScreenProps = NativeStackScreenProps<StackRoutes, 'ShapeEcho'>;
@@ -34,6 +35,7 @@ function ShapeEcho({
       findings={findings}
       initialMatchId={route.params?.matchId}
       onMatchChange={({ id }) => navigation.setParams({ matchId: id })}
+      actions={(match) => <ExportButton findings={findings} match={match} />}
     />
   );
 }
