@@ -56,8 +56,14 @@ export interface DateParts {
   time: string;
 }
 
+export function isIntraday(timeframe: Timeframe): boolean {
+  'worklet';
+  return timeframe === '1h' || timeframe === '4h';
+}
+
 /** Read it in UTC. Trading dates never shift with the phone's zone; hourly candles show its local time. */
 export function candleClock(t: number, timeframe: Timeframe): Date {
+  'worklet';
   return new Date(isIntraday(timeframe) ? t - new Date(t).getTimezoneOffset() * 60_000 : t);
 }
 
@@ -69,10 +75,6 @@ export function candleDateParts(t: number, timeframe: Timeframe): DateParts {
     day: date.getUTCDate(),
     time: date.toISOString().slice(11, 16),
   };
-}
-
-export function isIntraday(timeframe: Timeframe): boolean {
-  return timeframe === '1h' || timeframe === '4h';
 }
 
 /** "7 Dec 2024", or "7 Dec 2024 14:00" */

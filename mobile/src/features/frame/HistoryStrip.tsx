@@ -1,4 +1,4 @@
-import type { OverviewResponse, Timeframe } from '@echoes/core';
+import type { OverviewResponse } from '@echoes/core';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +9,7 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { fitPrices, priceToY } from '@/components/charts/scale';
 import { Label } from '@/components/ui/Label';
 import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/tokens';
+import { useOverview, type Series } from '@/hooks/queries/candles';
 import { themedStyles, usePalette } from '@/hooks/usePalette';
 import { formatDateRange } from '@/lib/format';
 import { adjustable } from './chart/adjustable';
@@ -68,21 +69,18 @@ const Outline = memo(function Outline({ points, width }: { points: Points; width
 
 interface HistoryStripProps {
   chart: Chart;
-  points: Points | undefined;
-  timeframe: Timeframe;
+  series: Series;
 }
 
 /** The whole history. A tap or a drag takes the window there. */
-export const HistoryStrip = memo(function HistoryStrip({
-  chart,
-  points,
-  timeframe,
-}: HistoryStripProps): ReactElement {
+export const HistoryStrip = memo(function HistoryStrip({ chart, series }: HistoryStripProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { timeframe } = series;
+  const points = useOverview(series).data?.points;
   const [width, setWidth] = useState(0);
   const { framed, count } = chart;
-  const { window } = useRestingWindow(chart);
+  const window = useRestingWindow(chart);
   const markerWidth = Math.max(NARROWEST_MARKER, ((window?.length ?? 0) / count) * width);
   const place = useAnimatedStyle(() => {
     const { start, end } = framed.get();

@@ -11,6 +11,7 @@ import { useFindEchoes } from '@/hooks/queries/liveEchoes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSettled } from '@/hooks/useSettled';
+import { useMirror } from './chart/live/useMirror';
 import type { Chart } from './chart/useChart';
 import { useRestingWindow } from './chart/useRestingWindow';
 import { LiveEcho } from './LiveEcho';
@@ -19,7 +20,7 @@ import type { Placement } from './params';
 /** Long enough that a run of key presses or taps makes one search. */
 const REST_MS = 200;
 
-interface SearchDockProps {
+export interface SearchDockProps {
   chart: Chart;
   series: Series;
   horizon: Horizon;
@@ -38,16 +39,25 @@ export const SearchDock = memo(function SearchDock({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const online = useIsOnline();
-  const { window, moving } = useRestingWindow(chart);
+  const window = useRestingWindow(chart);
+  const { held } = chart;
+  const moving = useMirror(() => {
+    'worklet';
+    return held.get();
+  });
   const { symbolId, timeframe, count } = series;
   const newestT = series.candles[series.candles.length - 1].t;
-  const { startT, endT, length } = window ?? {};
   const search = useMemo<PatternWindow | null>(
     () =>
-      startT === undefined || endT === undefined || length === undefined
-        ? null
-        : { symbolId, timeframe, startT, endT, length, horizon },
-    [symbolId, timeframe, startT, endT, length, horizon],
+      window && {
+        symbolId,
+        timeframe,
+        startT: window.startT,
+        endT: window.endT,
+        length: window.length,
+        horizon,
+      },
+    [symbolId, timeframe, window, horizon],
   );
   const still = moving ? null : search;
   const rested = useSettled(still, REST_MS) === still ? still : null;
@@ -67,7 +77,7 @@ export const SearchDock = memo(function SearchDock({
     mutate(still, { onSuccess: () => navigation.isFocused() && navigation.navigate('Matches', still) });
   };
 
-  const needed = candlesNeeded(length ?? 0, horizon);
+  const needed = candlesNeeded(window?.length ?? 0, horizon);
   const obstacle = !online ? (
     <Notice title={t('common.offline')} hint={t('frame.offlineHint')} />
   ) : candlesError ? (

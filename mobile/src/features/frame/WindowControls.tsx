@@ -1,4 +1,4 @@
-import { HORIZONS, percentChange, WINDOW_LENGTH, type Horizon } from '@echoes/core';
+import { HORIZONS, WINDOW_LENGTH, type Horizon, type Timeframe } from '@echoes/core';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,14 +6,18 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { PillSwitch } from '@/components/form/PillSwitch';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { GlyphButton } from '@/components/ui/GlyphButton';
-import { Label, toneOfMove } from '@/components/ui/Label';
+import { Label } from '@/components/ui/Label';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import type { Series } from '@/hooks/queries/candles';
 import { themedStyles } from '@/hooks/usePalette';
-import { formatDateRange, formatMove } from '@/lib/format';
+import { formatDateRange } from '@/lib/format';
+import { wordMove } from './chart/CandleReadout';
+import { DESKTOP_STYLES } from './chart/desktop';
 import { endingAt, lengthOf } from './chart/geometry';
 import { leapTo, nudge, type Chart } from './chart/useChart';
-import { useMirror } from './chart/useMirror';
+import { useMirror } from './chart/live/useMirror';
+import { LiveLabel } from './chart/live/LiveLabel';
+import { useLineHeight } from './chart/useLineHeight';
 import { DateJumpSheet } from './DateJumpSheet';
 
 type Step = 'earlier' | 'later' | 'shorter' | 'longer';
@@ -40,9 +44,10 @@ function endWindowOn(chart: Chart, index: number): void {
 
 function StepButton({ chart, step }: { chart: Chart; step: Step }): ReactElement {
   const { t } = useTranslation();
-  const { framed, count } = chart;
+  const { framed, held, count } = chart;
   const spent = useMirror(() => {
     'worklet';
+    if (held.get()) return undefined;
     const now = framed.get();
     if (step === 'earlier') return now.start === 0;
     if (step === 'later') return now.end === count - 1;
@@ -59,37 +64,53 @@ function StepButton({ chart, step }: { chart: Chart; step: Step }): ReactElement
   );
 }
 
-function WindowDates({ chart: { columns, framed }, series }: { chart: Chart; series: Series }): ReactElement {
+/** Its height is fixed, or the chart would resize under the finger as the dates grew longer. */
+function WindowSpan({
+  chart: { columns, framed },
+  timeframe,
+}: {
+  chart: Chart;
+  timeframe: Timeframe;
+}): ReactElement {
   const { t } = useTranslation();
-  const ends = useMirror(() => {
+  const height = useLineHeight('body') + useLineHeight('caption');
+  const ends = (name: 't' | 'c') => (): number[] => {
     'worklet';
     const { start, end } = framed.get();
-    const { t: times, c } = columns.get();
-    return Number.isNaN(c[start] + c[end]) ? null : [times[start], times[end], c[start], c[end]];
-  });
-  const move = ends ? percentChange(ends[2], ends[3]) : 0;
+    return [columns.get()[name][start], columns.get()[name][end]];
+  };
   return (
-    <Label strong figures style={plain.centred}>
-      {ends ? `${formatDateRange(ends[0], ends[1], series.timeframe)}  ` : t('common.loading')}
-      {ends && (
-        <Label strong tone={toneOfMove(move)}>
-          {formatMove(move)}
-        </Label>
-      )}
-    </Label>
+    <View style={[plain.live, { height }]}>
+      <LiveLabel
+        strong
+        figures
+        numberOfLines={1}
+        read={ends('t')}
+        word={([from, to]) => ({
+          text: Number.isNaN(from + to) ? t('common.loading') : formatDateRange(from, to, timeframe),
+        })}
+      />
+      <LiveLabel variant="caption" strong figures read={ends('c')} word={wordMove} />
+    </View>
   );
 }
 
 function WindowLength({ chart: { framed } }: { chart: Chart }): ReactElement {
   const { t } = useTranslation();
-  const length = useMirror(() => {
-    'worklet';
-    return lengthOf(framed.get());
-  });
+  const height = useLineHeight('body');
   return (
-    <Label strong figures style={plain.centred}>
-      {length && t('frame.length', { length })}
-    </Label>
+    <View style={[plain.live, { height, minWidth: 4.1 * height }]}>
+      <LiveLabel
+        strong
+        figures
+        numberOfLines={1}
+        read={() => {
+          'worklet';
+          return lengthOf(framed.get());
+        }}
+        word={(length) => ({ text: t('frame.length', { length }) })}
+      />
+    </View>
   );
 }
 
@@ -113,7 +134,7 @@ export const WindowControls = memo(function WindowControls({
     <View style={styles.controls}>
       <View style={styles.dates}>
         <StepButton chart={chart} step="earlier" />
-        <WindowDates chart={chart} series={series} />
+        <WindowSpan chart={chart} timeframe={series.timeframe} />
         <StepButton chart={chart} step="later" />
         <GlyphButton
           glyph="calendar"
@@ -159,7 +180,7 @@ export const WindowControls = memo(function WindowControls({
   );
 });
 
-const plain = StyleSheet.create({ centred: { flex: 1, textAlign: 'center' } });
+const plain = StyleSheet.create({ live: { flex: 1, alignItems: 'center', ...DESKTOP_STYLES.sealed } });
 
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({

@@ -13,11 +13,17 @@ import { endingAt } from './chart/geometry';
 import { useChart } from './chart/useChart';
 import { HistoryStrip } from './HistoryStrip';
 import type { Placement } from './params';
-import { SearchDock } from './SearchDock';
+import { SearchDock, type SearchDockProps } from './SearchDock';
 import { columnsOf, useLoadedCandles } from './useLoadedCandles';
 import { WindowControls } from './WindowControls';
 
 const SIDE_WIDTH = 340;
+
+/** Pages arrive mid-pan, so they are loaded down here, where their arrival renders next to nothing. */
+function Supplied({ candlesError, ...dock }: SearchDockProps): ReactElement {
+  const error = useLoadedCandles(dock.series, dock.chart);
+  return <SearchDock {...dock} candlesError={candlesError ?? error} />;
+}
 
 export interface WorkbenchProps {
   series: Series;
@@ -32,13 +38,12 @@ export interface WorkbenchProps {
   onHorizon: (horizon: Horizon) => void;
 }
 
-/** The chart and all that works on it. A gesture renders only the few labels that it changes. */
+/** The chart and all that works on it. No gesture renders it. */
 export const Workbench = memo(function Workbench(props: WorkbenchProps): ReactElement {
   const { series, seriesError, end, length, horizon, log, onPlace, onHorizon } = props;
   const styles = useStyles();
   const wide = useIsWide();
   const chart = useChart(() => ({ columns: columnsOf(series), framed: endingAt(end, length, series.count) }));
-  const { columns, overview, error } = useLoadedCandles(series, chart);
   const { right, pitch, framed, held, crosshair } = chart;
   useAnimatedReaction(
     () => [right.get(), pitch.get(), framed.get(), held.get(), crosshair.get()],
@@ -50,24 +55,18 @@ export const Workbench = memo(function Workbench(props: WorkbenchProps): ReactEl
     <View style={[styles.fill, wide && styles.wide]}>
       <ScrollView style={styles.fill} contentContainerStyle={styles.column} alwaysBounceVertical={false}>
         <View style={[styles.panel, wide && styles.card]}>
-          <FrameChart
-            chart={chart}
-            columns={columns}
-            newest={series.candles}
-            timeframe={series.timeframe}
-            log={log}
-          />
-          <HistoryStrip chart={chart} points={overview?.points} timeframe={series.timeframe} />
+          <FrameChart chart={chart} newest={series.candles} timeframe={series.timeframe} log={log} />
+          <HistoryStrip chart={chart} series={series} />
         </View>
         {!wide && controls}
       </ScrollView>
       <View style={wide && styles.side}>
         {wide && controls}
-        <SearchDock
+        <Supplied
           chart={chart}
           series={series}
           horizon={horizon}
-          candlesError={seriesError ?? error}
+          candlesError={seriesError}
           onPlace={onPlace}
         />
       </View>

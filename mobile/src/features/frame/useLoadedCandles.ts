@@ -1,10 +1,10 @@
-import type { CandlesResponse, OverviewResponse } from '@echoes/core';
+import type { CandlesResponse } from '@echoes/core';
 import { useEffect, useMemo } from 'react';
 import { emptyColumns, writeCandles, type CandleColumns } from '@/components/charts/candlePaths';
 import { useCandlePages, useOverview, type Series } from '@/hooks/queries/candles';
 import { cutPages } from '@/lib/candlePages';
 import type { Chart } from './chart/useChart';
-import { useMirror } from './chart/useMirror';
+import { useMirror } from './chart/live/useMirror';
 
 /** Pages are fetched once the view is within this many points of them, so a pan seldom meets a blank. */
 const LOOK_AHEAD = 600;
@@ -15,14 +15,8 @@ export function columnsOf(series: Series, pages: CandlesResponse[] = []): Candle
   return columns;
 }
 
-interface LoadedCandles {
-  columns: CandleColumns;
-  overview: OverviewResponse | undefined;
-  error: Error | null;
-}
-
-/** Keeps the chart supplied with the candles around its view and its window, each at its own index. */
-export function useLoadedCandles(series: Series, chart: Chart): LoadedCandles {
+/** Keeps the chart supplied with the candles around its view and its window. Returns why it cannot, if so. */
+export function useLoadedCandles(series: Series, chart: Chart): Error | null {
   const { data: overview, error: overviewError } = useOverview(series);
   const pages = useMemo(() => (overview ? cutPages(overview.points, series) : []), [overview, series]);
   const { right, pitch, width, framed } = chart;
@@ -37,7 +31,6 @@ export function useLoadedCandles(series: Series, chart: Chart): LoadedCandles {
     );
   });
   const { loaded, error } = useCandlePages(series, near ?? []);
-  const columns = useMemo(() => columnsOf(series, loaded()), [series, loaded]);
-  useEffect(() => chart.columns.set(columns), [chart, columns]);
-  return { columns, overview, error: error ?? overviewError };
+  useEffect(() => chart.columns.set(columnsOf(series, loaded())), [chart, series, loaded]);
+  return error ?? overviewError;
 }

@@ -6,23 +6,12 @@ import { yToPrice } from '@/components/charts/scale';
 import { SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 import { formatCandleDate, formatPrice, isIntraday } from '@/lib/format';
-import { AxisTag } from './AxisTag';
+import { TAG_TEXT, useTagStyle } from './axisTag';
 import { DESKTOP_STYLES } from './desktop';
 import { within } from './geometry';
+import { LiveLabel } from './live/LiveLabel';
 import { candleAt, type Scene } from './scene';
 import type { Chart } from './useChart';
-import { useMirror } from './useMirror';
-
-function LiveTag({
-  read,
-  format,
-}: {
-  read: () => number | null;
-  format: (value: number) => string;
-}): ReactElement | null {
-  const value = useMirror(read);
-  return typeof value === 'number' && !Number.isNaN(value) ? <AxisTag text={format(value)} /> : null;
-}
 
 interface CrosshairProps {
   chart: Chart;
@@ -43,6 +32,7 @@ export function Crosshair({
   lineHeight,
 }: CrosshairProps): ReactElement {
   const styles = useStyles();
+  const tag = useTagStyle();
   const tagWidth = lineHeight * (isIntraday(timeframe) ? 8.5 : 6);
   const mark = useDerivedValue(() => {
     const pointer = crosshair.get();
@@ -66,20 +56,24 @@ export function Crosshair({
       <Animated.View style={[styles.upright, { height }, upright]} />
       <Animated.View style={[styles.level, { height: lineHeight }, level]}>
         <View style={styles.rule} />
-        <LiveTag
-          format={formatPrice}
+        <LiveLabel
+          {...TAG_TEXT}
+          style={tag}
+          word={(price) => ({ text: price > 0 ? formatPrice(price) : '' })}
           read={() => {
             'worklet';
-            return mark.get()?.price ?? null;
+            return mark.get()?.price ?? NaN;
           }}
         />
       </Animated.View>
       <Animated.View style={[styles.date, { top: height + SPACE.xs, width: tagWidth }, dated]}>
-        <LiveTag
-          format={(t) => formatCandleDate(t, timeframe)}
+        <LiveLabel
+          {...TAG_TEXT}
+          style={tag}
+          word={(t) => ({ text: Number.isNaN(t) ? '' : formatCandleDate(t, timeframe) })}
           read={() => {
             'worklet';
-            return mark.get()?.t ?? null;
+            return mark.get()?.t ?? NaN;
           }}
         />
       </Animated.View>
@@ -88,9 +82,9 @@ export function Crosshair({
 }
 
 const useStyles = themedStyles((palette) => {
-  const moving = { position: 'absolute', ...DESKTOP_STYLES.moving } as const;
+  const moving = { position: 'absolute' } as const;
   return StyleSheet.create({
-    layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+    layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none', ...DESKTOP_STYLES.sealed },
     upright: { ...moving, width: 1, backgroundColor: palette.softInk },
     level: { ...moving, left: 0, right: SPACE.xs, flexDirection: 'row', alignItems: 'center' },
     rule: { flex: 1, height: 1, backgroundColor: palette.softInk },

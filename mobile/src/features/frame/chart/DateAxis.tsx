@@ -1,69 +1,70 @@
 import type { Timeframe } from '@echoes/core';
-import { memo, useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
-import { Label } from '@/components/ui/Label';
-import { SPACE } from '@/constants/tokens';
-import { dateTicks, type DateTick } from './dateTicks';
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { themedStyles } from '@/hooks/usePalette';
+import { dateTicks, wordDateTick } from './dateTicks';
 import { DESKTOP_STYLES } from './desktop';
+import { AxisLabels } from './live/AxisLabels';
+import { MOST_AXIS_GAPS } from './live/props';
 import type { Scene } from './scene';
-import { useMirror } from './useMirror';
+import type { Chart } from './useChart';
 
-interface AxisProps {
+/** Ticks crowd each other out, so those in view are chosen with this many neighbours on each side in sight. */
+const NEIGHBOURS = 4;
+
+interface DateAxisProps {
+  chart: Chart;
   scene: DerivedValue<Scene>;
+  timeframe: Timeframe;
+  top: number;
   width: number;
-  labelWidth: number;
+  lineHeight: number;
 }
 
-const DateMark = memo(function DateMark({
-  scene,
-  width,
-  labelWidth,
-  index,
-  label,
-  major,
-}: AxisProps & DateTick): ReactElement {
-  const place = useAnimatedStyle(() => {
-    const { origin, pitch } = scene.get();
-    const x = Math.round(origin + (index + 0.5) * pitch);
-    if (x < labelWidth / 3 || x > width) return { opacity: 0 };
-    return { opacity: 1, transform: [{ translateX: x - labelWidth / 2 }] };
-  });
-  return (
-    <Animated.View style={[styles.mark, { width: labelWidth }, place]}>
-      <Label variant="caption" tone={major ? 'ink' : 'softInk'} figures numberOfLines={1}>
-        {label}
-      </Label>
-    </Animated.View>
-  );
-});
-
-/** Labels are chosen for a stretch wider than the view, so that a pan seldom needs new ones. */
 export function DateAxis({
-  times,
+  chart: { columns, pitch },
+  scene,
   timeframe,
-  ...axis
-}: AxisProps & { times: Float64Array; timeframe: Timeframe }): ReactElement[] {
-  const { scene, labelWidth } = axis;
-  const stretch = useMirror(() => {
-    'worklet';
-    const { from, to, pitch } = scene.get();
-    const gap = Math.ceil(1.2 ** Math.ceil(Math.log(labelWidth / pitch) / Math.log(1.2)));
-    const block = Math.floor(from / (2 * gap));
-    const across = Math.ceil((to - from + 1) / (2 * gap));
-    return { from: (block - 1) * 2 * gap, to: (block + across + 2) * 2 * gap, gap };
+  top,
+  width,
+  lineHeight,
+}: DateAxisProps): ReactElement {
+  const size = Math.max(2.5 * lineHeight, width / MOST_AXIS_GAPS);
+  // Whole numbers that seldom change, so that the ticks are not chosen anew each frame.
+  const gap = useDerivedValue(() => Math.ceil(size / pitch.get()));
+  const block = useDerivedValue(() => Math.floor(scene.get().from / gap.get()));
+  const ticks = useDerivedValue(() => {
+    const from = (block.get() - NEIGHBOURS) * gap.get();
+    const to = (block.get() + Math.ceil(width / size) + 1 + NEIGHBOURS) * gap.get();
+    return dateTicks(columns.get().t, from, to, gap.get(), timeframe);
   });
-  const ticks = useMemo(() => {
-    if (!stretch) return [];
-    // Ticks crowd each other out, so those at the stretch's ends are chosen with their neighbours in sight.
-    const { from, to, gap } = stretch;
-    return dateTicks(times, { from: from - 4 * gap, to: to + 4 * gap, gap }, timeframe).filter(
-      ({ index }) => index >= from && index <= to,
-    );
-  }, [times, stretch, timeframe]);
-  return ticks.map((tick) => <DateMark key={tick.index} {...axis} {...tick} />);
+  const marks = useDerivedValue(() => {
+    const now = scene.get();
+    return ticks
+      .get()
+      .map(({ index, t, weight }) => ({
+        value: t,
+        form: weight,
+        at: Math.round(now.origin + (index + 0.5) * now.pitch),
+      }))
+      .filter(({ at }) => at >= lineHeight && at <= width);
+  });
+  const word = useCallback((t: number, weight: number) => wordDateTick(t, weight, timeframe), [timeframe]);
+  return (
+    <View aria-hidden style={[useStyles().axis, { top }]}>
+      <AxisLabels marks={marks} word={word} along="x" size={size} />
+    </View>
+  );
 }
 
-const styles = StyleSheet.create({
-  mark: { position: 'absolute', top: SPACE.xs, alignItems: 'center', ...DESKTOP_STYLES.moving },
-});
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    axis: {
+      ...StyleSheet.absoluteFill,
+      borderTopWidth: 1,
+      borderTopColor: palette.hairline,
+      ...DESKTOP_STYLES.sealed,
+    },
+  }),
+);

@@ -1,25 +1,25 @@
 import type { Candle, Timeframe } from '@echoes/core';
 import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
-import type { CandleColumns } from '@/components/charts/candlePaths';
 import { priceTicks } from '@/components/charts/scale';
-import { SPACE, TYPE } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/usePalette';
+import { SPACE } from '@/constants/tokens';
 import { formatPrice } from '@/lib/format';
 import { CandleLayer } from './CandleLayer';
 import { CandleReadout } from './CandleReadout';
 import { Crosshair } from './Crosshair';
 import { DateAxis } from './DateAxis';
-import { DESKTOP_STYLES, useWheel } from './desktop';
+import { DESKTOP_STYLES, useMouse } from './desktop';
 import { openingView, zoomTo } from './geometry';
 import { useChartGestures } from './gestures';
+import { MOST_AXIS_GAPS } from './live/props';
 import { PriceAxis } from './PriceAxis';
 import { layOutScene } from './scene';
 import { StrayWindow } from './StrayWindow';
 import { showView, viewOf, type Chart } from './useChart';
+import { useLineHeight } from './useLineHeight';
 import { WindowHandle, WindowWash } from './WindowLayer';
 
 /** The width of one of Inter's tabular digits, as a share of its line's height. */
@@ -40,8 +40,6 @@ function fitToWidth(chart: Chart, width: number): void {
 
 interface FrameChartProps {
   chart: Chart;
-  /** What has loaded of the series, for the text that React draws. */
-  columns: CandleColumns;
   newest: readonly Candle[];
   timeframe: Timeframe;
   log: boolean;
@@ -49,13 +47,11 @@ interface FrameChartProps {
 
 export const FrameChart = memo(function FrameChart({
   chart,
-  columns,
   newest,
   timeframe,
   log,
 }: FrameChartProps): ReactElement {
-  const styles = useStyles();
-  const lineHeight = TYPE.caption.lineHeight * Math.min(2, useWindowDimensions().fontScale);
+  const lineHeight = useLineHeight('caption');
   const { digits, hasVolume, lastClose } = useMemo(() => {
     const extremes = [Math.min(...newest.map(({ l }) => l)), Math.max(...newest.map(({ h }) => h))];
     return {
@@ -79,66 +75,38 @@ export const FrameChart = memo(function FrameChart({
     setPlot(plot);
   };
 
-  const { right, pitch, width: plotWidth, columns: drawn } = chart;
+  const { right, pitch, width: plotWidth, columns } = chart;
   const scene = useDerivedValue(() =>
-    layOutScene(drawn.get(), viewOf({ right, pitch, width: plotWidth }), { height, log, hasVolume }),
+    layOutScene(columns.get(), viewOf({ right, pitch, width: plotWidth }), { height, log, hasVolume }),
   );
   const ticks = useDerivedValue(() => {
     const { scale } = scene.get();
-    return scale && height > 0 ? priceTicks(scale, Math.max(1.5 * lineHeight, height / 12)) : NO_TICKS;
+    return scale && height > 0
+      ? priceTicks(scale, Math.max(1.5 * lineHeight, height / MOST_AXIS_GAPS))
+      : NO_TICKS;
   });
   const surface = useRef<View>(null);
-  useWheel(surface, chart);
+  useMouse(surface, chart);
   const gestures = useChartGestures(chart, height);
 
-  // A page of candles changes only the text, so the drawing is left alone while one arrives mid-pan.
-  const drawing = useMemo(
-    () => (
-      <>
-        <View style={[styles.plot, { width, height }]}>
-          <WindowWash chart={chart} plotWidth={width} />
-          <CandleLayer chart={chart} scene={scene} ticks={ticks} width={width} height={height} />
-          <WindowHandle chart={chart} part="start" timeframe={timeframe} />
-          <WindowHandle chart={chart} part="end" timeframe={timeframe} />
-        </View>
-        <PriceAxis chart={chart} scene={scene} ticks={ticks} lastClose={lastClose} lineHeight={lineHeight} />
-        <Crosshair
-          chart={chart}
-          scene={scene}
-          timeframe={timeframe}
-          width={width}
-          height={height}
-          lineHeight={lineHeight}
-        />
-      </>
-    ),
-    [styles, chart, scene, ticks, timeframe, width, height, lastClose, lineHeight],
-  );
-
+  const axes = { chart, scene, timeframe, lineHeight };
   return (
     <View style={styles.chart}>
-      <CandleReadout
-        chart={chart}
-        scene={scene}
-        columns={columns}
-        timeframe={timeframe}
-        priceWidth={priceWidth + 1.5 * lineHeight}
-      />
+      <CandleReadout {...axes} priceWidth={priceWidth} />
       <View style={styles.stage}>
         <GestureDetector gesture={gestures}>
           <View ref={surface} testID="chart" collapsable={false} onLayout={onLayout} style={styles.surface}>
             {width > 0 && (
               <>
-                <View aria-hidden style={[styles.dates, { top: height }]}>
-                  <DateAxis
-                    scene={scene}
-                    times={columns.t}
-                    timeframe={timeframe}
-                    width={width}
-                    labelWidth={2.5 * lineHeight}
-                  />
+                <DateAxis {...axes} top={height} width={width} />
+                <View style={[styles.plot, { width, height }]}>
+                  <WindowWash chart={chart} plotWidth={width} />
+                  <CandleLayer chart={chart} scene={scene} ticks={ticks} width={width} height={height} />
+                  <WindowHandle chart={chart} part="start" timeframe={timeframe} />
+                  <WindowHandle chart={chart} part="end" timeframe={timeframe} />
                 </View>
-                {drawing}
+                <PriceAxis scene={scene} ticks={ticks} lastClose={lastClose} lineHeight={lineHeight} />
+                <Crosshair {...axes} width={width} height={height} />
               </>
             )}
           </View>
@@ -149,12 +117,9 @@ export const FrameChart = memo(function FrameChart({
   );
 });
 
-const useStyles = themedStyles((palette) =>
-  StyleSheet.create({
-    chart: { flexGrow: 1, gap: SPACE.sm },
-    stage: { flexGrow: 1, minHeight: 200 },
-    surface: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
-    plot: { overflow: 'hidden', ...DESKTOP_STYLES.plot },
-    dates: { ...StyleSheet.absoluteFill, borderTopWidth: 1, borderTopColor: palette.hairline },
-  }),
-);
+const styles = StyleSheet.create({
+  chart: { flexGrow: 1, gap: SPACE.sm },
+  stage: { flexGrow: 1, minHeight: 200 },
+  surface: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  plot: { overflow: 'hidden', ...DESKTOP_STYLES.sealed, ...DESKTOP_STYLES.plot },
+});

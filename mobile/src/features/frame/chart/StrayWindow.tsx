@@ -9,7 +9,7 @@ import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 import { centredOn, edgesOf, endingAt, lengthOf, xToPosition } from './geometry';
 import { glideTo, revealWindow, setFramed, viewOf, type Chart } from './useChart';
-import { useMirror } from './useMirror';
+import { useMirror } from './live/useMirror';
 
 function frameHere(chart: Chart): void {
   'worklet';

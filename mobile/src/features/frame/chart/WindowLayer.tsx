@@ -56,7 +56,7 @@ export function WindowHandle({ chart, part, timeframe }: HandleProps): ReactElem
   const { t } = useTranslation();
   const styles = useStyles();
   const { right, pitch, width, framed, count } = chart;
-  const { window } = useRestingWindow(chart);
+  const window = useRestingWindow(chart);
   const place = useAnimatedStyle(() => {
     const edges = edgesOf(viewOf({ right, pitch, width }), framed.get());
     const x = within(part === 'start' ? edges.left : edges.right, -SIZE.touch, width.get() + SIZE.touch);

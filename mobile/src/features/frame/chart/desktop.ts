@@ -3,13 +3,14 @@ import type { RefObject } from 'react';
 import type { View, ViewProps, ViewStyle } from 'react-native';
 import type { Chart } from './useChart';
 
-export const DESKTOP_STYLES: Record<'plot' | 'window' | 'handle' | 'moving', ViewStyle> = {
+export const DESKTOP_STYLES: Record<'plot' | 'window' | 'handle' | 'moving' | 'sealed', ViewStyle> = {
   plot: {},
   window: {},
   handle: {},
   moving: {},
+  sealed: {},
 };
 
-export const useWheel: (plot: RefObject<View | null>, chart: Chart) => void = () => {};
+export const useMouse: (plot: RefObject<View | null>, chart: Chart) => void = () => {};
 
 export const arrowKeys: (onStep: (steps: number) => void) => ViewProps = () => ({});

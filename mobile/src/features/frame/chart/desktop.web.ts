@@ -18,10 +18,12 @@ export const DESKTOP_STYLES = {
   window: { cursor: 'grab' },
   handle: { cursor: 'ew-resize' },
   moving: { willChange: 'transform' },
+  // Text that changes inside it lays out nothing around it.
+  sealed: { contain: 'strict' },
 };
 
-/** The wheel zooms about the pointer, and a sideways scroll pans. */
-export function useWheel(plot: RefObject<View | null>, chart: Chart): void {
+/** Hovering shows the crosshair, the wheel zooms about the pointer, and a sideways scroll pans. */
+export function useMouse(plot: RefObject<View | null>, chart: Chart): void {
   useEffect(() => {
     const element = plot.current as unknown as HTMLElement;
     const onWheel = (event: WheelEvent): void => {
@@ -34,8 +36,18 @@ export function useWheel(plot: RefObject<View | null>, chart: Chart): void {
       const pitch = view.pitch * Math.exp(-event.deltaY / (event.ctrlKey ? 100 : 600));
       showView(chart, zoomTo(view, pitch, xToPosition(view, x), x, chart.count));
     };
-    element.addEventListener('wheel', onWheel, { passive: false });
-    return () => element.removeEventListener('wheel', onWheel);
+    const onPointer = (event: PointerEvent): void => {
+      if (event.pointerType === 'touch') return;
+      const { left, top } = element.getBoundingClientRect();
+      const hovers = event.type === 'pointermove' && event.buttons === 0;
+      chart.crosshair.set(hovers ? { x: event.clientX - left, y: event.clientY - top } : null);
+    };
+    const listening = new AbortController();
+    const { signal } = listening;
+    element.addEventListener('wheel', onWheel, { passive: false, signal });
+    element.addEventListener('pointermove', onPointer, { signal });
+    element.addEventListener('pointerleave', onPointer, { signal });
+    return () => listening.abort();
   }, [plot, chart]);
 }
 

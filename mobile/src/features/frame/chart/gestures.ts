@@ -1,6 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useMemo } from 'react';
-import { Gesture, PointerType, type ComposedGesture } from 'react-native-gesture-handler';
+import { Gesture, PointerType, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 import { cancelAnimation, useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
@@ -78,31 +78,45 @@ function scrollAtEdge(chart: Chart, touch: SharedValue<Touch | null>): void {
   requestAnimationFrame(step);
 }
 
-function dragGesture(chart: Chart, touch: SharedValue<Touch | null>, plotHeight: number): ComposedGesture {
-  const drag = Gesture.Pan()
+function inspectIfHeldStill(chart: Chart, touch: SharedValue<Touch | null>, y: number): void {
+  'worklet';
+  const began = touch.get();
+  setTimeout(() => {
+    // Any move or lift has replaced it.
+    if (began === null || touch.get() !== began) return;
+    touch.set({ ...began, does: 'inspect' });
+    chart.crosshair.set({ x: began.x, y });
+    scheduleOnRN(tick);
+  }, LONG_PRESS_MS);
+}
+
+function dragGesture(chart: Chart, touch: SharedValue<Touch | null>, plotHeight: number): PanGesture {
+  return Gesture.Pan()
     .withTestId('chart-drag')
-    .minDistance(3)
+    .minDistance(4)
     .maxPointers(1)
     .hitSlop({ left: -BACK_SWIPE_WIDTH })
-    .onBegin(({ x, y }) => {
+    .onBegin(({ x, y, pointerType }) => {
       cancelAnimation(chart.right);
       cancelAnimation(chart.pitch);
       const view = viewOf(chart);
       const framed = chart.framed.get();
       const does = (y <= plotHeight ? partAt(view, framed, x) : null) ?? 'pan';
       touch.set({ does, x, view, framed, travel: 0, atLimit: false });
+      // A mouse has hovering for this, and a finger that pauses on a handle still means to drag it.
+      if (pointerType !== PointerType.MOUSE && does !== 'start' && does !== 'end')
+        inspectIfHeldStill(chart, touch, y);
     })
     .onStart(({ x }) => {
       const now = touch.get();
       if (now === null || now.does === 'inspect') return;
-      chart.crosshair.set(null);
       // The newest window cannot go right, so a swipe that way asks for older candles.
-      if (now.does === 'whole' && x > now.x && now.framed.end === chart.count - 1) {
-        touch.set({ ...now, does: 'pan' });
-      } else if (now.does !== 'pan') {
-        chart.held.set(true);
-        scrollAtEdge(chart, touch);
-      }
+      const pans = now.does === 'whole' && x > now.x && now.framed.end === chart.count - 1;
+      const does = pans ? 'pan' : now.does;
+      touch.set({ ...now, does, travel: x - now.x });
+      if (does === 'pan') return;
+      chart.held.set(true);
+      scrollAtEdge(chart, touch);
     })
     .onUpdate(({ x, y }) => {
       const now = touch.get();
@@ -130,22 +144,6 @@ function dragGesture(chart: Chart, touch: SharedValue<Touch | null>, plotHeight:
       touch.set(null);
       chart.held.set(false);
     });
-
-  // A mouse has hovering for this, and a finger that pauses on a handle still means to drag it.
-  const hold = Gesture.LongPress()
-    .withTestId('chart-hold')
-    .minDuration(LONG_PRESS_MS)
-    .maxDistance(3)
-    .onStart(({ x, y, pointerType }) => {
-      const now = touch.get();
-      if (now === null || pointerType === PointerType.MOUSE || chart.held.get()) return;
-      if (now.does === 'start' || now.does === 'end') return;
-      touch.set({ ...now, does: 'inspect' });
-      chart.crosshair.set({ x, y });
-      scheduleOnRN(tick);
-    });
-
-  return Gesture.Simultaneous(drag, hold);
 }
 
 /** Dragging, panning, pinching and the crosshair. Below `plotHeight` lies the date axis, which only pans. */
@@ -169,14 +167,6 @@ export function useChartGestures(chart: Chart, plotHeight: number): ComposedGest
         showView(chart, zoomTo(viewOf(chart), pitch * scale, position, focalX, chart.count));
       });
 
-    const hover = Gesture.Hover()
-      .onUpdate(({ x, y, pointerType }) => {
-        if (pointerType !== PointerType.TOUCH && touch.get() === null) chart.crosshair.set({ x, y });
-      })
-      .onFinalize(() => {
-        if (touch.get() === null) chart.crosshair.set(null);
-      });
-
-    return Gesture.Simultaneous(dragGesture(chart, touch, plotHeight), pinch, hover);
+    return Gesture.Simultaneous(dragGesture(chart, touch, plotHeight), pinch);
   }, [chart, touch, pinched, plotHeight]);
 }

@@ -1,5 +1,5 @@
 import type { CandleColumns } from '@/components/charts/candlePaths';
-import { fitPrices, type PriceScale } from '@/components/charts/scale';
+import { fitPrices, priceToY, type PriceScale } from '@/components/charts/scale';
 import { SPACE } from '@/constants/tokens';
 import { positionToX, within, xToPosition, type Viewport } from './geometry';
 
@@ -14,6 +14,8 @@ export interface Scene {
   pitch: number;
   /** Null while no candle in view has loaded. */
   scale: PriceScale | null;
+  /** Null unless the newest candle is in view. */
+  lastPriceY: number | null;
   volume: { floor: number; height: number; peak: number };
 }
 
@@ -45,12 +47,16 @@ export function layOutScene(
   const low = extremeInView(columns.l, left, view.right, -1);
   const high = extremeInView(columns.h, left, view.right, 1);
   const volumeHeight = hasVolume ? height * VOLUME_SHARE : 0;
+  const scale = Number.isNaN(low)
+    ? null
+    : fitPrices(low, high, SPACE.md, height - volumeHeight - SPACE.md, log);
   return {
     from: within(Math.floor(left), 0, last),
     to: within(Math.floor(view.right), 0, last),
     origin: positionToX(view, 0),
     pitch: view.pitch,
-    scale: Number.isNaN(low) ? null : fitPrices(low, high, SPACE.md, height - volumeHeight - SPACE.md, log),
+    scale,
+    lastPriceY: scale && view.right >= last + 1 ? priceToY(scale, columns.c[last]) : null,
     volume: { floor: height, height: volumeHeight, peak: extremeInView(columns.v, left, view.right, 1) || 1 },
   };
 }

@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { lengthOf, type Framed } from './geometry';
+import { useMirror } from './live/useMirror';
 import type { Chart } from './useChart';
-import { useMirror } from './useMirror';
 
 export interface RestingWindow extends Framed {
   startT: number;
@@ -10,20 +9,14 @@ export interface RestingWindow extends Framed {
 }
 
 /** The window where it last came to rest, or null while its candles load. It stays put during a drag. */
-export function useRestingWindow({ columns, framed, held }: Chart): {
-  window: RestingWindow | null;
-  moving: boolean;
-} {
-  const now = useMirror((): RestingWindow | 'moving' | 'loading' => {
+export function useRestingWindow({ columns, framed, held }: Chart): RestingWindow | null {
+  const window = useMirror(() => {
     'worklet';
-    if (held.get()) return 'moving';
+    if (held.get()) return undefined;
     const { start, end } = framed.get();
     const { t } = columns.get();
-    if (Number.isNaN(t[start] + t[end])) return 'loading';
+    if (Number.isNaN(t[start] + t[end])) return null;
     return { start, end, startT: t[start], endT: t[end], length: lengthOf({ start, end }) };
   });
-  const [rested, setRested] = useState<RestingWindow | null>(null);
-  const window = now === 'moving' ? rested : typeof now === 'object' ? now : null;
-  if (window !== rested) setRested(window);
-  return { window, moving: now === 'moving' };
+  return window ?? null;
 }
