@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { emptyColumns, writeCandles } from '@/components/charts/candlePaths';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import type { Series } from '@/hooks/queries/candles';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -14,7 +15,7 @@ import { useChart } from './chart/useChart';
 import { HistoryStrip } from './HistoryStrip';
 import type { Placement } from './params';
 import { SearchDock, type SearchDockProps } from './SearchDock';
-import { columnsOf, useLoadedCandles } from './useLoadedCandles';
+import { useLoadedCandles } from './useLoadedCandles';
 import { WindowControls } from './WindowControls';
 
 const SIDE_WIDTH = 340;
@@ -43,7 +44,10 @@ export const Workbench = memo(function Workbench(props: WorkbenchProps): ReactEl
   const { series, seriesError, end, length, horizon, log, onPlace, onHorizon } = props;
   const styles = useStyles();
   const wide = useIsWide();
-  const chart = useChart(() => ({ columns: columnsOf(series), framed: endingAt(end, length, series.count) }));
+  const chart = useChart(() => ({
+    columns: writeCandles(emptyColumns(series.count), series.candles, series.firstIndex),
+    framed: endingAt(end, length, series.count),
+  }));
   const { right, pitch, framed, held, crosshair } = chart;
   useAnimatedReaction(
     () => [right.get(), pitch.get(), framed.get(), held.get(), crosshair.get()],
