@@ -1,6 +1,7 @@
 import type { Alert, AlertEvent } from '@echoes/core';
 import { describeEvent } from '@/lib/alertWords';
 import { tray } from '@/services/push/tray';
+import { queryCache } from '@/services/queryCache';
 import { settleFromEvent } from '@/services/workspaces/settling';
 import { hasAlerts, useAlertLedger, withLedger, writeLedger } from './ledger';
 
@@ -30,8 +31,12 @@ export function receiveEvent(event: AlertEvent): Promise<void> {
         alerts: alerts.map((alert) => afterFiring(alert, event)),
       });
     }
-    // A workspace that cannot be written now settles when it is opened.
-    if (event.type === 'outcome') await settleFromEvent(event).catch(() => undefined);
+    if (event.type === 'outcome') {
+      // A cached search of this window would open its Echo with no outcome.
+      void queryCache.invalidateQueries({ queryKey: ['matches', event.window] });
+      // A workspace that cannot be written now settles when it is opened.
+      await settleFromEvent(event).catch(() => undefined);
+    }
     if ((await tray.permission()) === 'granted') {
       await tray.show({ id: event.id, window: event.window, ...describeEvent(event) });
     }

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { DAY_MS, type Alert, type AlertEvent, type PatternWindow } from '@echoes/core';
+import type { Alert, AlertEvent, PatternWindow } from '@echoes/core';
 import pg from 'pg';
 import { expect, vi } from 'vitest';
-import { runEchoes, scratchFolder } from '../../../testing/product';
+import { scratchFolder } from '../../../testing/product';
+import { dayT } from '../../../testing/rising-prices';
+
+export * from '../../../testing/rising-prices';
 
 /** Set by `npm run test:postgres`. Without it the tests run on PGlite. */
 export const POSTGRES = process.env.TEST_DATABASE_URL;
@@ -31,31 +32,10 @@ export function eventually<T>(check: () => Promise<T> | T): Promise<T> {
   return vi.waitFor(check, { timeout: 45_000, interval: 50 });
 }
 
-export const dayT = (day: number) => Date.UTC(2015, 0, 1) + day * DAY_MS;
-
-/** A wave on a slope steep enough that every 20 days end higher: each window has 20 close echoes that rose. */
-export const risingClose = (day: number) =>
-  10 * Math.exp(0.004 * day + 0.03 * Math.sin((day * Math.PI) / 25));
-
 export const RISE = { symbolId: 'crypto:RISE', timeframe: '1d' } as const;
 
 export function windowEnding(day: number, change: Partial<PatternWindow> = {}): PatternWindow {
   return { ...RISE, startT: dayT(day - 39), endT: dayT(day), length: 40, horizon: 10, ...change };
-}
-
-/** Imports a coin's days from 0 to `lastDay`. */
-export async function importDays(
-  settings: TestSettings,
-  lastDay: number,
-  ticker = 'RISE',
-  close = risingClose,
-) {
-  const rows = Array.from({ length: lastDay + 1 }, (_, day) =>
-    [new Date(dayT(day)).toISOString().slice(0, 10), ...Array(4).fill(close(day)), 1].join(),
-  );
-  const file = join(scratchFolder(), `${ticker}.csv`);
-  writeFileSync(file, ['Date,Open,High,Low,Close,Volume', ...rows].join('\n'));
-  expect(await runEchoes(['import', file, '--kind', 'crypto'], settings)).toMatchObject({ exitCode: 0 });
 }
 
 /** A phone with its own installId. `server` is asked at each call, so a test may restart it. */
