@@ -4,9 +4,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { openSettings } from 'expo-linking';
 import { lapsePremium } from '@/services/billing/localBilling';
+import { listWorkspaces } from '@/services/workspaces/store';
+import { FAKE_CANDLES } from '../../testing/fake-server';
 import { LATEST_WINDOW, poll, serverWith } from './support/alerts';
 import { launchApp, press, setOnline } from './support/app';
 import { phone } from './support/notifications';
+import { saveEndingAt } from './support/workspaces';
 
 const at = 'app/alerts';
 const echoOf = (window) => `app/echo?${new URLSearchParams(window)}`;
@@ -193,7 +196,8 @@ it('sends the server the alerts that it has lost, and expires one that it refuse
   expect(screen.getByText(/Expired/)).toBeOnTheScreen();
 });
 
-it('follows a window from Echo, reports its move once, and frees the slot', async () => {
+it('follows a window from Echo, reports its move once, settles its workspace and frees the slot', async () => {
+  await saveEndingAt(FAKE_CANDLES.length - 1, 'Latest');
   const server = await launchApp({ at: echoOf(LATEST_WINDOW) });
   await press('Add alert');
   await press('Alert on');
@@ -202,6 +206,7 @@ it('follows a window from Echo, reports its move once, and frees the slot', asyn
   server.alerts.playOut(-4.06);
   await poll();
   expect(phone.shown).toMatchObject([{ content: { title: 'BTC 1d played out: ▼\u00a04.1%' } }]);
+  expect((await listWorkspaces()).workspaces).toMatchObject([{ status: 'played_out', realisedMovePct: -4.06 }]);
   expect(screen.queryByRole('switch')).toBeNull();
   await createAlert();
   await screen.findByText('Watching');

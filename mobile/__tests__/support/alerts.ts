@@ -3,15 +3,9 @@ import { DAY_MS } from '@echoes/core';
 import { act } from '@testing-library/react-native';
 import { useAlertLedger } from '@/services/alerts/ledger';
 import { createFakeServer, FAKE_CANDLES } from '../../../testing/fake-server';
+import { windowTo } from './workspaces';
 
-export const LATEST_WINDOW = {
-  symbolId: 'crypto:BTC',
-  timeframe: '1d',
-  startT: FAKE_CANDLES.at(-40).t,
-  endT: FAKE_CANDLES.at(-1).t,
-  length: 40,
-  horizon: 20,
-};
+export const LATEST_WINDOW = windowTo(FAKE_CANDLES.length - 1);
 
 /** A fake server and a device that agree on these alerts, which were made in this order. */
 export async function serverWith(...changes) {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { Label } from '@/components/ui/Label';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/tokens';
 import { themedStyles, usePalette } from '@/hooks/usePalette';
+import { FieldFrame } from './FieldFrame';
 
 interface LabelledInputProps extends TextInputProps {
   label: string;
@@ -13,28 +13,19 @@ export function LabelledInput({ label, error, ...input }: LabelledInputProps): R
   const styles = useStyles();
   const palette = usePalette();
   return (
-    <View style={styles.field}>
-      <Label variant="caption" tone="softInk" strong>
-        {label}
-      </Label>
+<FieldFrame label={label} error={error}>
       <TextInput
         aria-label={label}
         placeholderTextColor={palette.softInk}
         {...input}
         style={[styles.input, error !== undefined && styles.invalid]}
       />
-      {error !== undefined && (
-        <Label role="alert" variant="caption" tone="fallingInk">
-          {error}
-        </Label>
-      )}
-    </View>
+</FieldFrame>
   );
 }
 
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
-    field: { gap: SPACE.xs },
     input: {
       ...TYPE.body,
       minHeight: SIZE.button,

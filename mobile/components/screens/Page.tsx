@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Label } from '@/components/ui/Label';
@@ -69,7 +69,9 @@ export function Page({
       {fixed ? (
         <View style={[column, styles.fill]}>{children}</View>
       ) : (
-        <ScrollView
+        // Android draws edge to edge, so its window no longer shrinks for the keyboard.
+<KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.fill}>
+<ScrollView
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           automaticallyAdjustKeyboardInsets
@@ -77,6 +79,7 @@ export function Page({
         >
           {children}
         </ScrollView>
+</KeyboardAvoidingView>
       )}
       {footer !== undefined && <View style={[column, styles.footer]}>{footer}</View>}
     </View>

@@ -11,11 +11,11 @@ import {
   WINDOW_LENGTH,
 } from '@echoes/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
+import { FieldFrame } from '@/components/form/FieldFrame';
 import { LabelledInput } from '@/components/form/LabelledInput';
 import { PillSwitch } from '@/components/form/PillSwitch';
 import { Page } from '@/components/screens/Page';
@@ -23,7 +23,6 @@ import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
-import { SPACE } from '@/constants/tokens';
 import { useAddAlert } from '@/hooks/queries/alerts';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useGate } from '@/hooks/useGate';
@@ -73,14 +72,14 @@ export function NewAlertScreen(): ReactElement {
 
   return (
     <Page title={t('alerts.create')} subtitle={t('alerts.form.subtitle')}>
-      <Field label={t('alerts.form.symbol')} error={errors.symbol && t('alerts.form.symbolNeeded')}>
+      <FieldFrame label={t('alerts.form.symbol')} error={errors.symbol && t('alerts.form.symbolNeeded')}>
         <Controller
           control={control}
           name="symbol"
           render={({ field }) => <SymbolField symbol={field.value} onChange={field.onChange} />}
         />
-      </Field>
-      <Field label={t('alerts.form.timeframe')} error={errors.timeframe && t('alerts.form.noPrices')}>
+      </FieldFrame>
+      <FieldFrame label={t('alerts.form.timeframe')} error={errors.timeframe && t('alerts.form.noPrices')}>
         <Controller
           control={control}
           name="timeframe"
@@ -99,8 +98,8 @@ export function NewAlertScreen(): ReactElement {
             />
           )}
         />
-      </Field>
-      <Field label={t('alerts.form.direction')}>
+      </FieldFrame>
+      <FieldFrame label={t('alerts.form.direction')}>
         <Controller
           control={control}
           name="direction"
@@ -116,7 +115,7 @@ export function NewAlertScreen(): ReactElement {
             />
           )}
         />
-      </Field>
+      </FieldFrame>
       <Controller
         control={control}
         name="minStrength"
@@ -141,29 +140,3 @@ export function NewAlertScreen(): ReactElement {
     </Page>
   );
 }
-
-function Field({
-  label,
-  error,
-  children,
-}: {
-  label: string;
-  error?: string;
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <View style={styles.field}>
-      <Label variant="caption" tone="softInk" strong>
-        {label}
-      </Label>
-      {children}
-      {error !== undefined && (
-        <Label role="alert" variant="caption" tone="fallingInk">
-          {error}
-        </Label>
-      )}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({ field: { gap: SPACE.xs } });
