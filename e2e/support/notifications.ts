@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 /**
- * Stands in for the browser's notifications, which a headless one neither prompts for nor shows.
+ * Stands in for the browser's notifications, whose prompt and banners a test cannot tap.
  * The user gives `answer` to the prompt, and the browser remembers it across reloads.
  */
 export async function watchNotifications(page: Page, answer: NotificationPermission = 'granted') {

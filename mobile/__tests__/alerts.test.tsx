@@ -206,7 +206,9 @@ it('follows a window from Echo, reports its move once, settles its workspace and
   server.alerts.playOut(-4.06);
   await poll();
   expect(phone.shown).toMatchObject([{ content: { title: 'BTC 1d played out: ▼\u00a04.1%' } }]);
-  expect((await listWorkspaces()).workspaces).toMatchObject([{ status: 'played_out', realisedMovePct: -4.06 }]);
+  expect((await listWorkspaces()).workspaces).toMatchObject([
+    { status: 'played_out', realisedMovePct: -4.06 },
+  ]);
   expect(screen.queryByRole('switch')).toBeNull();
   await createAlert();
   await screen.findByText('Watching');

@@ -13,14 +13,14 @@ export function LabelledInput({ label, error, ...input }: LabelledInputProps): R
   const styles = useStyles();
   const palette = usePalette();
   return (
-<FieldFrame label={label} error={error}>
+    <FieldFrame label={label} error={error}>
       <TextInput
         aria-label={label}
         placeholderTextColor={palette.softInk}
         {...input}
         style={[styles.input, error !== undefined && styles.invalid]}
       />
-</FieldFrame>
+    </FieldFrame>
   );
 }
 

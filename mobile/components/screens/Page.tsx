@@ -70,16 +70,16 @@ export function Page({
         <View style={[column, styles.fill]}>{children}</View>
       ) : (
         // Android draws edge to edge, so its window no longer shrinks for the keyboard.
-<KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.fill}>
-<ScrollView
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          automaticallyAdjustKeyboardInsets
-          contentContainerStyle={[column, styles.content]}
-        >
-          {children}
-        </ScrollView>
-</KeyboardAvoidingView>
+        <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.fill}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            automaticallyAdjustKeyboardInsets
+            contentContainerStyle={[column, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        </KeyboardAvoidingView>
       )}
       {footer !== undefined && <View style={[column, styles.footer]}>{footer}</View>}
     </View>

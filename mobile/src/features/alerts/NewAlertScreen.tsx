@@ -14,6 +14,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { LabelledInput } from '@/components/form/LabelledInput';
@@ -23,6 +24,7 @@ import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
+import { RADIUS } from '@/constants/tokens';
 import { useAddAlert } from '@/hooks/queries/alerts';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useGate } from '@/hooks/useGate';
@@ -106,6 +108,7 @@ export function NewAlertScreen(): ReactElement {
           render={({ field }) => (
             <PillSwitch
               label={t('alerts.form.direction')}
+              style={styles.wrapping}
               options={ALERT_DIRECTIONS.map((value) => ({
                 value,
                 label: t(`alerts.form.directions.${value}`),
@@ -140,3 +143,6 @@ export function NewAlertScreen(): ReactElement {
     </Page>
   );
 }
+
+// With large text, three words do not fit one row of a small phone.
+const styles = StyleSheet.create({ wrapping: { flexWrap: 'wrap', borderRadius: RADIUS.sheet } });
