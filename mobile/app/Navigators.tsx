@@ -13,7 +13,6 @@ import { PaywallScreen } from '@/src/features/premium/PaywallScreen';
 import { SavedScreen } from '@/src/features/saved/SavedScreen';
 import { SettingsTab } from '@/src/features/settings/SettingsTab';
 import { WorkspaceScreen } from '@/src/features/saved/WorkspaceScreen';
-import { SettingsScreen } from '@/src/features/settings/SettingsScreen';
 import { ShapeEchoScreen } from '@/src/features/shapes/ShapeEchoScreen';
 import { ShapeResultsScreen } from '@/src/features/shapes/ShapeResultsScreen';
 import { ShapesScreen } from '@/src/features/shapes/ShapesScreen';
