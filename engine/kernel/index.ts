@@ -1,6 +1,7 @@
 // AssemblyScript. It only ever rules spans out; docs/matching.md says why it cannot rule out a match.
 import { siftCells } from './cells';
 import { siftCloses } from './fine';
+import { judge } from './judge';
 import {
   BLOCK_BYTES,
   BLOCK_FROM,
@@ -10,7 +11,7 @@ import {
   BLOCK_STARTS_TO,
   BLOCK_UNBROKEN_TO,
   SCANNED_STARTS,
-  SURVIVOR_COUNT,
+  CANDIDATE_COUNT,
   TESTED_STARTS,
   USABLE,
 } from './layout';
@@ -18,10 +19,11 @@ import { tally } from './tally';
 
 export { aimCells, listClearBits, skipCells } from './cells';
 export { aimFine } from './fine';
+export { aimJudge, scoreToBeat } from './judge';
 export { roughness, toSteps, toTotals, writeCells } from './sketch';
 
 /**
- * Scans the table's rows from `row` until one has survivors, and returns that row, or else `end`.
+ * Scans the table's rows from `row` until one has candidates, and returns that row, or else `end`.
  * A span starts at `earliest` or later, and has `reach` unbroken and usable candles from its start.
  */
 export function scan(scratch: usize, row: usize, end: usize, earliest: i32, reach: i32): usize {
@@ -36,9 +38,10 @@ export function scan(scratch: usize, row: usize, end: usize, earliest: i32, reac
     const starts = siftCells(scratch, slot, last, load<f32>(row, BLOCK_ROUGHNESS));
     tally(scratch + SCANNED_STARTS, last + 1);
     tally(scratch + TESTED_STARTS, starts);
-    const survivors = starts == 0 ? 0 : siftCloses(scratch, slot, starts, first, last);
-    store<i32>(scratch, survivors, SURVIVOR_COUNT);
-    if (survivors > 0) break;
+    if (starts == 0) continue;
+    const candidates = judge(scratch, row, siftCloses(scratch, slot, starts, first, last));
+    store<i32>(scratch, candidates, CANDIDATE_COUNT);
+    if (candidates > 0) break;
   }
   return row;
 }

@@ -22,11 +22,13 @@ export const BLOCK_SERIES = 4;
 export const BLOCK_FROM = 8;
 export const BLOCK_STARTS_TO = 12;
 export const BLOCK_UNBROKEN_TO = 16;
+/** Where its series' times begin among all the calendars. */
+export const BLOCK_TIMES_AT = 20;
 /** Float32: the largest norm that one window's moves have, in steps. */
-export const BLOCK_ROUGHNESS = 20;
+export const BLOCK_ROUGHNESS = 24;
 /** Float64: its centre, in steps. */
-export const BLOCK_CENTRE = 24;
-export const BLOCK_BYTES = 32;
+export const BLOCK_CENTRE = 32;
+export const BLOCK_BYTES = 40;
 
 // Each search has a scratch area. These are byte offsets into it.
 
@@ -52,8 +54,14 @@ export const STARTS = POSITIONS + 2 * BLOCK_STARTS + 64;
 export const SCANNED_STARTS = STARTS + 2 * BLOCK_STARTS + 256;
 export const TESTED_POSITIONS = SCANNED_STARTS + 4;
 export const TESTED_STARTS = TESTED_POSITIONS + 4;
-export const SURVIVOR_COUNT = TESTED_STARTS + 4;
+export const CANDIDATE_COUNT = TESTED_STARTS + 4;
 /** Four 32-bit integers for each start that passed the fine test: product, sum, squares and start. */
-export const SURVIVORS = SURVIVOR_COUNT + 4;
+export const SURVIVORS = CANDIDATE_COUNT + 4;
+/** For each survivor that may be a match: the most that it can score as a float64, then its start in the series. */
+export const CANDIDATES = SURVIVORS + 16 * BLOCK_STARTS;
+export const CANDIDATE_BYTES = 16;
+/** A hash table of 8-byte slots, zeroed before a search. */
+export const RIVALS = CANDIDATES + CANDIDATE_BYTES * BLOCK_STARTS;
+export const RIVAL_SLOTS = 32768;
 /** For each series, how many of its candles the search may use. */
-export const USABLE = SURVIVORS + 16 * BLOCK_STARTS;
+export const USABLE = RIVALS + 8 * RIVAL_SLOTS;

@@ -21,6 +21,17 @@ export interface Kernel {
   ): void;
   skipCells(): void;
   aimFine(closes: number, count: number, resampled: boolean, gain: number, slack: number): void;
+  aimJudge(
+    length: number,
+    count: number,
+    threshold: number,
+    valueError: number,
+    weightsNorm: number,
+    weightsAngle: number,
+    minSize: number,
+    maxSize: number,
+  ): void;
+  scoreToBeat(scratch: number, timesAt: number, length: number): number;
   scan(scratch: number, row: number, end: number, earliest: number, reach: number): number;
 }
 

@@ -1,13 +1,4 @@
-import {
-  BLOCK_CENTRE,
-  BLOCK_FROM,
-  BLOCK_SERIES,
-  FINE_WEIGHTS,
-  RESAMPLING,
-  RESAMPLING_STEP_BYTES,
-  SHARE_BITS,
-  SURVIVORS,
-} from '../../kernel/layout';
+import { FINE_WEIGHTS, RESAMPLING, RESAMPLING_STEP_BYTES, SHARE_BITS } from '../../kernel/layout';
 import { STORED_ERROR, type Lane } from './lane';
 import type { Probe } from './probe';
 import { samplePoints } from './shape-probe';
@@ -16,26 +7,15 @@ import { angleBetween, norm, WEIGHTS_NORM, wholeWeights } from './vectors';
 /** Resampling adds a rounded share and a floor, whose even half step no correlation sees. */
 const RESAMPLED_ERROR = STORED_ERROR + 0.125 + 0.5;
 
-/** Covers the rounding of an exact score to nine decimals. */
-export const SCORE_MARGIN = 1e-8;
-
-/** What the kernel's sums say of one span. Sizes are deviation ÷ mean. */
-export interface Estimate {
-  series: number;
-  start: number;
-  lowestScore: number;
-  highestScore: number;
-  lowestSize: number;
-  highestSize: number;
+/** Limits on a span's deviation ÷ mean. */
+export interface Sizes {
+  min: number;
+  max: number;
 }
 
-/** Sets the fine test, and returns a reader of the survivors of a row's scan. */
-export function aimFineTest(
-  lane: Lane,
-  { pattern, resampled, length }: Probe,
-  threshold: number,
-): (row: number, survivor: number) => Estimate {
-  const { ints, memory } = lane;
+/** Sets the fine test, and the judging of what passes it. */
+export function aimFineTest(lane: Lane, probe: Probe, threshold: number, sizes: Sizes): void {
+  const { pattern, resampled, length } = probe;
   const count = pattern.length;
   const weights = wholeWeights(pattern, WEIGHTS_NORM);
   const weightsNorm = norm(weights);
@@ -47,25 +27,7 @@ export function aimFineTest(
   const slack = weightsNorm * 2 * valueError * Math.sqrt(count);
   const gain = weightsNorm * (threshold - weightsAngle);
   lane.kernel.aimFine(lane.sketches.cellsAt[1], count, resampled, gain, slack);
-
-  return (row, survivor) => {
-    const at = SURVIVORS / 4 + 4 * survivor;
-    const sum = ints[at + 1];
-    const deviation = Math.sqrt(ints[at + 2] * count - sum * sum) / count;
-    const cosine = deviation > 0 ? ints[at] / (weightsNorm * deviation * Math.sqrt(count)) : 0;
-    // The sine of the most that rounding can have turned the span against the pattern.
-    const turn = Math.min(1, valueError / deviation + weightsAngle);
-    const margin = turn * (Math.sqrt(Math.max(0, 1 - cosine * cosine)) + 2 * turn) + SCORE_MARGIN;
-    const level = memory.getFloat64(row + BLOCK_CENTRE, true) + sum / count;
-    return {
-      series: memory.getInt32(row + BLOCK_SERIES, true),
-      start: memory.getInt32(row + BLOCK_FROM, true) + ints[at + 3],
-      lowestScore: cosine - margin,
-      highestScore: Math.min(1, cosine + margin),
-      lowestSize: (deviation - valueError) / (level + valueError),
-      highestSize: (deviation + valueError) / Math.max(0, level - valueError),
-    };
-  };
+  lane.kernel.aimJudge(length, count, threshold, valueError, weightsNorm, weightsAngle, sizes.min, sizes.max);
 }
 
 function writeResampling({ ints }: Lane, length: number): void {

@@ -1,4 +1,4 @@
-import { USABLE } from '../../kernel/layout';
+import { RIVALS, USABLE } from '../../kernel/layout';
 import type { Sketches } from '../indexing/sketches';
 import { instantiateKernel, type Kernel } from '../kernel';
 
@@ -33,4 +33,8 @@ export function openLane(sketches: Sketches, number: number): Lane {
     usable: new Int32Array(buffer, scratch + USABLE, (sketches.scratchBytes - USABLE) / 4),
     memory: new DataView(buffer),
   };
+}
+
+export function forgetRivals({ ints }: Lane): void {
+  ints.fill(0, RIVALS / 4, USABLE / 4);
 }

@@ -1,24 +1,31 @@
 import type { Stretch, Timeframe } from '@echoes/core';
 import {
   BLOCK_BYTES,
+  BLOCK_SERIES,
+  CANDIDATE_BYTES,
+  CANDIDATE_COUNT,
+  CANDIDATES,
   SCANNED_STARTS,
-  SURVIVOR_COUNT,
   TESTED_POSITIONS,
   TESTED_STARTS,
 } from '../../kernel/layout';
 import { aimCellTest } from './cell-test';
-import { aimFineTest, SCORE_MARGIN, type Estimate } from './fine-test';
+import { aimFineTest, type Sizes } from './fine-test';
 import type { Lane } from './lane';
 import { cellCount, type Probe } from './probe';
 
 export interface Scan {
   probe: Probe;
   threshold: number;
+  sizes: Sizes;
   rows: Stretch;
   /** A span starts at `earliest` or later in its series, and has `reach` unbroken candles from there. */
   earliest: number;
   reach: number;
 }
+
+/** Taken off a threshold, since a score just under it may round up to it. */
+const SCORE_MARGIN = 1e-8;
 
 /** A scan of enough rows tries each promising cell width on a few, and keeps the one that did least work. */
 const TRIAL_BYTES = 24 * BLOCK_BYTES;
@@ -36,16 +43,24 @@ export function rowsOf(
   return { from: rowAt(fromShare), to: rowAt(toShare) };
 }
 
-/** Reports every span of the rows that scores the threshold or more, and few others. */
-export function scan(lane: Lane, job: Scan, report: (estimate: Estimate) => void): void {
-  const { kernel, scratch, ints } = lane;
+/** Reports every span of the rows that scores the threshold and has no better rival, and few others. */
+export function scan(
+  lane: Lane,
+  job: Scan,
+  report: (series: number, start: number, highestScore: number) => void,
+): void {
+  const { kernel, scratch, ints, memory } = lane;
   const { probe, rows, earliest, reach } = job;
   const threshold = job.threshold - SCORE_MARGIN;
-  const estimate = aimFineTest(lane, probe, threshold);
+  aimFineTest(lane, probe, threshold, job.sizes);
   let row = rows.from;
   const scanTo = (end: number): void => {
     for (; (row = kernel.scan(scratch, row, end, earliest, reach)) < end; row += BLOCK_BYTES) {
-      for (let i = 0; i < ints[SURVIVOR_COUNT / 4]; i++) report(estimate(row, i));
+      const series = memory.getInt32(row + BLOCK_SERIES, true);
+      for (let i = 0; i < ints[CANDIDATE_COUNT / 4]; i++) {
+        const at = scratch + CANDIDATES + i * CANDIDATE_BYTES;
+        report(series, memory.getInt32(at + 8, true), memory.getFloat64(at, true));
+      }
     }
   };
 
@@ -54,7 +69,7 @@ export function scan(lane: Lane, job: Scan, report: (estimate: Estimate) => void
     const cells = cellCount(probe.length, width);
     if (outerCost(width, cells) >= leastCost) break;
     if (!aimCellTest(lane, probe, width, threshold)) continue;
-    ints.fill(0, SCANNED_STARTS / 4, SURVIVOR_COUNT / 4);
+    ints.fill(0, SCANNED_STARTS / 4, CANDIDATE_COUNT / 4);
     scanTo(Math.min(rows.to, row + TRIAL_BYTES));
     const laterCost =
       ints[TESTED_POSITIONS / 4] * phasesCost(cells) + ints[TESTED_STARTS / 4] * fineCost(probe);

@@ -28,16 +28,16 @@ export async function buildIndex(inputs: readonly SeriesInput[], lanes: number):
     gradeVolatility(prices, columns.volatilityGrades.subarray(pricesAt, pricesAt + count));
 
     const closes = columns.c.subarray(pricesAt, pricesAt + count);
+    const timesAt = calendars.place(prices.t);
     const stretches = unbrokenStretches(prices, timeframe);
     for (const block of pegged ? [] : stretches.flatMap((stretch) => cutIntoBlocks(closes, stretch))) {
-      blocks[timeframe].push({ block, series: entries.length, closes });
+      blocks[timeframe].push({ block, series: entries.length, timesAt, closes });
     }
     const rises = Object.fromEntries(
       HORIZONS.map((horizon) => [horizon, countRises(closes, stretches, horizon)]),
     ) as SeriesEntry['rises'];
     const tail = stretches.at(-1);
     const unbrokenTail = tail?.to === count ? count - tail.from : 1;
-    const timesAt = calendars.place(prices.t);
     entries.push({
       symbolId,
       kind,

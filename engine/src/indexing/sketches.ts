@@ -19,6 +19,7 @@ export interface SeriesBlock {
   block: Block;
   /** The series' number in the index. */
   series: number;
+  timesAt: number;
   closes: Float64Array;
 }
 
@@ -60,7 +61,7 @@ export async function writeSketches(
   let slot = 0;
   for (const timeframe of TIMEFRAMES) {
     let row = rows[timeframe].from;
-    for await (const { block, series, closes } of inTurns(spreadEvenly(blocks[timeframe]))) {
+    for await (const { block, series, timesAt, closes } of inTurns(spreadEvenly(blocks[timeframe]))) {
       const { from, count, centre, step } = block;
       staging.set(closes.subarray(from, from + count));
       kernel.toSteps(0, count, centre, step);
@@ -69,6 +70,7 @@ export async function writeSketches(
       table.setInt32(row + layout.BLOCK_FROM, from, true);
       table.setInt32(row + layout.BLOCK_STARTS_TO, block.startsTo, true);
       table.setInt32(row + layout.BLOCK_UNBROKEN_TO, block.unbrokenTo, true);
+      table.setInt32(row + layout.BLOCK_TIMES_AT, timesAt, true);
       table.setFloat32(row + layout.BLOCK_ROUGHNESS, kernel.roughness(0, count), true);
       table.setFloat64(row + layout.BLOCK_CENTRE, centre / step, true);
       kernel.toTotals(0, count);

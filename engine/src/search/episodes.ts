@@ -1,7 +1,7 @@
 import { MAX_MATCHES } from '@echoes/core';
 import { MIN_SCORE, rankEpisodes, type Candidate } from './ranking';
 import type { Span } from './span';
-import type { Part, Sweep } from './sweep';
+import type { Part, Sweeper } from './sweep';
 
 /**
  * Once each share of the archive is swept, the score of the episode of this rank is the next threshold.
@@ -18,7 +18,7 @@ const STAGES = [
 ];
 
 /** How much further from 1 a threshold moves when it is first lowered. Each further time squares this. */
-const FIRST_LOOSENING = 1.2;
+const FIRST_LOOSENING = 1.5;
 const LEAST_DISTANCE = 0.01;
 
 interface Batch {
@@ -31,11 +31,12 @@ interface Batch {
  * Ranks the whole archive exactly. Thresholds are guesses, and are checked: the ranking stands only when no
  * part was swept above the last match's score (or above the floor, if there are too few matches).
  */
-export function findEpisodes(sweep: Sweep, scoreOf: (span: Span) => number): Candidate[] {
+export function findEpisodes(sweeper: Sweeper, scoreOf: (span: Span) => number): Candidate[] {
   const batches: Batch[] = [];
   let kept: Candidate[] = [];
   let cutOff = MIN_SCORE;
   const rankTo = (limit: number): void => {
+    for (const batch of batches) batch.candidates = batch.candidates.filter((one) => sweeper.isUnbeaten(one));
     const all = ([] as Candidate[]).concat(...batches.map(({ candidates }) => candidates));
     kept = rankEpisodes(all, limit, scoreOf);
     cutOff = kept.length === limit ? kept[limit - 1].score : MIN_SCORE;
@@ -43,7 +44,7 @@ export function findEpisodes(sweep: Sweep, scoreOf: (span: Span) => number): Can
 
   for (const { share, rank } of STAGES) {
     const part = { fromShare: batches.at(-1)?.part.toShare ?? 0, toShare: share };
-    batches.push({ part, threshold: cutOff, candidates: sweep(part, cutOff) });
+    batches.push({ part, threshold: cutOff, candidates: sweeper.sweep(part, cutOff) });
     rankTo(rank);
   }
 
@@ -54,7 +55,7 @@ export function findEpisodes(sweep: Sweep, scoreOf: (span: Span) => number): Can
     const lowered = Math.max(cutOff, 1 - Math.max(LEAST_DISTANCE, 1 - highest) * loosening);
     for (const batch of batches.filter(({ threshold }) => threshold > lowered)) {
       batch.threshold = lowered;
-      batch.candidates = sweep(batch.part, lowered);
+      batch.candidates = sweeper.sweep(batch.part, lowered);
     }
     rankTo(MAX_MATCHES);
   }

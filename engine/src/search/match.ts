@@ -7,7 +7,7 @@ import { findEpisodes } from './episodes';
 import { scorerFor, sizeOf, unitPattern } from './score';
 import { locateSource } from './source';
 import { closesOf, shareTime, type Span } from './span';
-import { startSweeping } from './sweep';
+import { startSweeper } from './sweep';
 
 const SIZE_FACTOR = 2;
 
@@ -33,7 +33,7 @@ export function searchWindow(index: OpenIndex, lane: Lane, request: MatchRequest
   const probes = [windowProbe(unitPattern(closesOf(source)))];
   const latestT = earlierOnly ? source.endT : undefined;
   const episodes = findEpisodes(
-    startSweeping(index, lane, { timeframe, series, probes, horizon, latestT, sizes }),
+    startSweeper(index, lane, { timeframe, series, probes, horizon, latestT, sizes }),
     scoreOf,
   );
 

@@ -5,7 +5,7 @@ import { centred, norm, scaled, type Vector } from '../filter/vectors';
 const SCORE_PARTS = 1e9;
 
 /** Returns the exact score against `pattern`: Pearson's r in two float64 passes, capped and rounded. */
-export function scorerFor(pattern: ArrayLike<number>): (values: ArrayLike<number>) => number {
+export function scorerFor(pattern: Float64Array): (values: Float64Array) => number {
   const patternOffsets = offsetsOf(pattern, new Float64Array(pattern.length));
   const patternNorm = Math.sqrt(productOf(patternOffsets, patternOffsets));
   const offsets = new Float64Array(pattern.length);
@@ -19,7 +19,7 @@ export function scorerFor(pattern: ArrayLike<number>): (values: ArrayLike<number
 }
 
 /** The pattern centred and at unit norm. It is centred twice: one pass leaves a mean if the level dwarfs the moves. */
-export function unitPattern(values: ArrayLike<number>): Vector {
+export function unitPattern(values: Float64Array): Vector {
   const pattern = centred(Array.from(offsetsOf(values, new Float64Array(values.length))));
   return scaled(pattern, 1 / norm(pattern));
 }
@@ -32,7 +32,7 @@ export function sizeOf(closes: Float64Array): number {
 }
 
 /** Writes the values' offsets from their mean, in their own unit. */
-function offsetsOf(values: ArrayLike<number>, offsets: Float64Array): Float64Array {
+function offsetsOf(values: Float64Array, offsets: Float64Array): Float64Array {
   const unit = unitOf(values);
   let sum = 0;
   for (let i = 0; i < offsets.length; i++) sum += offsets[i] = values[i] / unit;
@@ -42,9 +42,9 @@ function offsetsOf(values: ArrayLike<number>, offsets: Float64Array): Float64Arr
 }
 
 /** A power of two near the largest value. Dividing by it changes no digit, and keeps squares in float64's range. */
-function unitOf(values: ArrayLike<number>): number {
+function unitOf(values: Float64Array): number {
   let largest = 0;
-  for (let i = 0; i < values.length; i++) largest = Math.max(largest, Math.abs(values[i]));
+  for (let i = 0; i < values.length; i++) if (Math.abs(values[i]) > largest) largest = Math.abs(values[i]);
   return 2 ** Math.min(1023, Math.ceil(Math.log2(largest)));
 }
 

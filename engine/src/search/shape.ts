@@ -5,7 +5,7 @@ import {
   MAX_MATCHES,
   outcomeStats,
   Refusal,
-  resample,
+  interpolateAt,
   SHAPE_POINTS,
   SHAPE_SPANS,
   type ShapeRequest,
@@ -19,15 +19,23 @@ import { findEpisodes } from './episodes';
 import { byRank, MIN_SCORE, type Candidate } from './ranking';
 import { scorerFor, unitPattern } from './score';
 import { closesOf, spanOf, type Span } from './span';
-import { startSweeping } from './sweep';
+import { startSweeper } from './sweep';
 
 const CURRENT_WITHIN_MS = 7 * DAY_MS;
 
 export function searchShape(index: OpenIndex, lane: Lane, { points, mode }: ShapeRequest): ShapeResponse {
   const startedAt = performance.now();
   if (isFlat(points)) throw new Refusal('flat_shape', 'This shape is flat. Draw one that rises or falls.');
-  const score = scorerFor(points);
-  const scoreOf = (span: Span): number => score(resample(closesOf(span), SHAPE_POINTS));
+  const pattern = Float64Array.from(points);
+  const score = scorerFor(pattern);
+  const resampled = new Float64Array(SHAPE_POINTS);
+  const scoreOf = (span: Span): number => {
+    const closes = closesOf(span);
+    for (let i = 0; i < SHAPE_POINTS; i++) {
+      resampled[i] = interpolateAt(closes, (i * (span.length - 1)) / (SHAPE_POINTS - 1));
+    }
+    return score(resampled);
+  };
   const daily = [...index.byTimeframe['1d'].values()];
 
   if (mode === 'today') {
@@ -39,10 +47,10 @@ export function searchShape(index: OpenIndex, lane: Lane, { points, mode }: Shap
 
   const series = daily.filter(({ pegged }) => !pegged);
   const horizon = DEFAULT_HORIZON;
-  const pattern = unitPattern(points);
-  const probes = SHAPE_SPANS.map((length) => shapeProbe(pattern, length));
+  const unit = unitPattern(pattern);
+  const probes = SHAPE_SPANS.map((length) => shapeProbe(unit, length));
   const episodes = findEpisodes(
-    startSweeping(index, lane, { timeframe: '1d', series, probes, horizon }),
+    startSweeper(index, lane, { timeframe: '1d', series, probes, horizon }),
     scoreOf,
   );
   const matches = episodes.map((episode) => describeMatch(episode, horizon));

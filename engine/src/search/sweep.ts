@@ -1,12 +1,11 @@
 import { TREND_CANDLES, type Timeframe } from '@echoes/core';
+import type { Sizes } from '../filter/fine-test';
+import { forgetRivals, type Lane } from '../filter/lane';
 import type { Probe } from '../filter/probe';
-import type { Estimate } from '../filter/fine-test';
-import type { Lane } from '../filter/lane';
 import { rowsOf, scan } from '../filter/scan';
 import type { OpenIndex, Series } from '../indexing/types';
 import { countBefore } from '../series/times';
 import type { Candidate } from './ranking';
-import { Rivals } from './rivals';
 
 /** Which spans may be matches. */
 export interface Criteria {
@@ -17,8 +16,7 @@ export interface Criteria {
   horizon: number;
   /** A span's horizon must end by this time. */
   latestT?: number;
-  /** Limits on deviation ÷ mean. */
-  sizes?: { min: number; max: number };
+  sizes?: Sizes;
 }
 
 /** A part of the archive, in shares of the whole. Each is an even sample. */
@@ -27,49 +25,45 @@ export interface Part {
   toShare: number;
 }
 
-/** Lists every span of a part that scores `threshold` and could be kept, and a few more. */
-export type Sweep = (part: Part, threshold: number) => Candidate[];
+export interface Sweeper {
+  /** Lists every span of a part that scores `threshold` and could be a match, and a few more. */
+  sweep(part: Part, threshold: number): Candidate[];
+  /** False once a sweep has found a better span on the very same times. */
+  isUnbeaten(candidate: Candidate): boolean;
+}
 
-// A thread runs one search at a time.
-const rivals = new Rivals();
-
-export function startSweeping(index: OpenIndex, lane: Lane, criteria: Criteria): Sweep {
-  const { timeframe, probes, horizon, latestT, sizes } = criteria;
-  rivals.clear();
+export function startSweeper(index: OpenIndex, lane: Lane, criteria: Criteria): Sweeper {
+  const { timeframe, probes, horizon, latestT, sizes = { min: 0, max: Infinity } } = criteria;
+  forgetRivals(lane);
   lane.usable.fill(0);
   for (const { number, count, t } of criteria.series) {
     lane.usable[number] = latestT === undefined ? count : countBefore(t, latestT + 1);
   }
 
-  return ({ fromShare, toShare }, threshold) => {
-    const found: Candidate[] = [];
-    const rows = rowsOf(lane, timeframe, fromShare, toShare);
-    for (const probe of rows.from < rows.to ? probes : []) {
-      const { length } = probe;
-      const consider = ({
-        series: number,
-        start,
-        lowestScore,
-        highestScore,
-        lowestSize,
-        highestSize,
-      }: Estimate): void => {
-        if (highestScore < threshold) return;
-        const series = index.series[number];
-        const { t, timesAt } = series;
-        if (highestScore < rivals.scoreToBeat(timesAt + start, length)) return;
-        if (sizes && (highestSize < sizes.min || lowestSize > sizes.max)) return;
-        const surelyEligible = !sizes || (lowestSize >= sizes.min && highestSize <= sizes.max);
-        if (surelyEligible) rivals.record(timesAt + start, length, lowestScore);
-        const endT = t[start + length - 1];
-        found.push({ series, start, length, startT: t[start], endT, score: highestScore, exact: false });
-      };
-      scan(
-        lane,
-        { probe, threshold, rows, earliest: TREND_CANDLES + 1 - length, reach: length + horizon },
-        consider,
-      );
-    }
-    return found;
+  return {
+    sweep({ fromShare, toShare }, threshold) {
+      const found: Candidate[] = [];
+      const rows = rowsOf(lane, timeframe, fromShare, toShare);
+      if (rows.from === rows.to) return found;
+      for (const probe of probes) {
+        const { length } = probe;
+        const job = {
+          probe,
+          threshold,
+          sizes,
+          rows,
+          earliest: TREND_CANDLES + 1 - length,
+          reach: length + horizon,
+        };
+        scan(lane, job, (number, start, score) => {
+          const series = index.series[number];
+          const endT = series.t[start + length - 1];
+          found.push({ series, start, length, startT: series.t[start], endT, score, exact: false });
+        });
+      }
+      return found;
+    },
+    isUnbeaten: ({ series, start, length, score, exact }) =>
+      exact || score >= lane.kernel.scoreToBeat(lane.scratch, series.timesAt + start, length),
   };
 }

@@ -1,0 +1,91 @@
+// Turns the sums of a span that passed the fine test into bounds on its score and size, and lists it at
+// CANDIDATES unless they rule it out.
+import {
+  BLOCK_CENTRE,
+  BLOCK_FROM,
+  BLOCK_TIMES_AT,
+  CANDIDATE_BYTES,
+  CANDIDATES,
+  RIVAL_SLOTS,
+  RIVALS,
+  SURVIVORS,
+} from './layout';
+
+/** Covers the rounding of an exact score to nine decimals, and of a rival's to float32. */
+const SCORE_MARGIN = 1e-7;
+/** Odd, so that the lengths of a shape search never share a slot for the same times. */
+const LENGTH_STRIDE = 1103;
+
+let length = 0;
+let count: f64 = 0;
+let threshold: f64 = 0;
+let valueError: f64 = 0;
+let weightsNorm: f64 = 0;
+let weightsAngle: f64 = 0;
+let leastSize: f64 = 0;
+let mostSize: f64 = 0;
+
+/** Sizes are deviation ÷ mean. */
+export function aimJudge(
+  spanLength: i32,
+  values: f64,
+  leastScore: f64,
+  errorOfValues: f64,
+  normOfWeights: f64,
+  angleOfWeights: f64,
+  minSize: f64,
+  maxSize: f64,
+): void {
+  length = spanLength;
+  count = values;
+  threshold = leastScore;
+  valueError = errorOfValues;
+  weightsNorm = normOfWeights;
+  weightsAngle = angleOfWeights;
+  leastSize = minSize;
+  mostSize = maxSize;
+}
+
+/** Returns how many candidates it listed. */
+export function judge(scratch: usize, row: usize, survivors: i32): i32 {
+  let candidates = 0;
+  for (let at = scratch; at < scratch + 16 * survivors; at += 16) {
+    const sum = <f64>load<i32>(at, SURVIVORS + 4);
+    const spread = sqrt(<f64>load<i32>(at, SURVIVORS + 8) * count - sum * sum);
+    const cosine = spread > 0 ? (<f64>load<i32>(at, SURVIVORS) * sqrt(count)) / (weightsNorm * spread) : 0;
+    // The sine of the most that rounding can have turned the span against the pattern.
+    const turn = min(1, (valueError * count) / spread + weightsAngle);
+    const margin = turn * (sqrt(max(0, 1 - cosine * cosine)) + 2 * turn) + SCORE_MARGIN;
+    const start = load<i32>(row, BLOCK_FROM) + load<i32>(at, SURVIVORS + 12);
+    const timesAt = load<i32>(row, BLOCK_TIMES_AT) + start;
+    const rival = scoreToBeat(scratch, timesAt, length);
+    if (cosine + margin < threshold || cosine + margin < rival) continue;
+
+    const level = load<f64>(row, BLOCK_CENTRE) + sum / count;
+    const lowestSize = max(0, spread / count - valueError) / (level + valueError);
+    const highestSize = (spread / count + valueError) / max(0, level - valueError);
+    if (highestSize < leastSize || lowestSize > mostSize) continue;
+    if (lowestSize >= leastSize && highestSize <= mostSize && cosine - margin > rival) {
+      const slot = rivalSlot(scratch, timesAt, length);
+      store<i32>(slot, timesAt);
+      store<f32>(slot, <f32>(cosine - margin), 4);
+    }
+    const candidate = scratch + CANDIDATE_BYTES * candidates++;
+    store<f64>(candidate, min(1, cosine + margin), CANDIDATES);
+    store<i32>(candidate, start, CANDIDATES + 8);
+  }
+  return candidates;
+}
+
+/**
+ * Spans on the very same candle times are rivals: whatever overlaps one overlaps all, so only the best can be
+ * a match. This is a score that one of them is sure to reach. A clash of slots only forgets it.
+ */
+export function scoreToBeat(scratch: usize, timesAt: i32, spanLength: i32): f64 {
+  const slot = rivalSlot(scratch, timesAt, spanLength);
+  return load<i32>(slot) == timesAt ? load<f32>(slot, 4) : 0;
+}
+
+function rivalSlot(scratch: usize, timesAt: i32, spanLength: i32): usize {
+  return scratch + RIVALS + 8 * ((timesAt + spanLength * LENGTH_STRIDE) & (RIVAL_SLOTS - 1));
+}
