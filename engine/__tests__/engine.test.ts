@@ -1,3 +1,4 @@
+import { once, setMaxListeners } from 'node:events';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { Refusal } from '@echoes/core';
 import { startEngine } from '@echoes/engine';
@@ -29,4 +30,60 @@ test('a refusal keeps its class and code between threads', async () => {
   const error = await engine.match({ ...request, symbolId: 'stock:NONE' }).catch((thrown) => thrown);
   expect(error).toBeInstanceOf(Refusal);
   expect(error.code).toBe('unknown_symbol');
+});
+
+test('searches that run at once do not disturb each other', async () => {
+  const requests = Array.from({ length: 60 }, (_, i) => windowOf(inputs[i % 3], i * 31, 20 + i));
+  const answers = await Promise.all(requests.map((one) => engine.match(one)));
+  expect(answers.map(untimed)).toEqual(requests.map((one) => referenceMatch(reference, one)));
+});
+
+test('an abort drops a waiting search, and lets a begun one finish', async () => {
+  const gone = new AbortController();
+  const searches = Array.from({ length: 3 }, () => engine.match(request, { signal: gone.signal }));
+  gone.abort();
+  const ends = await Promise.allSettled(searches);
+  expect(ends.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'rejected']);
+  await expect(engine.match(request, { signal: gone.signal })).rejects.toMatchObject({ name: 'AbortError' });
+});
+
+test('a full queue refuses at once, and dropped searches make room in it', async () => {
+  const gone = new AbortController();
+  setMaxListeners(0, gone.signal);
+  const flood = Array.from({ length: 300 }, () => engine.match(request, { signal: gone.signal }));
+  const settled = Promise.allSettled(flood);
+  await expect(flood.at(-1)).rejects.toMatchObject({ code: 'busy' });
+  gone.abort();
+  expect((await engine.match(request)).matches).toHaveLength(50);
+  await settled;
+});
+
+test('a crashed thread is replaced', async () => {
+  const started = once(process, 'worker');
+  const own = await startEngine(inputs, { threads: 1 });
+  const [thread] = await started;
+  await thread.terminate();
+  expect(untimed(await own.match(request))).toEqual(referenceMatch(reference, request));
+  await own.close();
+});
+
+test('closing lets accepted searches finish, and frees the index', async () => {
+  const large = seriesOf('stock:LARGE', walk(1, 300_000));
+  const own = await startEngine([inputs[0], large], { threads: 1 });
+  const searches = [own.match(request), own.match(request), own.match(request)];
+  const held = process.memoryUsage().arrayBuffers;
+  await own.close();
+  for (const search of searches) expect((await search).matches).toHaveLength(50);
+  await expect.poll(() => held - process.memoryUsage().arrayBuffers).toBeGreaterThan(large.count * 32);
+});
+
+test('an empty archive has no matches', async () => {
+  const own = await startEngine([], { threads: 1 });
+  const points = walk(1, 64);
+  for (const mode of ['today', 'history']) expect((await own.shape({ points, mode })).matches).toEqual([]);
+  await own.close();
+});
+
+test('a series of another length than was listed stops the start', async () => {
+  await expect(startEngine([{ ...inputs[0], count: 5 }], { threads: 1 })).rejects.toThrow('stock:A has 3000');
 });

@@ -1,14 +1,12 @@
+import { expect } from 'vitest';
 import { DAY_MS } from '@echoes/core';
-
-/** Mulberry32: numbers in [0, 1) that the seed fixes. */
-export function seededRandom(seed) {
-  return () => {
-    seed = (seed + 0x6d2b79f5) | 0;
-    let bits = Math.imul(seed ^ (seed >>> 15), seed | 1);
-    bits ^= bits + Math.imul(bits ^ (bits >>> 7), bits | 61);
-    return ((bits ^ (bits >>> 14)) >>> 0) / 2 ** 32;
-  };
-}
+import { seededRandom } from '../../testing/random';
+import { loadReference, referenceMatch, referenceShape, untimed } from '../../testing/reference';
+import { openLane } from '../src/filter/lane';
+import { buildIndex } from '../src/indexing/build';
+import { openIndex } from '../src/indexing/open';
+import { searchWindow } from '../src/search/match';
+import { searchShape } from '../src/search/shape';
 
 export function walk(seed, count, price = 100, step = 0.04) {
   const random = seededRandom(seed);
@@ -34,4 +32,52 @@ export function seriesOf(symbolId, closes, { from = 0, t = undefined, ...overrid
 
 export function windowOf({ symbolId, timeframe, columns: { t } }, start, length, rest = {}) {
   return { symbolId, timeframe, startT: t[start], endT: t[start + length - 1], length, horizon: 20, ...rest };
+}
+
+/** Searches on this thread. `match` and `shape` also hold each answer to the reference's, field by field. */
+export async function searcherOf(inputs) {
+  const shared = await buildIndex(inputs, 1);
+  const index = openIndex(shared);
+  const lane = openLane(shared.sketches, 0);
+  const reference = await loadReference(inputs);
+  const checked = (answer, expected) => {
+    expect(untimed(answer)).toEqual(expected);
+    return answer;
+  };
+  const unchecked = {
+    match: (request) => searchWindow(index, lane, request),
+    shape: (request) => searchShape(index, lane, request),
+  };
+  return {
+    index,
+    lane,
+    unchecked,
+    match: (request) => checked(unchecked.match(request), referenceMatch(reference, request)),
+    shape: (request) => checked(unchecked.shape(request), referenceShape(reference, request)),
+  };
+}
+
+/** Closes that try the bounds: calm or wild, smooth or noisy, with spikes, jumps, ticks and flat runs. */
+export function awkwardCloses(seed, count) {
+  const random = seededRandom(seed);
+  const pick = (...options) => options[Math.floor(random() * options.length)];
+  const closes = [];
+  let price = pick(1e-9, 0.003, 100, 1e7);
+  while (closes.length < count) {
+    const step = pick(1e-6, 0.001, 0.03, 0.03, 0.03, 0.2);
+    const drift = step * pick(0, 0, 0.3, -0.3, 2);
+    const noise = step * pick(0, 0, 0, 4);
+    const hold = pick(1, 1, 1, 1, 2, 3, 4, 8);
+    for (let left = 30 + random() * 300; left > 0; left--) {
+      if (closes.length % hold === 0) price *= Math.exp(step * (random() - 0.5) + Math.min(0.02, drift));
+      closes.push(price * (1 + noise * (random() - 0.5)) * (random() < 0.002 ? 2.2 : 1));
+    }
+    if (random() < 0.1) closes.push(...Array(pick(8, 9, 10, 30)).fill(price));
+    price *= pick(1, 1, 1, 1, 1, 1, 0.48, 4.6, 27, 0.01);
+  }
+  return closes.slice(0, count);
+}
+
+export function expectRefusal(search, code) {
+  expect(search).toThrow(expect.objectContaining({ code }));
 }

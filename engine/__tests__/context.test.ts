@@ -1,0 +1,52 @@
+import { expect, test } from 'vitest';
+import { trendAt } from '../src/series/trend';
+import { gradeVolatility, VOLATILITY_BY_GRADE } from '../src/series/volatility';
+
+test.each([
+  [1.00051, 'up'],
+  [1.00049, 'flat'],
+  [0.99951, 'flat'],
+  [0.99949, 'down'],
+])('prices that grow by %d a candle trend %s', (growth, trend) => {
+  expect(
+    trendAt(
+      Float64Array.from({ length: 51 }, (_, i) => growth ** i),
+      50,
+    ),
+  ).toBe(trend);
+});
+
+function labelsOf(rangeAt, closeAt) {
+  const c = Float64Array.from({ length: 114 }, (_, i) => closeAt(i));
+  const grades = new Uint8Array(c.length);
+  gradeVolatility({ t: c, c, l: c, h: c.map((close, i) => close + rangeAt(i)) }, grades);
+  return Array.from(grades.subarray(14), (grade) => VOLATILITY_BY_GRADE[grade]);
+}
+
+test('volatility is low below the 33rd percentile and high above the 66th', () => {
+  const thirds = [...Array(33).fill('low'), ...Array(33).fill('normal'), ...Array(34).fill('high')];
+  expect(
+    labelsOf(
+      (i) => i,
+      () => 100,
+    ),
+  ).toEqual(thirds);
+});
+
+test('volatility is a share of the close, so a steady range calms as the price rises', () => {
+  expect(
+    labelsOf(
+      () => 5,
+      (i) => 100 + i,
+    ).at(-1),
+  ).toBe('low');
+});
+
+test('volatility that never changes is normal', () => {
+  expect(
+    labelsOf(
+      () => 2,
+      () => 100,
+    ),
+  ).toEqual(Array(100).fill('normal'));
+});

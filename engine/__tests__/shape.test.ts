@@ -1,0 +1,61 @@
+import { expect, test } from 'vitest';
+import { resample, SHAPE_MODES } from '@echoes/core';
+import { seededRandom } from '../../testing/random';
+import { awkwardCloses, expectRefusal, searcherOf, seriesOf, walk } from './fixtures';
+
+const pointsOf = (height) => Array.from({ length: 64 }, (_, i) => height(i));
+const V = pointsOf((i) => Math.abs(i - 25));
+const SHAPES = {
+  V,
+  line: pointsOf((i) => -i),
+  waves: pointsOf((i) => Math.cos(i / 5)),
+  walk: walk(5, 64),
+  scribble: pointsOf(seededRandom(6)),
+};
+
+const archive = await searcherOf([
+  ...[0, 1, 2].map((i) => seriesOf(`stock:A${i}`, awkwardCloses(i, 2000))),
+  ...[3, 4, 5].map((i) => seriesOf(`crypto:C${i}`, walk(i, 2000))),
+  ...Array.from({ length: 90 }, (_, i) => seriesOf(`stock:N${i}`, walk(i, 15 + i), { from: 1985 - i })),
+]);
+
+test.each(SHAPE_MODES.flatMap((mode) => Object.keys(SHAPES).map((name) => [mode, name])))(
+  '%s equals the reference for a %s',
+  (mode, name) => {
+    const { matches } = archive.shape({ points: SHAPES[name], mode });
+    expect(matches.length > 0).toBe(name !== 'scribble');
+  },
+);
+
+test.each(SHAPE_MODES)('%s takes a shape at any scale, but not upside down or flat', (mode) => {
+  const idsOf = (points) => archive.unchecked.shape({ points, mode }).matches.map(({ id }) => id);
+  for (const factor of [1e-300, 1e306]) expect(idsOf(V.map((y) => y * factor))).toEqual(idsOf(V));
+  expect(idsOf(V.map((y) => -y))).not.toContain(idsOf(V)[0]);
+  expectRefusal(() => idsOf(pointsOf(() => 0.1)), 'flat_shape');
+});
+
+test('Today covers the current, catalogued, unpegged symbols by their best unbroken span', async () => {
+  const traced = (length) => resample(V, length).map((y) => 100 + y);
+  const closes = [...walk(1, 140), ...traced(60)];
+  const searcher = await searcherOf([
+    seriesOf('crypto:NOW', closes),
+    seriesOf('crypto:WEEK', closes, { from: -7 }),
+    seriesOf('crypto:OLD', closes, { from: -8 }),
+    seriesOf('crypto:PEG', closes, { pegged: true }),
+    seriesOf(
+      'crypto:AHEAD',
+      walk(2, 200, 100, 0.001).map((close, i) => close + (i % 2)),
+      { from: 50 },
+    ),
+    seriesOf('stock:UNLISTED', closes, { catalogued: false }),
+    seriesOf('stock:JUMPED', closes.with(199, 1000)),
+    seriesOf('stock:YOUNG', traced(30), { from: 170 }),
+  ]);
+  const { matches } = searcher.shape({ points: V, mode: 'today' });
+  expect(matches.map(({ ticker, length }) => `${ticker} ${length}`)).toEqual([
+    'NOW 60',
+    'WEEK 60',
+    'YOUNG 30',
+  ]);
+  expect(matches[2]).toMatchObject({ forwardReturnPct: null, trend: null });
+});
