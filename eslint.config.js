@@ -33,7 +33,7 @@ export default defineConfig(
   { languageOptions: { globals: globals.node } },
   {
     files: ['{core,engine,server}/src/**/*.ts', '{scripts,bench}/**/*.ts', 'mobile/**/*.{ts,tsx}'],
-    ignores: TESTS,
+    ignores: [...TESTS, 'bench/kernel/**'],
     extends: [tseslint.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: {

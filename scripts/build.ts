@@ -34,7 +34,7 @@ async function bundleServer(folder: string): Promise<void> {
     format: 'esm',
     external: Object.keys(manifest.dependencies),
   });
-  await compileKernel(resolve(folder, 'kernel.wasm'));
+  await compileKernel('engine/kernel/index.ts', resolve(folder, 'kernel.wasm'));
   cpSync('server/assets', resolve(folder, 'assets'), { recursive: true });
 }
 

@@ -207,13 +207,20 @@ function mostlyWithin(a: Scored, b: Scored): boolean {
   return within > (a.end - a.start + 1) / 2;
 }
 
+/** Best first. It sorts a hundredth of the scale at a time, since a ranking seldom reads far. */
+function* inOrder(scored: Scored[]): Generator<Scored> {
+  for (let band = 100; band >= 59; band--) {
+    yield* scored.filter(({ r }) => Math.floor(r * 100) === band).sort(bestFirst);
+  }
+}
+
 function summarise(
   scored: Scored[],
   searched: readonly ReferenceSeries[],
   horizon: number,
 ): Omit<MatchResponse, 'source'> {
   const kept: Scored[] = [];
-  for (const span of scored.sort(bestFirst)) {
+  for (const span of inOrder(scored)) {
     if (!kept.some((other) => mostlyWithin(span, other) || mostlyWithin(other, span))) kept.push(span);
     if (kept.length === 50) break;
   }
