@@ -48,13 +48,13 @@ describe('on the starter archive', () => {
       answer(candlesResponseSchema, 'GET', `/candles?symbolId=stock:NDX&timeframe=1d${range}`);
     const whole = await get('');
     expect(whole.candles).toHaveLength(whole.symbol.coverage['1d'].count);
-    let page = await get('&limit=2500');
+    let page = await get('&limit=900');
     const pages = [page.candles];
     while (page.firstIndex > 0) {
-      page = await get(`&limit=2500&to=${page.candles[0].t - 1}`);
+      page = await get(`&limit=900&to=${page.candles[0].t - 1}`);
       pages.unshift(page.candles);
     }
-    expect(pages).toHaveLength(3);
+    expect(pages).toHaveLength(8);
     expect(pages.flat()).toEqual(whole.candles);
   });
 

@@ -15,6 +15,7 @@ import type { SearchOptions } from '@echoes/engine';
 import type { FastifyReply } from 'fastify';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import type { Market } from '../../market/market';
+import { CANDLES_PER_TURN, takeTurn, streamCandles } from '../turns';
 
 /** Runs a search that is dropped if its client hangs up first. */
 async function whileConnected<T>(
@@ -36,6 +37,7 @@ async function whileConnected<T>(
 export const marketRoutes: FastifyPluginCallbackZod<{ market: Market }> = (api, { market }, done) => {
   // These answers hold thousands of numbers that the types already vouch for, so zod does not check them again.
   api.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  api.addHook('preSerialization', takeTurn);
 
   api.get(
     '/symbols',
@@ -58,7 +60,11 @@ export const marketRoutes: FastifyPluginCallbackZod<{ market: Market }> = (api, 
         response: { 200: candlesResponseSchema },
       },
     },
-    ({ query }) => market.candles(query),
+    async ({ query }, reply) => {
+      const answer = await market.candles(query);
+      if (answer.candles.length <= CANDLES_PER_TURN) return answer;
+      return (reply as FastifyReply).type('application/json; charset=utf-8').send(streamCandles(answer));
+    },
   );
 
   api.get(
