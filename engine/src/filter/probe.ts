@@ -34,7 +34,7 @@ export function probeOf(
 ): Probe {
   const widths: number[] = [];
   const widest = Math.min(WIDEST_CELL, Math.round(0.7 * Math.sqrt(length)));
-  for (let width = widest; width >= 1; width = Math.floor(0.75 * width)) widths.push(width);
+  for (let width = widest; width >= 1; width = Math.floor(0.8 * width)) widths.push(width);
   const views: CellView[] = [];
   const viewAt = (width: number): CellView => (views[width] ??= makeView(width));
   return { length, pattern, resampled, widths, width: widths[1], viewAt };
