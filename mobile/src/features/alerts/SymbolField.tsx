@@ -13,7 +13,7 @@ import { SIZE, SPACE } from '@/constants/tokens';
 import { useSymbolSearch } from '@/hooks/queries/symbols';
 
 /** Few enough to leave the rest of the form in reach. */
-const SUGGESTIONS = 4;
+const SYMBOLS_OFFERED = 4;
 
 interface SymbolFieldProps {
   symbol: MarketSymbol | null;
@@ -45,7 +45,7 @@ export function SymbolField({ symbol, onChange }: SymbolFieldProps): ReactElemen
           symbols.length === 0 ? (
             <Label tone="softInk">{t('market.none')}</Label>
           ) : (
-            <SymbolRows symbols={symbols.slice(0, SUGGESTIONS)} onPick={onChange} />
+            <SymbolRows symbols={symbols.slice(0, SYMBOLS_OFFERED)} onPick={onChange} />
           )
         }
       </Awaited>
