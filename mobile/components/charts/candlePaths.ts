@@ -40,7 +40,7 @@ export interface CandlePaths {
 /** Bodies overhang their wicks equally on both sides, and keep a gap while there is room for one. */
 function markWidths({ pitch, density }: CandleRow): { wick: number; overhang: number } {
   'worklet';
-  const wick = Math.max(1, Math.floor(density * (pitch < 3 ? 0.7 : 1)));
+  const wick = Math.max(1, Math.min(Math.floor(density), Math.round(0.6 * pitch * density)));
   return { wick, overhang: Math.max(0, Math.floor((pitch * density * 0.8 - wick) / 2)) };
 }
 

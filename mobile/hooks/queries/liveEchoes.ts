@@ -16,7 +16,11 @@ export function useLiveEchoes(window: PatternWindow | null): UseQueryResult<Matc
   return useQuery(window ? matchesQuery(window) : { queryKey: ['noWindow'], queryFn: skipToken });
 }
 
-/** Settles once Matches has its answer in the cache, which is at once when the background search has it. */
+export function hasEchoes(window: PatternWindow): boolean {
+  return queryCache.getQueryState(matchesQuery(window).queryKey)?.status === 'success';
+}
+
+/** Settles once Matches has its answer in the cache. It joins a background search that is under way. */
 export function useFindEchoes(): UseMutationResult<MatchResponse, Error, PatternWindow> {
   return useMutation({
     mutationFn: (window: PatternWindow) => queryCache.fetchQuery(matchesQuery(window)),

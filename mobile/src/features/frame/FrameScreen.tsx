@@ -2,9 +2,8 @@ import { candlesNeeded, HORIZONS, tickerOf, TIMEFRAMES, WINDOW_LENGTH, type Hori
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PillSwitch } from '@/components/form/PillSwitch';
-import { ToggleChip } from '@/components/form/ToggleChip';
 import { Awaited } from '@/components/screens/Awaited';
 import { Page } from '@/components/screens/Page';
 import { Bones } from '@/components/ui/Bones';
@@ -13,6 +12,7 @@ import type { StackRoutes } from '@/constants/routes';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useCandleIndex, useSeries } from '@/hooks/queries/candles';
 import { useGate } from '@/hooks/useGate';
+import { useTextScale } from '@/hooks/useTextScale';
 import { formatCandleDate } from '@/lib/format';
 import { failureCode, isTransient } from '@/services/api/failure';
 import { useAccess } from '@/services/billing/subscription';
@@ -22,6 +22,7 @@ import { frameParamsSchema, type Placement } from './params';
 import { Workbench, type WorkbenchProps } from './Workbench';
 
 const FEWEST_CANDLES = candlesNeeded(WINDOW_LENGTH.min, HORIZONS[0]);
+const ROOM_FOR_PRICE = 350;
 
 function Skeleton(): ReactElement {
   return (
@@ -79,6 +80,8 @@ export function FrameScreen({
   );
   const onHorizon = useCallback((value: Horizon) => navigation.setParams({ horizon: value }), [navigation]);
 
+  // The date that prices run through matters more, and the chart has the last price too.
+  const roomy = useWindowDimensions().width / useTextScale() >= ROOM_FOR_PRICE;
   const ticker = symbol?.ticker ?? tickerOf(symbolId);
   const newest = series?.candles[series.candles.length - 1];
   return (
@@ -86,8 +89,13 @@ export function FrameScreen({
       fixed
       broad
       title={symbol && symbol.name !== ticker ? `${ticker} · ${symbol.name}` : ticker || t('frame.title')}
-      subtitle={newest && t('frame.through', { date: formatCandleDate(newest.t, timeframe) })}
-      aside={series && <LastPrice candles={series.candles} />}
+      subtitle={
+        newest &&
+        t(timeframe === '1w' ? 'frame.throughWeek' : 'frame.through', {
+          date: formatCandleDate(newest.t, timeframe),
+        })
+      }
+      aside={series && roomy && <LastPrice candles={series.candles} />}
     >
       <View style={styles.switches}>
         <PillSwitch
@@ -99,7 +107,6 @@ export function FrameScreen({
           }
           style={styles.timeframes}
         />
-        <ToggleChip label={t('frame.log')} on={log} onPress={() => setLog(!log)} />
       </View>
       {failureCode(query.error) === 'no_prices' ? (
         <Vacancy
@@ -126,6 +133,7 @@ export function FrameScreen({
               placement={{ endT, length }}
               horizon={horizon}
               log={log}
+              onLog={setLog}
               onPlace={onPlace}
               onHorizon={onHorizon}
             />
@@ -137,14 +145,7 @@ export function FrameScreen({
 }
 
 const styles = StyleSheet.create({
-  switches: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACE.sm,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
-  },
-  timeframes: { flexGrow: 1, maxWidth: SIZE.sheet },
+  switches: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  timeframes: { maxWidth: SIZE.sheet },
   skeleton: { flex: 1, overflow: 'hidden', paddingHorizontal: SPACE.md },
 });

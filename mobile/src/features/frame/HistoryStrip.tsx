@@ -1,5 +1,5 @@
 import type { OverviewResponse } from '@echoes/core';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -13,9 +13,9 @@ import { useOverview, type Series } from '@/hooks/queries/candles';
 import { themedStyles, usePalette } from '@/hooks/usePalette';
 import { formatDateRange } from '@/lib/format';
 import { adjustable } from './chart/adjustable';
-import { DESKTOP_STYLES } from './chart/desktop';
-import { endingAt, lengthOf, within } from './chart/geometry';
-import { leapTo, type Chart } from './chart/useChart';
+import { BROWSER_STYLES, useClaimedSwipes } from './chart/browser';
+import { endingAt, lengthOf, sideBeyondView, within, xToPosition } from './chart/geometry';
+import { leapTo, viewOf, type Chart } from './chart/useChart';
 import { useRestingWindow } from './chart/useRestingWindow';
 import { historyMarks } from './historyMarks';
 
@@ -79,13 +79,24 @@ export const HistoryStrip = memo(function HistoryStrip({ chart, series }: Histor
   const { timeframe } = series;
   const points = useOverview(series).data?.points;
   const [width, setWidth] = useState(0);
-  const { framed, count } = chart;
+  const { framed, right, pitch, width: plotWidth, count } = chart;
   const window = useRestingWindow(chart);
+  const surface = useRef<View>(null);
+  useClaimedSwipes(surface);
   const markerWidth = Math.max(NARROWEST_MARKER, ((window?.length ?? 0) / count) * width);
   const place = useAnimatedStyle(() => {
     const { start, end } = framed.get();
     const middle = ((start + end + 1) / 2 / count) * width;
     return { transform: [{ translateX: within(middle - markerWidth / 2, 0, width - markerWidth) }] };
+  });
+  // Where a pan has taken the view, once that is away from the window.
+  const viewPlace = useAnimatedStyle(() => {
+    const view = viewOf({ right, pitch, width: plotWidth });
+    const middle = (xToPosition(view, view.width / 2) / count) * width;
+    return {
+      opacity: sideBeyondView(view, framed.get()) ? 1 : 0,
+      transform: [{ translateX: Math.round(middle) }],
+    };
   });
   const scrub = useMemo(
     () =>
@@ -107,11 +118,13 @@ export const HistoryStrip = memo(function HistoryStrip({ chart, series }: Histor
         {...adjustable(t('frame.history'), { now: window?.end ?? 0, max: count - 1, text }, (steps) =>
           scheduleOnUI(stepThroughHistory, chart, steps),
         )}
+        ref={surface}
         collapsable={false}
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
         style={styles.strip}
       >
         {points && width > 0 && <Outline points={points} width={width} />}
+        <Animated.View style={[styles.view, viewPlace]} />
         <Animated.View style={[styles.marker, { width: markerWidth }, place]} />
       </View>
     </GestureDetector>
@@ -122,18 +135,25 @@ const useStyles = themedStyles((palette) =>
   StyleSheet.create({
     strip: {
       height: Math.max(SIZE.touch, LINE_HEIGHT + TYPE.caption.lineHeight + SPACE.xs),
-      marginHorizontal: SPACE.lg,
-      ...DESKTOP_STYLES.handle,
+      flex: 1,
+      ...BROWSER_STYLES.handle,
     },
     outline: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
     mark: { position: 'absolute', top: LINE_HEIGHT + SPACE.hair, textAlign: 'center' },
+    view: {
+      position: 'absolute',
+      width: SPACE.hair,
+      height: LINE_HEIGHT,
+      backgroundColor: palette.ink,
+      ...BROWSER_STYLES.moving,
+    },
     marker: {
       height: LINE_HEIGHT,
       borderRadius: RADIUS.small / 2,
       borderWidth: 2,
       borderColor: palette.accent,
       backgroundColor: palette.accentWash,
-      ...DESKTOP_STYLES.moving,
+      ...BROWSER_STYLES.moving,
     },
   }),
 );

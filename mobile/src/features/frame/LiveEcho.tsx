@@ -5,20 +5,25 @@ import { StyleSheet, View } from 'react-native';
 import { Glyph } from '@/components/ui/Glyph';
 import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
-import { SIZE, SPACE, TYPE } from '@/constants/tokens';
+import { SIZE, SPACE } from '@/constants/tokens';
 import { useLiveEchoes } from '@/hooks/queries/liveEchoes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useTextScale } from '@/hooks/useTextScale';
 import { formatDateRange, formatSimilarity } from '@/lib/format';
+import { useLineHeight } from './chart/useLineHeight';
 
 /** The best echo of the window at rest. A search that fails here says nothing, as nobody asked for it. */
 export const LiveEcho = memo(function LiveEcho({ search }: { search: PatternWindow | null }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { data, isLoading } = useLiveEchoes(search);
+  const large = useTextScale() > 1.2;
+  // Every state is as tall as the next, or the chart above would resize as the window moves.
+  const line = [styles.line, { minHeight: Math.max(SIZE.touch, 2 * useLineHeight('caption')) }];
   const best = data?.matches[0];
   if (!search || !best)
     return (
-      <View style={styles.line}>
+      <View style={line}>
         <Label variant="caption" tone="softInk" numberOfLines={2} style={styles.waiting}>
           {t(`frame.live.${data ? 'none' : isLoading ? 'searching' : 'idle'}`)}
         </Label>
@@ -30,31 +35,29 @@ export const LiveEcho = memo(function LiveEcho({ search }: { search: PatternWind
     <Tappable
       aria-label={t('frame.live.open', { ticker: best.ticker, dates, similarity })}
       onPress={() => navigation.navigate('Echo', search)}
-      style={styles.line}
+      style={line}
     >
       <View style={styles.words}>
-        <Label variant="caption" tone="softInk" numberOfLines={1}>
+        <Label variant="caption" tone="softInk">
           {`${t('frame.live.best')} · `}
           <Label variant="caption" tone="echoInk" strong>
-            {best.ticker}
+            {large ? `${best.ticker} ${similarity}` : best.ticker}
           </Label>
         </Label>
-        <Label variant="caption" numberOfLines={1}>
-          {dates}
-        </Label>
+        <Label variant="caption">{dates}</Label>
       </View>
-      <Label variant="heading" tone="echoInk" figures>
-        {similarity}
-      </Label>
+      {!large && (
+        <Label variant="heading" tone="echoInk" figures>
+          {similarity}
+        </Label>
+      )}
       <Glyph name="chevron-right" size={12} tone="softInk" />
     </Tappable>
   );
 });
 
 const styles = StyleSheet.create({
-  // Every state is as tall as the next, or the chart above would resize as the window moves.
   line: {
-    minHeight: Math.max(SIZE.touch, 2 * TYPE.caption.lineHeight),
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,

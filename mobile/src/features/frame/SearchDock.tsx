@@ -7,7 +7,7 @@ import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/tokens';
 import { retryCandles, type Series } from '@/hooks/queries/candles';
-import { useFindEchoes } from '@/hooks/queries/liveEchoes';
+import { hasEchoes, useFindEchoes } from '@/hooks/queries/liveEchoes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSettled } from '@/hooks/useSettled';
@@ -74,7 +74,11 @@ export const SearchDock = memo(function SearchDock({
   const find = (): void => {
     if (!still) return;
     remember(still);
-    mutate(still, { onSuccess: () => navigation.isFocused() && navigation.navigate('Matches', still) });
+    const open = (): void => {
+      if (navigation.isFocused()) navigation.navigate('Matches', still);
+    };
+    if (hasEchoes(still)) open();
+    else mutate(still, { onSuccess: open });
   };
 
   const needed = candlesNeeded(window?.length ?? 0, horizon);

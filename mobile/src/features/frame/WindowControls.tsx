@@ -7,18 +7,21 @@ import { PillSwitch } from '@/components/form/PillSwitch';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Label } from '@/components/ui/Label';
-import { RADIUS, SPACE } from '@/constants/tokens';
+import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import type { Series } from '@/hooks/queries/candles';
 import { themedStyles } from '@/hooks/usePalette';
 import { formatDateRange } from '@/lib/format';
 import { wordMove } from './chart/CandleReadout';
-import { DESKTOP_STYLES } from './chart/desktop';
+import { BROWSER_STYLES } from './chart/browser';
 import { endingAt, lengthOf } from './chart/geometry';
 import { leapTo, nudge, type Chart } from './chart/useChart';
 import { useMirror } from './chart/live/useMirror';
 import { LiveLabel } from './chart/live/LiveLabel';
 import { useLineHeight } from './chart/useLineHeight';
 import { DateJumpSheet } from './DateJumpSheet';
+
+/** The width of "28 May 2008 – 28 Mar 2009", in heights of its line. */
+const LONGEST_DATES = 9.6;
 
 type Step = 'earlier' | 'later' | 'shorter' | 'longer';
 
@@ -64,33 +67,46 @@ function StepButton({ chart, step }: { chart: Chart; step: Step }): ReactElement
   );
 }
 
-/** Its height is fixed, or the chart would resize under the finger as the dates grew longer. */
-function WindowSpan({
-  chart: { columns, framed },
-  timeframe,
-}: {
-  chart: Chart;
-  timeframe: Timeframe;
-}): ReactElement {
-  const { t } = useTranslation();
-  const height = useLineHeight('body') + useLineHeight('caption');
-  const ends = (name: 't' | 'c') => (): number[] => {
+function readEnds({ columns, framed }: Chart, name: 't' | 'c'): () => number[] {
+  return () => {
     'worklet';
     const { start, end } = framed.get();
     return [columns.get()[name][start], columns.get()[name][end]];
   };
+}
+
+/** The heights here are fixed, or the chart would resize under the finger as the text changed. */
+function WindowDates({
+  chart,
+  timeframe,
+  lines,
+}: {
+  chart: Chart;
+  timeframe: Timeframe;
+  lines: number;
+}): ReactElement {
+  const { t } = useTranslation();
   return (
-    <View style={[plain.live, { height }]}>
+    <View style={[plain.live, { height: lines * useLineHeight('body') }]}>
       <LiveLabel
         strong
         figures
-        numberOfLines={1}
-        read={ends('t')}
+        style={plain.centred}
+        read={readEnds(chart, 't')}
         word={([from, to]) => ({
-          text: Number.isNaN(from + to) ? t('common.loading') : formatDateRange(from, to, timeframe),
+          text: Number.isNaN(from + to)
+            ? t('common.loading')
+            : formatDateRange(from, to, timeframe).replace('– ', lines > 1 ? '–\n' : '– '),
         })}
       />
-      <LiveLabel variant="caption" strong figures read={ends('c')} word={wordMove} />
+    </View>
+  );
+}
+
+function WindowMove({ chart }: { chart: Chart }): ReactElement {
+  return (
+    <View style={[plain.live, { height: useLineHeight('caption') }]}>
+      <LiveLabel variant="caption" strong figures read={readEnds(chart, 'c')} word={wordMove} />
     </View>
   );
 }
@@ -99,7 +115,7 @@ function WindowLength({ chart: { framed } }: { chart: Chart }): ReactElement {
   const { t } = useTranslation();
   const height = useLineHeight('body');
   return (
-    <View style={[plain.live, { height, minWidth: 4.1 * height }]}>
+    <View style={[plain.live, plain.fill, { height, minWidth: 4.1 * height }]}>
       <LiveLabel
         strong
         figures
@@ -117,6 +133,7 @@ function WindowLength({ chart: { framed } }: { chart: Chart }): ReactElement {
 interface WindowControlsProps {
   chart: Chart;
   series: Series;
+  width: number;
   horizon: Horizon;
   onHorizon: (horizon: Horizon) => void;
 }
@@ -124,17 +141,27 @@ interface WindowControlsProps {
 export const WindowControls = memo(function WindowControls({
   chart,
   series,
+  width,
   horizon,
   onHorizon,
 }: WindowControlsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [jumping, setJumping] = useState(false);
+  const datesWidth = LONGEST_DATES * useLineHeight('body');
+  const inline = datesWidth <= width - SPACE.md - 3 * SIZE.touch;
+  const dates = (
+    <WindowDates chart={chart} timeframe={series.timeframe} lines={datesWidth <= width - SPACE.xl ? 1 : 2} />
+  );
   return (
     <View style={styles.controls}>
+      {!inline && dates}
       <View style={styles.dates}>
         <StepButton chart={chart} step="earlier" />
-        <WindowSpan chart={chart} timeframe={series.timeframe} />
+        <View style={plain.fill}>
+          {inline && dates}
+          <WindowMove chart={chart} />
+        </View>
         <StepButton chart={chart} step="later" />
         <GlyphButton
           glyph="calendar"
@@ -180,7 +207,11 @@ export const WindowControls = memo(function WindowControls({
   );
 });
 
-const plain = StyleSheet.create({ live: { flex: 1, alignItems: 'center', ...DESKTOP_STYLES.sealed } });
+const plain = StyleSheet.create({
+  live: { alignItems: 'center', justifyContent: 'center', ...BROWSER_STYLES.sealed },
+  fill: { flex: 1 },
+  centred: { textAlign: 'center' },
+});
 
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({

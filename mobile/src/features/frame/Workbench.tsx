@@ -1,13 +1,16 @@
 import type { Horizon } from '@echoes/core';
 import { memo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { emptyColumns, writeCandles } from '@/components/charts/candlePaths';
+import { ToggleChip } from '@/components/form/ToggleChip';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import type { Series } from '@/hooks/queries/candles';
 import { useIsWide } from '@/hooks/useIsWide';
 import { themedStyles } from '@/hooks/usePalette';
+import { useTextScale } from '@/hooks/useTextScale';
 import { postponeCacheWrite } from '@/services/queryCache';
 import { FrameChart } from './chart/FrameChart';
 import { endingAt } from './chart/geometry';
@@ -18,7 +21,9 @@ import { SearchDock, type SearchDockProps } from './SearchDock';
 import { useLoadedCandles } from './useLoadedCandles';
 import { WindowControls } from './WindowControls';
 
-const SIDE_WIDTH = 340;
+const SIDE_WIDTH = 370;
+/** On a screen shorter than this at standard text size, a pinned dock would leave the chart no room. */
+const ROOM_FOR_DOCK = 500;
 
 /** Pages arrive mid-pan, so they are loaded down here, where their arrival renders next to nothing. */
 function Supplied({ candlesError, ...dock }: SearchDockProps): ReactElement {
@@ -35,15 +40,19 @@ export interface WorkbenchProps {
   length: number;
   horizon: Horizon;
   log: boolean;
+  onLog: (log: boolean) => void;
   onPlace: (placement: Placement) => void;
   onHorizon: (horizon: Horizon) => void;
 }
 
 /** The chart and all that works on it. No gesture renders it. */
 export const Workbench = memo(function Workbench(props: WorkbenchProps): ReactElement {
-  const { series, seriesError, end, length, horizon, log, onPlace, onHorizon } = props;
+  const { series, seriesError, end, length, horizon, log, onLog, onPlace, onHorizon } = props;
+  const { t } = useTranslation();
   const styles = useStyles();
   const wide = useIsWide();
+  const screen = useWindowDimensions();
+  const pinned = screen.height / useTextScale() >= ROOM_FOR_DOCK;
   const chart = useChart(() => ({
     columns: writeCandles(emptyColumns(series.count), series.candles, series.firstIndex),
     framed: endingAt(end, length, series.count),
@@ -54,26 +63,39 @@ export const Workbench = memo(function Workbench(props: WorkbenchProps): ReactEl
     () => scheduleOnRN(postponeCacheWrite),
   );
 
-  const controls = <WindowControls chart={chart} series={series} horizon={horizon} onHorizon={onHorizon} />;
+  const controls = (
+    <WindowControls {...{ chart, series, horizon, onHorizon }} width={wide ? SIDE_WIDTH : screen.width} />
+  );
+  const dock = <Supplied {...{ chart, series, horizon, onPlace }} candlesError={seriesError} />;
   return (
     <View style={[styles.fill, wide && styles.wide]}>
-      <ScrollView style={styles.fill} contentContainerStyle={styles.column} alwaysBounceVertical={false}>
+      <ScrollView
+        style={styles.fill}
+        contentContainerStyle={styles.column}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+      >
         <View style={[styles.panel, wide && styles.card]}>
           <FrameChart chart={chart} newest={series.candles} timeframe={series.timeframe} log={log} />
-          <HistoryStrip chart={chart} series={series} />
+          <View style={styles.history}>
+            <HistoryStrip chart={chart} series={series} />
+            <ToggleChip label={t('frame.log')} on={log} onPress={() => onLog(!log)} />
+          </View>
         </View>
         {!wide && controls}
+        {!wide && !pinned && dock}
       </ScrollView>
-      <View style={wide && styles.side}>
-        {wide && controls}
-        <Supplied
-          chart={chart}
-          series={series}
-          horizon={horizon}
-          candlesError={seriesError}
-          onPlace={onPlace}
-        />
-      </View>
+      {!wide && pinned && dock}
+      {wide && (
+        <ScrollView
+          style={styles.side}
+          contentContainerStyle={styles.sideColumn}
+          keyboardShouldPersistTaps="handled"
+        >
+          {controls}
+          {dock}
+        </ScrollView>
+      )}
     </View>
   );
 });
@@ -92,6 +114,9 @@ const useStyles = themedStyles((palette) =>
       borderBottomWidth: 1,
     },
     card: { borderWidth: 1, borderRadius: RADIUS.card },
-    side: { width: SIDE_WIDTH, gap: SPACE.md },
+    // The strip starts clear of the back-swipe edge.
+    history: { flexDirection: 'row', gap: SPACE.md, paddingLeft: SPACE.lg, paddingRight: SPACE.sm },
+    side: { flexGrow: 0, width: SIDE_WIDTH },
+    sideColumn: { gap: SPACE.md },
   }),
 );

@@ -1,18 +1,21 @@
-import { percentChange, type Timeframe } from '@echoes/core';
+import { percentChange, type Candle, type Timeframe } from '@echoes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { Label, toneOfMove } from '@/components/ui/Label';
 import { SPACE } from '@/constants/tokens';
-import { formatCandleDate, formatMove, formatPrice, formatVolume } from '@/lib/format';
-import { DESKTOP_STYLES } from './desktop';
+import { formatCandleDate, formatMove, formatPrice, formatVolume, isIntraday } from '@/lib/format';
+import { BROWSER_STYLES } from './browser';
 import { LiveLabel } from './live/LiveLabel';
 import type { Wording } from './live/props';
-import { candleAt, type Scene } from './scene';
+import type { Sighting } from './scene';
 import type { Chart } from './useChart';
 
-const PRICES = ['o', 'h', 'l', 'c'] as const;
+const PRICE_PAIRS = [
+  ['o', 'h'],
+  ['l', 'c'],
+] as const;
 const FIGURE = { variant: 'caption', figures: true, numberOfLines: 1 } as const;
 
 const wordPrice = (price: number): Wording => ({ text: price > 0 ? formatPrice(price) : '–' });
@@ -25,9 +28,9 @@ export function wordMove([from, to]: number[]): Wording {
 
 interface CandleReadoutProps {
   chart: Chart;
-  scene: DerivedValue<Scene>;
+  sighting: DerivedValue<Sighting | null>;
   timeframe: Timeframe;
-  /** Cells keep the width of the longest price, so that changing figures never rewrap the rows. */
+  /** Cells have fixed widths, so that changing figures never rewrap the rows. */
   priceWidth: number;
   lineHeight: number;
 }
@@ -35,55 +38,68 @@ interface CandleReadoutProps {
 /** The figures of the candle under the crosshair, or else of the window's last. */
 export function CandleReadout({
   chart,
-  scene,
+  sighting,
   timeframe,
   priceWidth,
   lineHeight,
 }: CandleReadoutProps): ReactElement {
   const { t } = useTranslation();
-  const { crosshair, framed, columns } = chart;
-  const index = useDerivedValue(() => {
-    const pointer = crosshair.get();
-    return pointer ? candleAt(scene.get(), pointer.x) : framed.get().end;
-  });
-  const reading = (name: 't' | 'v' | (typeof PRICES)[number]) => (): number => {
+  const { framed, columns } = chart;
+  const index = useDerivedValue(() => sighting.get()?.index ?? framed.get().end);
+  const reading = (name: keyof Candle) => (): number => {
     'worklet';
     return columns.get()[name][index.get()];
   };
   const volumeName = t('frame.figure.v');
+  const cell = (lines: number): StyleProp<ViewStyle> => [
+    styles.cell,
+    { width: lines * lineHeight, height: lineHeight },
+  ];
+  const priceLines = priceWidth / lineHeight + 1.3;
   return (
     <View testID="candle-readout" style={styles.readout}>
-      <View style={[styles.row, styles.day, { height: lineHeight }]}>
-        <LiveLabel
-          {...FIGURE}
-          strong
-          read={reading('t')}
-          word={(time) => ({
-            text: Number.isNaN(time) ? t('common.loading') : formatCandleDate(time, timeframe),
-          })}
-        />
-        <LiveLabel
-          {...FIGURE}
-          read={() => {
-            'worklet';
-            return [columns.get().c[index.get() - 1], columns.get().c[index.get()]];
-          }}
-          word={wordMove}
-        />
-        <LiveLabel
-          {...FIGURE}
-          tone="softInk"
-          read={reading('v')}
-          word={(volume) => ({ text: volume > 0 ? `${volumeName} ${formatVolume(volume)}` : '' })}
-        />
+      <View style={styles.row}>
+        <View style={cell(isIntraday(timeframe) ? 7.9 : 5.5)}>
+          <LiveLabel
+            {...FIGURE}
+            strong
+            read={reading('t')}
+            word={(time) => ({
+              text: Number.isNaN(time) ? t('common.loading') : formatCandleDate(time, timeframe),
+            })}
+          />
+        </View>
+        <View style={cell(3.8)}>
+          <LiveLabel
+            {...FIGURE}
+            read={() => {
+              'worklet';
+              return [columns.get().c[index.get() - 1], columns.get().c[index.get()]];
+            }}
+            word={wordMove}
+          />
+        </View>
+        <View style={cell(4.4)}>
+          <LiveLabel
+            {...FIGURE}
+            tone="softInk"
+            read={reading('v')}
+            word={(volume) => ({ text: volume > 0 ? `${volumeName} ${formatVolume(volume)}` : '' })}
+          />
+        </View>
       </View>
-      <View style={styles.prices}>
-        {PRICES.map((name) => (
-          <View key={name} style={[styles.row, { width: priceWidth + 1.3 * lineHeight, height: lineHeight }]}>
-            <Label {...FIGURE} tone="softInk">
-              {t(`frame.figure.${name}`)}
-            </Label>
-            <LiveLabel {...FIGURE} read={reading(name)} word={wordPrice} />
+      <View style={styles.row}>
+        {PRICE_PAIRS.map((pair) => (
+          // Spare room goes to the cells, for old prices that are longer than today's.
+          <View key={pair[0]} style={[styles.row, styles.grown, { maxWidth: 2.6 * priceLines * lineHeight }]}>
+            {pair.map((name) => (
+              <View key={name} style={[cell(priceLines), styles.grown]}>
+                <Label {...FIGURE} tone="softInk">
+                  {t(`frame.figure.${name}`)}
+                </Label>
+                <LiveLabel {...FIGURE} read={reading(name)} word={wordPrice} />
+              </View>
+            ))}
           </View>
         ))}
       </View>
@@ -93,7 +109,7 @@ export function CandleReadout({
 
 const styles = StyleSheet.create({
   readout: { paddingLeft: SPACE.md, paddingTop: SPACE.sm, gap: SPACE.hair },
-  row: { flexDirection: 'row', gap: SPACE.xs, ...DESKTOP_STYLES.sealed },
-  day: { gap: SPACE.sm },
-  prices: { flexDirection: 'row', flexWrap: 'wrap' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
+  cell: { flexDirection: 'row', gap: SPACE.xs, ...BROWSER_STYLES.sealed },
+  grown: { flexGrow: 1 },
 });

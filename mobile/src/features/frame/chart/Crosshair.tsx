@@ -1,31 +1,28 @@
 import type { Timeframe } from '@echoes/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { yToPrice } from '@/components/charts/scale';
+import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import { SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
-import { formatCandleDate, formatPrice, isIntraday } from '@/lib/format';
-import { TAG_TEXT, useTagStyle } from './axisTag';
-import { DESKTOP_STYLES } from './desktop';
-import { within } from './geometry';
+import { formatCandleDate, formatPrice } from '@/lib/format';
+import { dateTagLeft, dateTagWidth, TAG_TEXT, useTagStyle } from './axisTag';
+import { BROWSER_STYLES } from './browser';
 import { LiveLabel } from './live/LiveLabel';
-import { candleAt, type Scene } from './scene';
+import type { Sighting } from './scene';
 import type { Chart } from './useChart';
 
 interface CrosshairProps {
   chart: Chart;
-  scene: DerivedValue<Scene>;
+  sighting: DerivedValue<Sighting | null>;
   timeframe: Timeframe;
   width: number;
   height: number;
   lineHeight: number;
 }
 
-/** Snaps to the candle under the pointer, and reads the price at its height. */
 export function Crosshair({
-  chart: { crosshair, columns },
-  scene,
+  chart: { columns },
+  sighting,
   timeframe,
   width,
   height,
@@ -33,23 +30,14 @@ export function Crosshair({
 }: CrosshairProps): ReactElement {
   const styles = useStyles();
   const tag = useTagStyle();
-  const tagWidth = lineHeight * (isIntraday(timeframe) ? 8.5 : 6);
-  const mark = useDerivedValue(() => {
-    const pointer = crosshair.get();
-    const now = scene.get();
-    if (!pointer || !now.scale) return null;
-    const index = candleAt(now, pointer.x);
-    const y = Math.round(within(pointer.y, now.scale.top, now.scale.bottom));
-    const x = Math.floor(now.origin + (index + 0.5) * now.pitch);
-    return { x, y, t: columns.get().t[index], price: yToPrice(now.scale, y) };
-  });
-  const shown = useAnimatedStyle(() => ({ opacity: mark.get() ? 1 : 0 }));
-  const upright = useAnimatedStyle(() => ({ transform: [{ translateX: mark.get()?.x ?? 0 }] }));
+  const tagWidth = dateTagWidth(timeframe, lineHeight);
+  const shown = useAnimatedStyle(() => ({ opacity: sighting.get() ? 1 : 0 }));
+  const upright = useAnimatedStyle(() => ({ transform: [{ translateX: sighting.get()?.x ?? 0 }] }));
   const level = useAnimatedStyle(() => ({
-    transform: [{ translateY: (mark.get()?.y ?? 0) - lineHeight / 2 }],
+    transform: [{ translateY: (sighting.get()?.y ?? 0) - lineHeight / 2 }],
   }));
   const dated = useAnimatedStyle(() => ({
-    transform: [{ translateX: within((mark.get()?.x ?? 0) - tagWidth / 2, 0, width - tagWidth / 2) }],
+    transform: [{ translateX: dateTagLeft(sighting.get()?.x ?? 0, tagWidth, width) }],
   }));
   return (
     <Animated.View style={[styles.layer, shown]} aria-hidden>
@@ -62,7 +50,7 @@ export function Crosshair({
           word={(price) => ({ text: price > 0 ? formatPrice(price) : '' })}
           read={() => {
             'worklet';
-            return mark.get()?.price ?? NaN;
+            return sighting.get()?.price ?? NaN;
           }}
         />
       </Animated.View>
@@ -73,7 +61,7 @@ export function Crosshair({
           word={(t) => ({ text: Number.isNaN(t) ? '' : formatCandleDate(t, timeframe) })}
           read={() => {
             'worklet';
-            return mark.get()?.t ?? NaN;
+            return columns.get().t[sighting.get()?.index ?? -1] ?? NaN;
           }}
         />
       </Animated.View>
@@ -84,7 +72,7 @@ export function Crosshair({
 const useStyles = themedStyles((palette) => {
   const moving = { position: 'absolute' } as const;
   return StyleSheet.create({
-    layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none', ...DESKTOP_STYLES.sealed },
+    layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none', ...BROWSER_STYLES.sealed },
     upright: { ...moving, width: 1, backgroundColor: palette.softInk },
     level: { ...moving, left: 0, right: SPACE.xs, flexDirection: 'row', alignItems: 'center' },
     rule: { flex: 1, height: 1, backgroundColor: palette.softInk },

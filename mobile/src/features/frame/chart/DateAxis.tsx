@@ -3,11 +3,12 @@ import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { themedStyles } from '@/hooks/usePalette';
+import { dateTagLeft, dateTagWidth } from './axisTag';
 import { dateTicks, wordDateTick } from './dateTicks';
-import { DESKTOP_STYLES } from './desktop';
+import { BROWSER_STYLES } from './browser';
 import { AxisLabels } from './live/AxisLabels';
 import { MOST_AXIS_GAPS } from './live/props';
-import type { Scene } from './scene';
+import type { Scene, Sighting } from './scene';
 import type { Chart } from './useChart';
 
 /** Ticks crowd each other out, so those in view are chosen with this many neighbours on each side in sight. */
@@ -16,6 +17,7 @@ const NEIGHBOURS = 4;
 interface DateAxisProps {
   chart: Chart;
   scene: DerivedValue<Scene>;
+  sighting: DerivedValue<Sighting | null>;
   timeframe: Timeframe;
   top: number;
   width: number;
@@ -25,6 +27,7 @@ interface DateAxisProps {
 export function DateAxis({
   chart: { columns, pitch },
   scene,
+  sighting,
   timeframe,
   top,
   width,
@@ -39,7 +42,10 @@ export function DateAxis({
     const to = (block.get() + Math.ceil(width / size) + 1 + NEIGHBOURS) * gap.get();
     return dateTicks(columns.get().t, from, to, gap.get(), timeframe);
   });
+  const tagWidth = dateTagWidth(timeframe, lineHeight);
   const marks = useDerivedValue(() => {
+    const sighted = sighting.get();
+    const tagX = sighted ? dateTagLeft(sighted.x, tagWidth, width) + tagWidth / 2 : Infinity;
     const now = scene.get();
     return ticks
       .get()
@@ -48,7 +54,9 @@ export function DateAxis({
         form: weight,
         at: Math.round(now.origin + (index + 0.5) * now.pitch),
       }))
-      .filter(({ at }) => at >= lineHeight && at <= width);
+      .filter(
+        ({ at }) => at >= 1.2 * lineHeight && at <= width && Math.abs(at - tagX) > tagWidth / 2 + lineHeight,
+      );
   });
   const word = useCallback((t: number, weight: number) => wordDateTick(t, weight, timeframe), [timeframe]);
   return (
@@ -64,7 +72,7 @@ const useStyles = themedStyles((palette) =>
       ...StyleSheet.absoluteFill,
       borderTopWidth: 1,
       borderTopColor: palette.hairline,
-      ...DESKTOP_STYLES.sealed,
+      ...BROWSER_STYLES.sealed,
     },
   }),
 );

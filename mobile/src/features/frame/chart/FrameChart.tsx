@@ -11,16 +11,16 @@ import { CandleLayer } from './CandleLayer';
 import { CandleReadout } from './CandleReadout';
 import { Crosshair } from './Crosshair';
 import { DateAxis } from './DateAxis';
-import { DESKTOP_STYLES, useMouse } from './desktop';
+import { BROWSER_STYLES, useClaimedSwipes, useMouse } from './browser';
 import { openingView, zoomTo } from './geometry';
 import { useChartGestures } from './gestures';
 import { MOST_AXIS_GAPS } from './live/props';
 import { PriceAxis } from './PriceAxis';
-import { layOutScene } from './scene';
+import { layOutScene, sight } from './scene';
 import { StrayWindow } from './StrayWindow';
 import { showView, viewOf, type Chart } from './useChart';
 import { useLineHeight } from './useLineHeight';
-import { WindowHandle, WindowWash } from './WindowLayer';
+import { WindowCount, WindowHandle, WindowWash } from './WindowLayer';
 
 /** The width of one of Inter's tabular digits, as a share of its line's height. */
 const DIGIT_WIDTH = 0.48;
@@ -75,7 +75,7 @@ export const FrameChart = memo(function FrameChart({
     setPlot(plot);
   };
 
-  const { right, pitch, width: plotWidth, columns } = chart;
+  const { right, pitch, width: plotWidth, columns, crosshair } = chart;
   const scene = useDerivedValue(() =>
     layOutScene(columns.get(), viewOf({ right, pitch, width: plotWidth }), { height, log, hasVolume }),
   );
@@ -85,15 +85,17 @@ export const FrameChart = memo(function FrameChart({
       ? priceTicks(scale, Math.max(1.5 * lineHeight, height / MOST_AXIS_GAPS))
       : NO_TICKS;
   });
+  const sighting = useDerivedValue(() => sight(scene.get(), crosshair.get()));
   const surface = useRef<View>(null);
   useMouse(surface, chart);
+  useClaimedSwipes(surface);
   const gestures = useChartGestures(chart, height);
 
-  const axes = { chart, scene, timeframe, lineHeight };
+  const axes = { chart, scene, sighting, timeframe, lineHeight };
   return (
     <View style={styles.chart}>
       <CandleReadout {...axes} priceWidth={priceWidth} />
-      <View style={styles.stage}>
+      <View style={[styles.stage, { minHeight: 120 + 5 * lineHeight }]}>
         <GestureDetector gesture={gestures}>
           <View ref={surface} testID="chart" collapsable={false} onLayout={onLayout} style={styles.surface}>
             {width > 0 && (
@@ -104,8 +106,9 @@ export const FrameChart = memo(function FrameChart({
                   <CandleLayer chart={chart} scene={scene} ticks={ticks} width={width} height={height} />
                   <WindowHandle chart={chart} part="start" timeframe={timeframe} />
                   <WindowHandle chart={chart} part="end" timeframe={timeframe} />
+                  <WindowCount chart={chart} lineHeight={lineHeight} />
                 </View>
-                <PriceAxis scene={scene} ticks={ticks} lastClose={lastClose} lineHeight={lineHeight} />
+                <PriceAxis {...axes} ticks={ticks} lastClose={lastClose} />
                 <Crosshair {...axes} width={width} height={height} />
               </>
             )}
@@ -119,7 +122,7 @@ export const FrameChart = memo(function FrameChart({
 
 const styles = StyleSheet.create({
   chart: { flexGrow: 1, gap: SPACE.sm },
-  stage: { flexGrow: 1, minHeight: 200 },
+  stage: { flexGrow: 1 },
   surface: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
-  plot: { overflow: 'hidden', ...DESKTOP_STYLES.sealed, ...DESKTOP_STYLES.plot },
+  plot: { overflow: 'hidden', ...BROWSER_STYLES.sealed, ...BROWSER_STYLES.plot },
 });

@@ -6,10 +6,10 @@ import { Label } from '@/components/ui/Label';
 import { SPACE } from '@/constants/tokens';
 import { formatNumber, formatPrice } from '@/lib/format';
 import { TAG_TEXT, useTagStyle } from './axisTag';
-import { DESKTOP_STYLES } from './desktop';
+import { BROWSER_STYLES } from './browser';
 import { AxisLabels } from './live/AxisLabels';
 import type { Wording } from './live/props';
-import type { Scene } from './scene';
+import type { Scene, Sighting } from './scene';
 
 const wordPrice = (price: number, decimals: number): Wording => ({
   text: formatNumber(price, decimals),
@@ -18,24 +18,27 @@ const wordPrice = (price: number, decimals: number): Wording => ({
 
 interface PriceAxisProps {
   scene: DerivedValue<Scene>;
+  sighting: DerivedValue<Sighting | null>;
   ticks: DerivedValue<PriceTicks>;
   lastClose: number;
   lineHeight: number;
 }
 
 /** Round prices down the right side, and the last price while its candle is in view. */
-export function PriceAxis({ scene, ticks, lastClose, lineHeight }: PriceAxisProps): ReactElement {
+export function PriceAxis({ scene, sighting, ticks, lastClose, lineHeight }: PriceAxisProps): ReactElement {
   const marks = useDerivedValue(() => {
     const { scale, lastPriceY } = scene.get();
     const { prices, decimals } = ticks.get();
     if (!scale) return [];
     return prices
       .map((value) => ({ value, form: decimals, at: Math.round(priceToY(scale, value)) }))
-      .filter(({ at }) => lastPriceY === null || Math.abs(at - lastPriceY) > lineHeight);
+      .filter(({ at }) =>
+        [lastPriceY, sighting.get()?.y].every((y) => Math.abs(at - (y ?? Infinity)) > lineHeight),
+      );
   });
   const tagPlace = useAnimatedStyle(() => {
     const y = scene.get().lastPriceY;
-    return y === null
+    return y === null || Math.abs(y - (sighting.get()?.y ?? Infinity)) <= lineHeight
       ? { opacity: 0 }
       : { opacity: 1, transform: [{ translateY: Math.round(y - lineHeight / 2) }] };
   });
@@ -50,6 +53,6 @@ export function PriceAxis({ scene, ticks, lastClose, lineHeight }: PriceAxisProp
 }
 
 const styles = StyleSheet.create({
-  axis: { ...StyleSheet.absoluteFill, pointerEvents: 'none', ...DESKTOP_STYLES.sealed },
+  axis: { ...StyleSheet.absoluteFill, pointerEvents: 'none', ...BROWSER_STYLES.sealed },
   tag: { position: 'absolute', right: SPACE.xs },
 });

@@ -7,7 +7,7 @@ import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
-import { centredOn, edgesOf, endingAt, lengthOf, xToPosition } from './geometry';
+import { centredOn, endingAt, lengthOf, sideBeyondView, xToPosition } from './geometry';
 import { glideTo, revealWindow, setFramed, viewOf, type Chart } from './useChart';
 import { useMirror } from './live/useMirror';
 
@@ -53,8 +53,7 @@ export function StrayWindow({ chart, plotWidth }: { chart: Chart; plotWidth: num
   const { right, pitch, width, framed } = chart;
   const side = useMirror(() => {
     'worklet';
-    const edges = edgesOf(viewOf({ right, pitch, width }), framed.get());
-    return edges.right < 0 ? 'left' : edges.left > width.get() ? 'right' : null;
+    return sideBeyondView(viewOf({ right, pitch, width }), framed.get());
   });
   if (!side) return null;
   return (

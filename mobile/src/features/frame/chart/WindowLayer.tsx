@@ -8,8 +8,9 @@ import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 import { formatCandleDate } from '@/lib/format';
 import { adjustable } from './adjustable';
-import { DESKTOP_STYLES } from './desktop';
-import { edgesOf, within } from './geometry';
+import { BROWSER_STYLES } from './browser';
+import { edgesOf, lengthOf, within } from './geometry';
+import { LiveLabel } from './live/LiveLabel';
 import { nudge, revealWindow, viewOf, type Chart } from './useChart';
 import { useRestingWindow } from './useRestingWindow';
 
@@ -36,6 +37,33 @@ export function WindowWash({
     };
   });
   return <Animated.View style={[useStyles().wash, place]} />;
+}
+
+/** The length, where the eyes are during a drag. On a small screen the count under the chart is out of view. */
+export function WindowCount({ chart, lineHeight }: { chart: Chart; lineHeight: number }): ReactElement {
+  const { right, pitch, width, framed, held } = chart;
+  const size = 2.2 * lineHeight;
+  const place = useAnimatedStyle(() => {
+    if (!held.get()) return { opacity: 0 };
+    const edges = edgesOf(viewOf({ right, pitch, width }), framed.get());
+    const middle = (Math.max(0, edges.left) + Math.min(width.get(), edges.right)) / 2;
+    return { opacity: 1, transform: [{ translateX: Math.round(middle - size / 2) }] };
+  });
+  return (
+    <Animated.View aria-hidden style={[useStyles().count, { width: size, height: lineHeight }, place]}>
+      <LiveLabel
+        variant="caption"
+        tone="onAccent"
+        strong
+        figures
+        read={() => {
+          'worklet';
+          return held.get() ? `${lengthOf(framed.get())}` : '';
+        }}
+        word={(text) => ({ text })}
+      />
+    </Animated.View>
+  );
 }
 
 function revealIfHidden(chart: Chart, part: 'start' | 'end'): void {
@@ -86,8 +114,18 @@ const useStyles = themedStyles((palette) =>
     wash: {
       ...StyleSheet.absoluteFill,
       backgroundColor: palette.accentWash,
-      ...DESKTOP_STYLES.window,
-      ...DESKTOP_STYLES.moving,
+      ...BROWSER_STYLES.window,
+      ...BROWSER_STYLES.moving,
+    },
+    count: {
+      position: 'absolute',
+      alignItems: 'center',
+      borderBottomLeftRadius: RADIUS.small,
+      borderBottomRightRadius: RADIUS.small,
+      backgroundColor: palette.accentFill,
+      pointerEvents: 'none',
+      ...BROWSER_STYLES.moving,
+      ...BROWSER_STYLES.sealed,
     },
     handle: {
       position: 'absolute',
@@ -96,8 +134,8 @@ const useStyles = themedStyles((palette) =>
       width: SIZE.touch,
       alignItems: 'center',
       justifyContent: 'center',
-      ...DESKTOP_STYLES.handle,
-      ...DESKTOP_STYLES.moving,
+      ...BROWSER_STYLES.handle,
+      ...BROWSER_STYLES.moving,
     },
     line: { position: 'absolute', top: 0, bottom: 0, width: SPACE.hair, backgroundColor: palette.accent },
     knob: { ...KNOB, alignItems: 'center', justifyContent: 'center', backgroundColor: palette.accent },

@@ -1,5 +1,5 @@
 import type { ViewProps } from 'react-native';
-import { arrowKeys } from './desktop';
+import { arrowKeys } from './browser';
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 

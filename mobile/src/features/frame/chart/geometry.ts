@@ -18,7 +18,7 @@ export interface Viewport {
 export type WindowPart = 'start' | 'end' | 'whole';
 
 /** Handles rest this far inside the plot. On the left, that keeps them off the back-swipe edge. */
-export const INSET = { left: 44, right: 20 };
+const INSET = { left: 44, right: 20 };
 
 const REACH = SIZE.touch / 2;
 const WIDEST_PITCH = 28;
@@ -47,6 +47,13 @@ export function xToPosition({ right, pitch, width }: Viewport, x: number): numbe
 export function edgesOf(view: Viewport, { start, end }: Framed): { left: number; right: number } {
   'worklet';
   return { left: positionToX(view, start), right: positionToX(view, end + 1) };
+}
+
+/** The side on which the window lies wholly out of view, if it does. */
+export function sideBeyondView(view: Viewport, framed: Framed): 'left' | 'right' | null {
+  'worklet';
+  const { left, right } = edgesOf(view, framed);
+  return right < 0 ? 'left' : left > view.width ? 'right' : null;
 }
 
 /** The window of this length that ends on `end`, or the nearest one that the series holds. */
@@ -136,9 +143,9 @@ export function centredOn(view: Viewport, framed: Framed, count: number): Viewpo
   return revealing(panTo(view, middle + view.width / 2 / view.pitch, count), framed, count);
 }
 
-/** The window takes a little over half of a phone's plot, and less of a wide one. */
+/** The window takes a little over half of the plot, unless its candles would be too thin or too fat. */
 export function openingView(width: number, framed: Framed, count: number): Viewport {
   'worklet';
-  const pitch = Math.min(9, (0.6 * width) / lengthOf(framed));
+  const pitch = within((0.6 * width) / lengthOf(framed), 3, 9);
   return centredOn(withPitch({ right: count, pitch, width }, pitch), framed, count);
 }

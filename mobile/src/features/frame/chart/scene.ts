@@ -1,5 +1,5 @@
 import type { CandleColumns } from '@/components/charts/candlePaths';
-import { fitPrices, priceToY, type PriceScale } from '@/components/charts/scale';
+import { fitPrices, priceToY, yToPrice, type PriceScale } from '@/components/charts/scale';
 import { SPACE } from '@/constants/tokens';
 import { positionToX, within, xToPosition, type Viewport } from './geometry';
 
@@ -61,8 +61,21 @@ export function layOutScene(
   };
 }
 
-/** The candle in view that is nearest to `x`. */
-export function candleAt({ from, to, origin, pitch }: Scene, x: number): number {
+/** The crosshair: on the candle nearest to the pointer, at the pointer's height. */
+export interface Sighting {
+  index: number;
+  x: number;
+  y: number;
+  price: number;
+}
+
+export function sight(
+  { from, to, origin, pitch, scale }: Scene,
+  pointer: { x: number; y: number } | null,
+): Sighting | null {
   'worklet';
-  return within(Math.floor((x - origin) / pitch), from, to);
+  if (!pointer || !scale) return null;
+  const index = within(Math.floor((pointer.x - origin) / pitch), from, to);
+  const y = Math.round(within(pointer.y, scale.top, scale.bottom));
+  return { index, x: Math.floor(origin + (index + 0.5) * pitch), y, price: yToPrice(scale, y) };
 }

@@ -12,7 +12,7 @@ const KEY_STEPS: Partial<Record<string, number>> = {
   PageUp: 10,
 };
 
-export const DESKTOP_STYLES = {
+export const BROWSER_STYLES = {
   // Unlike `hidden`, `clip` is never scrolled by focusing a handle that is out of view.
   plot: { cursor: 'crosshair', overflow: 'clip' },
   window: { cursor: 'grab' },
@@ -49,6 +49,19 @@ export function useMouse(plot: RefObject<View | null>, chart: Chart): void {
     element.addEventListener('pointerleave', onPointer, { signal });
     return () => listening.abort();
   }, [plot, chart]);
+}
+
+/** Left to itself, Chromium takes a quick swipe for a fling, and spends the next tap on stopping it. */
+export function useClaimedSwipes(surface: RefObject<View | null>): void {
+  useEffect(() => {
+    const element = surface.current as unknown as HTMLElement;
+    const claim = (event: TouchEvent): void => {
+      if (event.cancelable) event.preventDefault();
+      event.stopPropagation();
+    };
+    element.addEventListener('touchmove', claim, { passive: false });
+    return () => element.removeEventListener('touchmove', claim);
+  }, [surface]);
 }
 
 export function arrowKeys(onStep: (steps: number) => void): object {

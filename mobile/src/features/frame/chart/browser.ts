@@ -1,9 +1,9 @@
-// What a mouse and a keyboard add. Phones have neither; see desktop.web.ts.
+// What a browser adds and needs: mouse, keys and CSS. Phones need none of it; see browser.web.ts.
 import type { RefObject } from 'react';
 import type { View, ViewProps, ViewStyle } from 'react-native';
 import type { Chart } from './useChart';
 
-export const DESKTOP_STYLES: Record<'plot' | 'window' | 'handle' | 'moving' | 'sealed', ViewStyle> = {
+export const BROWSER_STYLES: Record<'plot' | 'window' | 'handle' | 'moving' | 'sealed', ViewStyle> = {
   plot: {},
   window: {},
   handle: {},
@@ -12,5 +12,7 @@ export const DESKTOP_STYLES: Record<'plot' | 'window' | 'handle' | 'moving' | 's
 };
 
 export const useMouse: (plot: RefObject<View | null>, chart: Chart) => void = () => {};
+
+export const useClaimedSwipes: (surface: RefObject<View | null>) => void = () => {};
 
 export const arrowKeys: (onStep: (steps: number) => void) => ViewProps = () => ({});

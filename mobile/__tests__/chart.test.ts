@@ -1,0 +1,145 @@
+import { DAY_MS } from '@echoes/core';
+import fc from 'fast-check';
+import { candlePaths, emptyColumns, writeCandles } from '@/components/charts/candlePaths';
+import { fitPrices, priceTicks, priceToY, yToPrice } from '@/components/charts/scale';
+import { cutPages } from '@/lib/candlePages';
+import { formatNumber, formatVolume } from '@/lib/format';
+import { dateTicks, wordDateTick } from '@/src/features/frame/chart/dateTicks';
+import { edgesOf, lengthOf, partAt, revealing, shiftPart } from '@/src/features/frame/chart/geometry';
+import { layOutScene } from '@/src/features/frame/chart/scene';
+import { readPeriod } from '@/src/features/frame/typedDate';
+import { FAKE_CANDLES } from '../../testing/fake-server';
+
+const holds = (...property) => fc.assert(fc.property(...property), { seed: 7 });
+const between = (min, max) => fc.integer({ min, max });
+const columns = writeCandles(emptyColumns(FAKE_CANDLES.length), FAKE_CANDLES);
+
+describe('price scales', () => {
+  it.each([
+    [0.000021, 0.000038, '0.000025 0.000030 0.000035'],
+    [0.9985, 1.0021, '0.999 1.000 1.001 1.002'],
+    [88_000, 108_000, '90,000 95,000 100,000 105,000'],
+  ])('labels %d to %d with round prices', (low, high, labels) => {
+    const { prices, decimals } = priceTicks(fitPrices(low, high, 0, 200), 40);
+    expect(prices.map((price) => formatNumber(price, decimals)).join(' ')).toBe(labels);
+  });
+
+  it('keeps ticks apart, in range and distinct as text, at any size and on either scale', () =>
+    holds(between(-60, 60), between(1, 4000), fc.boolean(), (size, rise, log) => {
+      const low = 10 ** (size / 10);
+      const scale = fitPrices(low, low * 10 ** (rise / 1000), 0, 300, log);
+      const { prices, decimals } = priceTicks(scale, 25);
+      expect(prices.length).toBeGreaterThanOrEqual(3);
+      expect(new Set(prices.map((price) => formatNumber(price, decimals))).size).toBe(prices.length);
+      prices.forEach((price, i) => {
+        const y = priceToY(scale, price);
+        expect(yToPrice(scale, y) / price).toBeCloseTo(1, 9);
+        expect(y).toBeGreaterThan(-0.01);
+        expect(y).toBeLessThan(i > 0 ? priceToY(scale, prices[i - 1]) - 24.99 : 300.01);
+      });
+    }));
+});
+
+it('draws a wick and a body for each loaded candle', () => {
+  const two = writeCandles(emptyColumns(3), [
+    { t: 0, o: 20, h: 90, l: 10, c: 70, v: null },
+    { t: 1, o: 70, h: 80, l: 30, c: 40, v: null },
+  ]);
+  expect(
+    candlePaths(two, { from: 0, to: 2, origin: 0, pitch: 9, density: 1 }, fitPrices(0, 100, 0, 100)),
+  ).toEqual({
+    rising: 'M4 10h1v80h-1zM1 30h7v50h-7z',
+    falling: 'M13 20h1v50h-1zM10 30h7v30h-7z',
+  });
+});
+
+it('scales to the candles in view, without a jump as one enters', () =>
+  holds(between(70, 598), (right) => {
+    const scaleAt = (position) =>
+      layOutScene(
+        columns,
+        { right: position, pitch: 5, width: 300 },
+        { height: 300, log: false, hasVolume: true },
+      ).scale;
+    const shown = FAKE_CANDLES.slice(right - 60, right);
+    const { low, high } = scaleAt(right);
+    expect([low, high]).toEqual([Math.min(...shown.map(({ l }) => l)), Math.max(...shown.map(({ h }) => h))]);
+    for (const near of [scaleAt(right - 0.001), scaleAt(right + 0.001)])
+      expect(Math.abs(near.low - low) + Math.abs(near.high - high)).toBeLessThan(0.02);
+  }));
+
+describe('the window', () => {
+  const moves = fc.array(fc.tuple(fc.constantFrom('start', 'end', 'whole'), between(-200, 200)));
+
+  it('stays within its limits and the series, and can always be shown clear of the edges', () =>
+    holds(between(80, 400), between(200, 1000), moves, (count, width, steps) => {
+      let framed = { start: count - 40, end: count - 1 };
+      for (const [part, candles] of steps) framed = shiftPart(framed, part, candles, count);
+      expect(lengthOf(framed)).toBeGreaterThanOrEqual(20);
+      expect(lengthOf(framed)).toBeLessThanOrEqual(120);
+      expect(framed.start).toBeGreaterThanOrEqual(0);
+      expect(framed.end).toBeLessThan(count);
+      const { left, right } = edgesOf(revealing({ right: count, pitch: 9, width }, framed, count), framed);
+      expect(left).toBeGreaterThan(43.99);
+      expect(right).toBeLessThan(width - 19.99);
+    }));
+
+  it.each([1, 2, 5, 9])('gives each handle 44 points and keeps a middle, at %d points a candle', (pitch) => {
+    const view = { right: 10 + 200 / pitch, pitch, width: 400 };
+    const parts = Array.from({ length: 400 }, (_, x) => partAt(view, { start: 0, end: 19 }, x + 0.5));
+    const points = (part) => parts.filter((one) => one === part).length;
+    expect([points('start'), points('end')]).toEqual([44, 44]);
+    expect(points('whole')).toBeGreaterThan(0);
+  });
+});
+
+it('labels dates by the roundest that fit', () => {
+  const labels = (from, to, gap) =>
+    dateTicks(columns.t, from, to, gap, '1d')
+      .map(({ t, weight }) => wordDateTick(t, weight, '1d').text)
+      .join(' ');
+  expect(labels(330, 400, 10)).toBe('Dec 15 2024 15 Feb');
+  expect(labels(80, 599, 80)).toBe('Apr Jul Oct 2024 Apr Jul');
+});
+
+it('cuts pages that cover every older candle once', () =>
+  holds(between(1, 5000), between(1, 700), (older, every) => {
+    const points = Array.from({ length: Math.ceil((older + 300) / every) }, (_, i) => ({
+      index: i * every,
+      t: i * every * DAY_MS,
+    }));
+    let next = 0;
+    for (const { first, last, from, to } of cutPages(points, {
+      firstIndex: older,
+      candles: [{ t: older * DAY_MS }],
+    })) {
+      expect([first, from, to]).toEqual([next, first * DAY_MS, (last + 1) * DAY_MS - 1]);
+      next = last + 1;
+    }
+    expect(next).toBe(older);
+  }));
+
+it.each([
+  ['2008-10-31', '2008-10-31', '2008-11-01'],
+  [' 31  oct 2008', '2008-10-31', '2008-11-01'],
+  ['October 31, 2008', '2008-10-31', '2008-11-01'],
+  ['Feb 2008', '2008-02-01', '2008-03-01'],
+  ['2008/12', '2008-12-01', '2009-01-01'],
+  ['1962', '1962-01-01', '1963-01-01'],
+])('reads "%s" as a period', (text, from, next) =>
+  expect(readPeriod(text, '1d')).toEqual({ from: Date.parse(from), to: Date.parse(next) - 1 }),
+);
+
+it.each(['', 'Oct', 'Oct 08', '01/02/2008', '10/2008', '2008-02-30', '0001', '20081031'])(
+  'refuses "%s"',
+  (text) => expect(readPeriod(text, '1d')).toBeNull(),
+);
+
+it('shortens volumes', () =>
+  expect([0.25, 950, 999_990, 31_400_000, 6.1e9].map(formatVolume)).toEqual([
+    '0.250',
+    '950.0',
+    '1.0M',
+    '31.4M',
+    '6.1B',
+  ]));
