@@ -225,6 +225,7 @@ test('older candles arrive without moving the chart', async ({ page }) => {
   const { x, y } = await screen.historyPoint(0.2);
   await page.touchscreen.tap(x, y);
   await expect(screen.findEchoes).toBeDisabled();
+  await expect(text(page, 'Waiting for these candles')).toBeVisible();
   const before = await screen.handlePoint('start');
   release();
   await expect(screen.handle('start')).toHaveAttribute('aria-valuetext', /200[34], 40 candles/);

@@ -24,7 +24,8 @@ const findEchoes = () => screen.getByRole('button', { name: 'Find echoes' });
 
 /** In steps, because React renders only between them. */
 async function wait(ms) {
-  for (let left = ms; left > 0; left -= 20) await act(() => jest.advanceTimersByTimeAsync(20));
+  const step = Math.max(20, ms / 8);
+  for (let left = ms; left > 0; left -= step) await act(() => jest.advanceTimersByTimeAsync(step));
 }
 
 function expectFramed(start, end) {
@@ -226,6 +227,22 @@ describe('searching', () => {
     server.routes['POST /match'] = match;
     await press('Try again');
     expect(await screen.findByText('Echoes of BTC')).toBeOnTheScreen();
+  });
+
+  it('stays on Frame when the window moves before a slow answer', async () => {
+    const server = createFakeServer();
+    const match = server.routes['POST /match'];
+    server.routes['POST /match'] = (request) =>
+      new Promise((resolve) => setTimeout(resolve, 1000, match(request)));
+    await openFrame({ server });
+    await press('Find echoes');
+    await wait(300);
+    expect(findEchoes()).toBeBusy();
+    await press('One candle earlier');
+    await wait(1500);
+    expect(findEchoes()).toBeEnabled();
+    expect(screen.queryByText('Echoes of BTC')).toBeNull();
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   it('explains a refused window until it is moved', async () => {

@@ -10,6 +10,7 @@ export const frame = {
   stale: 'Prices may be stale',
   staleHint: "The server isn't answering. These are the last saved.",
   offlineHint: 'Reconnect to find echoes.',
+  waiting: 'Waiting for these candles',
   figure: { o: 'O', h: 'H', l: 'L', c: 'C', v: 'Vol' },
   handle: { start: 'Window start', end: 'Window end' },
   handleValue: '{{date}}, {{length}} candles',

@@ -7,7 +7,7 @@ import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/tokens';
 import { retryCandles, type Series } from '@/hooks/queries/candles';
-import { hasEchoes, useFindEchoes } from '@/hooks/queries/liveEchoes';
+import { useFindEchoes } from '@/hooks/queries/liveEchoes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSettled } from '@/hooks/useSettled';
@@ -68,17 +68,11 @@ export const SearchDock = memo(function SearchDock({
     if (rested) remember(rested);
   });
 
-  const { mutate, reset, error, isPending } = useFindEchoes();
-  // An answer or a failure is about the window that was searched, so it goes when the window moves.
-  useEffect(reset, [reset, still]);
-  const find = (): void => {
+  const { find, slow, error } = useFindEchoes(still);
+  const findEchoes = (): void => {
     if (!still) return;
     remember(still);
-    const open = (): void => {
-      if (navigation.isFocused()) navigation.navigate('Matches', still);
-    };
-    if (hasEchoes(still)) open();
-    else mutate(still, { onSuccess: open });
+    find(() => navigation.isFocused() && navigation.navigate('Matches', still));
   };
 
   const needed = candlesNeeded(window?.length ?? 0, horizon);
@@ -98,12 +92,13 @@ export const SearchDock = memo(function SearchDock({
   ) : null;
   return (
     <View style={styles.dock}>
-      {obstacle ?? (error ? <FailureNotice error={error} onRetry={find} /> : <LiveEcho search={rested} />)}
+      {obstacle ??
+        (error ? <FailureNotice error={error} onRetry={findEchoes} /> : <LiveEcho search={rested} />)}
       <MainButton
         label={t('frame.find')}
         disabled={obstacle !== null || search === null}
-        busy={isPending}
-        onPress={find}
+        busy={slow}
+        onPress={findEchoes}
       />
     </View>
   );

@@ -215,7 +215,7 @@ const plain = StyleSheet.create({
 
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
-    controls: { paddingHorizontal: SPACE.md, gap: SPACE.xs },
+    controls: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm, gap: SPACE.xs },
     dates: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -SPACE.sm },
     sizes: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
     length: { flexGrow: 1, gap: SPACE.xs },

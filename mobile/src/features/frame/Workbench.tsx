@@ -85,7 +85,7 @@ export const Workbench = memo(function Workbench(props: WorkbenchProps): ReactEl
         {!wide && controls}
         {!wide && !pinned && dock}
       </ScrollView>
-      {!wide && pinned && dock}
+      {!wide && pinned && <View style={styles.pinned}>{dock}</View>}
       {wide && (
         <ScrollView
           style={styles.side}
@@ -116,6 +116,7 @@ const useStyles = themedStyles((palette) =>
     card: { borderWidth: 1, borderRadius: RADIUS.card },
     // The strip starts clear of the back-swipe edge.
     history: { flexDirection: 'row', gap: SPACE.md, paddingLeft: SPACE.lg, paddingRight: SPACE.sm },
+    pinned: { borderTopWidth: 1, borderColor: palette.hairline },
     side: { flexGrow: 0, width: SIDE_WIDTH },
     sideColumn: { gap: SPACE.md },
   }),

@@ -1,5 +1,6 @@
 import type { Candle, Timeframe } from '@echoes/core';
 import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
@@ -14,6 +15,7 @@ import { DateAxis } from './DateAxis';
 import { BROWSER_STYLES, useClaimedSwipes, useMouse } from './browser';
 import { openingView, zoomTo } from './geometry';
 import { useChartGestures } from './gestures';
+import { LiveLabel } from './live/LiveLabel';
 import { MOST_AXIS_GAPS } from './live/props';
 import { PriceAxis } from './PriceAxis';
 import { layOutScene, sight } from './scene';
@@ -30,6 +32,7 @@ const NO_TICKS = { prices: [], decimals: 0 };
 function fitToWidth(chart: Chart, width: number): void {
   'worklet';
   const view = viewOf(chart);
+  if (view.width === width) return;
   if (view.width === 0) return showView(chart, openingView(width, chart.framed.get(), chart.count));
   // The same candles stay in view.
   showView(
@@ -51,6 +54,7 @@ export const FrameChart = memo(function FrameChart({
   timeframe,
   log,
 }: FrameChartProps): ReactElement {
+  const { t } = useTranslation();
   const lineHeight = useLineHeight('caption');
   const { digits, hasVolume, lastClose } = useMemo(() => {
     const extremes = [Math.min(...newest.map(({ l }) => l)), Math.max(...newest.map(({ h }) => h))];
@@ -102,6 +106,16 @@ export const FrameChart = memo(function FrameChart({
               <>
                 <DateAxis {...axes} top={height} width={width} />
                 <View style={[styles.plot, { width, height }]}>
+                  <LiveLabel
+                    variant="caption"
+                    tone="softInk"
+                    style={[styles.waiting, { top: height / 4 }]}
+                    read={() => {
+                      'worklet';
+                      return scene.get().scale === null;
+                    }}
+                    word={(blank) => ({ text: blank ? t('frame.waiting') : '' })}
+                  />
                   <WindowWash chart={chart} plotWidth={width} />
                   <CandleLayer chart={chart} scene={scene} ticks={ticks} width={width} height={height} />
                   <WindowHandle chart={chart} part="start" timeframe={timeframe} />
@@ -124,5 +138,6 @@ const styles = StyleSheet.create({
   chart: { flexGrow: 1, gap: SPACE.sm },
   stage: { flexGrow: 1 },
   surface: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  waiting: { position: 'absolute', width: '100%', textAlign: 'center' },
   plot: { overflow: 'hidden', ...BROWSER_STYLES.sealed, ...BROWSER_STYLES.plot },
 });
