@@ -1,5 +1,6 @@
 import { useAlertLedger, withLedger, writeLedger } from './alerts/ledger';
 import { requestDeletion } from './api/alerts';
+import { outlets } from './export/outlets';
 import { renewInstallId } from './installId';
 import { tray } from './push/tray';
 import { cachePersistence, queryCache } from './queryCache';
@@ -17,6 +18,7 @@ export function eraseEverything(): Promise<void> {
     try {
       await writeLedger(useAlertLedger.getInitialState());
       await eraseWorkspaces();
+      outlets.eraseCopies();
       await tray.clear();
       queryCache.clear();
       await cachePersistence.persister.removeClient();
