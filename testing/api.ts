@@ -10,11 +10,12 @@ export interface Answer<Body> {
 
 export type ApiCall = <Body>(method: string, path: string, body?: unknown) => Promise<Answer<Body>>;
 
-export function apiOf(url: string, installId: string = randomUUID()): ApiCall {
+export function apiOf(url: string, installId: string = randomUUID(), headers = {}): ApiCall {
   return async (method, path, body) => {
     const response = await fetch(url + path, {
       method,
       headers: {
+        ...headers,
         'x-install-id': installId,
         ...(body !== undefined && { 'content-type': 'application/json' }),
       },

@@ -12,6 +12,7 @@ import { scratchFolder } from '../../../testing/product';
 import { Alerts } from '../../src/alerts';
 import { openArchive } from '../../src/archive';
 import { buildApp } from '../../src/http/app';
+import { CANDLES_PER_TURN } from '../../src/http/turns';
 import { Market } from '../../src/market/market';
 import { readSettings } from '../../src/settings';
 
@@ -186,12 +187,17 @@ describe('a body', () => {
 });
 
 describe('an answer', () => {
-  it('is compressed on request, and kept by no cache', async () => {
+  it('is compressed unless it stays on this machine, and kept by no cache', async () => {
     const { send } = await serve();
-    const url = '/candles?symbolId=crypto:BTC&timeframe=1d';
-    const packed = await send({ url, headers: { 'accept-encoding': 'gzip' } });
-    expect(gunzipSync(packed.rawPayload).toString()).toBe((await send({ url })).body);
-    expect(packed.headers['cache-control']).toBe('no-store');
+    const url = '/candles?symbolId=stock:SPX&timeframe=1d';
+    const headers = { 'accept-encoding': 'gzip' };
+    const local = await send({ url, headers });
+    const remote = await send({ url, headers, remoteAddress: '192.0.2.1' });
+    const proxied = await send({ url, headers: { ...headers, 'x-forwarded-for': '192.0.2.1' } });
+    for (const { rawPayload } of [remote, proxied])
+      expect(gunzipSync(rawPayload).toString()).toBe(local.body);
+    expect(local.json().candles.length).toBeGreaterThan(CANDLES_PER_TURN);
+    expect(local.headers['cache-control']).toBe('no-store');
   });
 
   it('lets a page on another origin put, delete and read Retry-After', async () => {

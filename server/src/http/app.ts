@@ -15,7 +15,7 @@ import { alertRoutes } from './routes/alerts';
 import { marketRoutes } from './routes/market';
 import { serveReference } from './routes/reference';
 import { webRoutes } from './routes/web';
-import type { Credentials } from './transport';
+import { isLoopback, type Credentials } from './transport';
 
 export interface AppOptions extends Pick<Settings, 'rateLimit' | 'proxies'> {
   market: Market;
@@ -100,9 +100,12 @@ async function deviceRoutes(api: FastifyInstance, { market, alerts, rateLimit }:
   requireInstallId(api);
   if (rateLimit > 0) await limitRequests(api, rateLimit);
   api.removeContentTypeParser('text/plain');
-  api.addHook('onRequest', ({ headers }, reply, done) => {
+  api.addHook('onRequest', ({ headers, socket }, reply, done) => {
     // Some clients name a type for a body that they do not send, which Fastify would refuse.
     if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
+    // Compressing costs time, and saves none where no network is crossed.
+    if (isLoopback(socket.remoteAddress ?? '') && !headers['x-forwarded-for'])
+      delete headers['accept-encoding'];
     // No cache knows that the installId tells one device's answers from another's.
     reply.header('cache-control', 'no-store');
     done();

@@ -19,10 +19,13 @@ const LISTEN_FAULTS: Record<string, string> = {
   EADDRNOTAVAIL: 'HOST is not an address of this machine',
 };
 
+export function isLoopback(host: string): boolean {
+  return host.toLowerCase() === 'localhost' || LOOPBACK.check(host, isIPv6(host) ? 'ipv6' : 'ipv4');
+}
+
 /** InstallIds are secrets, so they cross a network only under TLS, ours or a proxy's. */
 export function requireEncryption({ host, tls, proxies }: Pick<Settings, 'host' | 'tls' | 'proxies'>): void {
-  if (tls || proxies.length > 0) return;
-  if (host.toLowerCase() === 'localhost' || LOOPBACK.check(host, isIPv6(host) ? 'ipv6' : 'ipv4')) return;
+  if (tls || proxies.length > 0 || isLoopback(host)) return;
   throw new Error(
     `HOST ${host} is not a loopback address, so it needs TLS_CERT and TLS_KEY, or TRUST_PROXY behind a proxy that encrypts.`,
   );
