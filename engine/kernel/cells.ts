@@ -53,9 +53,9 @@ export function aimCells(
   cells = cellCount;
   roundingError = fixedError;
   errorPerRoughness = roughError;
-  // Norms are left multiplied by √cells.
-  outerGain = gainOfOuter / sqrt(<f32>cells);
-  phaseGain = gainOfPhases / sqrt(<f32>cells);
+  // Norms are compared as squares, which are left multiplied by the number of cells.
+  outerGain = (gainOfOuter * gainOfOuter) / <f32>cells;
+  phaseGain = (gainOfPhases * gainOfPhases) / <f32>cells;
   outerSlack = slackOfOuter;
   phaseSlack = slackOfPhases;
 }
@@ -80,19 +80,22 @@ export function siftCells(scratch: usize, slot: u32, last: i32, roughness: f32):
   measureNorms(scratch, means, end, cells, error);
   const listEnd = passOuterCones(scratch, means, end, error);
   tally(scratch + TESTED_POSITIONS, (<i32>(listEnd - scratch)) >> 1);
-  return listEnd == scratch ? 0 : passPhaseCones(scratch, means, listEnd, error);
+  if (listEnd == scratch) return 0;
+  // Compiled twice, so that four phases or fewer take half the work.
+  if (width > 4) return inline.always(passPhaseCones(scratch, means, listEnd, error, true));
+  return inline.always(passPhaseCones(scratch, means, listEnd, error, false));
 }
 
 /** Takes eight positions at a time: a vector holds a pair of cells for each even one, or for each odd one. */
 function passOuterCones(scratch: usize, means: usize, end: usize, error: f32): usize {
   const gain = f32x4.splat(outerGain);
-  const slack = f32x4.splat(outerSlack * error);
+  const slack = inline.always(allowance(outerSlack, error));
   const weightsEnd = scratch + 16 * ((cells + 1) >> 1);
   let at = means;
   let norms = scratch;
   let list = scratch;
   do {
-    let even = i32x4.splat(0);
+    let even = slack;
     let odd = even;
     let lateEven = even;
     let lateOdd = even;
@@ -112,10 +115,8 @@ function passOuterCones(scratch: usize, means: usize, end: usize, error: f32): u
     } while (weights < weightsEnd);
     even = i32x4.max_s(even, lateEven);
     odd = i32x4.max_s(odd, lateOdd);
-    const evenOut = inline.always(isUnder(even, f32x4.sub(f32x4.mul(v128.load(norms, NORMS), gain), slack)));
-    const oddOut = inline.always(
-      isUnder(odd, f32x4.sub(f32x4.mul(v128.load(norms, NORMS + 16), gain), slack)),
-    );
+    const evenOut = inline.always(isUnder(even, f32x4.mul(v128.load(norms, NORMS), gain)));
+    const oddOut = inline.always(isUnder(odd, f32x4.mul(v128.load(norms, NORMS + 16), gain)));
     const outside = i16x8.bitmask(v128.shuffle<i16>(evenOut, oddOut, 0, 9, 2, 11, 4, 13, 6, 15));
     const position = i16x8.splat(<i16>((at - means) >> 1));
     v128.store(list, i16x8.add(position, v128.load(scratch + 16 * outside, CLEAR_BITS)), POSITIONS);
@@ -127,32 +128,32 @@ function passOuterCones(scratch: usize, means: usize, end: usize, error: f32): u
 }
 
 /** Takes one position at a time, with a phase in each lane. */
-function passPhaseCones(scratch: usize, means: usize, listEnd: usize, error: f32): i32 {
+function passPhaseCones(scratch: usize, means: usize, listEnd: usize, error: f32, hasLate: bool): i32 {
   const phases = width;
   const noPhases = 255 & (255 << phases);
   const gain = f32x4.splat(phaseGain);
-  const slack = f32x4.splat(phaseSlack * error);
+  const slack = inline.always(allowance(phaseSlack, error));
   const weightsEnd = scratch + 16 * ((cells + 1) >> 1);
   let list = scratch;
   let starts = scratch;
   do {
     const position = <u32>load<u16>(list, POSITIONS);
-    let early = i32x4.splat(0);
+    let early = slack;
     let late = early;
     let pair = means + 2 * position;
     let weights = scratch;
     do {
       const pairs = v128.load32_splat(pair);
       early = i32x4.add(early, i32x4.dot_i16x8_s(pairs, v128.load(weights, PHASE_CONES)));
-      late = i32x4.add(late, i32x4.dot_i16x8_s(pairs, v128.load(weights, PHASE_CONES + CONE_BYTES)));
+      if (hasLate)
+        late = i32x4.add(late, i32x4.dot_i16x8_s(pairs, v128.load(weights, PHASE_CONES + CONE_BYTES)));
       pair += 4;
       weights += 16;
     } while (weights < weightsEnd);
     const norm = v128.load32_splat(inline.always(normAddress(scratch, position)));
-    const least = f32x4.sub(f32x4.mul(norm, gain), slack);
-    const earlyOut = inline.always(isUnder(early, least));
-    const lateOut = inline.always(isUnder(late, least));
-    const outside = noPhases | i16x8.bitmask(i16x8.narrow_i32x4_s(earlyOut, lateOut));
+    const least = f32x4.mul(norm, gain);
+    let outside = noPhases | i32x4.bitmask(inline.always(isUnder(early, least)));
+    if (hasLate) outside |= i32x4.bitmask(inline.always(isUnder(late, least))) << 4;
     const cellStart = i16x8.splat(<i16>(position * phases));
     v128.store(starts, i16x8.sub(cellStart, v128.load(scratch + 16 * outside, CLEAR_BITS)), STARTS);
     starts += 16 - 2 * popcnt(outside);
@@ -161,6 +162,13 @@ function passPhaseCones(scratch: usize, means: usize, listEnd: usize, error: f32
   return (<i32>(starts - scratch)) >> 1;
 }
 
-function isUnder(weighted: v128, least: v128): v128 {
-  return f32x4.lt(f32x4.convert_i32x4_s(weighted), least);
+/** An error that reaches the cap exceeds every norm, so nothing is ruled out with it. */
+function allowance(slack: f32, error: f32): v128 {
+  return i32x4.splat(<i32>min<f32>(ceil(slack * error), 1e9));
+}
+
+/** Never true of cells that move less than their error, whose least square is negative. */
+function isUnder(weighted: v128, leastSquare: v128): v128 {
+  const positive = f32x4.convert_i32x4_s(i32x4.max_s(weighted, i32x4.splat(0)));
+  return f32x4.lt(f32x4.mul(positive, positive), leastSquare);
 }

@@ -4,7 +4,7 @@ import { NORMS } from './layout';
 const SHRINK: f32 = 1 - 4e-7;
 
 /**
- * Writes √cells × √(norm² − error²) of the centred cells at each position from `means` to `end`: four even
+ * Writes cells × (norm² − error²) of the centred cells at each position from `means` to `end`: four even
  * positions, then the four odd ones between. Sums slide from one position to the next, exactly, in integers.
  */
 export function measureNorms(scratch: usize, means: usize, end: usize, cells: i32, error: f32): void {
@@ -17,11 +17,10 @@ export function measureNorms(scratch: usize, means: usize, end: usize, cells: i3
     firstSquares += cell * cell;
   }
   const count = f32x4.splat(<f32>cells * SHRINK);
-  const errorSquared = f32x4.splat(<f32>cells * error * error);
   const ones = i16x8.splat(1);
   const firstOfPairs = i32x4.splat(0xffff);
   let sum = i32x4.splat(firstSum);
-  let squares = i32x4.splat(firstSquares);
+  let squares = i32x4.splat(firstSquares - <i32>min<f32>(ceil(error * error), 1e9));
   let at = means;
   let norms = scratch;
   do {
@@ -38,8 +37,8 @@ export function measureNorms(scratch: usize, means: usize, end: usize, cells: i3
     const firstChange = v128.and(change, firstOfPairs);
     const oddSum = i32x4.add(evenSum, i32x4.dot_i16x8_s(firstChange, ones));
     const oddSquares = i32x4.add(evenSquares, i32x4.dot_i16x8_s(firstChange, both));
-    v128.store(norms, inline.always(normsOf(evenSum, evenSquares, count, errorSquared)), NORMS);
-    v128.store(norms, inline.always(normsOf(oddSum, oddSquares, count, errorSquared)), NORMS + 16);
+    v128.store(norms, inline.always(normsOf(evenSum, evenSquares, count)), NORMS);
+    v128.store(norms, inline.always(normsOf(oddSum, oddSquares, count)), NORMS + 16);
     sum = v128.shuffle<i32>(sum, sum, 3, 3, 3, 3);
     squares = v128.shuffle<i32>(squares, squares, 3, 3, 3, 3);
     norms += 32;
@@ -56,9 +55,7 @@ function runningTotals(values: v128): v128 {
   return i32x4.add(pairs, v128.and(v128.shuffle<i32>(pairs, pairs, 1, 1, 1, 1), i32x4(0, 0, -1, -1)));
 }
 
-/** Cells that move less than their error get NaN, which no comparison rules out. */
-function normsOf(sum: v128, squares: v128, count: v128, errorSquared: v128): v128 {
+function normsOf(sum: v128, squares: v128, count: v128): v128 {
   const total = f32x4.convert_i32x4_s(sum);
-  const spread = f32x4.sub(f32x4.mul(f32x4.convert_i32x4_s(squares), count), f32x4.mul(total, total));
-  return f32x4.sqrt(f32x4.sub(spread, errorSquared));
+  return f32x4.sub(f32x4.mul(f32x4.convert_i32x4_s(squares), count), f32x4.mul(total, total));
 }

@@ -72,7 +72,7 @@ export function scan(
     ints.fill(0, SCANNED_STARTS / 4, CANDIDATE_COUNT / 4);
     scanTo(Math.min(rows.to, row + TRIAL_BYTES));
     const laterCost =
-      ints[TESTED_POSITIONS / 4] * phasesCost(cells) + ints[TESTED_STARTS / 4] * fineCost(probe);
+      ints[TESTED_POSITIONS / 4] * phasesCost(width, cells) + ints[TESTED_STARTS / 4] * fineCost(probe);
     const cost = outerCost(width, cells) + laterCost / Math.max(1, ints[SCANNED_STARTS / 4]);
     if (cost < leastCost) [leastCost, probe.width] = [cost, width];
   }
@@ -88,8 +88,8 @@ function outerCost(width: number, cells: number): number {
 }
 
 /** For each position tested. */
-function phasesCost(cells: number): number {
-  return 3 + 0.45 * cells;
+function phasesCost(width: number, cells: number): number {
+  return 3 + (width > 4 ? 0.45 : 0.3) * cells;
 }
 
 /** For each start tested. */
