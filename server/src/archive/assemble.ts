@@ -44,7 +44,11 @@ export function assemble<Series extends SeriesSummary>(
       const from = (timeframe === '1d' || timeframe === '1w') && table[id]['1d'] ? '1d' : '1h';
       const series = table[id][from];
       if (!series?.coverage[timeframe]) throw new Refusal('no_prices', `${id} has no ${timeframe} prices.`);
-      return buildTimeframe(await read(series, `${id} ${from}`), kindOf(id), from, timeframe);
+      const candles = buildTimeframe(await read(series, `${id} ${from}`), kindOf(id), from, timeframe);
+      if (candles.t.length !== series.coverage[timeframe].count) {
+        throw new Error(`The archive's manifest.json is damaged: it miscounts ${id} ${timeframe}.`);
+      }
+      return candles;
     },
   };
 }

@@ -5,6 +5,7 @@ import { openArchive } from './open';
 import type { Archive } from './types';
 
 const POLL_MS = 250;
+const RETRY_MS = 60_000;
 
 function manifestStamp(dataDir: string): Promise<string> {
   return stat(manifestPath(dataDir)).then(
@@ -24,9 +25,9 @@ export function latestCheck(dataDir: string): (archive: Archive) => Promise<bool
 }
 
 /**
- * Calls `onChange` with each new generation, and waits for it before looking again. When opening or
- * `onChange` fails, `onError` hears of it once, and the next manifest gets a new try. It polls, since file
- * events do not cross network mounts. Returns a function that stops the watch.
+ * Calls `onChange` with each new generation, and waits for it before looking again. A failure goes to
+ * `onError`, and is tried again after a minute or with the next manifest. It polls, since file events do not
+ * cross network mounts. Returns a function that stops the watch.
  */
 export function watchArchive(
   dataDir: string,
@@ -37,20 +38,31 @@ export function watchArchive(
   let stopped = false;
   let { generation } = current;
   let seen: string | undefined;
+  let retryAt = Infinity;
 
   const look = async (): Promise<void> => {
     const stamp = await manifestStamp(dataDir);
-    if (stamp === seen) return;
+    if (stamp === seen && Date.now() < retryAt) return;
     seen = stamp;
+    retryAt = Infinity;
     const archive = await openArchive(dataDir);
     if (stopped || archive.generation === generation) return;
     await onChange(archive);
     generation = archive.generation;
   };
 
-  void (async () => {
-    while (await sleep(POLL_MS, true, { ref: false }).then(() => !stopped)) await look().catch(onError);
-  })();
+  const poll = async (): Promise<void> => {
+    for (;;) {
+      await sleep(POLL_MS, undefined, { ref: false });
+      if (stopped) return;
+      await look().catch((error: Error) => {
+        retryAt = Date.now() + RETRY_MS;
+        onError(error);
+      });
+    }
+  };
+
+  void poll();
   return () => {
     stopped = true;
   };

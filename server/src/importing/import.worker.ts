@@ -2,6 +2,7 @@
 import { workerData } from 'piscina';
 import { kindOf } from '../archive/assemble';
 import { catalogueWith, type Listing } from '../archive/catalogue';
+import { sliceColumns } from '../archive/columns';
 import type { StoredSeries } from '../archive/manifest';
 import { DamagedSeries, readSeriesFile, writeSeriesFile } from '../archive/seriesFile';
 import { summarise } from '../archive/summary';
@@ -30,6 +31,7 @@ export interface Piece {
   symbolId: string;
   timeframe: StoredTimeframe;
   series: StoredSeries;
+  partialStart: boolean;
   jumps: Jump[];
 }
 
@@ -64,9 +66,16 @@ export async function stage(source: Source): Promise<Staged> {
   try {
     const { series, tally } = readPrices(await readText(source), source, { options, namer, now });
     const pieces: Piece[] = [];
-    for (const { symbolId, timeframe, candles } of series) {
+    for (const { symbolId, timeframe, candles, partialStart } of series) {
       const jumps = kindOf(symbolId) === 'stock' ? findSplitLikeJumps(candles) : [];
-      pieces.push({ label, symbolId, timeframe, jumps, series: await store(candles, symbolId, timeframe) });
+      pieces.push({
+        label,
+        symbolId,
+        timeframe,
+        partialStart,
+        jumps,
+        series: await store(candles, symbolId, timeframe),
+      });
     }
     return { pieces, tally };
   } catch (error) {
@@ -92,10 +101,11 @@ export async function join({ stored, pieces }: JoinTask): Promise<Joined> {
   // A file that brings the whole history again is already stored as it will stay.
   let staged: StoredSeries | undefined;
   for (const piece of pieces) {
-    const incoming = await readSeriesFile(dataDir, piece.series, name);
+    const whole = await readSeriesFile(dataDir, piece.series, name);
+    const incoming = piece.partialStart && candles?.t.includes(whole.t[0]) ? sliceColumns(whole, 1) : whole;
     try {
       const merged = candles ? merge(candles, incoming, kindOf(symbolId)) : { candles: incoming, scale: 1 };
-      if (merged.candles !== candles) staged = merged.candles === incoming ? piece.series : undefined;
+      if (merged.candles !== candles) staged = merged.candles === whole ? piece.series : undefined;
       candles = merged.candles;
       joined.accepted.push(piece);
       if (merged.scale !== 1) joined.scales.push(merged.scale);

@@ -2,21 +2,19 @@
 import { tickerOf } from '@echoes/core';
 import { kindOf } from '../archive/assemble';
 import type { StoredTimeframe } from '../archive/timeframes';
-import type { CandleColumns } from '../archive/types';
 import { BadFile } from './badFile';
 import type { Source } from './files/sources';
 import type { ImportOptions } from './options';
 import type { Rows } from './reading/collector';
 import { readTable } from './reading/table';
-import { toCandleColumns } from './series/candles';
+import { toFileCandles, type FileCandles } from './series/candles';
 import { timeframeOf } from './series/spacing';
 import type { SymbolNamer } from './symbolNames';
 import { emptyTally, type Tally } from './tally';
 
-export interface ReadSeries {
+export interface ReadSeries extends FileCandles {
   symbolId: string;
   timeframe: StoredTimeframe;
-  candles: CandleColumns;
 }
 
 export interface ReadContext {
@@ -44,12 +42,8 @@ export function readPrices(
     const symbolId = namer.symbolId(source, label, rows.line[0]);
     try {
       if (rows !== longest) timeframeOf(rows.wall, names, timeframe);
-      const candles = toCandleColumns(
-        rows,
-        { kind: kindOf(symbolId), timeframe, zone: options.zone, now },
-        tally,
-      );
-      return candles.t.length > 0 ? [{ symbolId, timeframe, candles }] : [];
+      const read = toFileCandles(rows, { kind: kindOf(symbolId), timeframe, zone: options.zone, now }, tally);
+      return read.candles.t.length > 0 ? [{ symbolId, timeframe, ...read }] : [];
     } catch (error) {
       if (error instanceof BadFile && instruments.length > 1)
         error.message = `${tickerOf(symbolId)}: ${error.message}`;

@@ -26,6 +26,7 @@ const FILLER = new RegExp(
   '^(HISTORICAL(DATA|PRICES|QUOTES)?|HISTORY|DATA|PRICES?|QUOTES?|STOCKS?|SHARES?|CANDLES|KLINES|OHLCV?|EXPORT|' +
     'DOWNLOAD|TABLE|CHART|DAILY|HOURLY|INTRADAY|ADJUSTED|COPY|OF|UPDATE|STDIN|BINANCE(US)?|BITSTAMP|BITFINEX|' +
     'COINBASE|GEMINI|KRAKEN|BYBIT|COINMARKETCAP|YAHOO|NASDAQ|NYSE|AMEX|BATS|DLY|\\d+(M|MIN|H|D)|\\(\\d+\\))$',
+  'i',
 );
 
 interface Reading {
@@ -76,6 +77,10 @@ export class SymbolNamer {
     return this.catalogue.has(toSymbolId(kind, ticker));
   }
 
+  private isListed(ticker: string): boolean {
+    return this.lists('stock', ticker) || this.lists('crypto', ticker);
+  }
+
   /** The option is taken at its word, unless it spells a listed symbol another way. */
   private stated(): Reading | undefined {
     const { ticker } = this.options;
@@ -86,8 +91,7 @@ export class SymbolNamer {
 
   private read(label: string): Reading {
     const text = label.replace(/^[A-Z]+:/, '');
-    if (this.lists('stock', text) || this.lists('crypto', text) || DOLLAR_COINS.includes(text))
-      return { ticker: text };
+    if (this.isListed(text) || DOLLAR_COINS.includes(text)) return { ticker: text };
     const pair = this.options.kind === 'stock' ? undefined : this.asPair(text);
     if (pair) return pair;
     const ticker = text.replace(/\.US$/, '');
@@ -119,27 +123,17 @@ export class SymbolNamer {
   }
 
   private fromName(stem: string): Reading | undefined {
-    const name = stem.toUpperCase().replace(/_(US)_[DH]$/, '.$1');
-    if (this.lists('stock', name) || /^\d+(\.[A-Z]+)?$/.test(name)) return this.read(name);
-    // A hyphen parts words too, except in a pair (BTC-USD) or before a share class (BRK-B).
-    const words: string[] = [];
-    for (const [, mark, word] of name.matchAll(/(^|[-_ ,]+)([^-_ ,]+)/g)) {
-      const joins =
-        (QUOTES.includes(word) && mark.length === 1) || (mark === '-' && /^[A-Z](\.[A-Z]+)?$/.test(word));
-      if (joins && words.length > 0 && !FILLER.test(words[words.length - 1]))
-        words[words.length - 1] += `-${word}`;
-      else words.push(word);
-    }
-    const telling = words.filter((word) => !FILLER.test(word) && !/^[\d.]+$/.test(word));
-    if (telling.length === 0) return undefined;
-    const first = this.read(telling[0].replace(/(?<=^[A-Z]{6})(1440|60|30|15|5|1)$|\(\d+\)$/, ''));
-    if (first.kind || this.lists('stock', first.ticker) || this.lists('crypto', first.ticker)) return first;
-    return (
-      this.withName(telling.join(' ')) ??
-      (telling.slice(1).every((word) => /^[DHM]\d*$/.test(word)) || /^[^a-z]+$/.test(stem.split(/[-_ ,]/)[0])
-        ? first
-        : undefined)
-    );
+    const name = stem.replace(/_us_[dh]$/i, '.us');
+    const whole = name.toUpperCase();
+    if (this.isListed(whole) || /^\d+(\.[A-Z]+)?$/.test(whole)) return this.read(whole);
+    const [word, ...others] = tellingWords(name);
+    if (word === undefined) return undefined;
+    const reading = this.read(word.toUpperCase().replace(/(?<=^[A-Z]{6})(1440|60|30|15|5|1)$|\(\d+\)$/, ''));
+    // "On Holding" is a company's name, and not the ticker ON.
+    const inProse = others.length > 0 && /^[A-Z][a-z]/.test(word);
+    if (!inProse && (reading.kind || this.isListed(reading.ticker))) return reading;
+    const named = this.withName([word, ...others].join(' ').toUpperCase());
+    return named ?? (others.length === 0 || word === word.toUpperCase() ? reading : undefined);
   }
 
   /** As in "Bitcoin Historical Data.csv". */
@@ -150,6 +144,23 @@ export class SymbolNamer {
     }
     return undefined;
   }
+}
+
+/** The words of a file's name, less dates and filler. */
+function tellingWords(name: string): string[] {
+  const words: string[] = [];
+  for (const [, mark, word] of name.matchAll(/(^|[-_ ,]+)([^-_ ,]+)/g)) {
+    // A pair (BTC_USD) is one word, and so is a share with its class or exchange (BRK-B, BAJAJ-AUTO.NS).
+    const pair = mark.length === 1 && QUOTES.includes(word.toUpperCase());
+    const suffix = mark === '-' && /^([a-z]|[A-Z]{1,2})$|[A-Za-z]\.[A-Za-z]+$/.test(word);
+    const last = words.length - 1;
+    if ((pair || suffix) && last >= 0 && !FILLER.test(words[last])) words[last] += `-${word}`;
+    else words.push(word);
+  }
+  const isTimeframe = (word: string, at: number): boolean => at > 0 && /^[DHM]\d*$/i.test(word);
+  return words
+    .filter((word) => !FILLER.test(word) && !/^[\d.]+$/.test(word))
+    .filter((word, at) => !isTimeframe(word, at));
 }
 
 function kindOfFolders(folders: string[]): SymbolKind | undefined {

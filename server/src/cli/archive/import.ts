@@ -10,6 +10,8 @@ import { announceWait } from './wait';
 
 export async function runImport(paths: string[], given: ImportOptions): Promise<void> {
   const options = checked(given);
+  // With a listener, a limit on file size fails the write as a full disk does, instead of killing us.
+  process.on('SIGXFSZ', () => {});
   // It draws on standard error, and only where that is a terminal.
   const bar = new SingleBar({
     format: '{name} [{bar}] {value}/{total}',
@@ -24,7 +26,7 @@ export async function runImport(paths: string[], given: ImportOptions): Promise<
     },
   })
     .catch((error: Error) => {
-      throw new Error(`The import stopped and the archive is as it was: ${error.message}`, { cause: error });
+      throw new Error(`The import stopped, and nothing was lost: ${error.message}`, { cause: error });
     })
     .finally(() => bar.stop());
 

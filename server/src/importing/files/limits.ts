@@ -5,6 +5,8 @@ const MB = 1_000_000;
 export const MAX_LINE_LENGTH = 65_536;
 /** A file's text must fit in one JavaScript string. */
 export const MAX_FILE_BYTES = 500 * MB;
+export const MAX_ROWS = 10_000_000;
+export const MAX_TICKERS = 100_000;
 export const MAX_ZIP_BYTES = 20_000 * MB;
 
 /** Prices pack to about a quarter of their size, and never near this. */

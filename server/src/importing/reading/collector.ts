@@ -1,10 +1,10 @@
 import { BadFile } from '../badFile';
+import { MAX_ROWS, MAX_TICKERS } from '../files/limits';
 import type { Layout } from './layout';
 import type { RowSink } from './plainLines';
 import type { WrittenTime } from './times';
 
 const FIELDS = ['wall', 'offset', 'line', 'open', 'high', 'low', 'close', 'adjusted', 'volume'] as const;
-const MAX_INSTRUMENTS = 100_000;
 const FIRST_CAPACITY = 8;
 
 /** One instrument's rows in file order, as they are written. A missing value is NaN. */
@@ -28,6 +28,7 @@ interface Growing {
 export class RowCollector implements RowSink {
   readonly numbers: Float64Array;
   private readonly lists = new Map<string, Growing>();
+  private count = 0;
   private lastLabel = '';
   private lastList: Growing | undefined;
 
@@ -43,9 +44,11 @@ export class RowCollector implements RowSink {
     const { numbers, layout } = this;
     for (const { ticker, open, high, low, close, adjusted, volume } of layout.prices) {
       const list = this.listOf(layout.ticker < 0 ? (ticker ?? '') : label, line);
+      if (++this.count > MAX_ROWS)
+        throw new BadFile(`it passes the limit of ${MAX_ROWS} rows in a file; split it.`, line);
       const at = list.count++;
       if (at === list.rows.wall.length) {
-        const grown = allocate(2 * at);
+        const grown = allocate(Math.ceil(1.5 * at));
         for (const field of FIELDS) grown[field].set(list.rows[field]);
         list.rows = grown;
       }
@@ -77,8 +80,8 @@ export class RowCollector implements RowSink {
     if (ticker === '' && this.layout.ticker >= 0) throw new BadFile('the ticker is missing.', line);
     let list = this.lists.get(ticker);
     if (!list) {
-      if (this.lists.size === MAX_INSTRUMENTS) {
-        throw new BadFile(`it passes the limit of ${MAX_INSTRUMENTS} tickers in a file.`, line);
+      if (this.lists.size === MAX_TICKERS) {
+        throw new BadFile(`it passes the limit of ${MAX_TICKERS} tickers in a file.`, line);
       }
       list = { rows: allocate(FIRST_CAPACITY + (ticker === '' ? this.expectedRows : 0)), count: 0 };
       this.lists.set(ticker, list);

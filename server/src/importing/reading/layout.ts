@@ -1,4 +1,5 @@
 // Works out from a file's first rows which column holds what.
+import { isFlat } from '@echoes/core';
 import { BadFile, quoted } from '../badFile';
 import { findColumn, isKnownName, plainName } from './columnNames';
 import { looksNumeric } from './numbers';
@@ -60,7 +61,7 @@ export function findLayout(text: string): Layout {
 }
 
 function noLayout(row: Row | undefined): BadFile {
-  if (!row) return new BadFile('it is empty.');
+  if (!row) return new BadFile('it is empty, or begins with nothing but blank lines.');
   const text = row.cells.join(', ');
   if (/[\0\uFFFD]/.test(text)) return notUnicode(row);
   return new BadFile(
@@ -209,8 +210,19 @@ function bareLayout(rows: Row[], delimiter: string): Layout | undefined {
     return undefined;
   const [open, high, low, close] =
     count === 1 ? [-1, -1, -1, start] : [start, start + 1, start + 2, start + 3];
-  const volume = count > 4 ? close + 1 : -1;
-  const prices = [{ open, high, low, close, adjusted: -1, volume }];
+  // Yahoo puts the adjusted close before the volume. Unlike a volume, it keeps in step with the close.
+  const ratios = rows
+    .slice(at)
+    .map((row) => parseFloat(row.cells[close + 1]) / parseFloat(row.cells[close]))
+    .filter((ratio) => ratio > 0);
+  const inStep =
+    count === 6 &&
+    ratios.length > 2 &&
+    Math.max(...ratios) < 1.1 * Math.min(...ratios) &&
+    ratios[0] <= 1 &&
+    !isFlat(rows.slice(at).map((row) => parseFloat(row.cells[close + 1])));
+  const [adjusted, volume] = inStep ? [close + 1, close + 2] : [-1, count > 4 ? close + 1 : -1];
+  const prices = [{ open, high, low, close, adjusted, volume }];
   return {
     delimiter,
     firstLine: line,

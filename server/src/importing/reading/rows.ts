@@ -7,6 +7,7 @@ export const DELIMITERS = [',', ';', '\t', '|'] as const;
 /** Returning true ends the walk. `line` counts from 1. */
 export type RowVisitor = (cells: string[], line: number) => boolean | void;
 
+const MAX_HEAD_LINES = 1000;
 const FIRST_BLOCK = 256;
 
 export function withPlainLineEnds(text: string): string {
@@ -66,7 +67,7 @@ export function firstRows(text: string, delimiter: string, count: number): { row
   try {
     eachRow(text, delimiter, (cells, line) => {
       if (!isBlank(cells)) rows.push({ cells: cells.map((cell) => cell.trim()), line });
-      return rows.length === count;
+      return rows.length === count || line > MAX_HEAD_LINES;
     });
   } catch (fault) {
     if (fault instanceof BadFile) return { rows, fault };

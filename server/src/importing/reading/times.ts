@@ -160,6 +160,8 @@ export function readTime(cell: string, { dateOrder, numbers }: TimeNotation): Wr
 export function readClockCell(cell: string): WrittenTime | undefined {
   const text = plainTime(cell);
   if (!/^\d{1,6}$/.test(text)) return text.length > MAX_LENGTH ? undefined : readClock(text);
+  // 9 may be an hour, or the minutes of 0009.
+  if (text.length < 3 && Number(text) > 0) return undefined;
   return readClock(text.padStart(text.length > 4 ? 6 : 4, '0').replace(/\d\d(?=\d)/g, '$&:'));
 }
 

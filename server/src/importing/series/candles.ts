@@ -22,12 +22,19 @@ export interface SeriesFacts {
   now: number;
 }
 
-export function toCandleColumns(rows: Rows, facts: SeriesFacts, tally: Tally): CandleColumns {
+export interface FileCandles {
+  candles: CandleColumns;
+  /** The first candle was rolled up from only the later part of its hour. */
+  partialStart: boolean;
+}
+
+export function toFileCandles(rows: Rows, facts: SeriesFacts, tally: Tally): FileCandles {
   const { kind, timeframe, zone, now } = facts;
   const { wall: walls, offset: offsets } = rows;
   if (timeframe === '1d' && kind === 'stock' && zone === undefined) checkWeekdays(walls, offsets);
   const times = (timeframe === '1d' ? tradingDates : instants)(walls, offsets, zone);
   let candles = repaired(rows, times, usableRows(rows, times, tally), tally);
+  const firstRow = candles.t[0];
   if (timeframe === '1h' && candles.t.length > 0) {
     const spacing = spacingOf(times);
     const finer = isFinerThanHours(spacing) && !isOneStrayBar(times);
@@ -36,7 +43,7 @@ export function toCandleColumns(rows: Rows, facts: SeriesFacts, tally: Tally): C
   const length = timeframe === '1d' ? DAY_MS : HOUR_MS;
   const closed = candles.t.findLastIndex((time) => time + length <= now) + 1;
   tally.stillOpen += candles.t.length - closed;
-  return sliceColumns(candles, 0, closed);
+  return { candles: sliceColumns(candles, 0, closed), partialStart: firstRow > candles.t[0] };
 }
 
 /** A few hourly rows that end on a stray bar have a short gap too, but only the one. */

@@ -29,6 +29,7 @@ interface Shared {
 }
 
 export function merge(stored: CandleColumns, incoming: CandleColumns, kind: SymbolKind): Merged {
+  if (incoming.t.length === 0) return { candles: stored, scale: 1 };
   const incomingWins = lastTime(incoming) >= lastTime(stored);
   const [earlier, later] = incomingWins ? [stored, incoming] : [incoming, stored];
   const shared = sharedCloses(earlier, later);

@@ -1,0 +1,77 @@
+import { HOUR_MS, type Candle, type SymbolKind } from '@echoes/core';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { toCandles } from '../../src/archive/columns';
+import { merge, sameCandles } from '../../src/importing/series/merge';
+import { at, columnsOf, scaled, walk } from './support';
+
+const HISTORY = walk(100);
+
+function merged(stored: Candle[], incoming: Candle[], kind: SymbolKind = 'stock') {
+  return toCandles(merge(columnsOf(stored), columnsOf(incoming), kind).candles);
+}
+
+const withClose = (candles: Candle[], index: number, factor: number) =>
+  candles.with(index, { ...candles.at(index)!, c: candles.at(index)!.c * factor });
+
+test('a split since the last import leaves no cliff, whichever file comes first', () => {
+  const [old, recent] = [HISTORY.slice(0, 70), scaled(HISTORY.slice(60), 0.25)];
+  expect(merged(old, recent)).toEqual(scaled(HISTORY, 0.25));
+  expect(merged(recent, old)).toEqual(scaled(HISTORY, 0.25));
+});
+
+test.each([0, 2, 5])('a corrected close, %i candles into a short overlap, rescales nothing', (index) => {
+  const update = withClose(HISTORY.slice(64), index, 1.08);
+  expect(merged(HISTORY.slice(0, 70), update)).toEqual([...HISTORY.slice(0, 64), ...update]);
+});
+
+test('a last candle that was saved while open is replaced, and does not count against the file', () => {
+  expect(merged(withClose(HISTORY.slice(0, 70), -1, 1.3), HISTORY.slice(64))).toEqual(HISTORY);
+});
+
+test('on shared dates the series that ends later wins, or else the new file', () => {
+  const corrected = withClose(HISTORY, 50, 1.01);
+  expect(merged(HISTORY, corrected)).toEqual(corrected);
+  expect(merged(HISTORY, corrected.slice(0, 90))).toEqual(HISTORY);
+});
+
+test("another vendor's closes pass, and another instrument's do not", () => {
+  const vendor = HISTORY.map((candle, i) => ({ ...candle, c: candle.c * (1 + (i % 3) / 2000) }));
+  expect(merged(HISTORY, vendor)).toEqual(vendor);
+  expect(() => merged(HISTORY, walk(100, { seed: 99 }))).toThrow(/another instrument.*--replace/);
+});
+
+test.each([70, 67])('with too little overlap, from candle %i, a split-sized jump is refused', (start) => {
+  expect(merged(HISTORY.slice(0, 70), HISTORY.slice(start))).toEqual(HISTORY);
+  expect(() => merged(HISTORY.slice(0, 70), scaled(HISTORY.slice(start), 2 / 3))).toThrow(/overlaps/);
+});
+
+test('a real crash inside a short overlap is no split', () => {
+  const crashed = [...HISTORY.slice(0, 70), ...scaled(HISTORY.slice(70), 0.48)];
+  expect(merged(crashed.slice(0, 70), crashed.slice(68))).toEqual(crashed);
+});
+
+test('across a gap of months a coin may have tripled, while a stock may have split', () => {
+  const later = scaled(walk(10, { start: at('2021-01-01') }), 3);
+  expect(merged(HISTORY, later, 'crypto')).toEqual([...HISTORY, ...later]);
+  expect(() => merged(HISTORY, later)).toThrow(/overlaps/);
+});
+
+test('hours on another grid are not woven in', () => {
+  const hours = (start: string) => walk(20, { start: at(start), step: HOUR_MS });
+  expect(() => merged(hours('2024-01-02T14:00'), hours('2024-01-02T14:30'))).toThrow(/other minutes/);
+});
+
+test('any two parts of one history merge into their union, and merging again changes nothing', () => {
+  const part = fc.subarray(HISTORY, { minLength: 1 });
+  fc.assert(
+    fc.property(part, part, (stored, incoming) => {
+      const result = merged(stored, incoming);
+      expect(result).toEqual(
+        HISTORY.filter((candle) => stored.includes(candle) || incoming.includes(candle)),
+      );
+      expect(sameCandles(columnsOf(merged(result, incoming)), columnsOf(result))).toBe(true);
+    }),
+    { seed: 5, numRuns: 200 },
+  );
+});
