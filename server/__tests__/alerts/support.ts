@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Alert, AlertEvent, PatternWindow } from '@echoes/core';
 import pg from 'pg';
 import { expect, vi } from 'vitest';
+import { apiOf } from '../../../testing/api';
 import { scratchFolder } from '../../../testing/product';
 import { dayT } from '../../../testing/rising-prices';
 
@@ -40,18 +41,8 @@ export function windowEnding(day: number, change: Partial<PatternWindow> = {}): 
 
 /** A phone with its own installId. `server` is asked at each call, so a test may restart it. */
 export function phone(server: () => { url: string }, installId: string = randomUUID()) {
-  async function call(method: string, path: string, body?: unknown) {
-    const response = await fetch(server().url + path, {
-      method,
-      headers: {
-        'x-install-id': installId,
-        ...(body !== undefined && { 'content-type': 'application/json' }),
-      },
-      body: JSON.stringify(body),
-    });
-    const text = await response.text();
-    return { status: response.status, headers: response.headers, body: text && JSON.parse(text) };
-  }
+  const call = (method: string, path: string, body?: unknown) =>
+    apiOf(server().url, installId)(method, path, body);
   async function ok(method: string, path: string, body?: unknown) {
     const answer = await call(method, path, body);
     expect(answer.status, JSON.stringify(answer.body)).toBeLessThan(300);

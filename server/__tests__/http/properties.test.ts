@@ -1,4 +1,4 @@
-// Every call, with requests that are right, nearly right and plain wrong.
+// Every call, with requests that are right, nearly right and plain wrong. SEED and RUNS widen the search.
 import { randomUUID } from 'node:crypto';
 import { ERROR_STATUS, errorResponseSchema, presetPoints, SCOPES, TIMEFRAMES } from '@echoes/core';
 import fc from 'fast-check';
