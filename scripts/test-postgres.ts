@@ -45,13 +45,18 @@ const postgres = (program: string, ...args: string[]): Promise<void> =>
 const initial = ['-U', 'echoes', '-A', 'scram-sha-256', '-E', 'UTF8', '--no-locale', '--no-sync'];
 await postgres('initdb', ...initial, '--pwfile', passwordFile);
 
-// An interrupt reaches vitest too; this process stays to stop the cluster.
-process.on('SIGINT', () => undefined);
+// A signal ends the tests; this process stays to stop the cluster.
+const interrupted = new AbortController();
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => interrupted.abort());
 await postgres('pg_ctl', 'start', '-l', 'log', '-o', `-h 127.0.0.1 -p ${port} -k '' -F`);
 try {
   const TEST_DATABASE_URL = `postgres://echoes:${password}@127.0.0.1:${port}/postgres`;
   const tests = process.argv.length > 2 ? process.argv.slice(2) : ['server/__tests__/alerts'];
-  await run('vitest', ['run', ...tests], { stdio: 'inherit', env: { ...process.env, TEST_DATABASE_URL } });
+  await run('vitest', ['run', ...tests], {
+    stdio: 'inherit',
+    env: { ...process.env, TEST_DATABASE_URL },
+    signal: interrupted.signal,
+  });
 } catch (error) {
   console.error((error as Error).message);
   process.exitCode = 1;

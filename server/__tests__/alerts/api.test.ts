@@ -3,6 +3,7 @@ import { alertSchema, errorResponseSchema, MAX_ALERTS } from '@echoes/core';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { runEchoes, startServer, type RunningServer } from '../../../testing/product';
+import { latestCheck, openArchive } from '../../src/archive';
 import { Database } from '../../src/db/database';
 import {
   dayT,
@@ -174,6 +175,15 @@ describe('imported candles', () => {
     expect(await laterWitness.nextEvent()).toMatchObject({ window: { endT: dayT(lastDay) } });
     expect(await me.events()).toEqual([]);
     expect(await me.alerts()).toEqual([event.alert]);
+  });
+
+  it('make the archive before them unfit to judge on, at once', async () => {
+    const isLatest = latestCheck(settings.DATA_DIR);
+    const earlier = await openArchive(settings.DATA_DIR);
+    expect(await isLatest(earlier)).toBe(true);
+    await importDays(settings, 200, 'NEW');
+    expect(await isLatest(earlier)).toBe(false);
+    expect(await isLatest(await openArchive(settings.DATA_DIR))).toBe(true);
   });
 
   it('fire an outcome alert with the move over its horizon', async () => {

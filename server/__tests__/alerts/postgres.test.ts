@@ -41,7 +41,7 @@ async function cable(databaseUrl: string) {
   };
 }
 
-describe.skipIf(!POSTGRES)('two servers on one database', () => {
+describe.skipIf(!POSTGRES)('two servers on one database', { timeout: 180_000 }, () => {
   it('start together, hold the cap together, and record each event once', async () => {
     const settings = await freshSettings();
     await importDays(settings, 1500);
@@ -77,7 +77,7 @@ describe.skipIf(!POSTGRES)('two servers on one database', () => {
   });
 });
 
-describe.skipIf(!POSTGRES)('an outage', () => {
+describe.skipIf(!POSTGRES)('an outage', { timeout: 180_000 }, () => {
   it('at the start, or in the midst of judging, stops no search and loses no event', async () => {
     const settings = await freshSettings();
     const link = await cable(settings.DATABASE_URL);

@@ -9,7 +9,7 @@ const EVENTS_PER_ANSWER = 500;
 
 /** One device's records. Every query here names the device, so no other's can be reached. */
 export class DeviceStore {
-  private readonly deviceId: string;
+  readonly deviceId: string;
 
   constructor(
     private readonly database: Database,
