@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { candlePaths, emptyColumns, writeCandles } from '@/components/charts/candlePaths';
 import { fitPrices, priceTicks, priceToY, yToPrice } from '@/components/charts/scale';
 import { cutPages } from '@/lib/candlePages';
-import { formatNumber, formatVolume } from '@/lib/format';
+import { formatNumber, abbreviateVolume } from '@/lib/format';
 import { dateTicks, wordDateTick } from '@/src/features/frame/chart/dateTicks';
 import { edgesOf, lengthOf, partAt, revealing, shiftPart } from '@/src/features/frame/chart/geometry';
 import { layOutScene } from '@/src/features/frame/chart/scene';
@@ -136,7 +136,7 @@ it.each(['', 'Oct', 'Oct 08', '01/02/2008', '10/2008', '2008-02-30', '0001', '20
 );
 
 it('shortens volumes', () =>
-  expect([0.25, 950, 999_990, 31_400_000, 6.1e9].map(formatVolume)).toEqual([
+  expect([0.25, 950, 999_990, 31_400_000, 6.1e9].map(abbreviateVolume)).toEqual([
     '0.250',
     '950.0',
     '1.0M',

@@ -24,7 +24,7 @@ export function formatPrice(price: number): string {
 }
 
 /** "31.4M" */
-export function formatVolume(volume: number): string {
+export function abbreviateVolume(volume: number): string {
   const thousands = Math.min(4, Math.max(0, Math.floor(Math.log10(volume / 0.99995) / 3)));
   return `${formatNumber(volume / 1000 ** thousands, volume < 1 ? 3 : 1)}${['', 'K', 'M', 'B', 'T'][thousands]}`;
 }

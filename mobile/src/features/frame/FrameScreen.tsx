@@ -24,7 +24,7 @@ import { Workbench, type WorkbenchProps } from './Workbench';
 const FEWEST_CANDLES = candlesNeeded(WINDOW_LENGTH.min, HORIZONS[0]);
 const ROOM_FOR_PRICE = 350;
 
-function Skeleton(): ReactElement {
+function ChartBones(): ReactElement {
   return (
     <View style={styles.skeleton}>
       <Bones heights={[320, SIZE.touch, SIZE.touch, SIZE.touch]} />
@@ -40,7 +40,7 @@ function Opening({
   const [{ endT, length }] = useState(placement);
   const end = useCandleIndex(bench.series, endT ?? Number.MAX_SAFE_INTEGER);
   return (
-    <Awaited query={end} skeleton={<Skeleton />}>
+    <Awaited query={end} skeleton={<ChartBones />}>
       {(index) => <Workbench {...bench} end={index} length={length} />}
     </Awaited>
   );
@@ -123,7 +123,7 @@ export function FrameScreen({
       ) : (
         <Awaited
           query={{ data: series, error: query.error, isFetching: query.isFetching, refetch: query.refetch }}
-          skeleton={<Skeleton />}
+          skeleton={<ChartBones />}
         >
           {(loaded) => (
             <Opening

@@ -47,7 +47,10 @@ function Results({ search }: { search: SearchParams }): ReactElement {
 
   const found = Boolean(data?.stats);
   useEffect(() => {
-    if (found) void queries.prefetchQuery(windowCandlesQuery(search));
+    if (!found) return;
+    // Echo needs them next, but the list is painted first.
+    const timer = setTimeout(() => void queries.prefetchQuery(windowCandlesQuery(search)), 100);
+    return () => clearTimeout(timer);
   }, [found, queries, search]);
 
   const header = data && (

@@ -5,7 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { Label, toneOfMove } from '@/components/ui/Label';
 import { SPACE } from '@/constants/tokens';
-import { formatCandleDate, formatMove, formatPrice, formatVolume, isIntraday } from '@/lib/format';
+import { formatCandleDate, formatMove, formatPrice, abbreviateVolume, isIntraday } from '@/lib/format';
 import { BROWSER_STYLES } from './browser';
 import { LiveLabel } from './live/LiveLabel';
 import type { Wording } from './live/props';
@@ -84,7 +84,7 @@ export function CandleReadout({
             {...FIGURE}
             tone="softInk"
             read={reading('v')}
-            word={(volume) => ({ text: volume > 0 ? `${volumeName} ${formatVolume(volume)}` : '' })}
+            word={(volume) => ({ text: volume > 0 ? `${volumeName} ${abbreviateVolume(volume)}` : '' })}
           />
         </View>
       </View>
