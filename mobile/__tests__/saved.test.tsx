@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { formatMove } from '@/lib/format';
+import { eraseEverything } from '@/services/erasure';
 import { queryCache } from '@/services/queryCache';
 import { settleFromEvent, settleFromPrices } from '@/services/workspaces/settling';
 import {
@@ -163,6 +164,18 @@ describe('the list', () => {
     await screen.findByText('Save a workspace from any echo');
     expect(await storedKeys()).toEqual([]);
     expect(await AsyncStorage.getItem('echoes.billing')).not.toBeNull();
+  });
+
+  it('shows what is saved after the user’s data was deleted', async () => {
+    await saveEndingAt(LAST, 'Before');
+    const server = await launchApp(SAVED);
+    server.routes['POST /deletion'] = () => ({ deleted: true });
+    await screen.findByText('Before');
+    await act(eraseEverything);
+    await press('I understand');
+    await screen.findByText('Save a workspace from any echo');
+    await act(() => saveEndingAt(LAST, 'After'));
+    expect(await screen.findByText('After')).toBeOnTheScreen();
   });
 });
 

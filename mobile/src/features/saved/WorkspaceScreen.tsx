@@ -11,6 +11,7 @@ import type { Findings, FramedSubject } from '@/lib/findings';
 import { formatLocalDay } from '@/lib/format';
 import { withRealPath, type Workspace } from '@/lib/workspace';
 import { ApiFailure, isTransient } from '@/services/api/failure';
+import { OutcomeAlertButton } from '../alerts/OutcomeAlertButton';
 import { EchoView } from '../echo/EchoView';
 import { ExportButton } from '../export/ExportButton';
 import { describeStanding } from './standing';
@@ -75,7 +76,12 @@ function OpenWorkspace({
           )}
         </>
       }
-      actions={(match) => <ExportButton findings={findings} match={match} />}
+      actions={(match) => (
+        <>
+          <ExportButton findings={findings} match={match} />
+          {workspace.status === 'pending' && <OutcomeAlertButton subject={findings.subject} />}
+        </>
+      )}
     />
   );
 }

@@ -1,0 +1,82 @@
+import { echoAddress, saveAs } from '../testing/workspaces';
+import { expect, openApp, test } from './support/fixtures';
+
+const FRAME = '/app/frame?symbolId=stock:URTH';
+const timeframe = (page, name) => page.getByRole('radio', { name, exact: true });
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+function changeBilling(page, change) {
+  return page.evaluate((change) => {
+    const record = JSON.parse(localStorage.getItem('echoes.billing'));
+    localStorage.setItem('echoes.billing', JSON.stringify({ ...record, ...change }));
+  }, change);
+}
+
+for (const [symbolId, frame] of [
+  ['stock:URTH', '1h'],
+  ['stock:URTH', '4h'],
+  ['stock:SPX', '1w'],
+]) {
+  test(`Premium opens ${frame} through Frame, Matches and Echo`, async ({ page }) => {
+    await openApp(page, `/app/frame?symbolId=${symbolId}`, { tier: 'premium' });
+    const searched = page.waitForResponse(
+      (response) =>
+        response.url().endsWith('/match') && response.request().postDataJSON().timeframe === frame,
+    );
+    await timeframe(page, frame).tap();
+    await expect(timeframe(page, frame)).toBeChecked();
+    await button(page, 'Find echoes').tap();
+    const [best] = (await (await searched).json()).matches;
+    expect(best.id).toContain(`:${frame}:`);
+    await page.getByRole('button', { name: new RegExp(`^1\\. ${best.ticker}`) }).tap();
+    await expect(page.getByRole('heading', { name: /^Echo 1 of/ })).toBeVisible();
+    await expect(page.getByText(`40 × ${frame} to`)).toBeVisible();
+  });
+}
+
+test('a refused purchase changes nothing, and the next one opens the timeframe', async ({ page }) => {
+  await openApp(page, FRAME);
+  await changeBilling(page, { refusing: true });
+  await timeframe(page, '4h, Premium').tap();
+  await button(page, 'Get Premium for a month').tap();
+  await expect(page.getByText('did not go through')).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(timeframe(page, '1d')).toBeChecked();
+
+  await changeBilling(page, { refusing: false });
+  await timeframe(page, '1h, Premium').tap();
+  await button(page, 'Get Premium for a month').tap();
+  await expect(timeframe(page, '1h')).toBeChecked();
+});
+
+test('a lapse locks the timeframes again, and leaves workspaces read-only', async ({ page, server }) => {
+  const hourly = await echoAddress(server.url, 'stock:URTH', { timeframe: '1h' });
+  await openApp(page, hourly, { tier: 'premium' });
+  await saveAs(page, 'Hourly');
+  await page.goto(`${FRAME}&timeframe=1h`);
+  await expect(timeframe(page, '1h')).toBeChecked();
+
+  // The app learns of the lapse when it returns to the foreground.
+  await changeBilling(page, {
+    entitlement: { premium: false, productId: 'premium.monthly', expiresAt: null },
+  });
+  for (const state of ['hidden', 'visible'])
+    await page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+  await expect(timeframe(page, '1d')).toBeChecked();
+  await expect(timeframe(page, '1h, Premium')).not.toBeChecked();
+
+  await page.goto(hourly);
+  await expect(page.getByText('1h candles are part of Premium')).toBeVisible();
+
+  await page.goto('/app/saved');
+  await expect(page.getByText('Read-only since Premium ended')).toBeVisible();
+  await expect(button(page, 'Rename Hourly, Premium')).toBeVisible();
+  await page.getByRole('button', { name: /^Hourly/ }).tap();
+  await expect(page.getByText('40 × 1h to')).toBeVisible();
+  await button(page, 'Export, Premium').tap();
+  await button(page, 'Get Premium for a month').tap();
+  await expect(page.getByRole('heading', { name: 'Export this echo' })).toBeVisible();
+});
