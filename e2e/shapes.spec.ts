@@ -113,3 +113,9 @@ test('a bad stroke, no results, a failed call and being offline spend nothing', 
   await expect(page.getByRole('alert')).toHaveText(/You're offline/);
   await expect(page.getByText('1 free search left today')).toBeVisible();
 });
+
+test('a preset can be picked with the space bar', async ({ page }) => {
+  await openApp(page, '/app/shapes');
+  await page.getByRole('radio', { name: 'Double top' }).press('Space');
+  await expect(page.getByRole('radio', { name: 'Double top' })).toBeChecked();
+});

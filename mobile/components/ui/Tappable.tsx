@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { SIZE } from '@/constants/tokens';
+import { pressOnSpace } from './pressOnSpace';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -11,6 +12,7 @@ export function Tappable({ style, ...pressable }: TappableProps): ReactElement {
   return (
     <Pressable
       role="button"
+      {...pressOnSpace(pressable)}
       {...pressable}
       style={({ pressed }) => [
         styles.target,
