@@ -3,7 +3,7 @@ export const matches = {
   untitled: 'Echoes',
   window: '{{length}} × {{timeframe}} · {{dates}}',
   rose: '{{risen}} of {{total}} rose',
-  usually: ', usually {{baseline}}%',
+  usually: ', usually\u00a0{{baseline}}%',
   median: 'Median {{move}} over the next {{horizon}} candles',
   searched_one: 'Searched 1 symbol · {{candles}} candles · {{years}}',
   searched_other: 'Searched {{count}} symbols · {{candles}} candles · {{years}}',

@@ -23,6 +23,8 @@ const AXIS_FONT_SIZE = 11;
 /** Larger axis text would leave a phone's chart no room. Every figure on it is also in the tiles. */
 const MAX_AXIS_SCALE = 1.3;
 
+const ONE_LINE_DATES = 270;
+
 interface ChartCardProps {
   findings: Findings;
   entries: Ranked<Match>[];
@@ -45,6 +47,9 @@ export function ChartCard({
   const { subject } = findings;
   const { match, rank } = entries[index];
   const timeframe = subject.kind === 'window' ? subject.window.timeframe : '1d';
+  const dates = formatDateRange(match.startT, match.endT, timeframe);
+  // Where some dates would wrap all do, so that the chart stands still from page to page.
+  const narrow = width / useTextScale() < ONE_LINE_DATES;
   const similarity = formatSimilarity(match.similarity);
   const ranking = t('echo.rank', { rank });
   return (
@@ -59,7 +64,7 @@ export function ChartCard({
             name={match.name}
           />
           <Label variant="caption" tone="softInk">
-            {formatDateRange(match.startT, match.endT, timeframe)}
+            {narrow ? dates.replace('– ', '–\n') : dates}
           </Label>
         </View>
         <Explained figure="similarity" spoken={`${similarity}, ${ranking}`} style={styles.score}>

@@ -18,7 +18,7 @@ import { medianWindowMove, mostCommon, windowMove } from './readings';
 const ROWS = ['size', 'trend', 'volatility'] as const;
 type Row = (typeof ROWS)[number];
 
-const CELL_WIDTH = 80;
+const CELL_WIDTH = 74;
 /** The column of names is as wide as this many cells. */
 const NAME_CELLS = 1.4;
 
@@ -94,21 +94,27 @@ export const ContextTable = memo(function ContextTable({
     { title: t('echo.columns.echo'), tone: 'echoInk', values: describe(t, windowMove(match), match, '') },
     ...fixed,
   ];
-  // Without room for a column of names, each name takes a line above its values.
-  const stacked = width / useTextScale() < CELL_WIDTH * (columns.length + NAME_CELLS);
-  const nameStyle = [styles.name, stacked ? styles.ownLine : styles.nameCell];
+  // Without room for a table, each row lists its values under its name.
+  const listed = width / useTextScale() < CELL_WIDTH * (columns.length + NAME_CELLS);
+  const titleOf = ({ title, tone }: Column): ReactElement => (
+    <Label variant="caption" strong tone={tone} style={listed && styles.fill}>
+      {title}
+    </Label>
+  );
   return (
     <Group title={t('echo.context')}>
       <Panel flush>
-        <View style={styles.row} aria-hidden>
-          {!stacked && <View style={nameStyle} />}
-          {columns.map(({ title, tone }) => (
-            <Label key={title} variant="caption" strong tone={tone} style={[styles.cell, styles.value]}>
-              {title}
-            </Label>
-          ))}
-        </View>
-        {ROWS.map((row) => {
+        {!listed && (
+          <View style={styles.row} aria-hidden>
+            <View style={styles.nameCell} />
+            {columns.map((column) => (
+              <View key={column.title} style={styles.cell}>
+                {titleOf(column)}
+              </View>
+            ))}
+          </View>
+        )}
+        {ROWS.map((row, index) => {
           const name = t(`echo.figure.${row}.label`);
           const cells = columns.map(({ title, values, notes }) =>
             `${title} ${values[row]} ${notes?.[row] ?? ''}`.trim(),
@@ -118,24 +124,27 @@ export const ContextTable = memo(function ContextTable({
               key={row}
               figure={row}
               spoken={`${name}: ${cells.join(', ')}`}
-              style={[styles.row, styles.divided]}
+              style={[listed ? styles.list : styles.row, (!listed || index > 0) && styles.divided]}
             >
-              <View style={nameStyle}>
+              <View style={[styles.name, !listed && styles.nameCell]}>
                 <Label variant="caption" tone="softInk" style={styles.shrink}>
                   {name}
                 </Label>
                 <QuestionMark />
               </View>
-              {columns.map(({ title, values, notes }) => (
-                <View key={title} style={styles.cell}>
-                  <Label variant="caption" strong style={styles.value}>
-                    {values[row]}
-                  </Label>
-                  {notes?.[row] ? (
-                    <Label variant="caption" tone="softInk" style={styles.value}>
-                      {notes[row]}
+              {columns.map((column) => (
+                <View key={column.title} style={listed ? styles.line : styles.cell}>
+                  {listed && titleOf(column)}
+                  <View style={listed ? styles.end : styles.centre}>
+                    <Label variant="caption" strong>
+                      {column.values[row]}
                     </Label>
-                  ) : null}
+                    {column.notes?.[row] ? (
+                      <Label variant="caption" tone="softInk">
+                        {column.notes[row]}
+                      </Label>
+                    ) : null}
+                  </View>
                 </View>
               ))}
             </Explained>
@@ -148,20 +157,16 @@ export const ContextTable = memo(function ContextTable({
 
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
-    row: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      alignContent: 'center',
-      padding: SPACE.sm,
-      rowGap: SPACE.xs,
-    },
+    row: { flexDirection: 'row', alignItems: 'center', padding: SPACE.sm },
+    nameCell: { flex: NAME_CELLS },
+    cell: { flex: 1, alignItems: 'center' },
+    list: { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+    line: { flexDirection: 'row', gap: SPACE.sm },
     divided: { borderTopWidth: 1, borderTopColor: palette.hairline },
     name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-    ownLine: { width: '100%', justifyContent: 'center' },
-    nameCell: { flex: NAME_CELLS },
-    cell: { flex: 1 },
-    value: { textAlign: 'center' },
+    centre: { alignItems: 'center' },
+    end: { alignItems: 'flex-end' },
+    fill: { flex: 1 },
     shrink: { flexShrink: 1 },
   }),
 );

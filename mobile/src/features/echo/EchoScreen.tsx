@@ -56,19 +56,18 @@ function SearchedEcho({ search, matchId }: { search: SearchParams; matchId?: str
   }, [matches.data, candles.data, symbolId, timeframe, startT, endT, length, horizon]);
 
   if (!findings) {
-    const skeleton = <Bones heights={SKELETON} />;
+    const queries = [matches, candles];
+    const both = {
+      data: matches.data?.stats === null ? matches.data : undefined,
+      // The search names the cause more exactly than the candles do.
+      error: matches.error ?? candles.error,
+      isFetching: queries.some(({ isFetching }) => isFetching),
+      refetch: () => Promise.all(queries.filter(({ data }) => !data).map(({ refetch }) => refetch())),
+    };
     return (
       <Page title={t('echo.untitled')}>
-        <Awaited query={matches} skeleton={skeleton}>
-          {({ stats }) =>
-            stats ? (
-              <Awaited query={candles} skeleton={skeleton}>
-                {() => null}
-              </Awaited>
-            ) : (
-              <NoEchoes search={search} />
-            )
-          }
+        <Awaited query={both} skeleton={<Bones heights={SKELETON} />}>
+          {() => <NoEchoes search={search} />}
         </Awaited>
       </Page>
     );

@@ -23,7 +23,7 @@ export function FigureTile({ figure, value, spoken = value, tone, broad }: Figur
   const { t } = useTranslation();
   const styles = useStyles();
   const borderTopColor = usePalette()[tone ?? 'echo'];
-  const flexBasis = (broad ? 140 : 84) * useTextScale();
+  const flexBasis = (broad ? 152 : 84) * useTextScale();
   const label = t(`echo.figure.${figure}.label`);
   return (
     <Explained figure={figure} spoken={`${label}: ${spoken}`} style={[styles.tile, { flexBasis }]}>

@@ -68,7 +68,7 @@ export function OverlayDrawing({
       />
       {elapsed > 0 && <Path d={areaBetween(soFar(lines.p75), soFar(lines.p25))} fill={palette.echoWash} />}
       {candles.length > 0 && (
-        <G transform={`scale(${1 / CANDLE_DENSITY})`} fillOpacity={0.85}>
+        <G transform={`scale(${1 / CANDLE_DENSITY})`}>
           <Path d={bodies.rising} fill={palette.risingCandle} />
           <Path d={bodies.falling} fill={palette.fallingCandle} />
         </G>
@@ -124,7 +124,8 @@ function Axes({ layout, box: { width, fontSize }, palette, dates, ended }: AxesP
   const toBaseline = fontSize * 0.36;
   const dateY = floor + fontSize + toBaseline;
   const bothDatesFit = (dates.start.length + dates.end.length) * FIGURE_WIDTH * fontSize < split - left;
-  const endDateFits = dates.end.length * FIGURE_WIDTH * fontSize < split - left;
+  const endWidth = dates.end.length * FIGURE_WIDTH * fontSize;
+  const endDateFits = endWidth < split - left;
   return (
     // A rasterised SVG cannot reach the page's fonts, and takes the fallback.
     <G fontFamily={`${FONT.regular}, sans-serif`} fontSize={fontSize} fill={palette.softInk}>
@@ -161,7 +162,7 @@ function Axes({ layout, box: { width, fontSize }, palette, dates, ended }: AxesP
           {dates.start}
         </Text>
       )}
-      <Text x={endDateFits ? split : left} y={dateY} textAnchor={endDateFits ? 'end' : 'start'}>
+      <Text x={Math.max(split, left + endWidth / 2)} y={dateY} textAnchor={endDateFits ? 'end' : 'middle'}>
         {dates.end}
       </Text>
       <Text x={right} y={dateY} textAnchor={right - split > fontSize * 3 ? 'end' : 'start'}>

@@ -1,7 +1,7 @@
 import type { Match } from '@echoes/core';
 import { fitPrices, priceTicks, priceToY, type PriceScale } from '@/components/charts/scale';
 import type { Findings } from '@/lib/findings';
-import { formatNumber, formatPrice, formatSignedPct } from '@/lib/format';
+import { formatNumber, formatSignedPct } from '@/lib/format';
 import { pointsOf, type Point } from '../matches/lines';
 import { overlayOf, realisedOf, type Overlay } from './overlay';
 
@@ -43,7 +43,7 @@ export function layOutOverlay(findings: Findings, match: Match, box: ChartBox): 
   const { width, height, fontSize } = box;
   const { subject } = findings;
   const overlay = overlayOf(findings, match);
-  const { candles, shape, echo, origin, forward, fan, realised } = overlay;
+  const { candles, shape, echo, forward, fan, realised } = overlay;
 
   const tagHeight = fontSize * 1.5;
   const floor = height - fontSize * 2;
@@ -85,8 +85,8 @@ export function layOutOverlay(findings: Findings, match: Match, box: ChartBox): 
     keepApart(tags, tagHeight + 3, tagHeight / 2, floor - tagHeight / 2);
   }
 
-  // Sized for the window's price too, so that the candles stand still from one match to the next.
-  const texts = ['+00.0%', framed ? formatPrice(origin) : '', ...[...axis, ...tags].map(({ text }) => text)];
+  // Sized for a usual tag at least, so that the candles stand still from one match to the next.
+  const texts = ['+00.0%', ...[...axis, ...tags].map(({ text }) => text)];
   const right = width - (Math.max(...texts.map(({ length }) => length)) * FIGURE_WIDTH + 1.4) * fontSize;
   const left = fontSize / 2;
   const pitch = (right - left) / match.path.length;
@@ -114,7 +114,7 @@ export function layOutOverlay(findings: Findings, match: Match, box: ChartBox): 
       realised: after(realised),
     },
     grid: axis.map(({ y }) => y),
-    labels: axis.filter(({ y }) => tags.every((tag) => Math.abs(tag.y - y) > (tagHeight + fontSize) / 2 + 2)),
+    labels: axis.filter(({ y }) => tags.every((tag) => Math.abs(tag.y - y) > tagHeight)),
     tags,
     tagHeight,
   };

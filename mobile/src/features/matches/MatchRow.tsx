@@ -68,7 +68,7 @@ export const MatchRow = memo(function MatchRow({
       <View style={layout.stacked ? { width: layout.sparkline + SPACE.sm + layout.figures } : styles.names}>
         <TickerAndName variant="heading" ticker={ticker} name={name} />
         <Label variant="caption" tone="softInk">
-          {dates}
+          {breakingAtDash(dates)}
           {move === null && `\n${t('matches.span', { length: match.length })}`}
         </Label>
       </View>
@@ -89,6 +89,10 @@ export const MatchRow = memo(function MatchRow({
     </Tappable>
   );
 });
+
+function breakingAtDash(dates: string): string {
+  return dates.replaceAll(' ', '\u00a0').replace('–\u00a0', '– ');
+}
 
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
