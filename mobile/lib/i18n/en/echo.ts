@@ -64,7 +64,7 @@ export const echo = {
     },
     baseline: {
       label: 'Against the usual rate',
-      tip: 'The usual rate is how often price rose over this many candles in all the history searched, whatever the shape. So few echoes fix their own rate only loosely: the 95% (Wilson) interval is the range of rates that could have given this count. When it holds the usual rate, the difference may be chance. At least one search in twenty lands outside it by chance alone.\n\nOn the bar, the dot is these echoes’ rate, the blue stretch is its interval, and the tick is the usual rate.',
+      tip: 'The usual rate is how often price rose over this many candles in all the history searched, whatever the shape. So few echoes fix their own rate only loosely: the 95% (Wilson) interval is the range of rates that could have given this count. When it holds the usual rate, the difference may be chance. Chance alone makes it miss in about one search in twenty.\n\nOn the bar, the dot is these echoes’ rate, the blue stretch is its interval, and the tick is the usual rate.',
     },
     up: {
       label: 'Up',

@@ -28,7 +28,7 @@ export function Sparkline({ match, shape, width }: SparklineProps): ReactElement
     lineThrough(pointsOf({ values, from, to }, scale));
   const echo = { stroke: palette.echo, strokeWidth: 1.4 };
   const traces: Trace[] = [
-    { d: line(fitted, INSET, end), stroke: palette.accent, strokeOpacity: 0.6, strokeWidth: 3.5 },
+    { d: line(fitted, INSET, end), stroke: palette.accent, strokeOpacity: 0.45, strokeWidth: 3.5 },
     { d: line(closes, INSET, end), ...echo },
   ];
   if (path.length > length)
