@@ -107,6 +107,10 @@ test('500 pending workspaces ask only about the rows in view', async ({ page, se
   await page.goto('/app/saved');
   await expect(page.getByRole('button', { name: /^Copy 5\D/ })).toContainText('could not be checked');
 
+  await page.getByRole('button', { name: /^Copy 5\D/ }).tap();
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await expect(page.getByRole('button', { name: /^Copy 5\D/ })).toContainText('could not be checked');
+
   await page.mouse.move(200, 400);
   const last = page.getByRole('button', { name: /^Copy 499/ });
   await expect(async () => {

@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Awaited } from '@/components/screens/Awaited';
 import { Page } from '@/components/screens/Page';
 import { Notice } from '@/components/ui/Notice';
@@ -19,16 +20,22 @@ import { DeleteSheet, RenameSheet } from './WorkspaceSheets';
 
 export function SavedScreen(): ReactElement {
   const { t } = useTranslation();
+  // A browser measures a covered screen's rows as 0 high, and FlashList would then mount every one of them.
+  const covered = !useIsFocused() && Platform.OS === 'web';
   return (
     <Page fixed title={t('tabs.Saved')}>
       <Awaited query={useWorkspaces()} skeleton={null}>
-        {(list) => <SavedList {...list} />}
+        {(list) => <SavedList {...list} covered={covered} />}
       </Awaited>
     </Page>
   );
 }
 
-function SavedList({ workspaces, unreadableIds }: WorkspaceList): ReactElement {
+function SavedList({
+  workspaces,
+  unreadableIds,
+  covered,
+}: WorkspaceList & { covered: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const gate = useGate();
@@ -61,40 +68,42 @@ function SavedList({ workspaces, unreadableIds }: WorkspaceList): ReactElement {
 
   return (
     <>
-      <FlashList
-        data={rows}
-        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-        getItemType={(row) => typeof row}
-        // Left on, it would hold the old first row in place and hide a new workspace above it.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <View style={(!online || !writable) && styles.notices}>
-            {!online && <Notice title={t('common.offline')} hint={t('saved.offlineHint')} />}
-            {!writable && (
-              <Notice
-                calm
-                title={t('saved.readOnly')}
-                hint={t('saved.readOnlyHint')}
-                action={{ label: t('saved.renew'), onPress: upgrade }}
+      {!covered && (
+        <FlashList
+          data={rows}
+          keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+          getItemType={(row) => typeof row}
+          // Left on, it would hold the old first row in place and hide a new workspace above it.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={
+            <View style={(!online || !writable) && styles.notices}>
+              {!online && <Notice title={t('common.offline')} hint={t('saved.offlineHint')} />}
+              {!writable && (
+                <Notice
+                  calm
+                  title={t('saved.readOnly')}
+                  hint={t('saved.readOnlyHint')}
+                  action={{ label: t('saved.renew'), onPress: upgrade }}
+                />
+              )}
+            </View>
+          }
+          renderItem={({ item }) =>
+            typeof item === 'string' ? (
+              <UnreadableRow onDelete={() => setDeleting({ id: item, name: t('saved.unreadable') })} />
+            ) : (
+              <WorkspaceRow
+                workspace={item}
+                readOnly={!writable}
+                onOpen={() => navigation.navigate('Workspace', { id: item.id })}
+                onRename={() => gate(writable, 'workspaces', () => setRenaming(item))}
+                onDelete={() => setDeleting(item)}
               />
-            )}
-          </View>
-        }
-        renderItem={({ item }) =>
-          typeof item === 'string' ? (
-            <UnreadableRow onDelete={() => setDeleting({ id: item, name: t('saved.unreadable') })} />
-          ) : (
-            <WorkspaceRow
-              workspace={item}
-              readOnly={!writable}
-              onOpen={() => navigation.navigate('Workspace', { id: item.id })}
-              onRename={() => gate(writable, 'workspaces', () => setRenaming(item))}
-              onDelete={() => setDeleting(item)}
-            />
-          )
-        }
-      />
+            )
+          }
+        />
+      )}
       {renaming && writable && (
         <RenameSheet id={renaming.id} name={renaming.name} onClose={() => setRenaming(null)} />
       )}
