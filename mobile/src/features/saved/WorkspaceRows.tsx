@@ -59,12 +59,7 @@ export function WorkspaceRow({
           </View>
         )}
       </View>
-      <GlyphButton
-        glyph="trash-o"
-        tone="softInk"
-        label={t('saved.deleteNamed', { name })}
-        onPress={onDelete}
-      />
+      <DeleteButton name={name} onPress={onDelete} />
     </Panel>
   );
 }
@@ -91,13 +86,15 @@ export function UnreadableRow({ onDelete }: { onDelete: () => void }): ReactElem
           {t('saved.unreadableHint')}
         </Label>
       </View>
-      <GlyphButton
-        glyph="trash-o"
-        tone="softInk"
-        label={t('saved.deleteNamed', { name })}
-        onPress={onDelete}
-      />
+      <DeleteButton name={name} onPress={onDelete} />
     </Panel>
+  );
+}
+
+function DeleteButton({ name, onPress }: { name: string; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <GlyphButton glyph="trash-o" tone="softInk" label={t('saved.deleteNamed', { name })} onPress={onPress} />
   );
 }
 
