@@ -13,6 +13,4 @@ export const BROWSER_STYLES: Record<'plot' | 'window' | 'handle' | 'moving' | 's
 
 export const useMouse: (plot: RefObject<View | null>, chart: Chart) => void = () => {};
 
-export const useClaimedSwipes: (surface: RefObject<View | null>) => void = () => {};
-
 export const arrowKeys: (onStep: (steps: number) => void) => ViewProps = () => ({});

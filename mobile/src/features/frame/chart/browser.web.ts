@@ -51,19 +51,6 @@ export function useMouse(plot: RefObject<View | null>, chart: Chart): void {
   }, [plot, chart]);
 }
 
-/** Left to itself, Chromium takes a quick swipe for a fling, and spends the next tap on stopping it. */
-export function useClaimedSwipes(surface: RefObject<View | null>): void {
-  useEffect(() => {
-    const element = surface.current as unknown as HTMLElement;
-    const claim = (event: TouchEvent): void => {
-      if (event.cancelable) event.preventDefault();
-      event.stopPropagation();
-    };
-    element.addEventListener('touchmove', claim, { passive: false });
-    return () => element.removeEventListener('touchmove', claim);
-  }, [surface]);
-}
-
 export function arrowKeys(onStep: (steps: number) => void): object {
   return {
     tabIndex: 0,
