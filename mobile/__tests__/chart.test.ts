@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { candlePaths, emptyColumns, writeCandles } from '@/components/charts/candlePaths';
 import { fitPrices, priceTicks, priceToY, yToPrice } from '@/components/charts/scale';
 import { cutPages } from '@/lib/candlePages';
-import { formatNumber, abbreviateVolume } from '@/lib/format';
+import { formatDecimal, abbreviateVolume } from '@/lib/format';
 import { dateTicks, wordDateTick } from '@/src/features/frame/chart/dateTicks';
 import { edgesOf, lengthOf, partAt, revealing, shiftPart } from '@/src/features/frame/chart/geometry';
 import { layOutScene } from '@/src/features/frame/chart/scene';
@@ -21,7 +21,7 @@ describe('price scales', () => {
     [88_000, 108_000, '90,000 95,000 100,000 105,000'],
   ])('labels %d to %d with round prices', (low, high, labels) => {
     const { prices, decimals } = priceTicks(fitPrices(low, high, 0, 200), 40);
-    expect(prices.map((price) => formatNumber(price, decimals)).join(' ')).toBe(labels);
+    expect(prices.map((price) => formatDecimal(price, decimals)).join(' ')).toBe(labels);
   });
 
   it('keeps ticks apart, in range and distinct as text, at any size and on either scale', () =>
@@ -30,7 +30,7 @@ describe('price scales', () => {
       const scale = fitPrices(low, low * 10 ** (rise / 1000), 0, 300, log);
       const { prices, decimals } = priceTicks(scale, 25);
       expect(prices.length).toBeGreaterThanOrEqual(3);
-      expect(new Set(prices.map((price) => formatNumber(price, decimals))).size).toBe(prices.length);
+      expect(new Set(prices.map((price) => formatDecimal(price, decimals))).size).toBe(prices.length);
       prices.forEach((price, i) => {
         const y = priceToY(scale, price);
         expect(yToPrice(scale, y) / price).toBeCloseTo(1, 9);

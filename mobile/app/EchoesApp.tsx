@@ -9,7 +9,7 @@ import { DURATION_MS } from '@/constants/tokens';
 import { useSettled } from '@/hooks/useSettled';
 import { usePreferences } from '@/services/preferences';
 import { cachePersistence, queryCache } from '@/services/queryCache';
-import { DisclaimerSheet } from '@/src/screens/DisclaimerSheet';
+import { DisclaimerSheet } from '@/components/ui/DisclaimerSheet';
 import { screenAddresses } from './addresses';
 import { MainStack } from './Navigators';
 import { navigationTheme, paperTheme } from './themes';

@@ -6,7 +6,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { AlertsTab } from '@/src/features/alerts/AlertsTab';
 import { AlertWatch } from '@/src/features/alerts/AlertWatch';
 import { NewAlertScreen } from '@/src/features/alerts/NewAlertScreen';
-import { EchoScreen } from '@/src/features/echo/EchoScreen';
+import { EchoScreen } from '@/src/screens/EchoScreen';
 import { FrameScreen } from '@/src/features/frame/FrameScreen';
 import { MatchesScreen } from '@/src/features/matches/MatchesScreen';
 import { PaywallScreen } from '@/src/features/premium/PaywallScreen';
@@ -16,7 +16,7 @@ import { WorkspaceScreen } from '@/src/features/saved/WorkspaceScreen';
 import { ShapeEchoScreen } from '@/src/features/shapes/ShapeEchoScreen';
 import { ShapeResultsScreen } from '@/src/features/shapes/ShapeResultsScreen';
 import { ShapesScreen } from '@/src/features/shapes/ShapesScreen';
-import { MarketScreen } from '@/src/screens/MarketScreen';
+import { MarketTab } from '@/src/screens/MarketTab';
 import { TabStrip } from './TabStrip';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -30,7 +30,7 @@ function MainTabs(): ReactElement {
         tabBar={(props) => <TabStrip {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition }}
       >
-        <Tabs.Screen name="Market" component={MarketScreen} />
+        <Tabs.Screen name="Market" component={MarketTab} />
         <Tabs.Screen name="Shapes" component={ShapesScreen} />
         <Tabs.Screen name="Saved" component={SavedScreen} />
         <Tabs.Screen name="Alerts" component={AlertsTab} />

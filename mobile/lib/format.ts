@@ -5,7 +5,7 @@ const MINUS = '−';
 
 const numberFormats: Intl.NumberFormat[] = [];
 
-export function formatNumber(value: number, decimals = 0): string {
+export function formatDecimal(value: number, decimals = 0): string {
   numberFormats[decimals] ??= new Intl.NumberFormat('en-US', {
     minimumFractionDigits: decimals,
     maximumFractionDigits: decimals,
@@ -20,18 +20,18 @@ export function priceDecimals(price: number): number {
 }
 
 export function formatPrice(price: number): string {
-  return formatNumber(price, priceDecimals(price));
+  return formatDecimal(price, priceDecimals(price));
 }
 
 /** "31.4M" */
 export function abbreviateVolume(volume: number): string {
   const thousands = Math.min(4, Math.max(0, Math.floor(Math.log10(volume / 0.99995) / 3)));
-  return `${formatNumber(volume / 1000 ** thousands, volume < 1 ? 3 : 1)}${['', 'K', 'M', 'B', 'T'][thousands]}`;
+  return `${formatDecimal(volume / 1000 ** thousands, volume < 1 ? 3 : 1)}${['', 'K', 'M', 'B', 'T'][thousands]}`;
 }
 
 function formatMoveSize(movePct: number): string {
   const size = Math.abs(movePct);
-  return `${formatNumber(size, size >= 100 ? 0 : 1)}%`;
+  return `${formatDecimal(size, size >= 100 ? 0 : 1)}%`;
 }
 
 /** "+1.8%" */

@@ -3,12 +3,12 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 
-interface PanelProps extends ViewProps {
+interface PanelViewProps extends ViewProps {
   /** No padding, for rows or a chart that run to the edge. */
   flush?: boolean;
 }
 
-export function Panel({ flush, style, ...view }: PanelProps): ReactElement {
+export function Panel({ flush, style, ...view }: PanelViewProps): ReactElement {
   const styles = useStyles();
   return <View {...view} style={[styles.panel, !flush && styles.padded, style]} />;
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/ui/Label';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
-import { formatNumber } from '@/lib/format';
+import { formatDecimal } from '@/lib/format';
 import { RiseCount, riseCountText } from '../matches/RiseCount';
 import { Explained, QuestionMark } from './Explained';
 import { compareWithBaseline } from './readings';
@@ -24,7 +24,7 @@ export function BaselineGauge({
   const styles = useStyles();
   const { lowPct, highPct, verdict, decimals } = compareWithBaseline(stats, baseline);
   const [low, high, usual] = [lowPct, highPct, baseline.upPct ?? 0].map((share) =>
-    formatNumber(share, decimals),
+    formatDecimal(share, decimals),
   );
   const reading = t(`echo.interval.${verdict ?? 'alone'}`, { low, high, baseline: usual });
   return (

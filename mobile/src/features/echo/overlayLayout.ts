@@ -1,7 +1,7 @@
 import type { Match } from '@echoes/core';
 import { fitPrices, priceTicks, priceToY, type PriceScale } from '@/components/charts/scale';
 import type { Findings } from '@/lib/findings';
-import { formatNumber, formatSignedPct } from '@/lib/format';
+import { formatDecimal, formatSignedPct } from '@/lib/format';
 import { pointsOf, type Point } from '../matches/lines';
 import { overlayOf, realisedOf, type Overlay } from './overlay';
 
@@ -64,7 +64,7 @@ export function layOutOverlay(findings: Findings, match: Match, box: ChartBox): 
     // A fitted line can dip below zero, where there are no prices.
     .filter((value) => !framed || value > 0)
     .map((value) => ({
-      text: framed ? formatNumber(value, ticks.decimals) : formatPercentTick(value, ticks.decimals),
+      text: framed ? formatDecimal(value, ticks.decimals) : formatPercentTick(value, ticks.decimals),
       y: priceToY(scale, value),
     }));
 
@@ -121,7 +121,7 @@ export function layOutOverlay(findings: Findings, match: Match, box: ChartBox): 
 }
 
 function formatPercentTick(value: number, decimals: number): string {
-  return `${value > 0 ? '+' : value < 0 ? '−' : ''}${formatNumber(Math.abs(value), decimals)}%`;
+  return `${value > 0 ? '+' : value < 0 ? '−' : ''}${formatDecimal(Math.abs(value), decimals)}%`;
 }
 
 /** Pushes two labels `gap` apart, keeping their order and staying between `top` and `bottom`. */

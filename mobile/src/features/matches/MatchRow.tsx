@@ -8,7 +8,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 import { formatDateRange, formatMove, formatSignedPct, formatSimilarity } from '@/lib/format';
-import { Sparkline } from './Sparkline';
+import { MatchThumbnail } from './MatchThumbnail';
 import { TickerAndName } from './TickerAndName';
 
 /** The least that a row takes. */
@@ -72,7 +72,7 @@ export const MatchRow = memo(function MatchRow({
           {move === null && `\n${t('matches.span', { length: match.length })}`}
         </Label>
       </View>
-      <Sparkline match={match} shape={shape} width={layout.sparkline} />
+      <MatchThumbnail match={match} shape={shape} width={layout.sparkline} />
       <View style={[styles.figures, { minWidth: layout.figures }]}>
         <Label strong figures>
           {similarity}

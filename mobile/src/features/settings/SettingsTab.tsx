@@ -7,7 +7,7 @@ import { Group } from '@/components/ui/Group';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { usePreferences } from '@/services/preferences';
-import { DisclaimerSheet } from '@/src/screens/DisclaimerSheet';
+import { DisclaimerSheet } from '@/components/ui/DisclaimerSheet';
 import { ErasureGroup } from './ErasureGroup';
 import { SubscriptionGroup } from './SubscriptionGroup';
 

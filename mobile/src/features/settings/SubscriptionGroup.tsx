@@ -8,7 +8,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatLocalDay } from '@/lib/format';
 import { billing, useSubscription } from '@/services/billing/subscription';
 import { announce } from '@/services/toast';
-import { RestoreButton } from '@/src/features/premium/RestoreButton';
+import { RestoreButton } from '../premium/RestoreButton';
 
 export function SubscriptionGroup(): ReactElement {
   const { t } = useTranslation();

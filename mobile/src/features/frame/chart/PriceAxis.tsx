@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useDerivedValue, type DerivedValue } from '
 import { priceToY, type PriceTicks } from '@/components/charts/scale';
 import { Label } from '@/components/ui/Label';
 import { SPACE } from '@/constants/tokens';
-import { formatNumber, formatPrice } from '@/lib/format';
+import { formatDecimal, formatPrice } from '@/lib/format';
 import { TAG_TEXT, useTagStyle } from './axisTag';
 import { BROWSER_STYLES } from './browser';
 import { AxisLabels } from './live/AxisLabels';
@@ -12,7 +12,7 @@ import type { Wording } from './live/props';
 import type { Scene, Sighting } from './scene';
 
 const wordPrice = (price: number, decimals: number): Wording => ({
-  text: formatNumber(price, decimals),
+  text: formatDecimal(price, decimals),
   tone: 'softInk',
 });
 

@@ -13,7 +13,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { rememberSymbol, usePreferences } from '@/services/preferences';
 
-export function MarketScreen(): ReactElement {
+export function MarketTab(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const online = useIsOnline();

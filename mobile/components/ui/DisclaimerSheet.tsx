@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Label } from '@/components/ui/Label';
-import { MainButton } from '@/components/ui/MainButton';
-import { Sheet } from '@/components/ui/Sheet';
+import { Label } from './Label';
+import { MainButton } from './MainButton';
+import { Sheet } from './Sheet';
 
 export function DisclaimerSheet({ onAccept }: { onAccept: () => void }): ReactElement {
   const { t } = useTranslation();

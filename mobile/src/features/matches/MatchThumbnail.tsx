@@ -9,14 +9,14 @@ import { Traces } from './Traces';
 const HEIGHT = 40;
 const INSET = 2;
 
-interface SparklineProps {
+interface MatchThumbnailProps {
   match: Pick<Match, 'path' | 'length'>;
   shape: readonly number[];
   width: number;
 }
 
 /** A match at its own scale, with the user's shape fitted under it and what followed it dashed. */
-export function Sparkline({ match, shape, width }: SparklineProps): ReactElement {
+export function MatchThumbnail({ match, shape, width }: MatchThumbnailProps): ReactElement {
   const palette = usePalette();
   const { path, length } = match;
   const closes = windowCloses(match);

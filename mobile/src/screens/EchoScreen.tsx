@@ -12,12 +12,12 @@ import { windowCandlesQuery } from '@/hooks/queries/windowCandles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSettled } from '@/hooks/useSettled';
 import type { Findings, FramedSubject } from '@/lib/findings';
-import { OutcomeAlertButton } from '../alerts/OutcomeAlertButton';
-import { ExportButton } from '../export/ExportButton';
-import { NoEchoes } from '../matches/NoEchoes';
-import { SearchGate } from '../matches/SearchGate';
-import { SaveButton } from '../saved/SaveButton';
-import { EchoView } from './EchoView';
+import { OutcomeAlertButton } from '@/src/features/alerts/OutcomeAlertButton';
+import { ExportButton } from '@/src/features/export/ExportButton';
+import { NoEchoes } from '@/src/features/matches/NoEchoes';
+import { SearchGate } from '@/src/features/matches/SearchGate';
+import { SaveButton } from '@/src/features/saved/SaveButton';
+import { EchoView } from '@/src/features/echo/EchoView';
 
 const SKELETON = [360, 64, 110, 64];
 /** Rewriting the address renders the navigator, so it waits until swiping has stopped. */
