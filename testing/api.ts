@@ -26,10 +26,28 @@ export function apiOf(url: string, installId: string = randomUUID(), headers = {
   };
 }
 
-/** The window that Frame starts with: the newest 40 daily candles. */
-export async function newestWindow(call: ApiCall, symbolId: string): Promise<PatternWindow> {
-  const [length, horizon] = [WINDOW_LENGTH.default, DEFAULT_HORIZON] as const;
-  const path = `/candles?symbolId=${symbolId}&timeframe=1d&limit=${length}`;
-  const { candles } = (await call<CandlesResponse>('GET', path)).body;
-  return { symbolId, timeframe: '1d', startT: candles[0].t, endT: candles[length - 1].t, length, horizon };
+export interface Framing extends Partial<Pick<PatternWindow, 'timeframe' | 'length' | 'horizon'>> {
+  /** An ISO date. Later candles are left out. */
+  end?: string;
+  /** How many candles the window ends before the newest. */
+  ago?: number;
+}
+
+/** By default the window that Frame starts with: the newest 40 daily candles. */
+export async function newestWindow(
+  call: ApiCall,
+  symbolId: string,
+  framing: Framing = {},
+): Promise<PatternWindow> {
+  const {
+    end,
+    ago = 0,
+    timeframe = '1d',
+    length = WINDOW_LENGTH.default,
+    horizon = DEFAULT_HORIZON,
+  } = framing;
+  const query = new URLSearchParams({ symbolId, timeframe, limit: `${length + ago}` });
+  if (end !== undefined) query.set('to', `${Date.parse(end)}`);
+  const { candles } = (await call<CandlesResponse>('GET', `/candles?${query}`)).body;
+  return { symbolId, timeframe, startT: candles[0].t, endT: candles[length - 1].t, length, horizon };
 }

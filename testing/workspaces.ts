@@ -1,21 +1,11 @@
 // Saving and exporting in Chromium. Shared by the browser tests and the benchmark.
-import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
+import type { Framing } from './api';
+import { frameWindow, searchAddress } from './searches';
 
-/** The address of Echo for a window that ends `ago` candles before the series does. */
-export async function echoAddress(
-  serverUrl: string,
-  symbolId: string,
-  { ago = 0, length = 40, horizon = 20, timeframe = '1d' } = {},
-): Promise<string> {
-  const response = await fetch(
-    `${serverUrl}/candles?symbolId=${symbolId}&timeframe=${timeframe}&limit=${length + ago}`,
-    { headers: { 'X-Install-Id': randomUUID() } },
-  );
-  const { candles } = (await response.json()) as { candles: { t: number }[] };
-  const times = `startT=${candles[0].t}&endT=${candles[length - 1].t}`;
-  return `${serverUrl}/app/echo?symbolId=${symbolId}&timeframe=${timeframe}&${times}&length=${length}&horizon=${horizon}`;
+export async function echoAddress(serverUrl: string, symbolId: string, framing?: Framing): Promise<string> {
+  return serverUrl + searchAddress('echo', await frameWindow(serverUrl, { symbolId, ...framing }));
 }
 
 export async function saveAs(page: Page, name: string): Promise<void> {

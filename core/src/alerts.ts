@@ -9,11 +9,10 @@ export const ALERT_STRENGTH = { min: 60, max: 95, default: 90 } as const;
 export const PROJECTION_AGREEMENT_PCT = 65;
 
 /** An alert that has fired stays silent for this long. */
-export const ALERT_QUIET_MS = DAY_MS;
+const ALERT_QUIET_MS = DAY_MS;
 
 export const ALERT_DIRECTIONS = ['bullish', 'bearish', 'either'] as const;
 export const alertDirectionSchema = z.enum(ALERT_DIRECTIONS);
-export type AlertDirection = z.infer<typeof alertDirectionSchema>;
 
 export const alertStrengthSchema = z.number().int().min(ALERT_STRENGTH.min).max(ALERT_STRENGTH.max);
 
@@ -61,7 +60,6 @@ export const alertBodySchema = alertSchema
       type === 'projection' || (window?.symbolId === symbolId && window.timeframe === timeframe),
     { path: ['window'], message: 'an outcome alert needs a window of its own symbol and timeframe' },
   );
-export type AlertBody = z.input<typeof alertBodySchema>;
 
 export const alertsResponseSchema = z.object({ alerts: z.array(alertSchema).describe('Oldest first.') });
 export type AlertsResponse = z.infer<typeof alertsResponseSchema>;
@@ -101,7 +99,6 @@ export const deviceBodySchema = z.object({
 export type DeviceBody = z.infer<typeof deviceBodySchema>;
 
 export const deletionResponseSchema = z.object({ deleted: z.literal(true) });
-export type DeletionResponse = z.infer<typeof deletionResponseSchema>;
 
 /** Which way a search's top matches went, or null if too few of them agree. */
 export function projectionOf({

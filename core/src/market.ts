@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const HOUR_MS = 3_600_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 export const TIMEFRAMES = ['1h', '4h', '1d', '1w'] as const;
@@ -27,7 +28,6 @@ export function tickerOf(symbolId: string): string {
 export const timeSchema = z.number().int().min(-8.64e15).max(8.64e15);
 
 export const coverageSchema = z.object({ firstT: timeSchema, lastT: timeSchema, count: z.number().int() });
-export type Coverage = z.infer<typeof coverageSchema>;
 
 export const marketSymbolSchema = z.object({
   id: symbolIdSchema,

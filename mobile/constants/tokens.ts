@@ -2,7 +2,7 @@ import { BROWSER_TEXT_SCALE } from './browserTextScale';
 
 export const SPACE = { hair: 2, xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 export const RADIUS = { small: 6, card: 12, sheet: 20, pill: 999 } as const;
-export const DURATION_MS = { quick: 120, normal: 220, slow: 350 } as const;
+export const DURATION_MS = { normal: 220, slow: 350 } as const;
 
 export const SIZE = {
   touch: 44,
@@ -31,7 +31,6 @@ function typeStyle(fontFamily: string, size: number, lineHeight: number): TypeSt
 }
 
 export const TYPE = {
-  display: typeStyle(FONT.heavy, 32, 40),
   title: typeStyle(FONT.heavy, 20, 28),
   heading: typeStyle(FONT.strong, 16, 22),
   body: typeStyle(FONT.regular, 15, 22),

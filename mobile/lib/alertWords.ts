@@ -1,4 +1,4 @@
-import { tickerOf, type Alert, type AlertEvent } from '@echoes/core';
+import { risenCount, tickerOf, type Alert, type AlertEvent } from '@echoes/core';
 import { t } from 'i18next';
 import { formatCandleDate, formatMove } from './format';
 
@@ -38,7 +38,7 @@ export function describeEvent(event: AlertEvent): Wording {
   }
   const { direction, stats, baseline } = event;
   const bullish = direction === 'bullish';
-  const agreeing = Math.round((stats.count * (bullish ? stats.upPct : stats.downPct)) / 100);
+  const agreeing = bullish ? risenCount(stats) : stats.count - risenCount(stats);
   const tally = t(`alerts.event.tally.${direction}`, { agreeing, total: stats.count });
   const usualUp = baseline.upPct === null ? null : Math.round(baseline.upPct);
   return {

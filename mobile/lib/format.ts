@@ -14,7 +14,7 @@ export function formatDecimal(value: number, decimals = 0): string {
 }
 
 /** Enough decimals for four significant digits, and cents below 10,000. */
-export function priceDecimals(price: number): number {
+function priceDecimals(price: number): number {
   if (price >= 10_000) return 0;
   return price > 0 ? Math.min(12, Math.max(2, 3 - Math.floor(Math.log10(price)))) : 2;
 }

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { destination, pino, stdTimeFunctions } from 'pino';
 import { Alerts } from './alerts';
 import { openArchive, type Archive } from './archive';
+import { counted } from './counted';
 import { buildApp } from './http/app';
 import { drain, listen, readCredentials, requireEncryption } from './http/transport';
 import { followImports, indexArchive, STARTER_NOTE } from './market/generations';
@@ -39,7 +40,5 @@ export async function serve(settings: Settings, { unencrypted = false }): Promis
 }
 
 function describePrices({ starter, symbols }: Archive, dataDir: string): string {
-  return starter
-    ? STARTER_NOTE
-    : `Prices: ${symbols.length} ${symbols.length === 1 ? 'symbol' : 'symbols'} in ${dataDir}`;
+  return starter ? STARTER_NOTE : `Prices: ${counted(symbols.length, 'symbol')} in ${dataDir}`;
 }

@@ -1,5 +1,7 @@
 import { DAY_MS, type Timeframe } from '../market';
 
+/** A longer pause between two candles is a break. Weekly ones are allowed a week more. */
+export const BREAK_GAP_MS = 14 * DAY_MS;
 const JUMP_FACTOR = 5;
 const FLAT_RUN = 10;
 
@@ -13,7 +15,7 @@ type Closes = Record<'t' | 'c', Float64Array>;
 
 /** The longest stretches of two or more candles that hold no gap, jump or flat run. */
 export function unbrokenStretches({ t, c }: Closes, timeframe: Timeframe): Stretch[] {
-  const longestGap = (timeframe === '1w' ? 21 : 14) * DAY_MS;
+  const longestGap = BREAK_GAP_MS + (timeframe === '1w' ? 7 * DAY_MS : 0);
   const stretches: Stretch[] = [];
   let from = 0;
   let equalUntil = 0;

@@ -8,6 +8,7 @@ import { formatYears } from '@/lib/format';
 import { Glyph } from './Glyph';
 import { Label } from './Label';
 import { Panel } from './Panel';
+import { SymbolName } from './SymbolName';
 import { Tappable } from './Tappable';
 
 interface SymbolRowsProps {
@@ -30,10 +31,7 @@ export function SymbolRows({ symbols, onPick }: SymbolRowsProps): ReactElement {
             <Glyph name={symbol.kind === 'crypto' ? 'cube' : 'line-chart'} size={14} tone="accentInk" />
           </View>
           <View style={styles.names}>
-            <Label variant="heading">{symbol.ticker}</Label>
-            <Label variant="caption" tone="softInk" numberOfLines={1}>
-              {symbol.name}
-            </Label>
+            <SymbolName symbol={symbol} />
           </View>
           <View style={styles.facts}>
             <Label variant="caption" tone="softInk">

@@ -1,5 +1,6 @@
 import type { Alert, AlertEvent } from '@echoes/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { oneAtATime } from '@/lib/oneAtATime';
 import { createStoredState } from '@/services/storedState';
 
 /** What the device knows of its alerts. */
@@ -30,7 +31,7 @@ export function hasAlerts({ alerts, inDoubt }: AlertLedger): boolean {
   return inDoubt || alerts.length > 0;
 }
 
-let lastTurn: Promise<unknown> = Promise.resolve();
+const enqueue = oneAtATime();
 
 /**
  * Runs one piece of work on the ledger at a time, on what is stored right now: a background launch has loaded
@@ -43,9 +44,7 @@ export function withLedger<Result>(work: () => Promise<Result>): Promise<Result>
   };
   // Only browsers have locks, and only they run several copies of the app.
   const locks = (globalThis.navigator as Navigator | undefined)?.locks;
-  const turn = lastTurn.then(async () => (locks ? await locks.request('echoes.alerts', run) : run()));
-  lastTurn = turn.catch(() => undefined);
-  return turn;
+  return enqueue(async () => (locks ? await locks.request('echoes.alerts', run) : run()));
 }
 
 /** Resolves once the change is stored. Call it within `withLedger`. */

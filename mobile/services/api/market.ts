@@ -15,6 +15,6 @@ export function fetchCandles(params: CandlesQuery, signal?: AbortSignal): Promis
   return callServer({ url: '/candles', params, signal });
 }
 
-export function fetchOverview(params: SeriesQuery, signal?: AbortSignal): Promise<OverviewResponse> {
-  return callServer({ url: '/overview', params, signal });
+export function fetchOverview(params: SeriesQuery): Promise<OverviewResponse> {
+  return callServer({ url: '/overview', params });
 }

@@ -3,6 +3,7 @@ import { queryOptions } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import type { Findings, FramedSubject } from '@/lib/findings';
+import { oneAtATime } from '@/lib/oneAtATime';
 import { savedFindingsSchema, settlementAtSaving, workspaceSchema, type Workspace } from '@/lib/workspace';
 import { queryCache } from '@/services/queryCache';
 import { shelf } from './shelf';
@@ -61,13 +62,11 @@ export async function readFindings(id: string): Promise<Findings<FramedSubject> 
   return decode(record, savedFindingsSchema);
 }
 
-let lastWrite: Promise<unknown> = Promise.resolve();
+const enqueue = oneAtATime();
 
 /** Writes run one at a time, so that settling can neither undo a rename nor bring back a deleted workspace. */
 function inTurn(write: () => Promise<void>): Promise<void> {
-  const done = lastWrite.then(write);
-  lastWrite = done.catch(() => undefined);
-  return done.finally(async () => {
+  return enqueue(write).finally(async () => {
     // A first read that is under way would otherwise be kept, though it began before this write.
     await queryCache.cancelQueries(workspacesQuery);
     await queryCache.invalidateQueries(workspacesQuery);

@@ -1,9 +1,8 @@
-import { HOUR_MS } from '@echoes/core';
+import { HOUR_MS, MINUTE_MS } from '@echoes/core';
 import { describe, expect, test } from 'vitest';
 import { findSplitLikeJumps } from '../../src/importing/series/splits';
 import { at, columnsOf, csvOf, read, scaled, walk } from './support';
 
-const MINUTE_MS = 60_000;
 const closesAt = (...times: string[]) =>
   `time,close,volume\n${times.map((time, i) => `${time},${i + 1},1`).join('\n')}`;
 const times = (text: string, options = {}) =>

@@ -6,7 +6,7 @@ import { listingSchema } from './catalogue';
 import { seriesSummarySchema } from './summary';
 import { STORED_TIMEFRAMES } from './timeframes';
 
-export const ARCHIVE_FORMAT = 1;
+const ARCHIVE_FORMAT = 1;
 
 const fileNameSchema = z.string().regex(/^[\da-f-]+\.arrow$/);
 

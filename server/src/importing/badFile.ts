@@ -5,6 +5,10 @@ export class BadFile extends Error {
   }
 }
 
+export function notUnicode(line: number): BadFile {
+  return new BadFile('it is not UTF-8 text; save it as CSV in UTF-8.', line);
+}
+
 const QUOTED_LENGTH = 40;
 
 /** A file's own text, short enough for a message. */

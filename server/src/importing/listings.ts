@@ -1,7 +1,7 @@
 // Reads a symbols.csv, with which the operator corrects and extends the catalogue.
 import { symbolKindSchema, toSymbolId } from '@echoes/core';
 import type { Listing } from '../archive/catalogue';
-import { BadFile, quoted } from './badFile';
+import { BadFile, notUnicode, quoted } from './badFile';
 import type { Source } from './files/sources';
 import { findColumn, plainName } from './reading/columnNames';
 import { DELIMITERS, eachRow, firstRows, isBlank, withPlainLineEnds } from './reading/rows';
@@ -42,7 +42,7 @@ export function readListings(fileText: string): Record<string, Listing> {
       throw new BadFile(`the rank ${quoted(rank)} is not a whole number from 1.`, line);
     if (name.length > MAX_NAME_LENGTH)
       throw new BadFile(`the name is longer than ${MAX_NAME_LENGTH} characters.`, line);
-    if (name.includes('\uFFFD')) throw new BadFile('it is not UTF-8 text; save it as CSV in UTF-8.', line);
+    if (name.includes('\uFFFD')) throw notUnicode(line);
     listings[toSymbolId(kind, ticker)] = {
       name: name.replace(/[\s\p{Cc}]+/gu, ' ') || ticker,
       rank: rank ? Number(rank) : null,

@@ -1,5 +1,6 @@
 import type { StoredTimeframe } from '../archive/timeframes';
 import { timeText } from '../archive/timeText';
+import { counted } from '../counted';
 import type { Refused } from './files/sources';
 import type { Jump } from './series/splits';
 import { emptyTally, ROW_NOTES, type RowNote, type Tally } from './tally';
@@ -27,10 +28,6 @@ const MAX_LISTED = 12;
 
 export function emptyReport(): ImportReport {
   return { series: [], tally: emptyTally(), listings: 0, refused: [], passedOver: 0, published: false };
-}
-
-function counted(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 function section(title: string, lines: string[]): string[] {

@@ -44,7 +44,6 @@ export const alerts = {
     symbol: 'Symbol',
     symbolNeeded: 'Pick a symbol.',
     change: 'Change',
-    timeframe: 'Timeframe',
     noPrices: 'This symbol has no prices in this timeframe.',
     direction: 'Direction',
     directions: { bullish: 'Bullish', bearish: 'Bearish', either: 'Either' },

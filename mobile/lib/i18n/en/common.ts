@@ -7,6 +7,7 @@ export const common = {
   locked: '{{label}}, Premium',
   offline: "You're offline",
   notAdvice: 'Not financial advice',
+  timeframe: 'Timeframe',
   kind: { stock: 'Stock', crypto: 'Coin' },
 } as const;
 

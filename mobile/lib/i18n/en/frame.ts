@@ -2,7 +2,6 @@ export const frame = {
   title: 'Frame',
   through: 'Prices through {{date}}',
   throughWeek: 'Prices through the week of {{date}}',
-  timeframe: 'Timeframe',
   log: 'Log',
   noPrices: 'No {{timeframe}} prices for this symbol',
   tooShort: 'A search needs at least {{needed}} candles, and this series has {{candles}}.',

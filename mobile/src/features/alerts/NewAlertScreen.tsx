@@ -5,7 +5,6 @@ import {
   alertStrengthSchema,
   marketSymbolSchema,
   PROJECTION_AGREEMENT_PCT,
-  TIMEFRAMES,
   timeframeSchema,
   TOP_MATCHES,
   WINDOW_LENGTH,
@@ -19,6 +18,7 @@ import { z } from 'zod';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { LabelledInput } from '@/components/form/LabelledInput';
 import { PillSwitch } from '@/components/form/PillSwitch';
+import { TimeframeSwitch } from '@/components/form/TimeframeSwitch';
 import { Page } from '@/components/screens/Page';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Label } from '@/components/ui/Label';
@@ -27,8 +27,6 @@ import { Notice } from '@/components/ui/Notice';
 import { RADIUS } from '@/constants/tokens';
 import { useAddAlert } from '@/hooks/queries/alerts';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useGate } from '@/hooks/useGate';
-import { useAccess } from '@/services/billing/subscription';
 import { announce } from '@/services/toast';
 import { SymbolField } from './SymbolField';
 import { useAlertGate } from './useAlertGate';
@@ -49,8 +47,6 @@ const RANGE = { min: ALERT_STRENGTH.min, max: ALERT_STRENGTH.max };
 export function NewAlertScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { timeframes } = useAccess();
-  const gate = useGate();
   const alertGate = useAlertGate();
   const adding = useAddAlert();
   const { control, handleSubmit, formState } = useForm({
@@ -81,24 +77,11 @@ export function NewAlertScreen(): ReactElement {
           render={({ field }) => <SymbolField symbol={field.value} onChange={field.onChange} />}
         />
       </FieldFrame>
-      <FieldFrame label={t('alerts.form.timeframe')} error={errors.timeframe && t('alerts.form.noPrices')}>
+      <FieldFrame label={t('common.timeframe')} error={errors.timeframe && t('alerts.form.noPrices')}>
         <Controller
           control={control}
           name="timeframe"
-          render={({ field }) => (
-            <PillSwitch
-              label={t('alerts.form.timeframe')}
-              options={TIMEFRAMES.map((value) => ({
-                value,
-                label: value,
-                locked: !timeframes.includes(value),
-              }))}
-              value={field.value}
-              onChange={(value) =>
-                gate(timeframes.includes(value), 'timeframes', () => field.onChange(value))
-              }
-            />
-          )}
+          render={({ field }) => <TimeframeSwitch value={field.value} onChange={field.onChange} />}
         />
       </FieldFrame>
       <FieldFrame label={t('alerts.form.direction')}>

@@ -8,6 +8,7 @@ import { Bones } from '@/components/ui/Bones';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { Panel } from '@/components/ui/Panel';
+import { SymbolName } from '@/components/ui/SymbolName';
 import { SymbolRows } from '@/components/ui/SymbolRows';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useSymbolSearch } from '@/hooks/queries/symbols';
@@ -28,10 +29,7 @@ export function SymbolField({ symbol, onChange }: SymbolFieldProps): ReactElemen
     return (
       <Panel flush style={styles.picked}>
         <View style={styles.names}>
-          <Label variant="heading">{symbol.ticker}</Label>
-          <Label variant="caption" tone="softInk" numberOfLines={1}>
-            {symbol.name}
-          </Label>
+          <SymbolName symbol={symbol} />
         </View>
         <MainButton look="plain" label={t('alerts.form.change')} onPress={() => onChange(null)} />
       </Panel>

@@ -1,4 +1,4 @@
-import { risenCount, tickerOf, type Match } from '@echoes/core';
+import { tickerOf, type Match } from '@echoes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Path, Rect, Text } from 'react-native-svg';
@@ -9,6 +9,7 @@ import type { Findings } from '@/lib/findings';
 import { formatDateRange, formatSignedPct, formatSimilarity } from '@/lib/format';
 import { legendOf, strokesOf } from '../echo/marks';
 import { OverlayDrawing } from '../echo/OverlayDrawing';
+import { riseCountText } from '../matches/RiseCount';
 
 export const CARD_SIDE = 432;
 
@@ -39,9 +40,7 @@ export function ExportCard({ findings, match, progress }: ExportCardProps): Reac
     subject.kind === 'window'
       ? named(tickerOf(subject.window.symbolId), subject.window)
       : t('exporting.shape');
-  const rose = t('matches.rose', { risen: risenCount(stats), total: stats.count });
-  const usually =
-    baseline.upPct === null ? '' : t('matches.usually', { baseline: Math.round(baseline.upPct) });
+  const outcome = riseCountText(t, stats, baseline).join('');
   const median = t('matches.median', {
     move: formatSignedPct(stats.medianMovePct),
     horizon: match.path.length - match.length,
@@ -80,13 +79,7 @@ export function ExportCard({ findings, match, progress }: ExportCardProps): Reac
       </G>
       <Legend findings={findings} />
 
-      <Words
-        y={375}
-        size={13}
-        font="strong"
-        tone="ink"
-        text={t('exporting.closest', { outcome: rose + usually })}
-      />
+      <Words y={375} size={13} font="strong" tone="ink" text={t('exporting.closest', { outcome })} />
       <Words y={393} size={13} text={median} />
       <Words y={418} size={14} font="strong" tone="cautionInk" text={t('common.notAdvice')} />
       <Words atRight y={418} size={12} text={t('exporting.credit', { length: match.length, timeframe })} />

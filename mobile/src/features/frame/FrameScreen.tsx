@@ -1,9 +1,9 @@
-import { candlesNeeded, HORIZONS, tickerOf, TIMEFRAMES, WINDOW_LENGTH, type Horizon } from '@echoes/core';
+import { candlesNeeded, HORIZONS, tickerOf, WINDOW_LENGTH, type Horizon } from '@echoes/core';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { PillSwitch } from '@/components/form/PillSwitch';
+import { TimeframeSwitch } from '@/components/form/TimeframeSwitch';
 import { Awaited } from '@/components/screens/Awaited';
 import { Page } from '@/components/screens/Page';
 import { Bones } from '@/components/ui/Bones';
@@ -11,7 +11,6 @@ import { Vacancy } from '@/components/ui/Vacancy';
 import type { StackRoutes } from '@/constants/routes';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useCandleIndex, useSeries } from '@/hooks/queries/candles';
-import { useGate } from '@/hooks/useGate';
 import { useTextScale } from '@/hooks/useTextScale';
 import { formatCandleDate } from '@/lib/format';
 import { failureCode, isTransient } from '@/services/api/failure';
@@ -51,7 +50,6 @@ export function FrameScreen({
   navigation,
 }: NativeStackScreenProps<StackRoutes, 'Frame'>): ReactElement {
   const { t } = useTranslation();
-  const gate = useGate();
   const { timeframes } = useAccess();
   const { symbolId, endT, length, horizon, ...asked } = frameParamsSchema.parse(route.params ?? {});
   const timeframe = timeframes.includes(asked.timeframe) ? asked.timeframe : '1d';
@@ -98,13 +96,9 @@ export function FrameScreen({
       aside={series && roomy && <LastPrice candles={series.candles} />}
     >
       <View style={styles.switches}>
-        <PillSwitch
-          label={t('frame.timeframe')}
-          options={TIMEFRAMES.map((value) => ({ value, label: value, locked: !timeframes.includes(value) }))}
+        <TimeframeSwitch
           value={timeframe}
-          onChange={(value) =>
-            gate(timeframes.includes(value), 'timeframes', () => navigation.setParams({ timeframe: value }))
-          }
+          onChange={(value) => navigation.setParams({ timeframe: value })}
           style={styles.timeframes}
         />
       </View>

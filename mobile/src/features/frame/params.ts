@@ -1,4 +1,11 @@
-import { DEFAULT_HORIZON, horizonSchema, timeframeSchema, timeSchema, WINDOW_LENGTH } from '@echoes/core';
+import {
+  DEFAULT_HORIZON,
+  horizonSchema,
+  patternWindowSchema,
+  timeframeSchema,
+  timeSchema,
+  WINDOW_LENGTH,
+} from '@echoes/core';
 import { z } from 'zod';
 
 /** A web address can hold anything, so a part that makes no sense falls back to its default. */
@@ -7,7 +14,7 @@ export const frameParamsSchema = z.object({
   timeframe: timeframeSchema.catch('1d'),
   /** Without it, the window ends on the newest candle. */
   endT: timeSchema.optional().catch(undefined),
-  length: z.number().int().min(WINDOW_LENGTH.min).max(WINDOW_LENGTH.max).catch(WINDOW_LENGTH.default),
+  length: patternWindowSchema.shape.length.catch(WINDOW_LENGTH.default),
   horizon: horizonSchema.catch(DEFAULT_HORIZON),
 });
 

@@ -10,6 +10,7 @@ import {
   type Timeframe,
 } from '@echoes/core';
 import { timeText } from '../../archive/timeText';
+import { counted } from '../../counted';
 import { asText } from '../asText';
 import { formatTable, type TableColumn } from '../table';
 
@@ -54,9 +55,8 @@ function describeWindow(
     lines.push(`It moved ${move(source.outcome.forwardReturnPct)} in the ${horizon} candles that followed`);
   }
   if (searched.firstT !== null && searched.lastT !== null) {
-    const symbols = `${searched.symbols} ${searched.symbols === 1 ? 'symbol' : 'symbols'}`;
-    const candles = searched.candles.toLocaleString('en');
-    lines.push(`Searched ${candles} candles of ${symbols}, ${span(searched.firstT, searched.lastT)}`);
+    const extent = `${counted(searched.candles, 'candle')} of ${counted(searched.symbols, 'symbol')}`;
+    lines.push(`Searched ${extent}, ${span(searched.firstT, searched.lastT)}`);
   }
   return lines;
 }

@@ -1,6 +1,6 @@
 // Works out from a file's first rows which column holds what.
 import { isFlat } from '@echoes/core';
-import { BadFile, quoted } from '../badFile';
+import { BadFile, notUnicode, quoted } from '../badFile';
 import { findColumn, isKnownName, plainName } from './columnNames';
 import { looksNumeric } from './numbers';
 import { DELIMITERS, firstRows, type Row } from './rows';
@@ -63,16 +63,12 @@ export function findLayout(text: string): Layout {
 function noLayout(row: Row | undefined): BadFile {
   if (!row) return new BadFile('it is empty, or begins with nothing but blank lines.');
   const text = row.cells.join(', ');
-  if (/[\0\uFFFD]/.test(text)) return notUnicode(row);
+  if (/[\0\uFFFD]/.test(text)) return notUnicode(row.line);
   return new BadFile(
     `found no date and close columns in ${quoted(text)}. ` +
       'Name them in a header such as Date,Open,High,Low,Close,Volume.',
     row.line,
   );
-}
-
-function notUnicode({ line }: Row): BadFile {
-  return new BadFile('it is not UTF-8 text; save it as CSV in UTF-8.', line);
 }
 
 function headedLayout(rows: Row[], delimiter: string, fault: BadFile | undefined): Layout | undefined {
@@ -86,7 +82,7 @@ function headedLayout(rows: Row[], delimiter: string, fault: BadFile | undefined
 
   // A misread letter could hide a column's name, unless every column that matters was found.
   const whole = (['open', 'high', 'low', 'close'] as const).every((role) => findColumn(names, role) >= 0);
-  if (!whole && header.cells.some((cell) => cell.includes('\uFFFD'))) throw notUnicode(header);
+  if (!whole && header.cells.some((cell) => cell.includes('\uFFFD'))) throw notUnicode(header.line);
 
   // pandas writes the date as an index, whose name is missing or on a row of its own.
   const named = findColumn(names, 'date');

@@ -1,5 +1,5 @@
 // Reads one time as a file writes it. What a single cell cannot show comes settled in the notation.
-import { HOUR_MS } from '@echoes/core';
+import { HOUR_MS, MINUTE_MS } from '@echoes/core';
 import type { DateOrder } from '../options';
 
 export interface TimeNotation {
@@ -16,7 +16,6 @@ export interface WrittenTime {
   offset: number;
 }
 
-const MINUTE_MS = 60_000;
 const MAX_LENGTH = 80;
 const YEARS = { first: 1700, last: 2200 };
 const SERIAL_OF_1970 = 25_569;

@@ -1,5 +1,5 @@
 // Joins a file's candles to a stored series, provided that they are the same instrument.
-import { DAY_MS, HOUR_MS, quartiles, type SymbolKind } from '@echoes/core';
+import { BREAK_GAP_MS, HOUR_MS, quartiles, type SymbolKind } from '@echoes/core';
 import { COLUMN_NAMES, makeColumns, sliceColumns } from '../../archive/columns';
 import type { CandleColumns } from '../../archive/types';
 import { timeText } from '../../archive/timeText';
@@ -11,7 +11,6 @@ const MIN_CORRELATION = 0.97;
 const MIN_AGREEING = 0.8;
 /** A three-for-two split, give or take that day's move. */
 const SPLIT_SIZED = 1.4;
-const BREAK_GAP_MS = 14 * DAY_MS;
 /** Closer than this, two prices differ only by the rounding of their files. */
 const SAME_PRICE = 1e-6;
 

@@ -1,6 +1,6 @@
 // Turns times as written into candles' opening times.
 import { tzOffset } from '@date-fns/tz/tzOffset';
-import { DAY_MS, HOUR_MS } from '@echoes/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@echoes/core';
 import { floorTo } from '../../archive/timeframes';
 import { BadFile } from '../badFile';
 
@@ -20,7 +20,9 @@ function offsetsIn(zone: string): (time: number) => number {
   };
   return (time) => {
     const day = floorTo(time, DAY_MS);
-    return 60_000 * (atMidnight(day) === atMidnight(day + DAY_MS) ? atMidnight(day) : zoneOffset(zone, time));
+    return (
+      MINUTE_MS * (atMidnight(day) === atMidnight(day + DAY_MS) ? atMidnight(day) : zoneOffset(zone, time))
+    );
   };
 }
 

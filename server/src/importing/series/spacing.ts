@@ -1,8 +1,8 @@
-import { DAY_MS, HOUR_MS } from '@echoes/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@echoes/core';
 import type { StoredTimeframe } from '../../archive/timeframes';
+import { counted } from '../../counted';
 import { BadFile } from '../badFile';
 
-const MINUTE_MS = 60_000;
 /** From this many rows on, the spacing counts for more than the file's name. */
 const TELLING_ROWS = 5;
 const GAP_SAMPLE = 500;
@@ -60,6 +60,5 @@ function timeframeNamedBy(name: string): StoredTimeframe | undefined {
 function inWords(spacing: number): string {
   const [unit, size] =
     spacing >= DAY_MS ? ['day', DAY_MS] : spacing >= HOUR_MS ? ['hour', HOUR_MS] : ['minute', MINUTE_MS];
-  const count = Math.round(spacing / size);
-  return `${count} ${unit}${count === 1 ? '' : 's'}`;
+  return counted(Math.round(spacing / size), unit);
 }

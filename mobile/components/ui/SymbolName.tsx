@@ -1,0 +1,15 @@
+import type { MarketSymbol } from '@echoes/core';
+import type { ReactElement } from 'react';
+import { Label } from './Label';
+
+/** A ticker, with its name on the line below. */
+export function SymbolName({ symbol }: { symbol: MarketSymbol }): ReactElement {
+  return (
+    <>
+      <Label variant="heading">{symbol.ticker}</Label>
+      <Label variant="caption" tone="softInk" numberOfLines={1}>
+        {symbol.name}
+      </Label>
+    </>
+  );
+}
