@@ -3,9 +3,9 @@ import { expect, expectAccessible, openApp, test } from './support/fixtures';
 
 const searchButton = (page) => page.getByRole('button', { name: /^Search/ });
 const rows = (page) => page.getByRole('button', { name: /% similar/ });
-const goBack = (page) => page.getByRole('button', { name: 'Back', exact: true }).click();
+const goBack = (page) => page.getByRole('button', { name: 'Back', exact: true }).tap();
 
-/** Draws through shares of the canvas. Chromium swallows a tap just after a fast stroke, so these tests click. */
+/** Draws through shares of the canvas. */
 async function draw(page, corners, steps = 15) {
   const box = await page.getByRole('img', { name: /Drawing canvas/ }).boundingBox();
   const points = corners.map(([x, y]) => ({ x: box.x + x * box.width, y: box.y + y * box.height }));
@@ -25,10 +25,10 @@ test('a stroke drawn by touch is found in history, and opens as an echo', async 
   await openApp(page, '/app/shapes', { tier: 'premium' });
   await expect(page.getByText('Unlimited searches')).toBeVisible();
   await draw(page, VALLEY);
-  await page.getByRole('radio', { name: 'History' }).click();
+  await page.getByRole('radio', { name: 'History' }).tap();
   await expectAccessible(page);
   const sent = page.waitForRequest('**/shape');
-  await searchButton(page).click();
+  await searchButton(page).tap();
   const { points } = (await sent).postDataJSON();
   expect(points).toHaveLength(64);
   expect(points[32]).toBeLessThan(Math.min(points[0], points[63]));
@@ -36,7 +36,7 @@ test('a stroke drawn by touch is found in history, and opens as an echo', async 
   await expect(page.getByText(/\d+ of 20 rose/)).toBeVisible();
   await expect(page.getByText(/Up \d+% · Down \d+%/)).toBeVisible();
   await expectAccessible(page);
-  await rows(page).nth(2).click();
+  await rows(page).nth(2).tap();
   await page.reload();
   await expect(page.getByRole('heading', { name: /Echo 3 of/ })).toBeVisible();
   await expect(page.getByText('Not financial advice')).toBeVisible();
@@ -54,9 +54,9 @@ test('a Today result opens the echoes of that window', async ({ page }) => {
     ],
     30,
   );
-  await searchButton(page).click();
+  await searchButton(page).tap();
   await expect(rows(page).first()).toContainText(/Last \d+ candles/);
-  await rows(page).first().click();
+  await rows(page).first().tap();
   await expect(page.getByRole('heading', { name: /Echo 1 of/ })).toBeVisible();
   await expect(page).toHaveURL(/app\/echo\?symbolId=/);
 });
@@ -65,14 +65,14 @@ test('check 6: a free user has one shape search a day', async ({ page }) => {
   await page.clock.install({ time: new Date(2027, 0, 6, 23, 30) });
   await openApp(page, '/app/shapes');
   await expect(page.getByText('1 free search left today')).toBeVisible();
-  await page.getByRole('radio', { name: 'Double bottom' }).click();
-  await page.getByRole('radio', { name: 'History' }).click();
-  await searchButton(page).click();
+  await page.getByRole('radio', { name: 'Double bottom' }).tap();
+  await page.getByRole('radio', { name: 'History' }).tap();
+  await searchButton(page).tap();
   await expect(rows(page).first()).toBeVisible();
   await goBack(page);
 
   await expect(page.getByText('0 free searches left today')).toBeVisible();
-  await searchButton(page).click();
+  await searchButton(page).tap();
   await expect(page.getByRole('heading', { name: 'Echoes Premium' })).toBeVisible();
   await goBack(page);
   await page.reload();
@@ -102,12 +102,12 @@ test('a bad stroke, no results, a failed call and being offline spend nothing', 
     Array.from({ length: 25 }, (_, i) => [0.05 + i * 0.0375, i % 2 ? 0.1 : 0.9]),
     2,
   );
-  await searchButton(page).click();
+  await searchButton(page).tap();
   await expect(page.getByText('No charts trace this shape closely')).toBeVisible();
 
   await page.route('**/shape', (route) => route.abort());
-  await page.getByRole('radio', { name: 'V recovery' }).click();
-  await searchButton(page).click();
+  await page.getByRole('radio', { name: 'V recovery' }).tap();
+  await searchButton(page).tap();
   await expect(page.getByText("Can't reach the server")).toBeVisible();
   await context.setOffline(true);
   await expect(page.getByRole('alert')).toHaveText(/You're offline/);

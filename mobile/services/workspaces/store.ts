@@ -55,7 +55,11 @@ export async function listWorkspaces(): Promise<WorkspaceList> {
   };
 }
 
-export const workspacesQuery = queryOptions({ queryKey: ['workspaces'], queryFn: listWorkspaces });
+export const workspacesQuery = queryOptions({
+  queryKey: ['workspaces'],
+  queryFn: listWorkspaces,
+  gcTime: Infinity,
+});
 
 export async function readFindings(id: string): Promise<Findings<FramedSubject> | null> {
   const [record] = await shelf.read([FINDINGS_KEY + id]);

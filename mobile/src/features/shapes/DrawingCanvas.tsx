@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Label } from '@/components/ui/Label';
 import { Panel } from '@/components/ui/Panel';
 import { SPACE } from '@/constants/tokens';
+import { useClaimedSwipes } from '@/hooks/useClaimedSwipes';
 import { usePalette } from '@/hooks/usePalette';
 import type { StrokePoint } from './stroke';
 
@@ -39,6 +40,8 @@ export function DrawingCanvas({ points, onStroke }: DrawingCanvasProps): ReactEl
   const [width, setWidth] = useState(0);
   const [drawing, setDrawing] = useState(false);
   const stroke = useSharedValue<StrokePoint[]>([]);
+  const surface = useRef<View>(null);
+  useClaimedSwipes(surface);
 
   const draw = useMemo(
     () =>
@@ -70,6 +73,7 @@ export function DrawingCanvas({ points, onStroke }: DrawingCanvasProps): ReactEl
     <Panel flush>
       <GestureDetector gesture={draw}>
         <View
+          ref={surface}
           accessible
           role="img"
           aria-label={t('shapes.canvas')}
