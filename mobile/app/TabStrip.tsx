@@ -5,10 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { Glyph, type GlyphName } from '@/components/ui/Glyph';
 import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
+import { BROWSER_TEXT_SCALE } from '@/constants/browserTextScale';
 import type { TabRoutes } from '@/constants/routes';
-import { RADIUS, SPACE } from '@/constants/tokens';
+import { RADIUS, SPACE, TYPE } from '@/constants/tokens';
 import { useIsWide } from '@/hooks/useIsWide';
 import { themedStyles } from '@/hooks/usePalette';
+
+/** Five labels share the bar's width. */
+const MOST_TEXT_SCALE = 1.2;
 
 const GLYPHS: Record<keyof TabRoutes, GlyphName> = {
   Market: 'line-chart',
@@ -53,7 +57,8 @@ export function TabStrip({ state, navigation, insets }: BottomTabBarProps): Reac
               strong={current}
               tone={tone}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={MOST_TEXT_SCALE}
+              style={!wide && styles.barLabel}
             >
               {name === 'Shapes' && !wide ? t('tabs.ShapesShort') : t(`tabs.${name}`)}
             </Label>
@@ -73,6 +78,7 @@ const useStyles = themedStyles((palette) =>
       borderTopColor: palette.hairline,
     },
     barTab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: SPACE.hair, paddingVertical: SPACE.xs },
+    barLabel: { fontSize: TYPE.caption.fontSize * Math.min(1, MOST_TEXT_SCALE / BROWSER_TEXT_SCALE) },
     rail: {
       minWidth: 220,
       gap: SPACE.xs,

@@ -20,7 +20,7 @@ export function SymbolSearchBox({ text, onChange }: SymbolSearchBoxProps): React
       <TextInput
         role="searchbox"
         aria-label={t('market.search')}
-        placeholder={t('market.search')}
+        placeholder={t('market.searchShort')}
         placeholderTextColor={palette.softInk}
         value={text}
         onChangeText={onChange}

@@ -54,7 +54,7 @@ export function Page({
             />
           )}
           <View style={styles.titles}>
-            <Label role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={1}>
+            <Label role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={isTab ? 2 : 1}>
               {title}
             </Label>
             {subtitle !== undefined && (

@@ -1,15 +1,18 @@
 import type { MarketSymbol } from '@echoes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
+import { useTextScale } from '@/hooks/useTextScale';
 import { formatYears } from '@/lib/format';
 import { Glyph } from './Glyph';
 import { Label } from './Label';
 import { Panel } from './Panel';
 import { SymbolName } from './SymbolName';
 import { Tappable } from './Tappable';
+
+const ICON_FROM_WIDTH = 300;
 
 interface SymbolRowsProps {
   symbols: readonly MarketSymbol[];
@@ -19,6 +22,7 @@ interface SymbolRowsProps {
 export function SymbolRows({ symbols, onPick }: SymbolRowsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasRoomForIcon = useWindowDimensions().width / useTextScale() >= ICON_FROM_WIDTH;
   return (
     <Panel flush>
       {symbols.map((symbol, index) => (
@@ -27,9 +31,11 @@ export function SymbolRows({ symbols, onPick }: SymbolRowsProps): ReactElement {
           onPress={() => onPick(symbol)}
           style={[styles.row, index > 0 && styles.divided]}
         >
-          <View style={styles.disc}>
-            <Glyph name={symbol.kind === 'crypto' ? 'cube' : 'line-chart'} size={14} tone="accentInk" />
-          </View>
+          {hasRoomForIcon && (
+            <View style={styles.disc}>
+              <Glyph name={symbol.kind === 'crypto' ? 'cube' : 'line-chart'} size={14} tone="accentInk" />
+            </View>
+          )}
           <View style={styles.names}>
             <SymbolName symbol={symbol} />
           </View>

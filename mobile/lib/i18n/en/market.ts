@@ -1,5 +1,6 @@
 export const market = {
   search: 'Search by ticker or name',
+  searchShort: 'Ticker or name',
   clear: 'Clear search',
   recent: 'Recent',
   popular: { crypto: 'Popular coins', stock: 'Popular stocks' },
