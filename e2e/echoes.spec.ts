@@ -61,7 +61,7 @@ test('swipes, buttons and arrow keys turn the page, and its address survives a r
   await openApp(page, searchAddress('echo', await frameWindow(server.url, CRASH)));
   await expect(page.getByText('What SPX really did next')).toBeVisible();
   const { x, y, width } = await pagerOf(page).boundingBox();
-  await dragByTouch(page, straightLine({ x: x + width - 20, y: y + 80 }, { x: x + 20, y: y + 80 }));
+  await dragByTouch(page, straightLine({ x: x + width - 20, y: y + 80 }, { x: x + 20, y: y + 80 }), 300);
   await expectEcho(page, 2);
   await expect.poll(() => pagerOf(page).evaluate(({ scrollLeft }) => scrollLeft)).toBe(width);
   await page.getByRole('button', { name: 'Next echo' }).click();

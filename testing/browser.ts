@@ -59,12 +59,13 @@ export function straightLine(from: Point, to: Point, steps = 12): Point[] {
   }));
 }
 
-/** Moves one finger through the points. */
-export async function dragByTouch(page: Page, [first, ...rest]: Point[]): Promise<void> {
+/** Moves one finger through the points. One that rests before it lifts flings nothing. */
+export async function dragByTouch(page: Page, [first, ...rest]: Point[], restMs = 0): Promise<void> {
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [first] });
   for (const point of rest)
     await devtools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+  if (restMs > 0) await page.waitForTimeout(restMs);
   await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await devtools.detach();
 }

@@ -69,12 +69,17 @@ function currentSeries(daily: readonly Series[]): Series[] {
 
 /** The series' best unbroken span that ends on its last candle, if that is a match. The longer wins a tie. */
 function bestEndingToday(series: Series, scoreOf: (span: Span) => number): Candidate[] {
-  let best: Candidate | undefined;
-  for (const length of SHAPE_SPANS.filter((candles) => candles <= series.unbrokenTail)) {
-    const { start, startT, endT } = spanOf(series, series.count - length, length);
-    const candidate = { series, start, length, startT, endT, score: 0, exact: true };
-    candidate.score = scoreOf(candidate);
-    if (candidate.score >= (best?.score ?? MIN_SCORE)) best = candidate;
+  let best: Span | undefined;
+  let bestScore = MIN_SCORE;
+  for (const length of SHAPE_SPANS) {
+    if (length > series.unbrokenTail) break;
+    const span = spanOf(series, series.count - length, length);
+    const score = scoreOf(span);
+    if (score < bestScore) continue;
+    best = span;
+    bestScore = score;
   }
-  return best ? [best] : [];
+  if (!best) return [];
+  const { start, length, startT, endT } = best;
+  return [{ series, start, length, startT, endT, score: bestScore, exact: true }];
 }
