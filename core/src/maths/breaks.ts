@@ -1,7 +1,7 @@
 import { DAY_MS, type Timeframe } from '../market';
 
 /** A longer pause between two candles is a break. Weekly ones are allowed a week more. */
-export const BREAK_GAP_MS = 14 * DAY_MS;
+const BREAK_GAP_MS = 14 * DAY_MS;
 const JUMP_FACTOR = 5;
 const FLAT_RUN = 10;
 

@@ -1,4 +1,4 @@
-import { HOUR_MS, type Candle, type SymbolKind } from '@echoes/core';
+import { HOUR_MS, type Candle } from '@echoes/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { toCandles } from '../../src/archive/columns';
@@ -7,8 +7,8 @@ import { at, columnsOf, scaled, walk } from './support';
 
 const HISTORY = walk(100);
 
-function merged(stored: Candle[], incoming: Candle[], kind: SymbolKind = 'stock') {
-  return toCandles(merge(columnsOf(stored), columnsOf(incoming), kind).candles);
+function merged(stored: Candle[], incoming: Candle[]) {
+  return toCandles(merge(columnsOf(stored), columnsOf(incoming)).candles);
 }
 
 const withClose = (candles: Candle[], index: number, factor: number) =>
@@ -20,9 +20,20 @@ test('a split since the last import leaves no cliff, whichever file comes first'
   expect(merged(recent, old)).toEqual(scaled(HISTORY, 0.25));
 });
 
-test.each([0, 2, 5])('a corrected close, %i candles into a short overlap, rescales nothing', (index) => {
-  const update = withClose(HISTORY.slice(64), index, 1.08);
-  expect(merged(HISTORY.slice(0, 70), update)).toEqual([...HISTORY.slice(0, 64), ...update]);
+test.each([0, 2, 5])('a corrected close, %i candles into the overlap, rescales nothing', (index) => {
+  const update = withClose(HISTORY.slice(40), index, 1.005);
+  expect(merged(HISTORY.slice(0, 70), update)).toEqual([...HISTORY.slice(0, 40), ...update]);
+});
+
+test('an unadjusted file cannot put its split into an adjusted series', () => {
+  const unadjusted = [...scaled(HISTORY.slice(10, 85), 2), ...HISTORY.slice(85)];
+  expect(() => merged(HISTORY.slice(0, 90), unadjusted)).toThrow(/another instrument/);
+});
+
+test('closes that stand still are one instrument only at one price', () => {
+  const halted = HISTORY.map((candle, i) => (i >= 60 && i < 70 ? { ...candle, c: HISTORY[60].c } : candle));
+  expect(merged(halted.slice(0, 70), halted.slice(60))).toEqual(halted);
+  expect(() => merged(halted.slice(0, 70), scaled(halted.slice(60), 3.7))).toThrow(/another instrument/);
 });
 
 test('a last candle that was saved while open is replaced, and does not count against the file', () => {
@@ -51,10 +62,10 @@ test('a real crash inside a short overlap is no split', () => {
   expect(merged(crashed.slice(0, 70), crashed.slice(68))).toEqual(crashed);
 });
 
-test('across a gap of months a coin may have tripled, while a stock may have split', () => {
-  const later = scaled(walk(10, { start: at('2021-01-01') }), 3);
-  expect(merged(HISTORY, later, 'crypto')).toEqual([...HISTORY, ...later]);
-  expect(() => merged(HISTORY, later)).toThrow(/overlaps/);
+test('across a gap of months, a jump may be a split or another holder of the ticker', () => {
+  const later = walk(10, { start: at('2021-01-01') });
+  expect(merged(HISTORY, later)).toEqual([...HISTORY, ...later]);
+  expect(() => merged(HISTORY, scaled(later, 3))).toThrow(/overlaps/);
 });
 
 test('hours on another grid are not woven in', () => {

@@ -104,7 +104,7 @@ export async function join({ stored, pieces }: JoinTask): Promise<Joined> {
     const whole = await readSeriesFile(dataDir, piece.series, name);
     const incoming = piece.partialStart && candles?.t.includes(whole.t[0]) ? sliceColumns(whole, 1) : whole;
     try {
-      const merged = candles ? merge(candles, incoming, kindOf(symbolId)) : { candles: incoming, scale: 1 };
+      const merged = candles ? merge(candles, incoming) : { candles: incoming, scale: 1 };
       if (merged.candles !== candles) staged = merged.candles === whole ? piece.series : undefined;
       candles = merged.candles;
       joined.accepted.push(piece);

@@ -1,5 +1,5 @@
 // Joins a file's candles to a stored series, provided that they are the same instrument.
-import { BREAK_GAP_MS, HOUR_MS, quartiles, type SymbolKind } from '@echoes/core';
+import { HOUR_MS, quartiles } from '@echoes/core';
 import { COLUMN_NAMES, makeColumns, sliceColumns } from '../../archive/columns';
 import type { CandleColumns } from '../../archive/types';
 import { timeText } from '../../archive/timeText';
@@ -8,7 +8,6 @@ import { BadFile } from '../badFile';
 const MIN_SHARED = 5;
 /** Two vendors of one share agree at 0.99, while different companies reach 0.91. */
 const MIN_CORRELATION = 0.97;
-const MIN_AGREEING = 0.8;
 /** A three-for-two split, give or take that day's move. */
 const SPLIT_SIZED = 1.4;
 /** Closer than this, two prices differ only by the rounding of their files. */
@@ -27,7 +26,7 @@ interface Shared {
   later: Float64Array;
 }
 
-export function merge(stored: CandleColumns, incoming: CandleColumns, kind: SymbolKind): Merged {
+export function merge(stored: CandleColumns, incoming: CandleColumns): Merged {
   if (incoming.t.length === 0) return { candles: stored, scale: 1 };
   const incomingWins = lastTime(incoming) >= lastTime(stored);
   const [earlier, later] = incomingWins ? [stored, incoming] : [incoming, stored];
@@ -35,13 +34,13 @@ export function merge(stored: CandleColumns, incoming: CandleColumns, kind: Symb
   // Each side's last candle was often still open when it was saved.
   const settled = shared.times.length - (shared.times.at(-1) === lastTime(earlier) ? 1 : 0);
   if (settled < MIN_SHARED) {
-    checkJoin(earlier, later, shared, kind);
+    checkJoin(earlier, later, shared);
     return { candles: union(earlier, later, 1), scale: 1 };
   }
   const [before, after] = [shared.earlier.subarray(0, settled), shared.later.subarray(0, settled)];
+  checkSameInstrument(before, after);
   // The median, so that one corrected close at the join rescales nothing.
   const ratio = quartiles(Array.from({ length: MIN_SHARED }, (_, i) => after[i] / before[i])).median;
-  checkSameInstrument(before, after, ratio);
   const scale = Math.abs(ratio - 1) < SAME_PRICE ? 1 : ratio;
   if (shared.times.length === earlier.t.length) return { candles: later, scale: 1 };
   return { candles: union(earlier, later, scale), scale };
@@ -70,12 +69,9 @@ function sharedCloses(earlier: CandleColumns, later: CandleColumns): Shared {
   };
 }
 
-function checkSameInstrument(before: Float64Array, after: Float64Array, ratio: number): void {
-  // In a short overlap one corrected close can sink the correlation, and flat closes have none.
-  let agreeing = 0;
-  for (let i = 0; i < after.length; i++)
-    if (Math.abs(after[i] / before[i] / ratio - 1) < SAME_PRICE) agreeing++;
-  if (agreeing >= MIN_AGREEING * after.length) return;
+function checkSameInstrument(before: Float64Array, after: Float64Array): void {
+  // Closes that stand still, as in a halt, have no correlation to show.
+  if (before.every((close, i) => Math.abs(after[i] / close - 1) < SAME_PRICE)) return;
   const correlation = returnCorrelation(before, after);
   if (correlation >= MIN_CORRELATION) return;
   throw new BadFile(
@@ -103,7 +99,7 @@ function returnCorrelation(left: Float64Array, right: Float64Array): number {
 }
 
 /** Too few shared candles to rescale by, so the prices must already meet. */
-function checkJoin(earlier: CandleColumns, later: CandleColumns, shared: Shared, kind: SymbolKind): void {
+function checkJoin(earlier: CandleColumns, later: CandleColumns, shared: Shared): void {
   const check = (from: number, to: number, time: number): void => {
     if (Math.max(to / from, from / to) < SPLIT_SIZED) return;
     throw new BadFile(
@@ -120,9 +116,7 @@ function checkJoin(earlier: CandleColumns, later: CandleColumns, shared: Shared,
         `its hours begin at other minutes than the stored ones, on ${timeText(later.t[j], '1d')}. Keep to one source, or use --replace.`,
       );
     }
-    // Coins do not split, and no match reaches across so long a gap.
-    if (kind === 'stock' || later.t[j] - earlier.t[i] <= BREAK_GAP_MS)
-      check(earlier.c[i], later.c[j], later.t[j]);
+    check(earlier.c[i], later.c[j], later.t[j]);
   }
 }
 
