@@ -6,17 +6,27 @@ import { brotliCompressSync, constants as zlib, gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import { globSync } from 'tinyglobby';
 import manifest from '../package.json';
+import { packBlankDatabase } from './blank-database';
 import { exportApp } from './expo';
 import { compileKernel } from './kernel';
 
-interface Target {
+/** One folder of dist/. */
+interface Part {
+  name: string;
   inputs: string[];
   make(folder: string): Promise<void>;
 }
 
-const TARGETS: Record<string, Target> = {
-  server: { inputs: ['engine/{src,kernel}/**', 'server/{src,assets}/**'], make: bundleServer },
-  web: { inputs: ['mobile/**'], make: bundleWeb },
+const TARGETS: Record<string, Part[]> = {
+  server: [
+    {
+      name: 'server',
+      inputs: ['core/src/**', 'engine/{src,kernel}/**', 'server/{src,assets}/**'],
+      make: bundleServer,
+    },
+    { name: 'database', inputs: [], make: packBlankDatabase },
+  ],
+  web: [{ name: 'web', inputs: ['core/src/**', 'mobile/**'], make: bundleWeb }],
 };
 
 async function bundleServer(folder: string): Promise<void> {
@@ -49,7 +59,7 @@ async function bundleWeb(folder: string): Promise<void> {
 }
 
 function fingerprint(inputs: string[]): string {
-  const files = globSync([...inputs, 'core/src/**', 'scripts/**', 'package*.json'], {
+  const files = globSync([...inputs, 'scripts/**', 'package*.json'], {
     ignore: ['**/node_modules/**', '**/__tests__/**', 'mobile/{android,ios}/**'],
   });
   const hash = createHash('sha256').update(process.env.EXPO_PUBLIC_API_URL ?? '');
@@ -57,15 +67,16 @@ function fingerprint(inputs: string[]): string {
   return hash.digest('hex');
 }
 
-const names = process.argv.slice(2);
-for (const name of names.length > 0 ? names : Object.keys(TARGETS)) {
-  const target = TARGETS[name];
-  const folder = resolve('dist', name);
+async function buildIfChanged(part: Part): Promise<void> {
+  const folder = resolve('dist', part.name);
   const stampFile = resolve(folder, '.inputs');
-  const stamp = fingerprint(target.inputs);
-  if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp) continue;
-  console.error(`Building dist/${name}…`);
+  const stamp = fingerprint(part.inputs);
+  if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp) return;
+  console.error(`Building dist/${part.name}…`);
   rmSync(folder, { recursive: true, force: true });
-  await target.make(folder);
+  await part.make(folder);
   writeFileSync(stampFile, stamp);
 }
+
+const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(TARGETS);
+for (const part of names.flatMap((name) => TARGETS[name])) await buildIfChanged(part);

@@ -1,6 +1,6 @@
 // Installs the package into empty folders, from its tarball and from this repository's last commit, and uses it.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -28,6 +28,14 @@ const SOURCES: Record<string, () => string> = {
   git: () => `git+${pathToFileURL('.').href}`,
 };
 
+function install(source: string, folder: string): void {
+  writeFileSync(join(folder, 'package.json'), '{}');
+  const args = ['install', '--no-audit', '--no-fund', '--engine-strict', source];
+  const { status, stderr } = spawnSync('npm', args, { cwd: folder, encoding: 'utf8' });
+  assert.equal(status, 0, stderr);
+  process.stderr.write(stderr);
+}
+
 async function checkPage(url: string): Promise<void> {
   const page = await (await fetch(`${url}/app/market`)).text();
   const script = /<script src="([^"]+)"/.exec(page)?.[1];
@@ -47,8 +55,7 @@ async function findEchoes(call: ApiCall): Promise<MatchResponse> {
 
 async function check(source: string): Promise<void> {
   const [folder, home] = [scratchFolder(), scratchFolder()];
-  writeFileSync(join(folder, 'package.json'), '{}');
-  run(folder, 'npm', ['install', '--no-audit', '--no-fund', '--loglevel', 'error', source]);
+  install(source, folder);
 
   const bin = join(folder, 'node_modules/.bin/echoes');
   const env = { HOME: home, XDG_DATA_HOME: home, DATA_DIR: '', DATABASE_URL: '' };
