@@ -51,7 +51,10 @@ for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => interrupted
 await postgres('pg_ctl', 'start', '-l', 'log', '-o', `-h 127.0.0.1 -p ${port} -k '' -F`);
 try {
   const TEST_DATABASE_URL = `postgres://echoes:${password}@127.0.0.1:${port}/postgres`;
-  const tests = process.argv.length > 2 ? process.argv.slice(2) : ['server/__tests__/alerts'];
+  const tests =
+    process.argv.length > 2
+      ? process.argv.slice(2)
+      : ['server/__tests__/alerts', 'server/__tests__/released'];
   await run('vitest', ['run', ...tests], {
     stdio: 'inherit',
     env: { ...process.env, TEST_DATABASE_URL },

@@ -9,10 +9,17 @@ import { fileURLToPath } from 'node:url';
 
 export const ECHOES = fileURLToPath(new URL('../dist/server/echoes.js', import.meta.url));
 
-const marketData =
-  process.env.MARKET_DATA ?? fileURLToPath(new URL('../../shared/market-data', import.meta.url));
+function ifPresent(folder: string): string | undefined {
+  return existsSync(folder) ? folder : undefined;
+}
+
 /** A folder of real prices. What needs it is skipped when it is absent. */
-export const MARKET_DATA: string | undefined = existsSync(marketData) ? marketData : undefined;
+export const MARKET_DATA = ifPresent(
+  process.env.MARKET_DATA ?? fileURLToPath(new URL('../../shared/market-data', import.meta.url)),
+);
+
+/** Beside it, a folder of real sources' exports, with their right readings in `expected.tsv`. */
+export const PRICE_FILES = MARKET_DATA && ifPresent(join(MARKET_DATA, '../price-files'));
 
 const cleanUps: (() => void)[] = [];
 process.on('exit', () => cleanUps.reverse().forEach((cleanUp) => cleanUp()));

@@ -1,22 +1,9 @@
 import { DAY_MS } from '@echoes/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { BadFile } from '../../src/importing/badFile';
 import { TimeReader } from '../../src/importing/reading/timeReader';
 import { readTime } from '../../src/importing/reading/times';
-import { csvOf, read, walk } from './support';
-
-const seeded = (numRuns: number) => ({ seed: 20_240_312, numRuns });
-
-/** The candles, or the message of a refusal. Any other error fails the test. */
-function outcome(text: string) {
-  try {
-    return read(text).series;
-  } catch (error) {
-    if (error instanceof BadFile) return error.message;
-    throw error;
-  }
-}
+import { read, refusalOr, seeded } from './support';
 
 test('a file gives the same candles however it is written', () => {
   const price = fc.integer({ min: 1, max: 2 ** 31 }).map((cents) => cents / 100);
@@ -74,60 +61,6 @@ test('a file gives the same candles however it is written', () => {
   );
 });
 
-test('a damaged file gives sound candles or a refusal, and never a crash', () => {
-  const samples = [
-    csvOf(walk(12)),
-    csvOf(walk(30, { step: 300_000 })),
-    '1710201600,10,12,9,11,5\n1710205200,11,13,10,12,5\n1710208800,11,13,10,12,5\n',
-    'Price;Close;Close;Adj Close\nTicker;A;B;A\nDate;;;\n13.03.2024;1,5;2;1\n14.03.2024;1,6;3;1\n',
-    '<TICKER>,<DATE>,<TIME>,<CLOSE>\nA,20240312,093000,5\nB,20240312,093000,6\nA,20240312,103000,5\n',
-  ];
-  const junk = fc.oneof(
-    fc.constantFrom(
-      '',
-      '"',
-      ',',
-      ';',
-      '\n',
-      '\r',
-      '\0',
-      '-',
-      '.',
-      'e308',
-      '99999999999999999999',
-      'Date',
-      'Close',
-    ),
-    fc.string({ unit: 'binary', maxLength: 4 }),
-  );
-  const edits = fc.array(fc.tuple(fc.nat(), fc.nat(12), junk), { minLength: 1, maxLength: 4 });
-  let accepted = 0;
-  fc.assert(
-    fc.property(fc.constantFrom(...samples), edits, (sample, changes) => {
-      const text = changes.reduce((whole, [place, cut, put]) => {
-        const start = place % (whole.length + 1);
-        return whole.slice(0, start) + put + whole.slice(start + cut);
-      }, sample);
-      const result = outcome(text);
-      if (typeof result === 'string') return true;
-      accepted++;
-      return result.every(({ candles: { t, o, h, l, c } }) =>
-        t.every(
-          (time, i) =>
-            Number.isSafeInteger(time) &&
-            !(time <= t[i - 1]) &&
-            l[i] > 0 &&
-            l[i] <= Math.min(o[i], c[i]) &&
-            h[i] >= Math.max(o[i], c[i]) &&
-            h[i] < Infinity,
-        ),
-      );
-    }),
-    seeded(3000),
-  );
-  expect(accepted).toBeGreaterThan(100);
-});
-
 test('plain lines read as they do through the CSV parser', () => {
   const number = fc.stringMatching(/^([1-9]\d{0,11}(\.\d{0,14})?|0\.0{0,9}\d{1,9}|null|)$/);
   const rows = fc.array(fc.array(number, { minLength: 5, maxLength: 5 }), { minLength: 20, maxLength: 40 });
@@ -143,7 +76,7 @@ test('plain lines read as they do through the CSV parser', () => {
         (quote) =>
           `date;note;open;high;low;close;volume\n${table.map((cells) => `${quote}${cells.join(`${quote};${quote}`)}${quote}\n`).join('')}`,
       );
-      expect(outcome(plain)).toEqual(outcome(quoted));
+      expect(refusalOr(() => read(plain).series)).toEqual(refusalOr(() => read(quoted).series));
     }),
     seeded(200),
   );

@@ -4,6 +4,7 @@ import { DAY_MS, type Candle } from '@echoes/core';
 import { scratchFolder } from '../../../testing/product';
 import { catalogueWith } from '../../src/archive/catalogue';
 import { makeColumns, toCandles } from '../../src/archive/columns';
+import { BadFile } from '../../src/importing/badFile';
 import type { ImportOptions } from '../../src/importing/options';
 import { readPrices } from '../../src/importing/readPrices';
 import { SymbolNamer } from '../../src/importing/symbolNames';
@@ -30,6 +31,18 @@ export function read(
     timeframe: series[0]?.timeframe,
   };
 }
+
+/** What `reading` gives, or the message of a refusal. Any other error fails the test. */
+export function refusalOr<Read>(reading: () => Read): Read | string {
+  try {
+    return reading();
+  } catch (error) {
+    if (error instanceof BadFile) return error.message;
+    throw error;
+  }
+}
+
+export const seeded = (numRuns: number) => ({ seed: 20_240_312, numRuns });
 
 export function at(time: string) {
   return Date.parse(time.length > 10 ? `${time}Z` : time);
