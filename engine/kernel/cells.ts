@@ -78,16 +78,19 @@ export function siftCells(scratch: usize, slot: u32, last: i32, roughness: f32):
   const end = means + 2 * ((last + width - 1) / width);
   const error = roundingError + errorPerRoughness * roughness;
   measureNorms(scratch, means, end, cells, error);
-  const listEnd = passOuterCones(scratch, means, end, error);
+  // Each pass is compiled twice, so that it does half the work where its early cones are all there are.
+  const listEnd =
+    width > 1
+      ? inline.always(passOuterCones(scratch, means, end, error, true))
+      : inline.always(passOuterCones(scratch, means, end, error, false));
   tally(scratch + TESTED_POSITIONS, (<i32>(listEnd - scratch)) >> 1);
   if (listEnd == scratch) return 0;
-  // Compiled twice, so that four phases or fewer take half the work.
   if (width > 4) return inline.always(passPhaseCones(scratch, means, listEnd, error, true));
   return inline.always(passPhaseCones(scratch, means, listEnd, error, false));
 }
 
 /** Takes eight positions at a time: a vector holds a pair of cells for each even one, or for each odd one. */
-function passOuterCones(scratch: usize, means: usize, end: usize, error: f32): usize {
+function passOuterCones(scratch: usize, means: usize, end: usize, error: f32, hasLate: bool): usize {
   const gain = f32x4.splat(outerGain);
   const slack = inline.always(allowance(outerSlack, error));
   const weightsEnd = scratch + 16 * ((cells + 1) >> 1);
@@ -107,14 +110,18 @@ function passOuterCones(scratch: usize, means: usize, end: usize, error: f32): u
       const early = v128.load(weights, OUTER_CONES);
       even = i32x4.add(even, i32x4.dot_i16x8_s(evenPairs, early));
       odd = i32x4.add(odd, i32x4.dot_i16x8_s(oddPairs, early));
-      const late = v128.load(weights, OUTER_CONES + CONE_BYTES);
-      lateEven = i32x4.add(lateEven, i32x4.dot_i16x8_s(evenPairs, late));
-      lateOdd = i32x4.add(lateOdd, i32x4.dot_i16x8_s(oddPairs, late));
+      if (hasLate) {
+        const late = v128.load(weights, OUTER_CONES + CONE_BYTES);
+        lateEven = i32x4.add(lateEven, i32x4.dot_i16x8_s(evenPairs, late));
+        lateOdd = i32x4.add(lateOdd, i32x4.dot_i16x8_s(oddPairs, late));
+      }
       pair += 4;
       weights += 16;
     } while (weights < weightsEnd);
-    even = i32x4.max_s(even, lateEven);
-    odd = i32x4.max_s(odd, lateOdd);
+    if (hasLate) {
+      even = i32x4.max_s(even, lateEven);
+      odd = i32x4.max_s(odd, lateOdd);
+    }
     const evenOut = inline.always(isUnder(even, f32x4.mul(v128.load(norms, NORMS), gain)));
     const oddOut = inline.always(isUnder(odd, f32x4.mul(v128.load(norms, NORMS + 16), gain)));
     const outside = i16x8.bitmask(v128.shuffle<i16>(evenOut, oddOut, 0, 9, 2, 11, 4, 13, 6, 15));

@@ -1,6 +1,8 @@
 // The fine test: the whole correlation, on the stored steps.
 import {
+  CACHE_LINE,
   FINE_WEIGHTS,
+  PREFETCHED,
   RESAMPLED,
   RESAMPLING,
   RESAMPLING_STEP_BYTES,
@@ -22,6 +24,18 @@ export function aimFine(closes: usize, count: i32, resampled: bool, gain: f64, s
   resamples = resampled;
   gainSquared = (gain * gain) / count;
   allowance = slack;
+}
+
+/**
+ * Reads one value in each cache line of a block's closes, so that the waits for memory overlap. The test's own
+ * scattered reads would wait one after another. WebAssembly has no prefetch, and drops a read that is not used.
+ */
+export function prefetchCloses(scratch: usize, slot: u32, last: i32): void {
+  const closes = allCloses + 2 * slot;
+  const end = closes + 2 * (last + length);
+  let used = 0;
+  for (let at = closes; at < end; at += CACHE_LINE) used ^= load<i16>(at);
+  store<i32>(scratch, used, PREFETCHED);
 }
 
 /** Tests the starts listed at STARTS, lists at SURVIVORS those that pass, and returns their number. */

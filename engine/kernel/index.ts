@@ -1,6 +1,6 @@
 // AssemblyScript. It only ever rules spans out; docs/matching.md says why it cannot rule out a match.
 import { siftCells } from './cells';
-import { siftCloses } from './fine';
+import { prefetchCloses, siftCloses } from './fine';
 import { judge } from './judge';
 import {
   BLOCK_BYTES,
@@ -35,6 +35,7 @@ export function scan(scratch: usize, row: usize, end: usize, earliest: i32, reac
     const last = min(load<i32>(row, BLOCK_STARTS_TO) - 1, to - reach) - from;
     if (first > last) continue;
     const slot = load<u32>(row, BLOCK_SLOT);
+    prefetchCloses(scratch, slot, last);
     const starts = siftCells(scratch, slot, last, load<f32>(row, BLOCK_ROUGHNESS));
     tally(scratch + SCANNED_STARTS, last + 1);
     tally(scratch + TESTED_STARTS, starts);

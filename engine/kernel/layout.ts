@@ -10,6 +10,8 @@ export const LONGEST_WINDOW = 120;
 /** Beside its closes, a block has the means of cells of each width from 2 to this. */
 export const WIDEST_CELL = 8;
 
+export const CACHE_LINE = 64;
+
 /** Resampling shares are whole numbers out of 2 to this power. */
 export const SHARE_BITS = 14;
 
@@ -55,8 +57,10 @@ export const SCANNED_STARTS = STARTS + 2 * BLOCK_STARTS + 256;
 export const TESTED_POSITIONS = SCANNED_STARTS + 4;
 export const TESTED_STARTS = TESTED_POSITIONS + 4;
 export const CANDIDATE_COUNT = TESTED_STARTS + 4;
+/** Written and never read. */
+export const PREFETCHED = CANDIDATE_COUNT + 4;
 /** Four 32-bit integers for each start that passed the fine test: product, sum, squares and start. */
-export const SURVIVORS = CANDIDATE_COUNT + 4;
+export const SURVIVORS = PREFETCHED + 16;
 /** For each survivor that may be a match: the most that it can score as a float64, then its start in the series. */
 export const CANDIDATES = SURVIVORS + 16 * BLOCK_STARTS;
 export const CANDIDATE_BYTES = 16;

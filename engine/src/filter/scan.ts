@@ -84,7 +84,7 @@ export function scan(
 
 /** For each start. */
 function outerCost(width: number, cells: number): number {
-  return (1 + 0.075 * cells) / width;
+  return (1 + (width > 1 ? 0.075 : 0.04) * cells) / width;
 }
 
 /** For each position tested. */
@@ -94,5 +94,5 @@ function phasesCost(width: number, cells: number): number {
 
 /** For each start tested. */
 function fineCost({ pattern, resampled }: Probe): number {
-  return 7 + 0.08 * pattern.length + (resampled ? 20 : 0);
+  return 6 + 0.07 * pattern.length + (resampled ? 20 : 0);
 }

@@ -24,7 +24,6 @@ export interface SeriesBlock {
 }
 
 const PAGE_BYTES = 65_536;
-const CACHE_LINE = 64;
 /** Vector loads reach this far past the cells that they use. */
 const OVERREACH = 512;
 const GOLDEN_SHARE = (Math.sqrt(5) - 1) / 2;
@@ -35,7 +34,7 @@ export async function writeSketches(
   seriesCount: number,
   lanes: number,
 ): Promise<Sketches> {
-  const scratchBytes = Math.ceil((layout.USABLE + 4 * seriesCount) / CACHE_LINE) * CACHE_LINE;
+  const scratchBytes = Math.ceil((layout.USABLE + 4 * seriesCount) / layout.CACHE_LINE) * layout.CACHE_LINE;
   let bytes = lanes * scratchBytes;
   const allocate = (size: number): Stretch => ({ from: bytes, to: (bytes += size) });
   const rows = Object.fromEntries(
