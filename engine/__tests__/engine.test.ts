@@ -1,7 +1,7 @@
 import { once, setMaxListeners } from 'node:events';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { Refusal } from '@echoes/core';
-import { startEngine } from '@echoes/engine';
+import { buildIndex, startEngine } from '@echoes/engine';
 import { loadReference, referenceMatch, referenceShape, untimed } from '../../testing/reference';
 import { seriesOf, walk, windowOf } from './fixtures';
 
@@ -10,7 +10,7 @@ const request = windowOf(inputs[0], 700, 40);
 let engine, reference;
 
 beforeAll(async () => {
-  engine = await startEngine(inputs, { threads: 2 });
+  engine = await startEngine(await buildIndex(inputs, 2));
   reference = await loadReference(inputs);
 });
 afterAll(() => engine.close());
@@ -60,7 +60,7 @@ test('a full queue refuses at once, and dropped searches make room in it', async
 
 test('a crashed thread is replaced', async () => {
   const started = once(process, 'worker');
-  const own = await startEngine(inputs, { threads: 1 });
+  const own = await startEngine(await buildIndex(inputs, 1));
   const [thread] = await started;
   await thread.terminate();
   expect(untimed(await own.match(request))).toEqual(referenceMatch(reference, request));
@@ -69,7 +69,7 @@ test('a crashed thread is replaced', async () => {
 
 test('closing lets accepted searches finish, and frees the index', async () => {
   const large = seriesOf('stock:LARGE', walk(1, 300_000));
-  const own = await startEngine([inputs[0], large], { threads: 1 });
+  const own = await startEngine(await buildIndex([inputs[0], large], 1));
   const searches = [own.match(request), own.match(request), own.match(request)];
   const held = process.memoryUsage().arrayBuffers;
   await own.close();
@@ -78,12 +78,12 @@ test('closing lets accepted searches finish, and frees the index', async () => {
 });
 
 test('an empty archive has no matches', async () => {
-  const own = await startEngine([], { threads: 1 });
+  const own = await startEngine(await buildIndex([], 1));
   const points = walk(1, 64);
   for (const mode of ['today', 'history']) expect((await own.shape({ points, mode })).matches).toEqual([]);
   await own.close();
 });
 
 test('a series of another length than was listed stops the start', async () => {
-  await expect(startEngine([{ ...inputs[0], count: 5 }], { threads: 1 })).rejects.toThrow('stock:A has 3000');
+  await expect(buildIndex([{ ...inputs[0], count: 5 }], 1)).rejects.toThrow('stock:A has 3000');
 });

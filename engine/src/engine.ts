@@ -1,15 +1,12 @@
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
-import { buildIndex } from './indexing/build';
+import type { SharedIndex } from './indexing/types';
 import { Threads } from './pool/threads';
-import type { SearchEngine, SeriesInput } from './types';
+import type { SearchEngine } from './types';
 
-/** Indexes the series without holding the event loop for long, and starts the threads that search them. */
-export async function startEngine(
-  series: readonly SeriesInput[],
-  options: { threads: number },
-): Promise<SearchEngine> {
-  const threads = new Threads(await buildIndex(series, options.threads), options.threads);
+/** Starts the threads that search an index. */
+export async function startEngine(index: SharedIndex): Promise<SearchEngine> {
+  const threads = new Threads(index);
   await threads.ready();
   return {
     match: (request, { signal } = {}) => threads.search('match', request, signal),

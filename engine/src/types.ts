@@ -20,7 +20,7 @@ export interface SeriesInput {
   count: number;
   pegged: boolean;
   catalogued: boolean;
-  read(): Promise<PriceColumns>;
+  read: () => Promise<PriceColumns>;
 }
 
 export interface SearchOptions {

@@ -3,7 +3,6 @@ import { destination, pino, stdTimeFunctions } from 'pino';
 import { Alerts } from './alerts';
 import { openArchive, type Archive } from './archive';
 import { counted } from './counted';
-import { buildApp } from './http/app';
 import { drain, listen, readCredentials, requireEncryption } from './http/transport';
 import { followImports, indexArchive, STARTER_NOTE } from './market/generations';
 import { Market } from './market/market';
@@ -19,7 +18,12 @@ export async function serve(settings: Settings, { unencrypted = false }): Promis
     destination(process.stderr.fd),
   );
 
-  const market = new Market(await indexArchive(await openArchive(settings.dataDir), settings.searchThreads));
+  // The web framework loads while another thread indexes.
+  const [generation, { buildApp }] = await Promise.all([
+    indexArchive(await openArchive(settings.dataDir), settings.searchThreads),
+    import('./http/app'),
+  ]);
+  const market = new Market(generation);
   const webRoot = existsSync(distPath('web/index.html')) ? distPath('web') : undefined;
   const alerts = new Alerts(settings, market, (message) => log.warn(message));
   const app = await buildApp({ ...settings, market, alerts, log, https, webRoot });

@@ -1,26 +1,25 @@
+import { Readable } from 'node:stream';
 import { HORIZONS, unbrokenStretches, type Timeframe } from '@echoes/core';
 import { countRises } from '../series/rises';
 import { gradeVolatility } from '../series/volatility';
-import type { SeriesInput } from '../types';
+import type { PriceColumns, SeriesInput } from '../types';
 import { cutIntoBlocks } from './blocks';
 import { Calendars } from './calendars';
 import { writeSketches, type SeriesBlock } from './sketches';
-import { inTurns } from './turns';
 import type { Columns, SeriesEntry, SharedIndex } from './types';
 
-/** `lanes` is how many searches may run at once. */
-export async function buildIndex(inputs: readonly SeriesInput[], lanes: number): Promise<SharedIndex> {
+const READ_AHEAD = 16;
+
+/** Holds its thread for long stretches. The index serves `threads` searches at once, and can be posted to another thread. */
+export async function buildIndex(inputs: readonly SeriesInput[], threads: number): Promise<SharedIndex> {
   const columns = sharedColumns(inputs.reduce((sum, { count }) => sum + count, 0));
   const calendars = new Calendars(columns.t);
   const entries: SeriesEntry[] = [];
   const blocks: Record<Timeframe, SeriesBlock[]> = { '1h': [], '4h': [], '1d': [], '1w': [] };
   let pricesAt = 0;
 
-  // Longest first, so that the shorter series find their calendar already stored.
-  const longestFirst = inputs.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count);
-  for await (const input of inTurns(longestFirst)) {
-    const { symbolId, kind, ticker, name, timeframe, count, pegged, catalogued } = input;
-    const prices = await input.read();
+  for await (const { prices, ...symbol } of readLongestFirst(inputs)) {
+    const { symbolId, timeframe, count, pegged } = symbol;
     if (prices.c.length !== count) {
       throw new Error(`${symbolId} has ${prices.c.length} ${timeframe} candles where ${count} were listed.`);
     }
@@ -38,23 +37,29 @@ export async function buildIndex(inputs: readonly SeriesInput[], lanes: number):
     ) as SeriesEntry['rises'];
     const tail = stretches.at(-1);
     const unbrokenTail = tail?.to === count ? count - tail.from : 1;
-    entries.push({
-      symbolId,
-      kind,
-      ticker,
-      name,
-      timeframe,
-      count,
-      pegged,
-      catalogued,
-      timesAt,
-      pricesAt,
-      unbrokenTail,
-      rises,
-    });
+    entries.push({ ...symbol, timesAt, pricesAt, unbrokenTail, rises });
     pricesAt += count;
   }
-  return { entries, columns, sketches: await writeSketches(blocks, entries.length, lanes) };
+  return { threads, entries, columns, sketches: await writeSketches(blocks, entries.length, threads) };
+}
+
+/**
+ * Shorter series then find their calendar already stored. A symbol's timeframes stay together, since they may
+ * come from one file.
+ */
+function readLongestFirst(
+  inputs: readonly SeriesInput[],
+): AsyncIterable<Omit<SeriesInput, 'read'> & { prices: PriceColumns }> {
+  const longest = new Map<string, number>();
+  for (const { symbolId, count } of inputs)
+    longest.set(symbolId, Math.max(count, longest.get(symbolId) ?? 0));
+  const ordered = inputs
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => longest.get(b.symbolId)! - longest.get(a.symbolId)!);
+  return Readable.from(ordered).map(
+    async ({ read, ...symbol }: SeriesInput) => ({ ...symbol, prices: await read() }),
+    { concurrency: READ_AHEAD },
+  );
 }
 
 /** Pages that are never written, as most of `t` is not, take no memory. */

@@ -2,7 +2,6 @@ import { TIMEFRAMES, type Stretch, type Timeframe } from '@echoes/core';
 import * as layout from '../../kernel/layout';
 import { instantiateKernel, loadKernel } from '../kernel';
 import type { Block } from './blocks';
-import { inTurns } from './turns';
 
 /** The kernel's view of the archive: scratch areas, then the table of blocks, then their cells by width. */
 export interface Sketches {
@@ -60,7 +59,7 @@ export async function writeSketches(
   let slot = 0;
   for (const timeframe of TIMEFRAMES) {
     let row = rows[timeframe].from;
-    for await (const { block, series, timesAt, closes } of inTurns(spreadEvenly(blocks[timeframe]))) {
+    for (const { block, series, timesAt, closes } of spreadEvenly(blocks[timeframe])) {
       const { from, count, centre, step } = block;
       staging.set(closes.subarray(from, from + count));
       kernel.toSteps(0, count, centre, step);

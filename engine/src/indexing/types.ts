@@ -19,6 +19,8 @@ export interface SeriesEntry extends Omit<SeriesInput, 'read'> {
 
 /** All that a search thread is given. The columns and sketches are shared between threads. */
 export interface SharedIndex {
+  /** The sketches have a scratch area for each. */
+  threads: number;
   entries: SeriesEntry[];
   columns: Columns;
   sketches: Sketches;

@@ -10,17 +10,14 @@ export class Threads {
   private readonly pool: Piscina;
   private readonly lanes: Lanes;
 
-  constructor(
-    index: SharedIndex,
-    private readonly count: number,
-  ) {
-    this.lanes = new Lanes(count);
+  constructor(index: SharedIndex) {
+    this.lanes = new Lanes(index.threads);
     this.pool = new Piscina({
       filename: builtFile('search.worker.js'),
       name: 'ready',
       workerData: index,
-      minThreads: count,
-      maxThreads: count,
+      minThreads: index.threads,
+      maxThreads: index.threads,
       recordTiming: false,
     });
     // The pool replaces a thread that crashes. If the thread had no search to fail, nobody else hears of it.
@@ -28,7 +25,7 @@ export class Threads {
   }
 
   async ready(): Promise<void> {
-    await Promise.all(Array.from({ length: this.count }, () => this.pool.run(undefined)));
+    await Promise.all(Array.from({ length: this.pool.maxThreads }, () => this.pool.run(undefined)));
   }
 
   async search<Name extends keyof Searches>(

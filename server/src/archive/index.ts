@@ -1,4 +1,4 @@
 export { sliceColumns, toCandles } from './columns';
-export { openArchive } from './open';
-export type { Archive, ArchiveSymbol, CandleColumns } from './types';
+export { archiveFrom, openArchive } from './open';
+export type { Archive, ArchiveOrigin, ArchiveSymbol, CandleColumns } from './types';
 export { latestCheck, watchArchive } from './watch';

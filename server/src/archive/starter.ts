@@ -25,7 +25,7 @@ const LISTINGS = {
 };
 
 /** The few real series that ship with Echoes. They are small enough to stay in memory. */
-export async function openStarter(): Promise<Archive> {
+export async function openStarter(): Promise<Omit<Archive, 'origin'>> {
   const table: SeriesTable<SeriesSummary & { candles: CandleColumns }> = {};
   for (const [id, timeframe] of SERIES) {
     const packed = await readFile(distPath(`server/assets/starter/${tickerOf(id)}.csv.gz`));

@@ -1,4 +1,5 @@
 import type { MarketSymbol, Timeframe } from '@echoes/core';
+import type { Manifest } from './manifest';
 
 /** One series, oldest first. A missing volume is NaN. */
 export type CandleColumns = Record<'t' | 'o' | 'h' | 'l' | 'c' | 'v', Float64Array>;
@@ -11,11 +12,18 @@ export interface ArchiveSymbol extends MarketSymbol {
   pegged: boolean;
 }
 
+/** All that another thread needs to open the same generation. */
+export interface ArchiveOrigin {
+  dataDir: string;
+  manifest: Manifest;
+}
+
 /** One immutable generation of the stored prices. */
 export interface Archive {
   /** Differs whenever the prices or symbols differ. */
   generation: string;
   starter: boolean;
+  origin: ArchiveOrigin;
   /** Sorted by id. `coverage` lists every timeframe that `readSeries` serves, built ones included. */
   symbols: readonly ArchiveSymbol[];
   readSeries(symbolId: string, timeframe: Timeframe): Promise<CandleColumns>;

@@ -1,25 +1,20 @@
-import { TIMEFRAMES, type Timeframe } from '@echoes/core';
-import { startEngine, type SeriesInput } from '@echoes/engine';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import { startEngine, type SharedIndex } from '@echoes/engine';
 import type { Logger } from 'pino';
 import { watchArchive, type Archive } from '../archive';
+import { distPath } from '../paths';
 import type { Settings } from '../settings';
 import type { Generation, Market } from './market';
 
 export const STARTER_NOTE = 'Prices: the small starter archive. Add your own with "echoes import PATH".';
 
-export function seriesOf(archive: Archive, timeframes: readonly Timeframe[] = TIMEFRAMES): SeriesInput[] {
-  return archive.symbols.flatMap(({ id, kind, ticker, name, pegged, catalogued, coverage }) =>
-    timeframes.flatMap((timeframe): SeriesInput[] => {
-      const count = coverage[timeframe]?.count;
-      if (!count) return [];
-      const read: SeriesInput['read'] = () => archive.readSeries(id, timeframe);
-      return [{ symbolId: id, kind, ticker, name, timeframe, count, pegged, catalogued, read }];
-    }),
-  );
-}
-
 export async function indexArchive(archive: Archive, threads: number): Promise<Generation> {
-  return { archive, engine: await startEngine(seriesOf(archive), { threads }) };
+  const indexer = new Worker(distPath('server/index.worker.js'), {
+    workerData: { origin: archive.origin, threads },
+  });
+  const [index] = (await once(indexer, 'message')) as [SharedIndex];
+  return { archive, engine: await startEngine(index) };
 }
 
 /** Moves the market to each newly imported generation once that is indexed. Returns a function that stops it. */

@@ -6,10 +6,11 @@ import {
   WINDOW_LENGTH,
   type MatchFilters,
 } from '@echoes/core';
-import { startEngine } from '@echoes/engine';
+import { buildIndex, startEngine } from '@echoes/engine';
 import { z } from 'zod';
 import { openArchive } from '../../archive';
-import { seriesOf, STARTER_NOTE } from '../../market/generations';
+import { STARTER_NOTE } from '../../market/generations';
+import { seriesOf } from '../../market/series';
 import { readSettings } from '../../settings';
 import { symbolNamed } from '../symbolNamed';
 import { formatReport } from './report';
@@ -49,7 +50,7 @@ export async function runMatch(ticker: string, options: MatchOptions): Promise<v
   const window = windowEnding(t, end, { symbolId: symbol.id, timeframe, length, horizon });
 
   // One search takes less time than a second thread takes to start.
-  const engine = await startEngine(seriesOf(archive, [timeframe]), { threads: 1 });
+  const engine = await startEngine(await buildIndex(seriesOf(archive, [timeframe]), 1));
   const answer = await engine.match({ ...window, filters }).finally(() => engine.close());
   console.log(options.json ? JSON.stringify({ window, ...answer }) : formatReport(symbol, window, answer));
   if (archive.starter && !options.json) console.error(STARTER_NOTE);
