@@ -1,5 +1,5 @@
-import { MAX_ALERTS } from './limits';
-import { TIMEFRAMES, type Timeframe } from './market';
+import { MAX_ALERTS, TIMEFRAMES } from './limits';
+import type { Timeframe } from './market';
 
 export interface Entitlement {
   premium: boolean;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { TOP_MATCHES } from './limits';
-import { DAY_MS, symbolIdSchema, timeframeSchema } from './market';
+import { symbolIdSchema, timeframeSchema } from './market';
 import { baselineSchema, outcomeStatsSchema, patternWindowSchema, type MatchResponse } from './match';
+import { DAY_MS } from './time';
 
 export const ALERT_STRENGTH = { min: 60, max: 95, default: 90 } as const;
 

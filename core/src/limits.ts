@@ -1,3 +1,4 @@
+export const TIMEFRAMES = ['1h', '4h', '1d', '1w'] as const;
 export const WINDOW_LENGTH = { min: 20, max: 120, default: 40 } as const;
 export const HORIZONS = [10, 20, 40] as const;
 export const DEFAULT_HORIZON = 20;

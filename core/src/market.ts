@@ -1,10 +1,6 @@
 import { z } from 'zod';
+import { TIMEFRAMES } from './limits';
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
-
-export const TIMEFRAMES = ['1h', '4h', '1d', '1w'] as const;
 export const timeframeSchema = z.enum(TIMEFRAMES);
 export type Timeframe = z.infer<typeof timeframeSchema>;
 
@@ -15,14 +11,6 @@ export const symbolIdSchema = z
   .string()
   .max(64)
   .regex(/^(stock|crypto):[!-~]+$/, 'must read like stock:AAPL or crypto:BTC');
-
-export function toSymbolId(kind: SymbolKind, ticker: string): string {
-  return `${kind}:${ticker}`;
-}
-
-export function tickerOf(symbolId: string): string {
-  return symbolId.slice(symbolId.indexOf(':') + 1);
-}
 
 /** Epoch milliseconds, within what a Date can hold. */
 export const timeSchema = z.number().int().min(-8.64e15).max(8.64e15);

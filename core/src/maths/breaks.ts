@@ -1,4 +1,5 @@
-import { DAY_MS, type Timeframe } from '../market';
+import type { Timeframe } from '../market';
+import { DAY_MS } from '../time';
 
 /** A longer pause between two candles is a break. Weekly ones are allowed a week more. */
 const BREAK_GAP_MS = 14 * DAY_MS;

@@ -26,10 +26,15 @@ export function zScores(values: ArrayLike<number>): number[] {
   return Array.from(values, (value) => (value - centre) / spread);
 }
 
-/** Reads `count` evenly spaced points off the line through `values`, both ends included. */
 export function resample(values: ArrayLike<number>, count: number): number[] {
-  const last = values.length - 1;
-  return Array.from({ length: count }, (_, i) => interpolateAt(values, (i * last) / (count - 1)));
+  return Array.from(resampleInto(new Float64Array(count), values));
+}
+
+/** Reads evenly spaced points off the line through `values`, both ends included. */
+export function resampleInto(points: Float64Array, values: ArrayLike<number>): Float64Array {
+  const [lastValue, lastPoint] = [values.length - 1, points.length - 1];
+  for (let i = 0; i <= lastPoint; i++) points[i] = interpolateAt(values, (i * lastValue) / lastPoint);
+  return points;
 }
 
 export function interpolateAt(values: ArrayLike<number>, position: number): number {

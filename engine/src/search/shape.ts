@@ -5,6 +5,7 @@ import {
   MAX_MATCHES,
   outcomeStats,
   Refusal,
+  resampleInto,
   SHAPE_POINTS,
   SHAPE_SPANS,
   type ShapeRequest,
@@ -16,9 +17,8 @@ import type { OpenIndex, Series } from '../indexing/types';
 import { baselineOf, describeMatch, describeSearched, describeTodayMatch } from './describe';
 import { findEpisodes } from './episodes';
 import { byRank, MIN_SCORE, type Candidate } from './ranking';
-import { resampleSpan } from './resampling';
 import { scorerFor, unitPattern } from './score';
-import { spanOf, type Span } from './span';
+import { closesOf, spanOf, type Span } from './span';
 import { startSweeper } from './sweep';
 
 const CURRENT_WITHIN_MS = 7 * DAY_MS;
@@ -29,7 +29,7 @@ export function searchShape(index: OpenIndex, lane: Lane, { points, mode }: Shap
   const pattern = Float64Array.from(points);
   const score = scorerFor(pattern);
   const resampled = new Float64Array(SHAPE_POINTS);
-  const scoreOf = (span: Span): number => score(resampleSpan(span, resampled));
+  const scoreOf = (span: Span): number => score(resampleInto(resampled, closesOf(span)));
   const daily = [...index.byTimeframe['1d'].values()];
 
   if (mode === 'today') {

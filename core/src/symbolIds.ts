@@ -1,0 +1,9 @@
+import type { SymbolKind } from './market';
+
+export function toSymbolId(kind: SymbolKind, ticker: string): string {
+  return `${kind}:${ticker}`;
+}
+
+export function tickerOf(symbolId: string): string {
+  return symbolId.slice(symbolId.indexOf(':') + 1);
+}
