@@ -11,7 +11,7 @@ import { seededRandom } from '../../testing/random';
 import { loadReference, referenceMatch, untimed } from '../../testing/reference';
 import { openArchive } from '../src/archive';
 import { readText } from '../src/importing/files/text';
-import { seriesOf } from '../src/market/generations';
+import { seriesOf } from '../src/market/series';
 import { read } from './importing/support';
 
 /** Between them: opens of 0, flat runs, false jumps, real crashes, gaps, tiny prices, a peg and twins. */

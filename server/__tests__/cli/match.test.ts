@@ -4,7 +4,7 @@ import { loadReference, referenceMatch, untimed } from '../../../testing/referen
 import { openArchive, type Archive } from '../../src/archive';
 import { endSchema } from '../../src/cli/match/window';
 import { symbolNamed } from '../../src/cli/symbolNamed';
-import { seriesOf } from '../../src/market/generations';
+import { seriesOf } from '../../src/market/series';
 
 const DATA_DIR = scratchFolder();
 const reference = await loadReference(seriesOf(await openArchive(DATA_DIR)));

@@ -13,7 +13,7 @@ import { apiOf, newestWindow } from '../../../testing/api';
 import { scratchFolder, startServer } from '../../../testing/product';
 import { loadReference, referenceMatch, referenceShape, untimed } from '../../../testing/reference';
 import { openArchive } from '../../src/archive';
-import { seriesOf } from '../../src/market/generations';
+import { seriesOf } from '../../src/market/series';
 
 let server, call, reference, bitcoin;
 

@@ -90,10 +90,10 @@ it('finishes a request under way on SIGTERM, takes no new connection, and exits 
 it('replaces search threads that die', async () => {
   const preload = scratchFile(
     'crash.mjs',
-    `const workers = [];
-     process.on('worker', (worker) => workers.push(worker));
+    `const running = new Set();
+     process.on('worker', (worker) => running.add(worker.on('exit', () => running.delete(worker))));
      process.on('SIGUSR2', async () => {
-       const ended = await Promise.all(workers.splice(0).map((worker) => worker.terminate()));
+       const ended = await Promise.all([...running].map((worker) => worker.terminate()));
        console.log('ended', ended.length, 'threads');
      });`,
   );
