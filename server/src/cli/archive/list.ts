@@ -1,10 +1,10 @@
 import { TIMEFRAMES } from '@echoes/core';
 import { openArchive } from '../../archive';
 import { timeText } from '../../archive/timeText';
+import { STARTER_NOTE } from '../../market/generations';
 import { readSettings } from '../../settings';
 import { asText } from '../asText';
 import { formatTable } from '../table';
-import { STARTER_NOTE } from '../../market/generations';
 
 export async function runList(): Promise<void> {
   const archive = await openArchive(readSettings().dataDir);
