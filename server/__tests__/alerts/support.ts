@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Alert, AlertEvent, PatternWindow } from '@echoes/core';
 import pg from 'pg';
 import { expect, vi } from 'vitest';
-import { apiOf } from '../../../testing/api';
+import { apiOf, newestWindow } from '../../../testing/api';
 import { scratchFolder } from '../../../testing/product';
 import { dayT } from '../../../testing/rising-prices';
 
@@ -66,7 +66,6 @@ export function phone(server: () => { url: string }, installId: string = randomU
 }
 
 export async function searchStarter(caller: ReturnType<typeof phone>) {
-  const { candles } = await caller.ok('GET', '/candles?symbolId=crypto:BTC&timeframe=1d&limit=40');
-  const window = windowEnding(0, { symbolId: 'crypto:BTC', startT: candles[0].t, endT: candles[39].t });
+  const window = await newestWindow(caller.call, 'crypto:BTC');
   expect((await caller.ok('POST', '/match', window)).matches).not.toEqual([]);
 }

@@ -1,74 +1,18 @@
-import { createHash } from 'node:crypto';
-import {
-  outcomeAfter,
-  shouldFire,
-  type AlertEvent,
-  type PatternWindow,
-  type SeriesQuery,
-} from '@echoes/core';
-import { and, eq, max, min, ne, sql, type SQL } from 'drizzle-orm';
+import { outcomeAfter, shouldFire, type SeriesQuery } from '@echoes/core';
+import { and, eq, max, min, ne, type SQL } from 'drizzle-orm';
 import type { Archive } from '../archive/types';
 import type { Database, Tables } from '../db/database';
-import { alerts, events, type AlertRow } from '../db/schema';
+import { alerts, type AlertRow } from '../db/schema';
 import type { Market } from '../market/market';
 import { newestCandleTime, projectNewest } from './prices';
 import { toAlert } from './rows';
+import { record, type Rule } from './verdicts';
 
 /** The alerts of one type on one series, which are judged together. It names no device. */
 export type AlertGroup = SeriesQuery & Pick<AlertRow, 'type'>;
 
-type Finding<Event = AlertEvent> = Event extends unknown ? Omit<Event, 'id' | 'firedAt' | 'alert'> : never;
-type Verdict = Finding | 'waiting' | 'expired';
-type Rule = (row: AlertRow, now: number) => Verdict;
-
 /** Alerts per transaction, which keeps the database free for requests in between. */
 const BATCH = 250;
-
-const FIRED: Record<AlertRow['type'], Partial<AlertRow>> = {
-  projection: {},
-  outcome: { state: 'triggered', active: false },
-};
-
-/** The same firing always gets the same id, so a device knows it even from a server that lost its records. */
-function eventId(alertId: string, { symbolId, timeframe, endT, horizon }: PatternWindow): string {
-  return createHash('sha256')
-    .update([alertId, symbolId, timeframe, endT, horizon].join())
-    .digest('hex')
-    .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
-}
-
-async function change(tables: Tables, rows: AlertRow[], values: Partial<AlertRow>): Promise<void> {
-  if (rows.length === 0) return;
-  const deviceIds = sql.param(rows.map((row) => row.deviceId));
-  const ids = sql.param(rows.map((row) => row.id));
-  await tables
-    .update(alerts)
-    .set(values)
-    .where(
-      sql`(${alerts.deviceId}, ${alerts.id}) in (select * from unnest(${deviceIds}::text[], ${ids}::uuid[]))`,
-    );
-}
-
-/** Records each row's verdict and the candle it was judged on, in the caller's transaction. */
-async function record(tables: Tables, rows: AlertRow[], rule: Rule, judgedT?: number): Promise<void> {
-  const now = Date.now();
-  const sorted: Record<'waiting' | 'expired' | 'fired', AlertRow[]> = { waiting: [], expired: [], fired: [] };
-  const firing = { ...FIRED[rows[0].type], lastFiredAt: now };
-  const fired: (typeof events.$inferInsert)[] = [];
-  for (const row of rows) {
-    const verdict = rule(row, now);
-    sorted[typeof verdict === 'string' ? verdict : 'fired'].push(row);
-    if (typeof verdict === 'string') continue;
-    const id = eventId(row.id, verdict.window);
-    const alert = toAlert({ ...row, ...firing }, now);
-    const body = { ...verdict, id, firedAt: new Date(now).toISOString(), alert };
-    fired.push({ deviceId: row.deviceId, id, alertId: row.id, firedAt: now, body });
-  }
-  await change(tables, sorted.waiting, { judgedT });
-  await change(tables, sorted.expired, { state: 'expired', active: false });
-  await change(tables, sorted.fired, { ...firing, judgedT });
-  if (fired.length > 0) await tables.insert(events).values(fired).onConflictDoNothing();
-}
 
 /** Judges each alert once per newest candle, however often and by however many servers it is asked to. */
 export class Judge {

@@ -1,0 +1,57 @@
+// Writes down what judging has decided.
+import { createHash } from 'node:crypto';
+import type { AlertEvent, PatternWindow } from '@echoes/core';
+import { sql } from 'drizzle-orm';
+import type { Tables } from '../db/database';
+import { alerts, events, type AlertRow } from '../db/schema';
+import { toAlert } from './rows';
+
+type Finding<Event = AlertEvent> = Event extends unknown ? Omit<Event, 'id' | 'firedAt' | 'alert'> : never;
+type Verdict = Finding | 'waiting' | 'expired';
+export type Rule = (row: AlertRow, now: number) => Verdict;
+
+const FIRED: Record<AlertRow['type'], Partial<AlertRow>> = {
+  projection: {},
+  outcome: { state: 'triggered', active: false },
+};
+
+/** The same firing always gets the same id, so a device knows it even from a server that lost its records. */
+function eventId(alertId: string, { symbolId, timeframe, endT, horizon }: PatternWindow): string {
+  return createHash('sha256')
+    .update([alertId, symbolId, timeframe, endT, horizon].join())
+    .digest('hex')
+    .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+}
+
+async function change(tables: Tables, rows: AlertRow[], values: Partial<AlertRow>): Promise<void> {
+  if (rows.length === 0) return;
+  const deviceIds = sql.param(rows.map((row) => row.deviceId));
+  const ids = sql.param(rows.map((row) => row.id));
+  await tables
+    .update(alerts)
+    .set(values)
+    .where(
+      sql`(${alerts.deviceId}, ${alerts.id}) in (select * from unnest(${deviceIds}::text[], ${ids}::uuid[]))`,
+    );
+}
+
+/** Records each row's verdict and the candle it was judged on, in the caller's transaction. */
+export async function record(tables: Tables, rows: AlertRow[], rule: Rule, judgedT?: number): Promise<void> {
+  const now = Date.now();
+  const sorted: Record<'waiting' | 'expired' | 'fired', AlertRow[]> = { waiting: [], expired: [], fired: [] };
+  const firing = { ...FIRED[rows[0].type], lastFiredAt: now };
+  const fired: (typeof events.$inferInsert)[] = [];
+  for (const row of rows) {
+    const verdict = rule(row, now);
+    sorted[typeof verdict === 'string' ? verdict : 'fired'].push(row);
+    if (typeof verdict === 'string') continue;
+    const id = eventId(row.id, verdict.window);
+    const alert = toAlert({ ...row, ...firing }, now);
+    const body = { ...verdict, id, firedAt: new Date(now).toISOString(), alert };
+    fired.push({ deviceId: row.deviceId, id, alertId: row.id, firedAt: now, body });
+  }
+  await change(tables, sorted.waiting, { judgedT });
+  await change(tables, sorted.expired, { state: 'expired', active: false });
+  await change(tables, sorted.fired, { ...firing, judgedT });
+  if (fired.length > 0) await tables.insert(events).values(fired).onConflictDoNothing();
+}
