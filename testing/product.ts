@@ -40,7 +40,7 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
-export interface CommandResult {
+interface CommandResult {
   exitCode: number | null;
   stdout: string;
   stderr: string;

@@ -28,7 +28,7 @@ describe('real prices', () => {
     const { data } = Papa.parse<Record<string, string>>(table, { header: true, skipEmptyLines: true });
     expect(data).not.toEqual([]);
     for (const { file, kind, timeframe, candles: count, first, last, last_close } of data) {
-      const text = await readText({ label: file, path: join(PRICE_FILES, file), stem: file, folders: [] });
+      const text = await readText({ label: file, path: join(PRICE_FILES, file) });
       const { candles, timeframe: found } = read(text, { ticker: 'TEST', kind });
       expect
         .soft([found, candles.length, candles[0].t, candles.at(-1).t, candles.at(-1).c], file)

@@ -1,12 +1,14 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { readdirSync, readFileSync, truncateSync, watch, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, truncateSync, watch, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { zipSync } from 'fflate';
 import { expect, test, vi } from 'vitest';
 import { ECHOES, runEchoes, scratchFolder, startServer } from '../../../testing/product';
 import { openArchive, toCandles, watchArchive, type Archive } from '../../src/archive';
+import { findSources } from '../../src/importing/files/sources';
+import { threadsFor } from '../../src/importing/threads';
 import { csvOf, folderWith, scaled, walk } from './support';
 
 // Each test starts several processes.
@@ -118,3 +120,30 @@ test('a full disk or a kill leaves the archive whole, and two imports at once bo
   expect(symbols.map(({ ticker }) => ticker)).toEqual(expect.arrayContaining(['AAPL', 'IBM', 'MSFT']));
   expect(readdirSync(series)).toHaveLength(symbols.length);
 });
+
+test('large files get fewer threads, so that memory stays bounded', async () => {
+  const folder = folderWith({ 'A.csv': 'x', 'B.csv.gz': 'x', 'C.csv': 'x', 'D.csv': 'x' });
+  const threads = async () => threadsFor((await findSources([folder])).sources, 3);
+  expect(await threads()).toBe(3);
+  truncateSync(join(folder, 'B.csv.gz'), 25_000_000);
+  expect(await threads()).toBe(2);
+  truncateSync(join(folder, 'A.csv'), 400_000_000);
+  expect(await threads()).toBe(1);
+});
+
+test.skipIf(!existsSync('/dev/full'))(
+  'output that a reader stops taking is no failure, and output that cannot be written is one line',
+  () => {
+    const candles = (redirection: string) =>
+      spawnSync(
+        'sh',
+        ['-c', `{ "$@"; echo $? >&2; } ${redirection}`, 'sh', process.execPath, ECHOES, 'candles', 'NDX'],
+        {
+          env: { ...process.env, DATA_DIR: scratchFolder() },
+          encoding: 'utf8',
+        },
+      ).stderr;
+    expect(candles('| head -1')).toBe('0\n');
+    expect(candles('>/dev/full')).toMatch(/^error: ENOSPC.*\n1\n$/);
+  },
+);

@@ -1,4 +1,4 @@
-import { coverageSchema, interpolateAt, timeframeSchema, type SymbolKind } from '@echoes/core';
+import { coverageSchema, quartiles, timeframeSchema, type SymbolKind } from '@echoes/core';
 import { z } from 'zod';
 import { BUILT_FROM, buildTimeframe, type StoredTimeframe } from './timeframes';
 import type { CandleColumns } from './types';
@@ -24,7 +24,7 @@ export function summarise(candles: CandleColumns, kind: SymbolKind, stored: Stor
 
 function isPegged(closes: Float64Array): boolean {
   if (closes.length < PEG.minCloses) return false;
-  const median = interpolateAt(closes.toSorted(), (closes.length - 1) / 2);
+  const { median } = quartiles([...closes]);
   const near = closes.filter((close) => Math.abs(close - median) <= PEG.tolerance * median);
   return near.length / closes.length >= PEG.share;
 }

@@ -12,12 +12,12 @@ import { timeframeOf } from './series/spacing';
 import type { SymbolNamer } from './symbolNames';
 import { emptyTally, type Tally } from './tally';
 
-export interface ReadSeries extends FileCandles {
+interface ReadSeries extends FileCandles {
   symbolId: string;
   timeframe: StoredTimeframe;
 }
 
-export interface ReadContext {
+interface ReadContext {
   options: ImportOptions;
   namer: SymbolNamer;
   /** Candles that end after this time are still open. */

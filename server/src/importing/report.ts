@@ -3,12 +3,16 @@ import { timeText } from '../archive/timeText';
 import { counted } from '../counted';
 import type { Refused } from './files/sources';
 import type { Jump } from './series/splits';
-import { emptyTally, ROW_NOTES, type RowNote, type Tally } from './tally';
+import { emptyTally, NOTES, ROW_NOTES, type Tally } from './tally';
 
-export interface SeriesReport {
+const STATES = ['new', 'updated', 'unchanged'] as const;
+const MAX_LISTED = 12;
+const figures = new Intl.NumberFormat('en-US');
+
+interface SeriesReport {
   symbolId: string;
   timeframe: StoredTimeframe;
-  state: 'new' | 'updated' | 'unchanged';
+  state: (typeof STATES)[number];
   candles: number;
   added: number;
   scales: number[];
@@ -24,8 +28,6 @@ export interface ImportReport {
   published: boolean;
 }
 
-const MAX_LISTED = 12;
-
 export function emptyReport(): ImportReport {
   return { series: [], tally: emptyTally(), listings: 0, refused: [], passedOver: 0, published: false };
 }
@@ -36,47 +38,46 @@ function section(title: string, lines: string[]): string[] {
   return [title, ...[...lines.slice(0, MAX_LISTED), ...rest].map((line) => `  ${line}`)];
 }
 
-/** The lines of the report. Refused files are not among them, as they belong on standard error. */
-export function describeImport({ series, tally, listings, passedOver, published }: ImportReport): string[] {
+function nameOf({ symbolId, timeframe }: SeriesReport): string {
+  return `${symbolId} ${timeframe}`;
+}
+
+function factor(ratio: number): string {
+  return `×${Number(ratio.toPrecision(4))}`;
+}
+
+function describeSeries(series: SeriesReport[]): string[] {
+  if (series.length === 0) return [];
   const symbols = new Set(series.map(({ symbolId }) => symbolId)).size;
   const candles = series.reduce((sum, one) => sum + one.candles, 0);
   const added = series.reduce((sum, one) => sum + Math.max(0, one.added), 0);
-  const nameOf = ({ symbolId, timeframe }: SeriesReport): string => `${symbolId} ${timeframe}`;
-  const factor = (ratio: number): string => `×${Number(ratio.toPrecision(4))}`;
-  const states = (['new', 'updated', 'unchanged'] as const)
-    .map((state) => ({ state, count: series.filter((one) => one.state === state).length }))
-    .filter(({ count }) => count > 0)
-    .map(({ state, count }) => `${count} ${state}`);
-  const jumps = series.flatMap((one) => one.jumps.map((jump) => ({ name: nameOf(one), ...jump })));
+  const total = `Imported ${counted(symbols, 'symbol')} with ${counted(candles, 'candle')}, ${figures.format(added)} of them new.`;
+  if (series.length <= MAX_LISTED) {
+    const lines = series.map((one) => `${nameOf(one)}: ${counted(one.candles, 'candle')}, ${one.state}`);
+    return [total, ...section('Series:', lines)];
+  }
+  const states = STATES.flatMap((state) => {
+    const count = series.filter((one) => one.state === state).length;
+    return count > 0 ? [`${figures.format(count)} ${state}`] : [];
+  });
+  return [total, `Series: ${states.join(', ')}.`];
+}
 
+/** The lines of the report. Refused files are not among them, as they belong on standard error. */
+export function describeImport({ series, tally, listings, passedOver, published }: ImportReport): string[] {
+  const rows = NOTES.filter((note) => tally[note] > 0).map(
+    (note) => `${figures.format(tally[note]).padStart(9)} ${ROW_NOTES[note]}`,
+  );
+  const scales = series.flatMap((one) => one.scales.map((scale) => `${nameOf(one)} ${factor(scale)}`));
+  const jumps = series
+    .flatMap((one) => one.jumps.map((jump) => ({ name: nameOf(one), ...jump })))
+    .sort((a, b) => b.time - a.time)
+    .map(({ name, time, ratio }) => `${name} ${timeText(time, '1d')} ${factor(ratio)}`);
   return [
-    ...(series.length === 0
-      ? []
-      : [
-          `Imported ${counted(symbols, 'symbol')} with ${counted(candles, 'candle')}, ${added.toLocaleString('en-US')} of them new.`,
-        ]),
-    ...(series.length > MAX_LISTED
-      ? [`Series: ${states.join(', ')}.`]
-      : section(
-          'Series:',
-          series.map((one) => `${nameOf(one)}: ${counted(one.candles, 'candle')}, ${one.state}`),
-        )),
-    ...section(
-      'Rows:',
-      (Object.keys(ROW_NOTES) as RowNote[])
-        .filter((note) => tally[note] > 0)
-        .map((note) => `${tally[note].toLocaleString('en-US').padStart(9)} ${ROW_NOTES[note]}`),
-    ),
-    ...section(
-      'Older prices rescaled to meet the newer ones, as after a split or dividend:',
-      series.flatMap((one) => one.scales.map((scale) => `${nameOf(one)} ${factor(scale)}`)),
-    ),
-    ...section(
-      'Jumps that look like unadjusted splits, newest first (left as they are):',
-      jumps
-        .sort((a, b) => b.time - a.time)
-        .map(({ name, time, ratio }) => `${name} ${timeText(time, '1d')} ${factor(ratio)}`),
-    ),
+    ...describeSeries(series),
+    ...section('Rows:', rows),
+    ...section('Older prices rescaled to meet the newer ones, as after a split or dividend:', scales),
+    ...section('Jumps that are real moves or unadjusted splits, newest first (left as they are):', jumps),
     ...(listings > 0 ? [`Read ${counted(listings, 'name')} from symbols.csv.`] : []),
     ...(passedOver > 0
       ? [`Passed over ${counted(passedOver, 'file')}: empty, or not named as price files are.`]

@@ -98,7 +98,7 @@ export class SymbolNamer {
     const shareClass = ticker.replace(/[-/ ]([A-Z])$/, '.$1');
     if (this.lists('stock', shareClass)) return { ticker: shareClass, kind: 'stock' };
     return {
-      ticker: ticker.replace(/(?<=^[A-Z\d]+)\/(?=[A-Z]+$)/, '-'),
+      ticker: ticker.replace(/^([A-Z\d]+)\/([A-Z]+)$/, '$1-$2'),
       kind: /\.[A-Z]{2}$/.test(text) ? 'stock' : undefined,
     };
   }

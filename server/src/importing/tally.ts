@@ -11,10 +11,10 @@ export const ROW_NOTES = {
   rolledUp: 'rolled up into hours',
 } as const;
 
-export type RowNote = keyof typeof ROW_NOTES;
+type RowNote = keyof typeof ROW_NOTES;
 export type Tally = Record<RowNote, number>;
 
-const NOTES = Object.keys(ROW_NOTES) as RowNote[];
+export const NOTES = Object.keys(ROW_NOTES) as RowNote[];
 
 export function emptyTally(): Tally {
   return Object.fromEntries(NOTES.map((note) => [note, 0])) as Tally;

@@ -9,7 +9,8 @@ export const MAX_ROWS = 10_000_000;
 export const MAX_TICKERS = 100_000;
 export const MAX_ZIP_BYTES = 20_000 * MB;
 
-/** Prices pack to about a quarter of their size, and never near this. */
+/** Prices pack to about a quarter of their size, and never near the limit. */
+export const USUAL_PACKING_RATIO = 4;
 const MAX_PACKING_RATIO = 100;
 
 export function unpackedLimit(packedBytes: number, ceiling = MAX_FILE_BYTES): number {

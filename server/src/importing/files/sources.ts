@@ -3,6 +3,7 @@ import { stat } from 'node:fs/promises';
 import { basename, dirname, join, resolve } from 'node:path';
 import { glob } from 'tinyglobby';
 import { BadFile } from '../badFile';
+import { USUAL_PACKING_RATIO } from './limits';
 import { listZip, type ZipEntry } from './zip';
 
 export interface Source {
@@ -10,6 +11,8 @@ export interface Source {
   label: string;
   path: string;
   entry?: ZipEntry;
+  /** How much text it holds: a guess if it is gzipped. */
+  textBytes: number;
   /** The file's own name, without `.gz` or an extension such as `.csv`. */
   stem: string;
   /** The folders and the zip around it, nearest first. */
@@ -21,7 +24,7 @@ export interface Refused {
   cause: string;
 }
 
-export interface Found {
+interface Found {
   sources: Source[];
   refused: Refused[];
   /** Files in folders and zips that are empty, or have no price file's name. */
@@ -36,43 +39,52 @@ export async function findSources(paths: readonly string[]): Promise<Found> {
   const found: Found = { sources: [], refused: [], passedOver: 0 };
   const seen = new Set<string>();
 
-  const addSource = (label: string, path: string, around: string, entry?: ZipEntry): void => {
+  const addSource = (label: string, path: string, around: string, size: number, entry?: ZipEntry): void => {
     const [name, ...folders] = around.split(/[/\\]/).reverse();
     found.sources.push({
       label,
       path,
       entry,
+      textBytes: /\.gz$/i.test(name) ? USUAL_PACKING_RATIO * size : size,
       stem: name.replace(/(\.(csv|tsv|txt))?(\.gz)?$/i, ''),
       folders,
     });
   };
 
-  const addFile = async (path: string, around: string): Promise<void> => {
+  const addFile = async (path: string, around: string, size: number): Promise<void> => {
     if (seen.has(resolve(path))) return;
     seen.add(resolve(path));
-    if (!ZIP_FILE.test(path)) return addSource(path, path, around);
+    if (!ZIP_FILE.test(path)) return addSource(path, path, around, size);
     const entries = await listZip(path);
     const wanted = entries.filter(({ fileName, uncompressedSize }) => isWanted(fileName, uncompressedSize));
     if (wanted.length === 0) throw new BadFile('it holds no .csv, .tsv or .txt file.');
     found.passedOver += entries.length - wanted.length;
     for (const entry of wanted)
-      addSource(`${path}/${entry.fileName}`, path, `${around}/${entry.fileName}`, entry);
+      addSource(
+        `${path}/${entry.fileName}`,
+        path,
+        `${around}/${entry.fileName}`,
+        entry.uncompressedSize,
+        entry,
+      );
   };
 
   const addPath = async (path: string): Promise<void> => {
     // The folders as typed, and the one the files really lie in, which "." does not name.
     const typed = dirname(path);
     const absolute = resolve(path);
-    if (!(await stat(path)).isDirectory()) {
-      return addFile(path, `${typed}/${basename(dirname(absolute))}/${basename(path)}`);
+    const info = await stat(path);
+    if (!info.isDirectory()) {
+      return addFile(path, `${typed}/${basename(dirname(absolute))}/${basename(path)}`, info.size);
     }
     const names = (await glob('**', { cwd: absolute })).sort();
     const passedOver = found.passedOver + names.length;
     for (const name of names) {
       const file = join(path, name);
       await attempt(file, async () => {
-        if (!isWanted(name, (await stat(file)).size)) found.passedOver++;
-        else await addFile(file, `${typed}/${basename(absolute)}/${name}`);
+        const { size } = await stat(file);
+        if (!isWanted(name, size)) found.passedOver++;
+        else await addFile(file, `${typed}/${basename(absolute)}/${name}`, size);
       });
     }
     if (found.passedOver === passedOver && !names.some((name) => ZIP_FILE.test(name))) {

@@ -11,7 +11,11 @@ import { readZipEntry } from './zip';
 const OTHER_FORMAT = /\.(xls[xmb]?|ods|numbers|json|parquet|pdf)(\.gz)?$/i;
 
 /** UTF-8, or whatever its byte-order mark says. */
-export async function readText({ label, path, entry }: Source): Promise<string> {
+export async function readText({
+  label,
+  path,
+  entry,
+}: Pick<Source, 'label' | 'path' | 'entry'>): Promise<string> {
   if (OTHER_FORMAT.test(label)) throw new BadFile('only delimited text is read; save it as CSV.');
   if (/\.zip$/i.test(label)) throw new BadFile('a zip inside a zip is not read; unpack the outer one.');
   try {

@@ -32,10 +32,10 @@ export class RowCollector implements RowSink {
   private lastLabel = '';
   private lastList: Growing | undefined;
 
-  /** `expectedRows` is a guess, which spares a file of one instrument the growing. */
+  /** Knowing the file's `lines` spares a file of one instrument the growing. */
   constructor(
     private readonly layout: Layout,
-    private readonly expectedRows: number,
+    private readonly lines: number,
   ) {
     this.numbers = new Float64Array(layout.width);
   }
@@ -83,7 +83,7 @@ export class RowCollector implements RowSink {
       if (this.lists.size === MAX_TICKERS) {
         throw new BadFile(`it passes the limit of ${MAX_TICKERS} tickers in a file.`, line);
       }
-      list = { rows: allocate(FIRST_CAPACITY + (ticker === '' ? this.expectedRows : 0)), count: 0 };
+      list = { rows: allocate(ticker === '' ? Math.min(this.lines, MAX_ROWS) : FIRST_CAPACITY), count: 0 };
       this.lists.set(ticker, list);
     }
     this.lastLabel = label;

@@ -21,7 +21,7 @@ const NAMES = {
     totaltradedquantity v adjvolume`,
 } as const;
 
-export type Role = keyof typeof NAMES;
+type Role = keyof typeof NAMES;
 
 const WORDS = Object.fromEntries(Object.entries(NAMES).map(([role, words]) => [role, words.split(/\s+/)]));
 const KNOWN = new Set(Object.values(WORDS).flat());

@@ -13,7 +13,7 @@ import {
   type TimeNotation,
 } from './times';
 
-export interface Notation extends TimeNotation {
+interface Notation extends TimeNotation {
   decimal: DecimalMark;
 }
 

@@ -3,7 +3,8 @@ import { BadFile, quoted } from '../badFile';
 import type { ImportOptions } from '../options';
 import type { Tally } from '../tally';
 import { RowCollector, type Rows } from './collector';
-import { findLayout, numberColumns } from './layout';
+import { findLayout } from './findLayout';
+import { numberColumns } from './layout';
 import { settleNotation } from './notation';
 import { readNumber } from './numbers';
 import {
@@ -15,11 +16,8 @@ import {
   notANumber,
 } from './oddRows';
 import { PlainLines } from './plainLines';
-import { eachRow, isBlank, withPlainLineEnds, type Row } from './rows';
+import { countLines, eachRow, isBlank, withPlainLineEnds, type Row } from './rows';
 import { TimeReader } from './timeReader';
-
-/** Few rows of prices are shorter. */
-const SHORT_ROW = 48;
 
 /** By the ticker as the file writes it, or '' where it writes none. */
 export function readTable(fileText: string, options: ImportOptions, tally: Tally): [string, Rows][] {
@@ -29,7 +27,7 @@ export function readTable(fileText: string, options: ImportOptions, tally: Tally
   const { decimal } = notation;
   const times = new TimeReader(notation);
   const columnsToRead = numberColumns(layout);
-  const collector = new RowCollector(layout, Math.floor(text.length / SHORT_ROW));
+  const collector = new RowCollector(layout, countLines(text));
 
   /** False for a row that holds no prices. */
   const readRow = (row: Row): boolean => {

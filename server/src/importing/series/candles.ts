@@ -15,7 +15,7 @@ const MAX_CORRECTED_SHARE = 0.1;
 /** Far outside any price, and far inside what the search's sums of squares can hold. */
 const PRICE_RANGE = { min: 1e-30, max: 1e30 };
 
-export interface SeriesFacts {
+interface SeriesFacts {
   kind: SymbolKind;
   timeframe: StoredTimeframe;
   zone: string | undefined;

@@ -1,5 +1,5 @@
 // Joins a file's candles to a stored series, provided that they are the same instrument.
-import { HOUR_MS, quartiles } from '@echoes/core';
+import { HOUR_MS, mean, quartiles, zScores } from '@echoes/core';
 import { COLUMN_NAMES, makeColumns, sliceColumns } from '../../archive/columns';
 import type { CandleColumns } from '../../archive/types';
 import { timeText } from '../../archive/timeText';
@@ -13,7 +13,7 @@ const SPLIT_SIZED = 1.4;
 /** Closer than this, two prices differ only by the rounding of their files. */
 const SAME_PRICE = 1e-6;
 
-export interface Merged {
+interface Merged {
   candles: CandleColumns;
   /** What the series that ends earlier was multiplied by. */
   scale: number;
@@ -83,19 +83,8 @@ function checkSameInstrument(before: Float64Array, after: Float64Array): void {
 
 /** 0 where either series is flat. */
 function returnCorrelation(left: Float64Array, right: Float64Array): number {
-  const count = left.length - 1;
-  let [sumX, sumY, sumXX, sumYY, sumXY] = [0, 0, 0, 0, 0];
-  for (let i = 0; i < count; i++) {
-    const x = left[i + 1] / left[i] - 1;
-    const y = right[i + 1] / right[i] - 1;
-    sumX += x;
-    sumY += y;
-    sumXX += x * x;
-    sumYY += y * y;
-    sumXY += x * y;
-  }
-  const spread = Math.sqrt((count * sumXX - sumX ** 2) * (count * sumYY - sumY ** 2));
-  return spread > 0 ? (count * sumXY - sumX * sumY) / spread : 0;
+  const [x, y] = [left, right].map((closes) => zScores(closes.slice(1).map((close, i) => close / closes[i])));
+  return mean(x.map((z, i) => z * y[i]));
 }
 
 /** Too few shared candles to rescale by, so the prices must already meet. */

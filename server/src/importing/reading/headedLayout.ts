@@ -1,0 +1,140 @@
+// Reads the layout of a file from its header.
+import { BadFile, notUnicode, quoted } from '../badFile';
+import { findColumn, isKnownName, plainName } from './columnNames';
+import type { Layout, PriceColumns } from './layout';
+import { looksNumeric } from './numbers';
+import type { Row } from './rows';
+import { looksLikeClock, looksLikeTime } from './times';
+
+const TICKER_LIKE = /^\^?(?=.*[A-Z])[A-Z\d][A-Z\d./=-]*$/;
+
+export function noLayout(row: Row | undefined): BadFile {
+  if (!row) return new BadFile('it is empty, or begins with nothing but blank lines.');
+  const text = row.cells.join(', ');
+  if (/[\0\uFFFD]/.test(text)) return notUnicode(row.line);
+  return new BadFile(
+    `found no date and close columns in ${quoted(text)}. ` +
+      'Name them in a header such as Date,Open,High,Low,Close,Volume.',
+    row.line,
+  );
+}
+
+export function headedLayout(rows: Row[], delimiter: string, fault: BadFile | undefined): Layout | undefined {
+  const at = findHeader(rows);
+  if (at < 0) return undefined;
+  const header = rows[at];
+  const { names, tickers } = splitHeader(header.cells);
+  const first = rows.findIndex((row, i) => i > at && row.cells.some(looksLikeTime));
+  const sample = first < 0 ? rows.at(at + 1) : rows[first];
+  if (!sample) throw fault ?? new BadFile('it has a header and no prices.');
+
+  // A misread letter could hide a column's name, unless every column that matters was found.
+  const whole = (['open', 'high', 'low', 'close'] as const).every((role) => findColumn(names, role) >= 0);
+  if (!whole && header.cells.some((cell) => cell.includes('\uFFFD'))) throw notUnicode(header.line);
+
+  // pandas writes the date as an index, whose name is missing or on a row of its own.
+  const named = findColumn(names, 'date');
+  const unnamed = sample.cells.findIndex((cell) => looksLikeTime(cell) && !looksNumeric(cell));
+  const date = named >= 0 ? named : Math.max(unnamed, 0);
+  if (named < 0 && !looksLikeTime(sample.cells[date])) throw noLayout(header);
+  if (named < 0 && date < names.length) names[date] = '';
+  if (date >= names.length || !namesClose(names)) throw noLayout(header);
+
+  const neighbours = [...rows.slice(at + 1, Math.max(first, 0)), ...rows.slice(Math.max(at - 1, 0), at)];
+  const tickerRow = neighbours.find(({ cells }) => namesTickers(cells, names, date));
+  const prices = priceColumns(names, tickerRow?.cells ?? tickers);
+  const clock = findColumn(names, 'clock');
+  const clockCell = clock === date ? '' : (sample.cells[clock] ?? '');
+  const name = findColumn(names, 'name');
+  const ticker = findColumn(names, 'ticker');
+  const lastHeaderLine = Math.max(header.line, tickerRow?.line ?? 0);
+  return {
+    delimiter,
+    firstLine: lastHeaderLine + 1,
+    width: header.cells.length,
+    headed: true,
+    date: !looksLikeClock(clockCell) && looksLikeTime(clockCell) ? clock : date,
+    clock: looksLikeClock(clockCell) ? clock : -1,
+    ticker: ticker < 0 && TICKER_LIKE.test(sample.cells[name] ?? '') ? name : ticker,
+    prices,
+  };
+}
+
+function namesClose(names: string[]): boolean {
+  return findColumn(names, 'close') >= 0 || findColumn(names, 'adjusted') >= 0;
+}
+
+/** The row with the most known names, among those that name a close. */
+function findHeader(rows: Row[]): number {
+  const scores = rows.map(({ cells }) => {
+    if (cells.some(looksNumeric)) return 0;
+    const { names } = splitHeader(cells);
+    if (!namesClose(names)) return 0;
+    return new Set(names.filter((name, i) => isKnownName(name) || (i === 0 && name === ''))).size;
+  });
+  const best = Math.max(...scores);
+  return best >= 2 ? scores.indexOf(best) : -1;
+}
+
+/** Parts the ticker from names such as `AAPL.Close` and `Close_AAPL`, where there is no plain close. */
+function splitHeader(cells: string[]): { names: string[]; tickers: string[] } {
+  const plain = { names: cells.map(plainName), tickers: [] };
+  if (findColumn(plain.names, 'close') >= 0) return plain;
+  const parts = cells.map((cell, i) => {
+    const ways = [/^(?<ticker>.+)[._](?<name>[^._]+)$/, /^(?<name>[^._]+)[._](?<ticker>.+)$/];
+    const way = ways
+      .map((pattern) => (cell.length < 64 ? pattern.exec(cell)?.groups : undefined))
+      .find((part) => part && TICKER_LIKE.test(part.ticker) && isKnownName(plainName(part.name)));
+    return way && !isKnownName(plain.names[i])
+      ? { name: plainName(way.name), ticker: way.ticker }
+      : { name: plain.names[i], ticker: '' };
+  });
+  const names = parts.map(({ name }) => name);
+  const tickers = parts.map(({ ticker }) => ticker);
+  const owner = tickers[findColumn(names, 'close')];
+  return owner && owner === tickers[findColumn(names, 'open')] ? { names, tickers } : plain;
+}
+
+/** Whether a row beside the header gives each price column its ticker. One of units, such as USD, does not. */
+function namesTickers(cells: string[], names: string[], date: number): boolean {
+  const labels = cells.filter((_, i) => i !== date && names[i]);
+  return (
+    cells.length === names.length &&
+    /^(|tickers?|symbols?)$/i.test(cells[date]) &&
+    labels.every((label) => TICKER_LIKE.test(label.toUpperCase()) || /^\d+\.\w+$/.test(label)) &&
+    !labels.some((label) => /^(USD|EUR|GBP)$/i.test(label))
+  );
+}
+
+function priceColumns(names: string[], tickers: string[]): PriceColumns[] {
+  const columnsOf = (own: string[], ticker?: string): PriceColumns => {
+    const close = findColumn(own, 'close');
+    const adjusted = findColumn(own, 'adjusted');
+    const open = findColumn(own, 'open');
+    // Where every price is the adjusted one, there is nothing left to scale.
+    const scaled = close >= 0 && !own[open]?.startsWith('adj');
+    return {
+      ticker,
+      open,
+      high: findColumn(own, 'high'),
+      low: findColumn(own, 'low'),
+      close: scaled || adjusted < 0 ? close : adjusted,
+      adjusted: scaled ? adjusted : -1,
+      volume: findColumn(own, 'volume'),
+    };
+  };
+  const sets = [...new Set(tickers.filter(Boolean))]
+    .map((ticker) =>
+      columnsOf(
+        names.map((name, i) => (tickers[i] === ticker ? name : '')),
+        ticker,
+      ),
+    )
+    .filter(({ close }) => close >= 0);
+  if (sets.length > 0) return sets;
+  const only = columnsOf(names);
+  if (names.lastIndexOf(names[only.close]) !== only.close) {
+    throw new BadFile('it has several close columns, and no row of tickers to tell them apart.');
+  }
+  return [only];
+}
