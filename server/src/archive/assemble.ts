@@ -1,14 +1,10 @@
-import { Refusal, tickerOf, type SymbolKind } from '@echoes/core';
+import { kindOf, Refusal, tickerOf } from '@echoes/core';
 import type { Catalogue } from './catalogue';
 import type { SeriesSummary } from './summary';
 import { buildTimeframe, type StoredTimeframe } from './timeframes';
 import type { Archive, ArchiveSymbol, CandleColumns } from './types';
 
 export type SeriesTable<Series> = Record<string, Partial<Record<StoredTimeframe, Series>>>;
-
-export function kindOf(symbolId: string): SymbolKind {
-  return symbolId.startsWith('crypto:') ? 'crypto' : 'stock';
-}
 
 /** Presents stored series as symbols with every timeframe. Daily prices, where there are any, supply 1d and 1w. */
 export function assemble<Series extends SeriesSummary>(

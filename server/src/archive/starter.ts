@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
-import { tickerOf } from '@echoes/core';
+import { kindOf, tickerOf } from '@echoes/core';
 import Papa from 'papaparse';
 import { distPath } from '../paths';
-import { assemble, kindOf, type SeriesTable } from './assemble';
+import { assemble, type SeriesTable } from './assemble';
 import { catalogueWith } from './catalogue';
 import { COLUMN_NAMES, makeColumns } from './columns';
 import { summarise, type SeriesSummary } from './summary';

@@ -1,6 +1,6 @@
 // The two steps of an import. Candles pass between them as files, so memory does not grow with the input.
+import { kindOf } from '@echoes/core';
 import { workerData } from 'piscina';
-import { kindOf } from '../archive/assemble';
 import { catalogueWith, type Listing } from '../archive/catalogue';
 import { sliceColumns } from '../archive/columns';
 import type { StoredSeries } from '../archive/manifest';

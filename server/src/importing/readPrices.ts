@@ -1,6 +1,5 @@
 // The whole way from a file's text to candles, with no files or threads involved.
-import { tickerOf } from '@echoes/core';
-import { kindOf } from '../archive/assemble';
+import { kindOf, tickerOf } from '@echoes/core';
 import type { StoredTimeframe } from '../archive/timeframes';
 import { BadFile } from './badFile';
 import type { Source } from './files/sources';

@@ -1,6 +1,5 @@
 // Works out which symbol some candles belong to.
-import { tickerOf, toSymbolId, type SymbolKind } from '@echoes/core';
-import { kindOf } from '../archive/assemble';
+import { kindOf, tickerOf, toSymbolId, type SymbolKind } from '@echoes/core';
 import type { Catalogue } from '../archive/catalogue';
 import { BadFile, quoted } from './badFile';
 import type { Source } from './files/sources';
