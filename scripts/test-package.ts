@@ -4,8 +4,9 @@ import { execFileSync, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
-import type { AlertsResponse, MatchResponse, SymbolsResponse } from '@echoes/core';
+import type { AlertsResponse, EventsResponse, MatchResponse, SymbolsResponse } from '@echoes/core';
 import { globSync } from 'tinyglobby';
 import { apiOf, newestWindow, type ApiCall } from '../testing/api';
 import { scratchFolder, startServer } from '../testing/product';
@@ -53,6 +54,20 @@ async function findEchoes(call: ApiCall): Promise<MatchResponse> {
   return body;
 }
 
+/** An outcome alert whose horizon has passed goes through the job queue at once. */
+async function fireAlert(call: ApiCall): Promise<void> {
+  const window = await newestWindow(call, 'crypto:BTC', { ago: 30 });
+  assert.equal(
+    (await call('PUT', `/alerts/${randomUUID()}`, { ...window, type: 'outcome', window })).status,
+    200,
+  );
+  const giveUpAt = Date.now() + 60_000;
+  while ((await call<EventsResponse>('GET', '/events')).body.events.length === 0) {
+    assert.ok(Date.now() < giveUpAt, 'The alert did not fire.');
+    await sleep(100);
+  }
+}
+
 async function check(source: string): Promise<void> {
   const [folder, home] = [scratchFolder(), scratchFolder()];
   install(source, folder);
@@ -86,11 +101,14 @@ async function check(source: string): Promise<void> {
       alerts.map(({ id }) => id),
       [alert.id],
     );
+    await fireAlert(call);
   });
   assert.equal(globSync('**/echoes/archive/manifest.json', { cwd: home }).length, 1);
 }
 
 for (const name of process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SOURCES)) {
   await check(SOURCES[name]());
-  console.log(`${name}: serves the app, finds echoes, imports and keeps an alert on Node ${process.version}`);
+  console.log(
+    `${name}: serves the app, finds echoes, imports, keeps an alert and fires one on Node ${process.version}`,
+  );
 }

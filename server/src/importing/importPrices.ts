@@ -12,7 +12,7 @@ import { ImportThreads } from './threads';
 
 type Step = 'Reading' | 'Merging';
 
-export interface ImportProgress {
+interface ImportProgress {
   waiting(): void;
   step(name: Step, done: number, total: number): void;
 }
@@ -46,7 +46,7 @@ export async function importPrices(
         tasks.map((task) => threads.join(task)),
         progress,
       );
-      tasks.forEach((task, i) => list(task, joined[i], contents, report));
+      tasks.forEach((task, i) => enter(task, joined[i], contents, report));
     } finally {
       await threads.close();
     }
@@ -103,7 +103,7 @@ function joinTask(pieces: Piece[], contents: Contents): JoinTask {
 }
 
 /** Enters a joined series in the archive's contents and in the report. */
-function list({ stored }: JoinTask, joined: Joined, contents: Contents, report: ImportReport): void {
+function enter({ stored }: JoinTask, joined: Joined, contents: Contents, report: ImportReport): void {
   const { series, accepted, refused, scales } = joined;
   report.refused.push(...refused);
   if (!series || accepted.length === 0) return;
