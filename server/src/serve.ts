@@ -4,7 +4,7 @@ import { Alerts } from './alerts';
 import { openArchive, type Archive } from './archive';
 import { counted } from './counted';
 import { drain, listen, readCredentials, requireEncryption } from './http/transport';
-import { followImports, indexArchive, STARTER_NOTE } from './market/generations';
+import { followImports, STARTER_NOTE, startIndexer } from './market/generations';
 import { Market } from './market/market';
 import { distPath } from './paths';
 import type { Settings } from './settings';
@@ -18,9 +18,10 @@ export async function serve(settings: Settings, { unencrypted = false }): Promis
     destination(process.stderr.fd),
   );
 
+  const index = startIndexer(settings.searchThreads);
   // The web framework loads while another thread indexes.
   const [generation, { buildApp }] = await Promise.all([
-    indexArchive(await openArchive(settings.dataDir), settings.searchThreads),
+    index(await openArchive(settings.dataDir)),
     import('./http/app'),
   ]);
   const market = new Market(generation);
@@ -28,7 +29,7 @@ export async function serve(settings: Settings, { unencrypted = false }): Promis
   const alerts = new Alerts(settings, market, (message) => log.warn(message));
   const app = await buildApp({ ...settings, market, alerts, log, https, webRoot });
   const address = await listen(app, settings);
-  const stopFollowing = followImports(market, settings, log);
+  const stopFollowing = followImports(market, index, log);
 
   // The handlers stay: under npm, one Ctrl-C arrives twice.
   const stopRequested = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));

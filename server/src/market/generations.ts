@@ -1,29 +1,34 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
 import { startEngine, type SharedIndex } from '@echoes/engine';
 import type { Logger } from 'pino';
+import { Piscina } from 'piscina';
 import { watchArchive, type Archive } from '../archive';
 import { distPath } from '../paths';
-import type { Settings } from '../settings';
 import type { Generation, Market } from './market';
 
 export const STARTER_NOTE = 'Prices: the small starter archive. Add your own with "echoes import PATH".';
 
-export async function indexArchive(archive: Archive, threads: number): Promise<Generation> {
-  const indexer = new Worker(distPath('server/index.worker.js'), {
-    workerData: { origin: archive.origin, threads },
-  });
-  const [index] = (await once(indexer, 'message')) as [SharedIndex];
-  return { archive, engine: await startEngine(index) };
+export type Indexer = (archive: Archive) => Promise<Generation>;
+
+/**
+ * Indexes on a thread of its own, so that no request waits for it. The thread is kept: the allocator holds on
+ * to each thread's peak, so a new one at every import would make the server grow.
+ */
+export function startIndexer(threads: number): Indexer {
+  const thread = new Piscina({ filename: distPath('server/index.worker.js'), minThreads: 1, maxThreads: 1 });
+  thread.on('error', (error: Error) => process.emitWarning(error));
+  return async (archive) => {
+    const index = (await thread.run({ origin: archive.origin, threads })) as SharedIndex;
+    return { archive, engine: await startEngine(index) };
+  };
 }
 
 /** Moves the market to each newly imported generation once that is indexed. Returns a function that stops it. */
-export function followImports(market: Market, { dataDir, searchThreads }: Settings, log: Logger): () => void {
+export function followImports(market: Market, index: Indexer, log: Logger): () => void {
   return watchArchive(
-    dataDir,
+    market.archive.origin.dataDir,
     market.archive,
     async (archive) => {
-      await market.switchTo(await indexArchive(archive, searchThreads));
+      await market.switchTo(await index(archive));
       log.info({ generation: archive.generation, symbols: archive.symbols.length }, 'Serving new prices');
     },
     (error) => log.error(`The earlier prices stay in service: ${error.message}`),

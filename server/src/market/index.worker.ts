@@ -1,8 +1,7 @@
-// Indexes one generation and ends, so that the thread which answers requests is never held up by it.
-import { parentPort, workerData } from 'node:worker_threads';
-import { buildIndex } from '@echoes/engine';
+import { buildIndex, type SharedIndex } from '@echoes/engine';
 import { archiveFrom, type ArchiveOrigin } from '../archive';
 import { seriesOf } from './series';
 
-const { origin, threads } = workerData as { origin: ArchiveOrigin; threads: number };
-parentPort?.postMessage(await buildIndex(seriesOf(await archiveFrom(origin)), threads));
+export default async function index(task: { origin: ArchiveOrigin; threads: number }): Promise<SharedIndex> {
+  return buildIndex(seriesOf(await archiveFrom(task.origin)), task.threads);
+}
