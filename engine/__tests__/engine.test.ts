@@ -23,7 +23,9 @@ test('answers a framed search from its threads', async () => {
 
 test.each(['today', 'history'])('answers a %s shape search from its threads', async (mode) => {
   const shape = { points: Array.from(inputs[1].columns.c.slice(-64)), mode };
-  expect(untimed(await engine.shape(shape))).toEqual(referenceShape(reference, shape));
+  expect(untimed(JSON.parse(await engine.searchAsJson('shape', shape)))).toEqual(
+    referenceShape(reference, shape),
+  );
 });
 
 test('a refusal keeps its class and code between threads', async () => {
@@ -40,17 +42,19 @@ test('searches that run at once do not disturb each other', async () => {
 
 test('an abort drops a waiting search, and lets a begun one finish', async () => {
   const gone = new AbortController();
-  const searches = Array.from({ length: 3 }, () => engine.match(request, { signal: gone.signal }));
+  const searches = Array.from({ length: 3 }, () => engine.searchAsJson('match', request, gone.signal));
   gone.abort();
   const ends = await Promise.allSettled(searches);
   expect(ends.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'rejected']);
-  await expect(engine.match(request, { signal: gone.signal })).rejects.toMatchObject({ name: 'AbortError' });
+  await expect(engine.searchAsJson('match', request, gone.signal)).rejects.toMatchObject({
+    name: 'AbortError',
+  });
 });
 
 test('a full queue refuses at once, and dropped searches make room in it', async () => {
   const gone = new AbortController();
   setMaxListeners(0, gone.signal);
-  const flood = Array.from({ length: 300 }, () => engine.match(request, { signal: gone.signal }));
+  const flood = Array.from({ length: 300 }, () => engine.searchAsJson('match', request, gone.signal));
   const settled = Promise.allSettled(flood);
   await expect(flood.at(-1)).rejects.toMatchObject({ code: 'busy' });
   gone.abort();
@@ -80,7 +84,8 @@ test('closing lets accepted searches finish, and frees the index', async () => {
 test('an empty archive has no matches', async () => {
   const own = await startEngine(await buildIndex([], 1));
   const points = walk(1, 64);
-  for (const mode of ['today', 'history']) expect((await own.shape({ points, mode })).matches).toEqual([]);
+  for (const mode of ['today', 'history'])
+    expect(JSON.parse(await own.searchAsJson('shape', { points, mode })).matches).toEqual([]);
   await own.close();
 });
 

@@ -9,8 +9,8 @@ export async function startEngine(index: SharedIndex): Promise<SearchEngine> {
   const threads = new Threads(index);
   await threads.ready();
   return {
-    match: (request, { signal } = {}) => threads.search('match', request, signal),
-    shape: (request, { signal } = {}) => threads.search('shape', request, signal),
+    match: (request) => threads.search({ name: 'match', request, asJson: false }),
+    searchAsJson: (name, request, signal) => threads.search({ name, request, asJson: true }, signal),
     async close() {
       await threads.stop();
       collectGarbage();

@@ -23,15 +23,23 @@ export interface SeriesInput {
   read: () => Promise<PriceColumns>;
 }
 
-export interface SearchOptions {
-  /** Drops the search if it has not begun. */
-  signal?: AbortSignal;
+export interface Searches {
+  match: { request: MatchRequest; response: MatchResponse };
+  shape: { request: ShapeRequest; response: ShapeResponse };
 }
 
-/** Searches one set of series. Both calls reject with a Refusal for a request that cannot be served. */
+/** Searches one set of series. A search rejects with a Refusal for a request that cannot be served. */
 export interface SearchEngine {
-  match(request: MatchRequest, options?: SearchOptions): Promise<MatchResponse>;
-  shape(request: ShapeRequest, options?: SearchOptions): Promise<ShapeResponse>;
+  match(request: MatchRequest): Promise<MatchResponse>;
+  /**
+   * Has the search's own thread write the answer out, which would otherwise be most of the caller's work.
+   * `signal` drops a search that has not begun.
+   */
+  searchAsJson<Name extends keyof Searches>(
+    name: Name,
+    request: Searches[Name]['request'],
+    signal?: AbortSignal,
+  ): Promise<string>;
   /** Lets accepted searches finish, then frees the threads and the index. */
   close(): Promise<void>;
 }

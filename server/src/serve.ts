@@ -41,7 +41,7 @@ export async function serve(settings: Settings, { unencrypted = false }): Promis
   stopFollowing();
   await drain(app);
   await alerts.close();
-  await market.close();
+  await market.engine.close();
 }
 
 function describePrices({ starter, symbols }: Archive, dataDir: string): string {

@@ -1,16 +1,16 @@
-import type { ErrorCode, MatchRequest, MatchResponse, ShapeRequest, ShapeResponse } from '@echoes/core';
+import type { ErrorCode } from '@echoes/core';
+import type { Searches } from '../types';
 
-export interface Searches {
-  match: { request: MatchRequest; response: MatchResponse };
-  shape: { request: ShapeRequest; response: ShapeResponse };
+export interface Order<Name extends keyof Searches> {
+  name: Name;
+  request: Searches[Name]['request'];
+  asJson: boolean;
 }
 
-export interface Task<Name extends keyof Searches> {
-  request: Searches[Name]['request'];
+export interface Task<Name extends keyof Searches> extends Order<Name> {
   /** No other running search has this number, so its scratch area is this one's alone. */
   lane: number;
 }
 
 /** A thrown error loses its class and code between threads, so a refusal travels as data. */
-export type Reply<Name extends keyof Searches> =
-  { response: Searches[Name]['response'] } | { refusal: { code: ErrorCode; message: string } };
+export type Reply<Answer> = { answer: Answer } | { refusal: { code: ErrorCode; message: string } };

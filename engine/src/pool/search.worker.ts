@@ -2,10 +2,19 @@ import { Refusal } from '@echoes/core';
 import { workerData } from 'piscina';
 import { openLane, type Lane } from '../filter/lane';
 import { openIndex } from '../indexing/open';
-import type { SharedIndex } from '../indexing/types';
+import type { OpenIndex, SharedIndex } from '../indexing/types';
 import { searchWindow } from '../search/match';
 import { searchShape } from '../search/shape';
-import type { Reply, Searches, Task } from './messages';
+import type { Searches } from '../types';
+import type { Reply, Task } from './messages';
+
+const SEARCHES: {
+  [Name in keyof Searches]: (
+    index: OpenIndex,
+    lane: Lane,
+    request: Searches[Name]['request'],
+  ) => Searches[Name]['response'];
+} = { match: searchWindow, shape: searchShape };
 
 const shared = workerData as SharedIndex;
 const index = openIndex(shared);
@@ -14,21 +23,15 @@ const lanes: Lane[] = [];
 /** Answers once the thread has loaded. */
 export function ready(): void {}
 
-export function match({ request, lane }: Task<'match'>): Reply<'match'> {
-  return reply<'match'>(() => searchWindow(index, laneOf(lane), request));
-}
-
-export function shape({ request, lane }: Task<'shape'>): Reply<'shape'> {
-  return reply<'shape'>(() => searchShape(index, laneOf(lane), request));
-}
-
-function laneOf(number: number): Lane {
-  return (lanes[number] ??= openLane(shared.sketches, number));
-}
-
-function reply<Name extends keyof Searches>(search: () => Searches[Name]['response']): Reply<Name> {
+export function search<Name extends keyof Searches>({
+  name,
+  request,
+  asJson,
+  lane,
+}: Task<Name>): Reply<Searches[Name]['response'] | string> {
   try {
-    return { response: search() };
+    const response = SEARCHES[name](index, (lanes[lane] ??= openLane(shared.sketches, lane)), request);
+    return { answer: asJson ? JSON.stringify(response) : response };
   } catch (error) {
     if (error instanceof Refusal) return { refusal: { code: error.code, message: error.message } };
     throw error;

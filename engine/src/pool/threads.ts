@@ -2,8 +2,9 @@ import { Refusal } from '@echoes/core';
 import { Piscina } from 'piscina';
 import type { SharedIndex } from '../indexing/types';
 import { builtFile } from '../paths';
+import type { Searches } from '../types';
 import { Lanes } from './lanes';
-import type { Reply, Searches, Task } from './messages';
+import type { Order, Reply } from './messages';
 
 /** The search threads over one index. */
 export class Threads {
@@ -28,17 +29,13 @@ export class Threads {
     await Promise.all(Array.from({ length: this.pool.maxThreads }, () => this.pool.run(undefined)));
   }
 
-  async search<Name extends keyof Searches>(
-    name: Name,
-    request: Searches[Name]['request'],
-    signal?: AbortSignal,
-  ): Promise<Searches[Name]['response']> {
+  async search<Answer>(order: Order<keyof Searches>, signal?: AbortSignal): Promise<Answer> {
     const reply = await this.lanes.run(
-      (lane) => this.pool.run({ request, lane } satisfies Task<Name>, { name }) as Promise<Reply<Name>>,
+      (lane) => this.pool.run({ ...order, lane }, { name: 'search' }) as Promise<Reply<Answer>>,
       signal,
     );
     if ('refusal' in reply) throw new Refusal(reply.refusal.code, reply.refusal.message);
-    return reply.response;
+    return reply.answer;
   }
 
   async stop(): Promise<void> {

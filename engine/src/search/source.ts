@@ -10,8 +10,8 @@ export function locateSource(index: OpenIndex, window: PatternWindow): Span {
   const series = index.byTimeframe[timeframe].get(symbolId);
   if (series === undefined) {
     throw Object.values(index.byTimeframe).some((symbols) => symbols.has(symbolId))
-      ? new Refusal('no_prices', `The archive has no ${timeframe} prices for ${ticker}.`)
-      : new Refusal('unknown_symbol', `The archive has no symbol ${symbolId}.`);
+      ? new Refusal('no_prices', `There are no ${timeframe} prices for ${ticker}.`)
+      : new Refusal('unknown_symbol', `There is no symbol ${symbolId}.`);
   }
   if (series.pegged) {
     throw new Refusal('pegged_symbol', `${ticker} is pegged to a fixed price, so it has no shape to match.`);

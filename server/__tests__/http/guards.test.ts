@@ -24,7 +24,7 @@ const SHAPE = {
 } as const;
 
 async function serve({ env = {}, webRoot = undefined } = {}) {
-  const engine = { match: vi.fn(), shape: vi.fn(), close: vi.fn() };
+  const engine = { match: vi.fn(), searchAsJson: vi.fn(), close: vi.fn() };
   const market = new Market({ archive, engine });
   const settings = readSettings({ DATA_DIR: scratchFolder(), ...env });
   const logged = [];
@@ -71,7 +71,7 @@ describe('the installId', () => {
   it('stays out of the log of a failure, whose cause stays out of the answer', async () => {
     const { engine, logged, send } = await serve();
     const installId = randomUUID();
-    engine.shape.mockRejectedValue(new Error('out of memory'));
+    engine.searchAsJson.mockRejectedValue(new Error('out of memory'));
     const answer = await send(SHAPE, installId);
     await send({ url: `/nowhere/${installId}` }, installId);
     expect([answer.statusCode, answer.json().error.code]).toEqual([500, 'internal']);
@@ -134,15 +134,15 @@ describe('rate limits', () => {
 describe('a search', () => {
   it('that finds the queue full gets a 503 with Retry-After', async () => {
     const { engine, send } = await serve();
-    engine.shape.mockRejectedValue(new Refusal('busy', 'Too many searches are waiting.'));
+    engine.searchAsJson.mockRejectedValue(new Refusal('busy', 'Too many searches are waiting.'));
     expect(await send(SHAPE)).toMatchObject({ statusCode: 503, headers: { 'retry-after': '1' } });
   });
 
   it('is dropped when its client hangs up, and that is no failure', async () => {
     const { app, engine, logged } = await serve();
     const signals = [];
-    engine.shape.mockImplementation(
-      (_, { signal }) =>
+    engine.searchAsJson.mockImplementation(
+      (_name, _request, signal) =>
         new Promise((_, reject) => {
           signals.push(signal);
           signal.onabort = () => reject(signal.reason);

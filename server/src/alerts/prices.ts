@@ -61,7 +61,7 @@ export async function projectNewest(
   const [startT, endT] = [candles[0].t, candles[candles.length - 1].t];
   const window: PatternWindow = { ...series, startT, endT, length, horizon: DEFAULT_HORIZON };
   try {
-    const projection = projectionOf(await market.match(window));
+    const projection = projectionOf(await market.engine.match(window));
     return projection && { ...projection, window };
   } catch (error) {
     // A window that cannot be searched, such as a flat one, projects nothing.

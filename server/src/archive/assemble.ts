@@ -39,7 +39,8 @@ export function assemble<Series extends SeriesSummary>(
       if (!Object.hasOwn(table, id)) throw new Refusal('unknown_symbol', `There is no symbol ${id}.`);
       const from = (timeframe === '1d' || timeframe === '1w') && table[id]['1d'] ? '1d' : '1h';
       const series = table[id][from];
-      if (!series?.coverage[timeframe]) throw new Refusal('no_prices', `${id} has no ${timeframe} prices.`);
+      if (!series?.coverage[timeframe])
+        throw new Refusal('no_prices', `There are no ${timeframe} prices for ${tickerOf(id)}.`);
       const candles = buildTimeframe(await read(series, `${id} ${from}`), kindOf(id), from, timeframe);
       if (candles.t.length !== series.coverage[timeframe].count) {
         throw new Error(`The archive's manifest.json is damaged: it miscounts ${id} ${timeframe}.`);

@@ -1,4 +1,4 @@
-// Writing prices as JSON is most of the main thread's work. Done for a burst of answers at once, it would hold up
+// Writing candles as JSON is most of the main thread's work. Done for a burst of answers at once, it would hold up
 // /health, the database and the threads that wait for their next search.
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';

@@ -1,4 +1,4 @@
-import { Refusal, type MarketSymbol, type SymbolKind, type Timeframe } from '@echoes/core';
+import type { MarketSymbol, SymbolKind } from '@echoes/core';
 import type { ArchiveSymbol } from '../archive/types';
 
 const MAX_RESULTS = 30;
@@ -71,13 +71,8 @@ export class SymbolDirectory {
       .map(({ entry }) => entry.symbol);
   }
 
-  /** Refuses a symbol that is unknown or lacks the timeframe. */
-  withPrices(symbolId: string, timeframe: Timeframe): MarketSymbol {
-    const symbol = this.entries.get(symbolId)?.symbol;
-    if (!symbol) throw new Refusal('unknown_symbol', `There is no symbol ${symbolId}.`);
-    if (!symbol.coverage[timeframe]) {
-      throw new Refusal('no_prices', `There are no ${timeframe} prices for ${symbol.ticker}.`);
-    }
-    return symbol;
+  /** For an id that the archive has. */
+  symbolOf(symbolId: string): MarketSymbol {
+    return this.entries.get(symbolId)!.symbol;
   }
 }

@@ -3,15 +3,11 @@ import {
   Refusal,
   type CandlesQuery,
   type CandlesResponse,
-  type MatchRequest,
-  type MatchResponse,
   type OverviewResponse,
   type SeriesQuery,
-  type ShapeRequest,
-  type ShapeResponse,
   type SymbolsResponse,
 } from '@echoes/core';
-import type { SearchEngine, SearchOptions } from '@echoes/engine';
+import type { SearchEngine } from '@echoes/engine';
 import type { Archive } from '../archive/types';
 import { selectCandles, thinCloses } from './candles';
 import { SymbolDirectory } from './directory';
@@ -26,7 +22,7 @@ export interface Generation {
  * The prices being served. Each call is answered from one generation alone.
  * It emits `generation` once a new one is being served.
  */
-export class Market extends EventEmitter<{ generation: [Archive] }> implements SearchEngine {
+export class Market extends EventEmitter<{ generation: [Archive] }> {
   private directory: SymbolDirectory;
 
   constructor(private current: Generation) {
@@ -36,6 +32,10 @@ export class Market extends EventEmitter<{ generation: [Archive] }> implements S
 
   get archive(): Archive {
     return this.current.archive;
+  }
+
+  get engine(): SearchEngine {
+    return this.current.engine;
   }
 
   /** New calls go to `next` at once; searches under way finish on the engine that took them. */
@@ -55,25 +55,12 @@ export class Market extends EventEmitter<{ generation: [Archive] }> implements S
     if ((range.from ?? -Infinity) > (range.to ?? Infinity)) {
       throw new Refusal('bad_request', 'from must not come after to.');
     }
-    const symbol = this.directory.withPrices(symbolId, timeframe);
-    return { ...selectCandles(await this.archive.readSeries(symbolId, timeframe), range), symbol };
+    const { archive, directory } = this;
+    const columns = await archive.readSeries(symbolId, timeframe);
+    return { ...selectCandles(columns, range), symbol: directory.symbolOf(symbolId) };
   }
 
   async overview({ symbolId, timeframe }: SeriesQuery): Promise<OverviewResponse> {
-    this.directory.withPrices(symbolId, timeframe);
     return { points: thinCloses(await this.archive.readSeries(symbolId, timeframe)) };
-  }
-
-  async match(request: MatchRequest, options?: SearchOptions): Promise<MatchResponse> {
-    this.directory.withPrices(request.symbolId, request.timeframe);
-    return this.current.engine.match(request, options);
-  }
-
-  shape(request: ShapeRequest, options?: SearchOptions): Promise<ShapeResponse> {
-    return this.current.engine.shape(request, options);
-  }
-
-  close(): Promise<void> {
-    return this.current.engine.close();
   }
 }

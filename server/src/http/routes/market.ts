@@ -11,27 +11,31 @@ import {
   symbolsQuerySchema,
   symbolsResponseSchema,
 } from '@echoes/core';
-import type { SearchOptions } from '@echoes/engine';
+import type { SearchEngine, Searches } from '@echoes/engine';
 import type { FastifyReply } from 'fastify';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import type { Market } from '../../market/market';
 import { CANDLES_PER_TURN, takeTurn, streamCandles } from '../turns';
 
+const JSON_TYPE = 'application/json; charset=utf-8';
+
 /** Runs a search that is dropped if its client hangs up first. */
-async function whileConnected<T>(
+async function answerSearch<Name extends keyof Searches>(
+  engine: SearchEngine,
+  name: Name,
+  request: Searches[Name]['request'],
   reply: FastifyReply,
-  search: (options: SearchOptions) => Promise<T>,
-): Promise<T> {
+): Promise<void> {
   const controller = new AbortController();
   const abort = (): void => controller.abort();
   reply.raw.once('close', abort);
-  try {
-    return await search({ signal: controller.signal });
-  } catch (error) {
-    throw controller.signal.aborted ? new Refusal('busy', 'The search was dropped.') : error;
-  } finally {
-    reply.raw.off('close', abort);
-  }
+  const json = await engine
+    .searchAsJson(name, request, controller.signal)
+    .catch((error: unknown) => {
+      throw controller.signal.aborted ? new Refusal('busy', 'The search was dropped.') : error;
+    })
+    .finally(() => reply.raw.off('close', abort));
+  await reply.type(JSON_TYPE).send(json);
 }
 
 export const marketRoutes: FastifyPluginCallbackZod<{ market: Market }> = (api, { market }, done) => {
@@ -63,7 +67,7 @@ export const marketRoutes: FastifyPluginCallbackZod<{ market: Market }> = (api, 
     async ({ query }, reply) => {
       const answer = await market.candles(query);
       if (answer.candles.length <= CANDLES_PER_TURN) return answer;
-      return (reply as FastifyReply).type('application/json; charset=utf-8').send(streamCandles(answer));
+      return (reply as FastifyReply).type(JSON_TYPE).send(streamCandles(answer));
     },
   );
 
@@ -88,7 +92,7 @@ export const marketRoutes: FastifyPluginCallbackZod<{ market: Market }> = (api, 
         response: { 200: matchResponseSchema },
       },
     },
-    ({ body }, reply) => whileConnected(reply, (options) => market.match(body, options)),
+    ({ body }, reply) => answerSearch(market.engine, 'match', body, reply),
   );
 
   api.post(
@@ -100,7 +104,7 @@ export const marketRoutes: FastifyPluginCallbackZod<{ market: Market }> = (api, 
         response: { 200: shapeResponseSchema },
       },
     },
-    ({ body }, reply) => whileConnected(reply, (options) => market.shape(body, options)),
+    ({ body }, reply) => answerSearch(market.engine, 'shape', body, reply),
   );
 
   done();
