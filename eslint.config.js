@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
@@ -16,6 +17,51 @@ function forbidImports(files, group, message) {
 
 const SERVER_SIDE = ['@echoes/engine', '**/engine/src/**', '**/server/src/**', 'node:*'];
 const TOKENISED = '/^(padding|margin|gap|rowGap|columnGap|fontSize|lineHeight|border.*Radius)/';
+
+/** The app's folders, lowest first. Each imports only from those before it. */
+const APP_LAYERS = [
+  'constants',
+  'lib',
+  'services',
+  'hooks',
+  'components',
+  'src/features',
+  'src/screens',
+  'app',
+];
+const FEATURES = readdirSync(new URL('mobile/src/features', import.meta.url));
+/** The features that others build on, lowest first. */
+const BASE_FEATURES = ['matches', 'echo'];
+
+/** A later block replaces a rule's options, so each block names all that its folder may not import. */
+function appImports(folder, layer, ...more) {
+  const rank = APP_LAYERS.indexOf(layer);
+  const patterns = [
+    { group: SERVER_SIDE, message: 'The app depends on core alone.' },
+    {
+      regex: `^(@/|(\\.\\./)+)(${APP_LAYERS.slice(rank + 1).join('|')})/`,
+      message: `Imports point down: ${APP_LAYERS.toReversed().join(' → ')}.`,
+    },
+    ...more,
+  ];
+  if (rank > APP_LAYERS.indexOf('hooks'))
+    patterns.push({
+      regex: '^axios$|services/api/(?!failure$)',
+      message: 'Screens reach the server through hooks/queries.',
+    });
+  return { files: [`mobile/${folder}/**`], rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+function featureImports(feature) {
+  const below = BASE_FEATURES.includes(feature)
+    ? BASE_FEATURES.slice(0, BASE_FEATURES.indexOf(feature))
+    : BASE_FEATURES;
+  const others = FEATURES.filter((other) => other !== feature && !below.includes(other));
+  return appImports(`src/features/${feature}`, 'src/features', {
+    regex: `^(@/src/features/|(\\.\\./)+)(${others.join('|')})/`,
+    message: 'A feature builds only on echo, and echo on matches. Join features in src/screens.',
+  });
+}
 
 export default defineConfig(
   {
@@ -50,11 +96,8 @@ export default defineConfig(
     'server uses @echoes/engine and core.',
   ),
   forbidImports(['mobile/**'], SERVER_SIDE, 'The app depends on core alone.'),
-  forbidImports(
-    ['mobile/{components,src}/**/*.tsx'],
-    [...SERVER_SIDE, 'axios', '@/services/api/client'],
-    'Screens reach the server through hooks/queries.',
-  ),
+  APP_LAYERS.map((layer) => appImports(layer, layer)),
+  FEATURES.map(featureImports),
   {
     files: ['mobile/**/*.{ts,tsx}'],
     ignores: TESTS,

@@ -6,17 +6,17 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { AlertsTab } from '@/src/features/alerts/AlertsTab';
 import { AlertWatch } from '@/src/features/alerts/AlertWatch';
 import { NewAlertScreen } from '@/src/features/alerts/NewAlertScreen';
-import { EchoScreen } from '@/src/screens/EchoScreen';
 import { FrameScreen } from '@/src/features/frame/FrameScreen';
 import { MatchesScreen } from '@/src/features/matches/MatchesScreen';
 import { PaywallScreen } from '@/src/features/premium/PaywallScreen';
-import { SavedScreen } from '@/src/features/saved/SavedScreen';
+import { SavedTab } from '@/src/features/saved/SavedTab';
 import { SettingsTab } from '@/src/features/settings/SettingsTab';
-import { WorkspaceScreen } from '@/src/features/saved/WorkspaceScreen';
-import { ShapeEchoScreen } from '@/src/features/shapes/ShapeEchoScreen';
 import { ShapeResultsScreen } from '@/src/features/shapes/ShapeResultsScreen';
-import { ShapesScreen } from '@/src/features/shapes/ShapesScreen';
+import { ShapesTab } from '@/src/features/shapes/ShapesTab';
+import { EchoScreen } from '@/src/screens/EchoScreen';
 import { MarketTab } from '@/src/screens/MarketTab';
+import { ShapeEchoScreen } from '@/src/screens/ShapeEchoScreen';
+import { WorkspaceScreen } from '@/src/screens/WorkspaceScreen';
 import { TabStrip } from './TabStrip';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -31,8 +31,8 @@ function MainTabs(): ReactElement {
         screenOptions={{ headerShown: false, tabBarPosition }}
       >
         <Tabs.Screen name="Market" component={MarketTab} />
-        <Tabs.Screen name="Shapes" component={ShapesScreen} />
-        <Tabs.Screen name="Saved" component={SavedScreen} />
+        <Tabs.Screen name="Shapes" component={ShapesTab} />
+        <Tabs.Screen name="Saved" component={SavedTab} />
         <Tabs.Screen name="Alerts" component={AlertsTab} />
         <Tabs.Screen name="Settings" component={SettingsTab} />
       </Tabs.Navigator>

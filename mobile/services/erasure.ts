@@ -1,9 +1,10 @@
 import { useAlertLedger, withLedger, writeLedger } from './alerts/ledger';
 import { requestDeletion } from './api/alerts';
+import { cachePersistence } from './cachePersistence';
 import { outlets } from './export/outlets';
 import { renewInstallId } from './installId';
 import { tray } from './push/tray';
-import { cachePersistence, queryCache } from './queryCache';
+import { queryCache } from './queryCache';
 import { resetStoredState } from './storedState';
 import { eraseWorkspaces } from './workspaces/store';
 

@@ -11,7 +11,7 @@ import type { Series } from '@/hooks/queries/candles';
 import { useIsWide } from '@/hooks/useIsWide';
 import { themedStyles } from '@/hooks/usePalette';
 import { useTextScale } from '@/hooks/useTextScale';
-import { postponeCacheWrite } from '@/services/queryCache';
+import { postponeCacheWrite } from '@/services/cachePersistence';
 import { FrameChart } from './chart/FrameChart';
 import { endingAt } from './chart/geometry';
 import { useChart } from './chart/useChart';

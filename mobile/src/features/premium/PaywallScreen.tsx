@@ -11,12 +11,12 @@ import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
+import { RestoreButton } from '@/components/ui/RestoreButton';
 import type { PaywallReason, StackRoutes } from '@/constants/routes';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { usePlans, usePurchase } from '@/hooks/queries/billing';
 import { takeBlockedAction } from '@/hooks/useGate';
 import { announce } from '@/services/toast';
-import { RestoreButton } from './RestoreButton';
 
 const BENEFITS: [PaywallReason, GlyphName][] = [
   ['timeframes', 'clock-o'],

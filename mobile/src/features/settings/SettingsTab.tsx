@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillSwitch } from '@/components/form/PillSwitch';
 import { Page } from '@/components/screens/Page';
+import { DisclaimerSheet } from '@/components/ui/DisclaimerSheet';
 import { Group } from '@/components/ui/Group';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { usePreferences } from '@/services/preferences';
-import { DisclaimerSheet } from '@/components/ui/DisclaimerSheet';
 import { ErasureGroup } from './ErasureGroup';
 import { SubscriptionGroup } from './SubscriptionGroup';
 

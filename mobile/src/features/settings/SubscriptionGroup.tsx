@@ -4,11 +4,11 @@ import { Group } from '@/components/ui/Group';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { Panel } from '@/components/ui/Panel';
+import { RestoreButton } from '@/components/ui/RestoreButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatLocalDay } from '@/lib/format';
 import { billing, useSubscription } from '@/services/billing/subscription';
 import { announce } from '@/services/toast';
-import { RestoreButton } from '../premium/RestoreButton';
 
 export function SubscriptionGroup(): ReactElement {
   const { t } = useTranslation();

@@ -11,10 +11,10 @@ import type { Findings, FramedSubject } from '@/lib/findings';
 import { formatLocalDay } from '@/lib/format';
 import { withRealPath, type Workspace } from '@/lib/workspace';
 import { ApiFailure, isTransient } from '@/services/api/failure';
-import { OutcomeAlertButton } from '../alerts/OutcomeAlertButton';
-import { EchoView } from '../echo/EchoView';
-import { ExportButton } from '../export/ExportButton';
-import { describeStanding } from './standing';
+import { OutcomeAlertButton } from '@/src/features/alerts/OutcomeAlertButton';
+import { EchoView } from '@/src/features/echo/EchoView';
+import { ExportButton } from '@/src/features/export/ExportButton';
+import { describeStanding } from '@/src/features/saved/standing';
 
 export function WorkspaceScreen({ route }: NativeStackScreenProps<StackRoutes, 'Workspace'>): ReactElement {
   const { t } = useTranslation();

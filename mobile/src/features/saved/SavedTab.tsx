@@ -18,7 +18,7 @@ import type { WorkspaceList } from '@/services/workspaces/store';
 import { UnreadableRow, WorkspaceRow } from './WorkspaceRows';
 import { DeleteSheet, RenameSheet } from './WorkspaceSheets';
 
-export function SavedScreen(): ReactElement {
+export function SavedTab(): ReactElement {
   const { t } = useTranslation();
   // A browser measures a covered screen's rows as 0 high, and FlashList would then mount every one of them.
   const covered = !useIsFocused() && Platform.OS === 'web';

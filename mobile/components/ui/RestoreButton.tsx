@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MainButton } from '@/components/ui/MainButton';
 import { useRestore } from '@/hooks/queries/billing';
 import { announce } from '@/services/toast';
+import { MainButton } from './MainButton';
 
 export function RestoreButton({ onRestored }: { onRestored?: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -24,7 +24,7 @@ interface Sketch {
   fault?: StrokeFault;
 }
 
-export function ShapesScreen(): ReactElement {
+export function ShapesTab(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const gate = useGate();
