@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { isFlat, isUnbroken, resample, SHAPE_SPANS } from '@echoes/core';
-import { forgetRivals } from '../src/filter/lane';
+import { forgetRivals, wantStarts } from '../src/filter/lane';
 import { windowProbe } from '../src/filter/probe';
 import { rowsOf, scan } from '../src/filter/scan';
 import { shapeProbe } from '../src/filter/shape-probe';
@@ -14,8 +14,8 @@ const COUNT = 2500;
 function reported(lane, probe, threshold) {
   const highestScores = new Map();
   forgetRivals(lane);
-  lane.usable.fill(COUNT);
-  const job = { probe, threshold, sizes: { min: 0, max: Infinity }, earliest: 0, reach: probe.length };
+  wantStarts(lane, 0, { from: 0, to: COUNT });
+  const job = { probe, threshold, sizes: { min: 0, max: Infinity }, sparse: false, reach: probe.length };
   scan(lane, { ...job, rows: rowsOf(lane, '1d', 0, 1) }, (_, start, score) =>
     highestScores.set(start, score),
   );

@@ -66,6 +66,12 @@ describe('equals the reference', () => {
     );
   });
 
+  test('where the best matches fill most of the time, so that only the gaps are searched for more', () =>
+    searchAtRandom(
+      Array.from({ length: 120 }, (_, i) => seriesOf(idOf(i), walk(i, 700 - i), { from: i })),
+      40,
+    ));
+
   test('on series that each miss different days', () => {
     const timesOf = (i) => {
       let day = 0;

@@ -27,6 +27,15 @@ test.each(SHAPE_MODES.flatMap((mode) => Object.keys(SHAPES).map((name) => [mode,
   },
 );
 
+test('history equals the reference where the best matches fill most of the time', async () => {
+  const crowded = await searcherOf(
+    Array.from({ length: 100 }, (_, i) => seriesOf(`stock:S${i}`, walk(i, 500))),
+  );
+  for (const points of [V, SHAPES.waves]) {
+    expect(crowded.shape({ points, mode: 'history' }).matches.length).toBeLessThan(50);
+  }
+});
+
 test.each(SHAPE_MODES)('%s takes a shape at any scale, but not upside down or flat', (mode) => {
   const idsOf = (points) => archive.unchecked.shape({ points, mode }).matches.map(({ id }) => id);
   for (const factor of [1e-300, 1e306]) expect(idsOf(V.map((y) => y * factor))).toEqual(idsOf(V));

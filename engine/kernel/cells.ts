@@ -65,14 +65,14 @@ export function skipCells(): void {
   cells = 0;
 }
 
-/** Lists at STARTS a block's starts that pass, up to `last` or a little beyond, and returns their number. */
-export function siftCells(scratch: usize, slot: u32, last: i32, roughness: f32): i32 {
+/** Lists at STARTS a block's starts that pass, and returns their number. Some may lie outside `first` to `last`. */
+export function siftCells(scratch: usize, slot: u32, first: i32, last: i32, roughness: f32): i32 {
   if (cells == 0) {
-    let starts = v128.load(scratch, CLEAR_BITS);
-    for (let start = 0; start <= last; start += 8, starts = i16x8.add(starts, i16x8.splat(8))) {
-      v128.store(scratch + 2 * start, starts, STARTS);
+    let starts = i16x8.add(i16x8.splat(<i16>first), v128.load(scratch, CLEAR_BITS));
+    for (let i = 0; i <= last - first; i += 8, starts = i16x8.add(starts, i16x8.splat(8))) {
+      v128.store(scratch + 2 * i, starts, STARTS);
     }
-    return last + 1;
+    return last - first + 1;
   }
   const means = allCells + 2 * (slot / width);
   const end = means + 2 * ((last + width - 1) / width);

@@ -13,7 +13,7 @@ import {
   SCANNED_STARTS,
   CANDIDATE_COUNT,
   TESTED_STARTS,
-  USABLE,
+  WANTED,
 } from './layout';
 import { tally } from './tally';
 
@@ -24,19 +24,19 @@ export { roughness, toSteps, toTotals, writeCells } from './sketch';
 
 /**
  * Scans the table's rows from `row` until one has candidates, and returns that row, or else `end`.
- * A span starts at `earliest` or later, and has `reach` unbroken and usable candles from its start.
+ * A span has a wanted start, and `reach` unbroken candles from there.
  */
-export function scan(scratch: usize, row: usize, end: usize, earliest: i32, reach: i32): usize {
+export function scan(scratch: usize, row: usize, end: usize, reach: i32): usize {
   for (; row < end; row += BLOCK_BYTES) {
     const from = load<i32>(row, BLOCK_FROM);
-    const usable = load<i32>(scratch + 4 * load<i32>(row, BLOCK_SERIES), USABLE);
-    const to = min(usable, load<i32>(row, BLOCK_UNBROKEN_TO));
-    const first = max(0, earliest - from);
-    const last = min(load<i32>(row, BLOCK_STARTS_TO) - 1, to - reach) - from;
+    const wanted = scratch + WANTED + 8 * load<i32>(row, BLOCK_SERIES);
+    const to = min(load<i32>(wanted, 4), load<i32>(row, BLOCK_STARTS_TO));
+    const first = max(0, load<i32>(wanted) - from);
+    const last = min(to - 1, load<i32>(row, BLOCK_UNBROKEN_TO) - reach) - from;
     if (first > last) continue;
     const slot = load<u32>(row, BLOCK_SLOT);
-    prefetchCloses(scratch, slot, last);
-    const starts = siftCells(scratch, slot, last, load<f32>(row, BLOCK_ROUGHNESS));
+    prefetchCloses(scratch, slot + first, last - first);
+    const starts = siftCells(scratch, slot, first, last, load<f32>(row, BLOCK_ROUGHNESS));
     tally(scratch + SCANNED_STARTS, last + 1);
     tally(scratch + TESTED_STARTS, starts);
     if (starts == 0) continue;

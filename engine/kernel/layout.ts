@@ -67,5 +67,5 @@ export const CANDIDATE_BYTES = 16;
 /** A hash table of 8-byte slots, zeroed before a search. */
 export const RIVALS = CANDIDATES + CANDIDATE_BYTES * BLOCK_STARTS;
 export const RIVAL_SLOTS = 32768;
-/** For each series, how many of its candles the search may use. */
-export const USABLE = RIVALS + 8 * RIVAL_SLOTS;
+/** For each series, two 32-bit integers: the first start that a scan wants, and the one after its last. */
+export const WANTED = RIVALS + 8 * RIVAL_SLOTS;

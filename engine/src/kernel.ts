@@ -32,7 +32,7 @@ export interface Kernel {
     maxSize: number,
   ): void;
   scoreToBeat(scratch: number, timesAt: number, length: number): number;
-  scan(scratch: number, row: number, end: number, earliest: number, reach: number): number;
+  scan(scratch: number, row: number, end: number, reach: number): number;
 }
 
 export async function loadKernel(): Promise<WebAssembly.Module> {

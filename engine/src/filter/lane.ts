@@ -1,4 +1,5 @@
-import { RIVALS, USABLE } from '../../kernel/layout';
+import type { Stretch } from '@echoes/core';
+import { RIVALS, WANTED } from '../../kernel/layout';
 import type { Sketches } from '../indexing/sketches';
 import { instantiateKernel, type Kernel } from '../kernel';
 
@@ -13,8 +14,8 @@ export interface Lane {
   /** Two views of the scratch area. */
   shorts: Int16Array;
   ints: Int32Array;
-  /** For each series by its number, how many of its candles a scan may use. */
-  usable: Int32Array;
+  /** The starts that a scan wants of each series. */
+  wanted: Int32Array;
   /** The whole memory. */
   memory: DataView;
 }
@@ -28,13 +29,18 @@ export function openLane(sketches: Sketches, number: number): Lane {
     kernel,
     sketches,
     scratch,
-    shorts: new Int16Array(buffer, scratch, USABLE / 2),
-    ints: new Int32Array(buffer, scratch, USABLE / 4),
-    usable: new Int32Array(buffer, scratch + USABLE, (sketches.scratchBytes - USABLE) / 4),
+    shorts: new Int16Array(buffer, scratch, WANTED / 2),
+    ints: new Int32Array(buffer, scratch, WANTED / 4),
+    wanted: new Int32Array(buffer, scratch + WANTED, (sketches.scratchBytes - WANTED) / 4),
     memory: new DataView(buffer),
   };
 }
 
+export function wantStarts({ wanted }: Lane, series: number, { from, to }: Stretch): void {
+  wanted[2 * series] = from;
+  wanted[2 * series + 1] = to;
+}
+
 export function forgetRivals({ ints }: Lane): void {
-  ints.fill(0, RIVALS / 4, USABLE / 4);
+  ints.fill(0, RIVALS / 4, WANTED / 4);
 }

@@ -19,9 +19,10 @@ export interface Scan {
   threshold: number;
   sizes: Sizes;
   rows: Stretch;
-  /** A span starts at `earliest` or later in its series, and has `reach` unbroken candles from there. */
-  earliest: number;
+  /** A span has a start that the lane wants, and this many unbroken candles from there. */
   reach: number;
+  /** The cell tests take whole blocks, so they do not pay where few starts are wanted. */
+  sparse: boolean;
 }
 
 /** Taken off a threshold, since a score just under it may round up to it. */
@@ -50,12 +51,12 @@ export function scan(
   report: (series: number, start: number, highestScore: number) => void,
 ): void {
   const { kernel, scratch, ints, memory } = lane;
-  const { probe, rows, earliest, reach } = job;
+  const { probe, rows, reach } = job;
   const threshold = job.threshold - SCORE_MARGIN;
   aimFineTest(lane, probe, threshold, job.sizes);
   let row = rows.from;
   const scanTo = (end: number): void => {
-    for (; (row = kernel.scan(scratch, row, end, earliest, reach)) < end; row += BLOCK_BYTES) {
+    for (; (row = kernel.scan(scratch, row, end, reach)) < end; row += BLOCK_BYTES) {
       const series = memory.getInt32(row + BLOCK_SERIES, true);
       for (let i = 0; i < ints[CANDIDATE_COUNT / 4]; i++) {
         const at = scratch + CANDIDATES + i * CANDIDATE_BYTES;
@@ -64,6 +65,10 @@ export function scan(
     }
   };
 
+  if (job.sparse) {
+    kernel.skipCells();
+    return scanTo(rows.to);
+  }
   let leastCost = fineCost(probe);
   for (const width of rows.to - rows.from < FEWEST_BYTES_FOR_TRIALS ? [] : probe.widths) {
     const cells = cellCount(probe.length, width);

@@ -33,7 +33,7 @@ export async function writeSketches(
   seriesCount: number,
   lanes: number,
 ): Promise<Sketches> {
-  const scratchBytes = Math.ceil((layout.USABLE + 4 * seriesCount) / layout.CACHE_LINE) * layout.CACHE_LINE;
+  const scratchBytes = Math.ceil((layout.WANTED + 8 * seriesCount) / layout.CACHE_LINE) * layout.CACHE_LINE;
   let bytes = lanes * scratchBytes;
   const allocate = (size: number): Stretch => ({ from: bytes, to: (bytes += size) });
   const rows = Object.fromEntries(

@@ -17,7 +17,9 @@ const STAGES = [
   { share: 1, rank: MAX_MATCHES },
 ];
 
-/** How much further from 1 a threshold moves when it is first lowered. Each further time squares this. */
+/** How much further from 1 a threshold may move from one stage to the next. */
+const STAGE_LOOSENING = 1.2;
+/** The same for the first sweep that is made again. Each further one squares it. */
 const FIRST_LOOSENING = 1.5;
 const LEAST_DISTANCE = 0.01;
 
@@ -36,23 +38,33 @@ export function findEpisodes(sweeper: Sweeper, scoreOf: (span: Span) => number):
   let kept: Candidate[] = [];
   let cutOff = MIN_SCORE;
   const rankTo = (limit: number): void => {
-    for (const batch of batches) batch.candidates = batch.candidates.filter((one) => sweeper.isUnbeaten(one));
+    for (const batch of batches) batch.candidates = batch.candidates.filter(sweeper.isUnbeaten);
     const all = ([] as Candidate[]).concat(...batches.map(({ candidates }) => candidates));
     kept = rankEpisodes(all, limit, scoreOf);
     cutOff = kept.length === limit ? kept[limit - 1].score : MIN_SCORE;
   };
 
+  // The cut-off may be low only for want of what a high threshold hid, so it is approached in steps.
+  const towardsCutOff = (threshold: number, loosening: number): number =>
+    Math.max(cutOff, 1 - Math.max(LEAST_DISTANCE, 1 - threshold) * loosening);
+
+  let threshold = MIN_SCORE;
   for (const { share, rank } of STAGES) {
     const part = { fromShare: batches.at(-1)?.part.toShare ?? 0, toShare: share };
-    batches.push({ part, threshold: cutOff, candidates: sweeper.sweep(part, cutOff) });
+    batches.push({ part, threshold, candidates: sweeper.sweep(part, threshold) });
     rankTo(rank);
+    threshold = towardsCutOff(threshold, STAGE_LOOSENING);
   }
 
   for (let loosening = FIRST_LOOSENING; ; loosening **= 2) {
     const highest = Math.max(...batches.map(({ threshold }) => threshold));
     if (highest <= cutOff) return kept;
-    // The cut-off may be low only for want of what the high thresholds hid, so approach it in steps.
-    const lowered = Math.max(cutOff, 1 - Math.max(LEAST_DISTANCE, 1 - highest) * loosening);
+    const lowered = towardsCutOff(highest, loosening);
+    // A cut-off that is far below may also mean that the matches so far leave little time for others.
+    const settled = kept.filter(({ score }) => score >= highest);
+    const inGaps = lowered > cutOff && sweeper.sweepGaps(settled);
+    if (inGaps) return rankEpisodes([...settled, ...inGaps.filter(sweeper.isUnbeaten)], MAX_MATCHES, scoreOf);
+
     for (const batch of batches.filter(({ threshold }) => threshold > lowered)) {
       batch.threshold = lowered;
       batch.candidates = sweeper.sweep(batch.part, lowered);

@@ -33,7 +33,7 @@ export function searchWindow(index: OpenIndex, lane: Lane, request: MatchRequest
   const probes = [windowProbe(unitPattern(closesOf(source)))];
   const latestT = earlierOnly ? source.endT : undefined;
   const episodes = findEpisodes(
-    startSweeper(index, lane, { timeframe, series, probes, horizon, latestT, sizes }),
+    startSweeper(index, lane, { timeframe, series, probes, horizon, source, latestT, sizes }),
     scoreOf,
   );
 

@@ -1,0 +1,34 @@
+import type { Stretch } from '@echoes/core';
+import { countBefore } from '../series/times';
+import type { Span } from './span';
+
+/** The times that no further match can have. */
+export interface Taken {
+  matches: readonly Span[];
+  source?: Span;
+}
+
+/**
+ * What is left of a series' `starts` without the spans of `length` that lie mostly within a match or touch the
+ * source. That is only half of the overlap rule, so some spans in the gaps may still overlap a match.
+ */
+export function gapsIn(times: Float64Array, starts: Stretch, length: number, taken: Taken): Stretch[] {
+  const closed: Stretch[] = [];
+  const closeAround = ({ startT, endT }: Span, sharedCandles: number): void => {
+    if (endT < times[0]) return;
+    const [from, to] = [countBefore(times, startT), countBefore(times, endT + 1)];
+    if (to - from >= sharedCandles)
+      closed.push({ from: from + sharedCandles - length, to: to - sharedCandles + 1 });
+  };
+  for (const match of taken.matches) closeAround(match, (length >> 1) + 1);
+  if (taken.source) closeAround(taken.source, 1);
+
+  const gaps: Stretch[] = [];
+  let { from } = starts;
+  for (const next of [...closed.sort((a, b) => a.from - b.from), { from: starts.to, to: starts.to }]) {
+    const to = Math.min(next.from, starts.to);
+    if (from < to) gaps.push({ from, to });
+    from = Math.max(from, next.to);
+  }
+  return gaps;
+}
