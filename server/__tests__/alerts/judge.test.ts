@@ -222,6 +222,16 @@ describe('an outcome alert', () => {
   });
 });
 
+it('leaves a paused alert alone until its series is removed, and then expires it', async () => {
+  await save({ active: false });
+  await market.switchTo(publish(201));
+  expect(await judge.dueGroups()).toEqual([]);
+  await save();
+  await advance(202, { ids: [OTHER.symbolId] });
+  expect(await device.alerts()).toMatchObject([{ state: 'expired' }, { state: 'expired' }]);
+  expect(await judge.dueGroups()).toEqual([]);
+});
+
 describe('alerts sent to a server that had lost them', () => {
   it('keep their 24 hours, and stay triggered', async () => {
     await save();

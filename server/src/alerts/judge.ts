@@ -28,20 +28,20 @@ export class Judge {
     return this.isLatest(this.market.archive);
   }
 
-  /** The groups whose series has a different newest candle than when they were judged, or is gone. */
+  /** The groups whose series is gone, or has another newest candle than their active alerts were judged on. */
   async dueGroups(): Promise<AlertGroup[]> {
     const group = { symbolId: alerts.symbolId, timeframe: alerts.timeframe, type: alerts.type };
     const watched = await this.database.use((tables) =>
       tables
-        .select({ group, earliest: min(alerts.judgedT), latest: max(alerts.judgedT) })
+        .select({ group, active: alerts.active, earliest: min(alerts.judgedT), latest: max(alerts.judgedT) })
         .from(alerts)
-        .where(eq(alerts.active, true))
-        .groupBy(...Object.values(group)),
+        .where(eq(alerts.state, 'watching'))
+        .groupBy(...Object.values(group), alerts.active),
     );
     return watched
-      .filter(({ group, earliest, latest }) => {
+      .filter(({ group, active, earliest, latest }) => {
         const lastT = newestCandleTime(this.market.archive, group);
-        return earliest !== lastT || latest !== lastT;
+        return lastT === undefined || (active && (earliest !== lastT || latest !== lastT));
       })
       .map(({ group }) => group);
   }
@@ -50,11 +50,11 @@ export class Judge {
     const { archive } = this.market;
     const lastT = newestCandleTime(archive, group);
     const due = and(
-      eq(alerts.active, true),
+      eq(alerts.state, 'watching'),
       eq(alerts.symbolId, group.symbolId),
       eq(alerts.timeframe, group.timeframe),
       eq(alerts.type, group.type),
-      lastT === undefined ? undefined : ne(alerts.judgedT, lastT),
+      lastT === undefined ? undefined : and(eq(alerts.active, true), ne(alerts.judgedT, lastT)),
     );
     if ((await this.database.use(async (tables) => tables.$count(alerts, due))) === 0) return;
     const rule: Rule = lastT === undefined ? () => 'expired' : await this.ruleFor(group, archive);
