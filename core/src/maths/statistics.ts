@@ -2,7 +2,7 @@ import { TOP_MATCHES } from '../limits';
 import type { Outcome, OutcomeStats } from '../match';
 import { interpolateAt } from './series';
 
-export interface Quartiles {
+interface Quartiles {
   p25: number;
   median: number;
   p75: number;

@@ -8,7 +8,7 @@ import { centred, dot, scaled, type Vector } from './vectors';
 const RIDGE = 1e-3;
 
 /** A resampled point: `share` of the way from close `below` to the next. */
-export interface SamplePoint {
+interface SamplePoint {
   below: number;
   share: number;
 }

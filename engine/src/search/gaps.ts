@@ -3,7 +3,7 @@ import { countBefore } from '../series/times';
 import type { Span } from './span';
 
 /** The times that no further match can have. */
-export interface Taken {
+interface Taken {
   matches: readonly Span[];
   source?: Span;
 }

@@ -10,7 +10,7 @@ import { MIN_SCORE, type Candidate } from './ranking';
 import type { Span } from './span';
 
 /** Which spans may be matches. */
-export interface Criteria {
+interface Criteria {
   timeframe: Timeframe;
   series: readonly Series[];
   /** One for each length. */

@@ -2,7 +2,7 @@ import type { Candle } from '@echoes/core';
 import type { CandleColumns } from './types';
 
 export const COLUMN_NAMES = ['t', 'o', 'h', 'l', 'c', 'v'] as const;
-export type ColumnName = (typeof COLUMN_NAMES)[number];
+type ColumnName = (typeof COLUMN_NAMES)[number];
 
 export function makeColumns(make: (name: ColumnName) => Float64Array): CandleColumns {
   return { t: make('t'), o: make('o'), h: make('h'), l: make('l'), c: make('c'), v: make('v') };

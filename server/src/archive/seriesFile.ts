@@ -8,7 +8,7 @@ import { makeColumns } from './columns';
 import { archiveFolder, type StoredSeries } from './manifest';
 import type { CandleColumns } from './types';
 
-export type SeriesFile = Pick<StoredSeries, 'file' | 'crc32'>;
+type SeriesFile = Pick<StoredSeries, 'file' | 'crc32'>;
 
 export class DamagedSeries extends Error {}
 

@@ -17,7 +17,7 @@ import { serveReference } from './routes/reference';
 import { webRoutes } from './routes/web';
 import { isLoopback, type Credentials } from './transport';
 
-export interface AppOptions extends Pick<Settings, 'rateLimit' | 'proxies'> {
+interface AppOptions extends Pick<Settings, 'rateLimit' | 'proxies'> {
   market: Market;
   alerts: Alerts;
   log?: FastifyBaseLogger;

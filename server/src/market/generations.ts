@@ -5,9 +5,7 @@ import { watchArchive, type Archive } from '../archive';
 import { distPath } from '../paths';
 import type { Generation, Market } from './market';
 
-export const STARTER_NOTE = 'Prices: the small starter archive. Add your own with "echoes import PATH".';
-
-export type Indexer = (archive: Archive) => Promise<Generation>;
+type Indexer = (archive: Archive) => Promise<Generation>;
 
 /**
  * Indexes on a thread of its own, so that no request waits for it. The thread is kept: the allocator holds on

@@ -1,8 +1,8 @@
 import { TIMEFRAMES } from '@echoes/core';
 import { openArchive } from '../../archive';
 import { timeText } from '../../archive/timeText';
-import { STARTER_NOTE } from '../../market/generations';
 import { readSettings } from '../../settings';
+import { STARTER_NOTE } from '../../starterNote';
 import { asText } from '../asText';
 import { formatTable } from '../table';
 

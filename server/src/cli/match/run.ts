@@ -9,9 +9,9 @@ import {
 import { buildIndex, startEngine } from '@echoes/engine';
 import { z } from 'zod';
 import { openArchive } from '../../archive';
-import { STARTER_NOTE } from '../../market/generations';
 import { seriesOf } from '../../market/series';
 import { readSettings } from '../../settings';
+import { STARTER_NOTE } from '../../starterNote';
 import { symbolNamed } from '../symbolNamed';
 import { formatReport } from './report';
 import { endSchema, windowEnding } from './window';
