@@ -1,5 +1,6 @@
 import { echoAddress, saveAs } from '../testing/workspaces';
 import { expect, openApp, test } from './support/fixtures';
+import { leaveAndReturn } from './support/notifications';
 
 const FRAME = '/app/frame?symbolId=stock:URTH';
 const timeframe = (page, name) => page.getByRole('radio', { name, exact: true });
@@ -60,11 +61,7 @@ test('a lapse locks the timeframes again, and leaves workspaces read-only', asyn
   await changeBilling(page, {
     entitlement: { premium: false, productId: 'premium.monthly', expiresAt: null },
   });
-  for (const state of ['hidden', 'visible'])
-    await page.evaluate((value) => {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, state);
+  await page.evaluate(leaveAndReturn);
   await expect(timeframe(page, '1d')).toBeChecked();
   await expect(timeframe(page, '1h, Premium')).not.toBeChecked();
 

@@ -34,7 +34,7 @@ test('a stroke drawn by touch is found in history, and opens as an echo', async 
   expect(points[32]).toBeLessThan(Math.min(points[0], points[63]));
 
   await expect(page.getByText(/\d+ of 20 rose/)).toBeVisible();
-  await expect(page.getByText(/Up \d+% · Down \d+%/)).toBeVisible();
+  await expect(page.getByText(/Up\s\d+% · Down\s\d+%/)).toBeVisible();
   await expectAccessible(page);
   await rows(page).nth(2).tap();
   await page.reload();
@@ -56,6 +56,7 @@ test('a Today result opens the echoes of that window', async ({ page }) => {
   );
   await searchButton(page).tap();
   await expect(rows(page).first()).toContainText(/Last \d+ candles/);
+  await expect(page.getByText(/^Searched \d+ symbols? · prices through \d/)).toBeVisible();
   await rows(page).first().tap();
   await expect(page.getByRole('heading', { name: /Echo 1 of/ })).toBeVisible();
   await expect(page).toHaveURL(/app\/echo\?symbolId=/);

@@ -124,6 +124,16 @@ export function createFakeServer() {
           searched: FAKE_SEARCHED,
         };
       },
+      'POST /shape': () => {
+        const matches = fakeMatches(30, 20);
+        return {
+          mode: 'history',
+          matches,
+          stats: outcomeStats(matches),
+          baseline: { upPct: 57 },
+          searched: FAKE_SEARCHED,
+        };
+      },
     } as Record<string, (request: FakeRequest) => unknown>,
 
     async answer(request: FakeRequest): Promise<{ status: number; body: unknown }> {

@@ -29,7 +29,8 @@ export async function watchNotifications(page: Page, answer: NotificationPermiss
   return Object.assign(seen, { tapLast: () => page.evaluate(() => globalThis.lastNotification.onclick()) });
 }
 
-function leaveAndReturn() {
+/** Runs in the page. */
+export function leaveAndReturn() {
   for (const value of ['hidden', 'visible']) {
     Object.defineProperty(document, 'visibilityState', { value, configurable: true });
     document.dispatchEvent(new Event('visibilitychange'));

@@ -6,24 +6,19 @@ import { openSettings } from 'expo-linking';
 import { lapsePremium } from '@/services/billing/localBilling';
 import { listWorkspaces } from '@/services/workspaces/store';
 import { FAKE_CANDLES } from '../../testing/fake-server';
-import { LATEST_WINDOW, poll, serverWith } from './support/alerts';
+import { poll, serverWith } from './support/alerts';
 import { launchApp, press, setOnline } from './support/app';
 import { phone } from './support/notifications';
-import { saveEndingAt } from './support/workspaces';
+import { echoOf, LATEST_WINDOW, saveEndingAt } from './support/workspaces';
 
 const at = 'app/alerts';
-const echoOf = (window) => `app/echo?${new URLSearchParams(window)}`;
 const held = (server) => [...server.alerts.held.values()];
 const setStrength = (text) => fireEvent.changeText(screen.getByLabelText(/Minimum strength/), text);
 const returnToApp = () => act(async () => focusManager.onFocus());
 
-async function fillForm(symbol = /Bitcoin/) {
+async function createAlert(symbol = /Bitcoin/) {
   await press('New alert');
   await press(symbol);
-}
-
-async function createAlert(symbol) {
-  await fillForm(symbol);
   await press('Create alert');
 }
 
@@ -212,6 +207,17 @@ it('follows a window from Echo, reports its move once, settles its workspace and
   expect(screen.queryByRole('switch')).toBeNull();
   await createAlert();
   await screen.findByText('Watching');
+});
+
+it('ties an alert to the workspace that it was added from, and says when both are due', async () => {
+  await saveEndingAt(FAKE_CANDLES.length - 1, 'Latest');
+  const [{ id }] = (await listWorkspaces()).workspaces;
+  const server = await launchApp({ at: `app/workspace?id=${id}`, tier: 'premium' });
+  await screen.findByText(/^Plays out about 11 Sep 2024\./);
+  await press('Add alert');
+  await press('Alert on');
+  expect(await screen.findByText('Watching · due about 11 Sep 2024')).toBeOnTheScreen();
+  expect(held(server)).toMatchObject([{ workspaceId: id }]);
 });
 
 it('check 8: the same prompt appears on Echo', async () => {

@@ -1,5 +1,5 @@
 import { formatDateRange, formatMove, formatPrice, formatSignedPct, formatSimilarity } from '@/lib/format';
-import { isPrivateInTransit } from '@/services/api/address';
+import { formatHorizonDay } from '@/lib/horizonDate';
 
 it('keeps four significant digits of any price', () => {
   expect([0.00003124, 0.5, 3.14159, 242.84, 99920.7].map(formatPrice)).toEqual([
@@ -27,13 +27,15 @@ it('names the first year of a range only when it differs', () => {
   );
 });
 
-it('trusts plain HTTP only on loopback', () => {
-  const trusted = [
-    'https://echoes.example',
-    'http://localhost:8787',
-    'http://127.0.0.1',
-    'http://[::1]:8787',
-  ];
-  const untrusted = ['http://echoes.example', 'http://127.0.0.1.example', 'http://localhost@echoes.example'];
-  expect([...trusted, ...untrusted].filter(isPrivateInTransit)).toEqual(trusted);
+it.each([
+  ['crypto:BTC', '1d', '26 Dec 2024'],
+  ['stock:AAPL', '1d', '3 Jan 2025'],
+  ['stock:AAPL', '1w', '25 Apr 2025'],
+  ['crypto:BTC', '1h', '7 Dec 2024'],
+  ['crypto:BTC', '4h', '9 Dec 2024'],
+  ['stock:AAPL', '1h', '11 Dec 2024'],
+  ['stock:AAPL', '4h', '20 Dec 2024'],
+])('counts 20 candles of %s at %s from Friday 6 Dec 2024 to %s', (symbolId, timeframe, day) => {
+  const endT = timeframe.endsWith('h') ? new Date(2024, 11, 6, 12).getTime() : Date.UTC(2024, 11, 6);
+  expect(formatHorizonDay({ symbolId, timeframe, endT, horizon: 20 })).toBe(day);
 });

@@ -29,6 +29,15 @@ it('searches 300 ms after typing stops', async () => {
   expect(await screen.findByText('No symbols found')).toBeOnTheScreen();
 });
 
+it('shows a slow search as loading, and not under the last answer', async () => {
+  const server = await launchApp();
+  await screen.findByText('Bitcoin');
+  server.routes['GET /symbols'] = () => new Promise(() => {});
+  type('apple');
+  await screen.findByLabelText('Loading');
+  expect(screen.queryByText('Bitcoin')).toBeNull();
+});
+
 it('shows only recent symbols while offline', async () => {
   await launchApp();
   await press(/Apple/);

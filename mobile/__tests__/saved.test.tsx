@@ -168,8 +168,7 @@ describe('the list', () => {
 
   it('shows what is saved after the user’s data was deleted', async () => {
     await saveEndingAt(LAST, 'Before');
-    const server = await launchApp(SAVED);
-    server.routes['POST /deletion'] = () => ({ deleted: true });
+    await launchApp(SAVED);
     await screen.findByText('Before');
     await act(eraseEverything);
     await press('I understand');

@@ -8,9 +8,10 @@ import { cacheStorage } from '@/services/cacheStorage';
 import { currentInstallId } from '@/services/installId';
 import { rememberSymbol, usePreferences } from '@/services/preferences';
 import { FAKE_SYMBOLS } from '../../testing/fake-server';
-import { LATEST_WINDOW, poll, serverWith } from './support/alerts';
+import { poll, serverWith } from './support/alerts';
 import { launchApp, press } from './support/app';
 import { phone } from './support/notifications';
+import { LATEST_WINDOW } from './support/workspaces';
 
 const at = 'app/settings';
 const WORKSPACE_KEY = 'echoes.workspace.1';

@@ -14,7 +14,6 @@ import { queryCache } from '@/services/queryCache';
 import { screenAddresses } from './addresses';
 import { MainStack } from './Navigators';
 import { navigationTheme, paperTheme } from './themes';
-import { Toasts } from './Toasts';
 import { useLaunch } from './useLaunch';
 
 const DOCUMENT_TITLE = { formatter: (): string => 'Echoes' };
@@ -45,7 +44,6 @@ export function EchoesApp(): ReactElement | null {
                 onAccept={() => usePreferences.setState({ disclaimerAcceptedAt: new Date().toISOString() })}
               />
             )}
-            <Toasts />
           </ThemeProvider>
         </PersistQueryClientProvider>
       </SafeAreaProvider>

@@ -11,8 +11,9 @@ import { RADIUS, SPACE, TYPE } from '@/constants/tokens';
 import { useIsWide } from '@/hooks/useIsWide';
 import { themedStyles } from '@/hooks/usePalette';
 
-/** Five labels share the bar's width. */
+/** Five labels share the bar's width. Where they do not fit, the one of two words takes two lines. */
 const MOST_TEXT_SCALE = 1.2;
+const BAR_TEXT_SCALE = Math.min(1, MOST_TEXT_SCALE / BROWSER_TEXT_SCALE);
 
 const GLYPHS: Record<keyof TabRoutes, GlyphName> = {
   Market: 'line-chart',
@@ -47,7 +48,11 @@ export function TabStrip({ state, navigation, insets }: BottomTabBarProps): Reac
             aria-selected={current}
             aria-label={t(`tabs.${name}`)}
             onPress={() => navigation.navigate(name)}
-            style={wide ? [styles.railTab, current && styles.current] : styles.barTab}
+            style={
+              wide
+                ? [styles.railTab, current && styles.current]
+                : [styles.barTab, name === 'Shapes' && styles.longTab]
+            }
           >
             <View style={[styles.pill, current && !wide && styles.current]}>
               <Glyph name={GLYPHS[name]} size={18} tone={tone} />
@@ -56,11 +61,10 @@ export function TabStrip({ state, navigation, insets }: BottomTabBarProps): Reac
               variant={wide ? 'body' : 'caption'}
               strong={current}
               tone={tone}
-              numberOfLines={1}
               maxFontSizeMultiplier={MOST_TEXT_SCALE}
               style={!wide && styles.barLabel}
             >
-              {name === 'Shapes' && !wide ? t('tabs.ShapesShort') : t(`tabs.${name}`)}
+              {t(`tabs.${name}`)}
             </Label>
           </Tappable>
         );
@@ -77,8 +81,20 @@ const useStyles = themedStyles((palette) =>
       borderTopWidth: 1,
       borderTopColor: palette.hairline,
     },
-    barTab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: SPACE.hair, paddingVertical: SPACE.xs },
-    barLabel: { fontSize: TYPE.caption.fontSize * Math.min(1, MOST_TEXT_SCALE / BROWSER_TEXT_SCALE) },
+    barTab: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'flex-start',
+      gap: SPACE.hair,
+      paddingVertical: SPACE.xs,
+      paddingHorizontal: SPACE.hair,
+    },
+    longTab: { flexShrink: 1 },
+    barLabel: {
+      fontSize: TYPE.caption.fontSize * BAR_TEXT_SCALE,
+      lineHeight: TYPE.caption.lineHeight * BAR_TEXT_SCALE,
+      textAlign: 'center',
+    },
     rail: {
       minWidth: 220,
       gap: SPACE.xs,

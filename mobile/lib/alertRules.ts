@@ -3,7 +3,7 @@ import { MAX_ALERTS, type Access, type Alert, type PatternWindow } from '@echoes
 /** What the user chooses of an alert. */
 export type AlertDraft = Pick<Alert, 'symbolId' | 'timeframe'> &
   (
-    | { type: 'outcome'; window: PatternWindow }
+    | ({ type: 'outcome'; window: PatternWindow } & Pick<Alert, 'workspaceId'>)
     | ({ type: 'projection' } & Pick<Alert, 'direction' | 'minStrength'>)
   );
 

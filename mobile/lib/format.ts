@@ -1,4 +1,5 @@
 import type { Timeframe } from '@echoes/core';
+import { format } from 'date-fns/format';
 
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 const MINUS = '−';
@@ -91,10 +92,9 @@ export function formatDateRange(startT: number, endT: number, timeframe: Timefra
   return `${start.day} ${start.month}${startYear} – ${end.day} ${end.month} ${end.year}`;
 }
 
-/** The local day of something that the user did: "7 Dec 2024". */
-export function formatLocalDay(isoTime: string): string {
-  const date = new Date(isoTime);
-  return `${date.getDate()} ${MONTHS[date.getMonth()]} ${date.getFullYear()}`;
+/** In the phone's zone: "7 Dec 2024". */
+export function formatLocalDay(time: string | Date): string {
+  return format(time, 'd MMM yyyy');
 }
 
 /** "1962–2024" */

@@ -5,13 +5,13 @@ import { outlets } from './export/outlets';
 import { renewInstallId } from './installId';
 import { tray } from './push/tray';
 import { queryCache } from './queryCache';
-import { resetStoredState } from './storedState';
+import { eraseStoredState } from './storedState';
 import { eraseWorkspaces } from './workspaces/store';
 
 /** The server has erased its records, but the device still holds some. */
 export class PartialErasure extends Error {}
 
-/** Erases the server's records, then the device's, then takes a new identity. The entitlement stays. */
+/** Erases the server's records, then the device's, then takes a new identity. What the user has paid for or used up stays. */
 export function eraseEverything(): Promise<void> {
   // Holding the ledger keeps a sync from sending the alerts back to the server that just erased them.
   return withLedger(async () => {
@@ -23,7 +23,7 @@ export function eraseEverything(): Promise<void> {
       await tray.clear();
       queryCache.clear();
       await cachePersistence.persister.removeClient();
-      await resetStoredState();
+      await eraseStoredState();
       renewInstallId();
     } catch (cause) {
       throw new PartialErasure('The data on this device could not be erased.', { cause });

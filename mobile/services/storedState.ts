@@ -7,10 +7,14 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 export type StoredState<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', unknown]]>>;
 
 const FORMAT_VERSION = 1;
-const registered: { load(): Promise<void> | void; reset(): unknown }[] = [];
+const registered: { load(): Promise<void> | void; erase(): unknown }[] = [];
 
-/** A small store that AsyncStorage keeps under `echoes.<name>`. */
-export function createStoredState<State extends object>(name: string, initial: State): StoredState<State> {
+/** A small store that AsyncStorage keeps under `echoes.<name>`. `kept` picks what outlives an erasure. */
+export function createStoredState<State extends object>(
+  name: string,
+  initial: State,
+  kept?: (state: State) => Partial<State>,
+): StoredState<State> {
   const store = create<State>()(
     persist(() => initial, {
       name: `echoes.${name}`,
@@ -21,7 +25,10 @@ export function createStoredState<State extends object>(name: string, initial: S
       merge: (stored, current) => replaceEqualDeep(current, { ...current, ...(stored as Partial<State>) }),
     }),
   );
-  registered.push({ load: store.persist.rehydrate, reset: () => store.setState(initial, true) });
+  registered.push({
+    load: store.persist.rehydrate,
+    erase: () => store.setState((state) => ({ ...initial, ...kept?.(state) }), true),
+  });
   return store;
 }
 
@@ -29,6 +36,6 @@ export async function loadStoredState(): Promise<void> {
   await Promise.all(registered.map(async (store) => store.load()));
 }
 
-export async function resetStoredState(): Promise<void> {
-  await Promise.all(registered.map((store) => store.reset()));
+export async function eraseStoredState(): Promise<void> {
+  await Promise.all(registered.map((store) => store.erase()));
 }

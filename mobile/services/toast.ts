@@ -1,7 +1,17 @@
 import { create } from 'zustand';
 
+const SHOWN_MS = 4000;
+let timer: ReturnType<typeof setTimeout> | undefined;
+
 export const useToastMessage = create<{ message: string | null }>(() => ({ message: null }));
 
+export function dismissToast(): void {
+  useToastMessage.setState({ message: null });
+}
+
+/** Shows a short message for a few seconds, on whichever screen is in front. */
 export function announce(message: string): void {
   useToastMessage.setState({ message });
+  clearTimeout(timer);
+  timer = setTimeout(dismissToast, SHOWN_MS);
 }

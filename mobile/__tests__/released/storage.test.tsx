@@ -10,6 +10,7 @@ import { emitAlertEvent } from '@/services/push/localPush';
 import { listWorkspaces, readFindings } from '@/services/workspaces/store';
 import { launchApp, press } from '../support/app';
 import { phone } from '../support/notifications';
+import { echoOf } from '../support/workspaces';
 import stored from './0.1.0.json';
 
 const { 'echoes.installId': installId, 'echoes.cache': cache, ...asyncStorage } = stored;
@@ -47,7 +48,7 @@ it('keeps the recent symbols and the cached chart', async () => {
 
 it('keeps the cached search', async () => {
   const { window } = record('echoes.workspace.946fedc1-54cc-4f7b-aa4e-5daccb7a9d3a').value;
-  await launchAt(`app/echo?${new URLSearchParams(window)}`);
+  await launchAt(echoOf(window));
   await expectTexts('Echo 1 of 2');
 });
 

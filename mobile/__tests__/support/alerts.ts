@@ -2,10 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@echoes/core';
 import { act } from '@testing-library/react-native';
 import { useAlertLedger } from '@/services/alerts/ledger';
-import { createFakeServer, FAKE_CANDLES } from '../../../testing/fake-server';
-import { windowTo } from './workspaces';
-
-export const LATEST_WINDOW = windowTo(FAKE_CANDLES.length - 1);
+import { createFakeServer } from '../../../testing/fake-server';
 
 /** A fake server and a device that agree on these alerts, which were made in this order. */
 export async function serverWith(...changes) {

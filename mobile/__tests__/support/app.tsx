@@ -9,8 +9,9 @@ import { grantPremium, lapsePremium } from '@/services/billing/localBilling';
 import { cachePersistence } from '@/services/cachePersistence';
 import { usePreferences } from '@/services/preferences';
 import { queryCache } from '@/services/queryCache';
-import { resetStoredState } from '@/services/storedState';
-import { useToastMessage } from '@/services/toast';
+import { eraseStoredState } from '@/services/storedState';
+import { dismissToast } from '@/services/toast';
+import { useShapeHistory } from '@/src/features/shapes/usage';
 import { createFakeServer } from '../../../testing/fake-server';
 import { phone } from './notifications';
 
@@ -24,8 +25,9 @@ afterEach(async () => {
   // The persister writes on a timer, and takes no further write until it has.
   await jest.advanceTimersByTimeAsync(2000);
   await cachePersistence.persister.removeClient();
-  await resetStoredState();
-  useToastMessage.setState({ message: null });
+  await eraseStoredState();
+  await useShapeHistory.setState({ usage: null });
+  dismissToast();
   await AsyncStorage.clear();
   phone.reset();
   onlineManager.setOnline(true);

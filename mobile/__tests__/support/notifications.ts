@@ -12,6 +12,8 @@ const untouched = () => ({
   answer: 'granted',
   prompts: 0,
   inFront: true,
+  /** Runs as a notification is handed to the system. */
+  onShow: () => {},
   /** Every notification that was ever shown, and those that are still in the tray. */
   shown: [],
   tray: [],
@@ -53,12 +55,12 @@ export const notificationsModule = {
   setNotificationHandler: (handler) => (foregroundHandler = handler),
   async scheduleNotificationAsync(request) {
     if (phone.permission !== 'granted') throw new Error('Notifications are not allowed.');
+    phone.onShow();
     if (android && !phone.channels.has(request.trigger?.channelId)) return;
     if (phone.inFront && !(await foregroundHandler?.handleNotification())?.shouldShowBanner) return;
     phone.shown.push(request);
     phone.tray.push(request);
   },
-  getPresentedNotificationsAsync: async () => phone.tray.map((request) => ({ request })),
   dismissAllNotificationsAsync: async () => (phone.tray = []),
   getLastNotificationResponse: () => phone.lastResponse,
   clearLastNotificationResponse: () => (phone.lastResponse = null),

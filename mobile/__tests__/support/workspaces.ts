@@ -8,9 +8,9 @@ export function windowTo(end, symbolId = 'crypto:BTC') {
   return { symbolId, timeframe: '1d', startT, endT, length: 40, horizon: 20 };
 }
 
-export const ECHO_ADDRESS = `app/echo?${Object.entries(windowTo(FAKE_CANDLES.length - 1))
-  .map((pair) => pair.join('='))
-  .join('&')}`;
+export const LATEST_WINDOW = windowTo(FAKE_CANDLES.length - 1);
+export const echoOf = (window) => `app/echo?${new URLSearchParams(window)}`;
+export const ECHO_ADDRESS = echoOf(LATEST_WINDOW);
 
 /** Saves a workspace as it was on the day that its window ended. */
 export function saveEndingAt(end, name, symbolId?) {

@@ -1,41 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/tokens';
-import { themedStyles, usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/usePalette';
 import { FieldFrame } from './FieldFrame';
+import { TextBox, type TextBoxProps } from './TextBox';
 
-interface LabelledInputProps extends TextInputProps {
+interface LabelledInputProps extends TextBoxProps {
   label: string;
   error?: string;
 }
 
 export function LabelledInput({ label, error, ...input }: LabelledInputProps): ReactElement {
-  const styles = useStyles();
-  const palette = usePalette();
+  const { fallingInk } = usePalette();
   return (
     <FieldFrame label={label} error={error}>
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={palette.softInk}
-        {...input}
-        style={[styles.input, error !== undefined && styles.invalid]}
-      />
+      <TextBox aria-label={label} {...input} style={error !== undefined && { borderColor: fallingInk }} />
     </FieldFrame>
   );
 }
-
-const useStyles = themedStyles((palette) =>
-  StyleSheet.create({
-    input: {
-      ...TYPE.body,
-      minHeight: SIZE.button,
-      paddingHorizontal: SPACE.md,
-      color: palette.ink,
-      borderRadius: RADIUS.card,
-      borderWidth: 1,
-      borderColor: palette.well,
-      backgroundColor: palette.card,
-    },
-    invalid: { borderColor: palette.fallingInk },
-  }),
-);

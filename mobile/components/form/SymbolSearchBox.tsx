@@ -1,27 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Glyph } from '@/components/ui/Glyph';
 import { GlyphButton } from '@/components/ui/GlyphButton';
-import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/tokens';
-import { themedStyles, usePalette } from '@/hooks/usePalette';
+import { SIZE, SPACE } from '@/constants/tokens';
+import { TextBox, type TextBoxProps } from './TextBox';
 
-interface SymbolSearchBoxProps {
+interface SymbolSearchBoxProps extends Pick<TextBoxProps, 'ref'> {
   text: string;
   onChange: (text: string) => void;
 }
 
-export function SymbolSearchBox({ text, onChange }: SymbolSearchBoxProps): ReactElement {
+export function SymbolSearchBox({ ref, text, onChange }: SymbolSearchBoxProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const palette = usePalette();
   return (
     <View style={styles.box}>
-      <TextInput
+      <TextBox
+        ref={ref}
         role="searchbox"
         aria-label={t('market.search')}
         placeholder={t('market.searchShort')}
-        placeholderTextColor={palette.softInk}
         value={text}
         onChangeText={onChange}
         maxLength={100}
@@ -46,20 +44,9 @@ export function SymbolSearchBox({ text, onChange }: SymbolSearchBoxProps): React
   );
 }
 
-const useStyles = themedStyles((palette) =>
-  StyleSheet.create({
-    box: { justifyContent: 'center' },
-    input: {
-      ...TYPE.body,
-      minHeight: SIZE.button,
-      paddingHorizontal: SIZE.touch,
-      color: palette.ink,
-      borderRadius: RADIUS.card,
-      borderWidth: 1,
-      borderColor: palette.well,
-      backgroundColor: palette.card,
-    },
-    glyph: { position: 'absolute', left: SPACE.md, pointerEvents: 'none' },
-    clear: { position: 'absolute', right: 0 },
-  }),
-);
+const styles = StyleSheet.create({
+  box: { justifyContent: 'center' },
+  input: { paddingHorizontal: SIZE.touch },
+  glyph: { position: 'absolute', left: SPACE.md, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+});

@@ -7,7 +7,9 @@ import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Label } from '@/components/ui/Label';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsWide } from '@/hooks/useIsWide';
 import { themedStyles } from '@/hooks/usePalette';
+import { Toast } from './Toast';
 
 interface PageProps {
   title: string;
@@ -41,9 +43,10 @@ export function Page({
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const overTabBar = !useIsWide() && isTab;
   const column = [styles.column, broad && styles.broad];
   return (
-    <View style={[styles.page, !isTab && { paddingBottom: insets.bottom }]}>
+    <View style={[styles.page, !overTabBar && { paddingBottom: insets.bottom }]}>
       <View style={[styles.bar, { paddingTop: insets.top }]}>
         <View style={[column, styles.header, isTab && styles.tabHeader]}>
           {!isTab && (
@@ -81,6 +84,9 @@ export function Page({
           </ScrollView>
         </KeyboardAvoidingView>
       )}
+      <View style={fixed && styles.overOwnButton}>
+        <Toast />
+      </View>
       {footer !== undefined && <View style={[column, styles.footer]}>{footer}</View>}
     </View>
   );
@@ -97,6 +103,8 @@ const useStyles = themedStyles((palette) =>
     titles: { flex: 1, paddingVertical: SPACE.xs },
     fill: { flex: 1 },
     content: { flexGrow: 1, gap: SPACE.md, padding: SPACE.md },
+    // Content that lays itself out may end in a main button of its own.
+    overOwnButton: { bottom: SIZE.button + SPACE.sm },
     footer: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   }),
 );

@@ -48,7 +48,7 @@ export function MainButton({
       <Label variant="heading" tone={tone} style={styles.label}>
         {label}
       </Label>
-      {locked && <LockBadge />}
+      {locked && <LockBadge tone={tone} />}
     </Tappable>
   );
 }

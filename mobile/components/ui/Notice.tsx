@@ -2,9 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
+import { useTextScale } from '@/hooks/useTextScale';
 import { Glyph } from './Glyph';
 import { Label } from './Label';
 import { Tappable } from './Tappable';
+
+/** The action moves under the words when it would leave them less than this. */
+const LEAST_WORDS_WIDTH = 130;
 
 interface NoticeProps {
   title: string;
@@ -20,23 +24,25 @@ export function Notice({ title, hint, calm, action }: NoticeProps): ReactElement
   return (
     <View role={calm ? 'note' : 'alert'} style={[styles.notice, calm && styles.calm]}>
       <Glyph name={calm ? 'info-circle' : 'exclamation-triangle'} tone={calm ? 'accentInk' : tone} />
-      <View style={styles.words}>
-        <Label strong tone={tone}>
-          {title}
-        </Label>
-        {hint !== undefined && (
-          <Label variant="caption" tone={tone}>
-            {hint}
+      <View style={styles.body}>
+        <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * useTextScale() }]}>
+          <Label strong tone={tone}>
+            {title}
           </Label>
+          {hint !== undefined && (
+            <Label variant="caption" tone={tone}>
+              {hint}
+            </Label>
+          )}
+        </View>
+        {action && (
+          <Tappable onPress={action.onPress}>
+            <Label strong tone={tone} style={styles.actionLabel}>
+              {action.label}
+            </Label>
+          </Tappable>
         )}
       </View>
-      {action && (
-        <Tappable onPress={action.onPress} style={styles.action}>
-          <Label strong tone={tone} style={styles.actionLabel}>
-            {action.label}
-          </Label>
-        </Tappable>
-      )}
     </View>
   );
 }
@@ -52,8 +58,8 @@ const useStyles = themedStyles((palette) =>
       backgroundColor: palette.cautionFill,
     },
     calm: { backgroundColor: palette.accentWash },
-    words: { flex: 1, paddingVertical: SPACE.sm },
-    action: { maxWidth: '35%' },
-    actionLabel: { textDecorationLine: 'underline', textAlign: 'center' },
+    body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
+    words: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.sm },
+    actionLabel: { textDecorationLine: 'underline' },
   }),
 );

@@ -8,7 +8,7 @@ import { useTextScale } from '@/hooks/useTextScale';
 import { formatYears } from '@/lib/format';
 import { Glyph } from './Glyph';
 import { Label } from './Label';
-import { Panel } from './Panel';
+import { RuledPanel } from './RuledPanel';
 import { SymbolName } from './SymbolName';
 import { Tappable } from './Tappable';
 
@@ -24,13 +24,9 @@ export function SymbolRows({ symbols, onPick }: SymbolRowsProps): ReactElement {
   const styles = useStyles();
   const hasRoomForIcon = useWindowDimensions().width / useTextScale() >= ICON_FROM_WIDTH;
   return (
-    <Panel flush>
-      {symbols.map((symbol, index) => (
-        <Tappable
-          key={symbol.id}
-          onPress={() => onPick(symbol)}
-          style={[styles.row, index > 0 && styles.divided]}
-        >
+    <RuledPanel>
+      {symbols.map((symbol) => (
+        <Tappable key={symbol.id} onPress={() => onPick(symbol)} style={styles.row}>
           {hasRoomForIcon && (
             <View style={styles.disc}>
               <Glyph name={symbol.kind === 'crypto' ? 'cube' : 'line-chart'} size={14} tone="accentInk" />
@@ -50,7 +46,7 @@ export function SymbolRows({ symbols, onPick }: SymbolRowsProps): ReactElement {
           <Glyph name="angle-right" tone="softInk" />
         </Tappable>
       ))}
-    </Panel>
+    </RuledPanel>
   );
 }
 
@@ -68,7 +64,6 @@ const useStyles = themedStyles((palette) =>
       paddingHorizontal: SPACE.md,
       paddingVertical: SPACE.sm,
     },
-    divided: { borderTopWidth: 1, borderTopColor: palette.hairline },
     disc: {
       width: 32,
       height: 32,

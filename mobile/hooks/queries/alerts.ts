@@ -5,7 +5,6 @@ import { hasAlerts, useAlertLedger } from '@/services/alerts/ledger';
 import { notificationsOffQuery } from '@/services/alerts/permission';
 import { syncAlerts } from '@/services/alerts/sync';
 import { useSubscription } from '@/services/billing/subscription';
-import { eraseEverything } from '@/services/erasure';
 
 const POLL_MS = 30_000;
 
@@ -36,8 +35,4 @@ export function useSwitchAlert(id: string): UseMutationResult<void, Error, boole
 
 export function useRemoveAlert(): UseMutationResult<void, Error, string> {
   return useMutation({ mutationFn: removeAlert });
-}
-
-export function useErasure(): UseMutationResult<void, Error, void> {
-  return useMutation({ mutationFn: eraseEverything });
 }

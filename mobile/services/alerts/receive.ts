@@ -16,8 +16,8 @@ function afterFiring(alert: Alert, { alert: fired }: AlertEvent): Alert {
 }
 
 /**
- * Shows an event once, however often it is delivered. It is stored, then shown, then marked as shown, so a
- * crash at any point is made good by the next delivery, and the tray drops what it already shows.
+ * Lists an event and notifies of it once, however often it is delivered. It is marked before it is shown, since
+ * no system tells what the user has dismissed: a crash in between costs the banner, and never repeats it.
  */
 export function receiveEvent(event: AlertEvent): Promise<void> {
   return withLedger(async () => {
@@ -25,21 +25,24 @@ export function receiveEvent(event: AlertEvent): Promise<void> {
     const { alerts, events, notifiedIds } = ledger;
     // With no alerts, this event was on its way while the user deleted them.
     if (!hasAlerts(ledger) || notifiedIds.includes(event.id)) return;
-    if (!events.some(({ id }) => id === event.id)) {
-      await writeLedger({
-        events: [event, ...events].slice(0, EVENTS_KEPT),
-        alerts: alerts.map((alert) => afterFiring(alert, event)),
-      });
-    }
     if (event.type === 'outcome') {
       // A cached search of this window would open its Echo with no outcome.
       void queryCache.invalidateQueries({ queryKey: ['matches', event.window] });
       // A workspace that cannot be written now settles when it is opened.
       await settleFromEvent(event).catch(() => undefined);
     }
-    if ((await tray.permission()) === 'granted') {
-      await tray.show({ id: event.id, window: event.window, ...describeEvent(event) });
+    const allowed = (await tray.permission()) === 'granted';
+    await writeLedger({
+      alerts: alerts.map((alert) => afterFiring(alert, event)),
+      events: [event, ...events.filter(({ id }) => id !== event.id)].slice(0, EVENTS_KEPT),
+      notifiedIds: [event.id, ...notifiedIds].slice(0, IDS_KEPT),
+    });
+    try {
+      if (allowed) await tray.show({ id: event.id, window: event.window, ...describeEvent(event) });
+    } catch (error) {
+      // It was not shown, so the next delivery may try again.
+      await writeLedger({ notifiedIds });
+      throw error;
     }
-    await writeLedger({ notifiedIds: [event.id, ...notifiedIds].slice(0, IDS_KEPT) });
   });
 }

@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@echoes/core';
+import { t } from 'i18next';
 
 export type FailureCode = ErrorCode | 'offline' | 'unreachable' | 'insecure_address';
 
@@ -19,4 +20,20 @@ export function failureCode(error: unknown): FailureCode {
 export function isTransient(error: unknown): boolean {
   const status = error instanceof ApiFailure ? error.status : null;
   return status === null || status === 429 || status >= 500;
+}
+
+interface FailureWords {
+  title: string;
+  hint: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** A failed call in plain words, with the retry where one could help. */
+export function describeFailure(error: unknown, retry?: () => void): FailureWords {
+  const code = failureCode(error);
+  return {
+    title: t(`failure.${code}.title`),
+    hint: t(`failure.${code}.hint`),
+    action: retry && isTransient(error) ? { label: t('common.retry'), onPress: retry } : undefined,
+  };
 }

@@ -43,9 +43,6 @@ export const tray: Tray = {
   openSettings,
 
   async show({ id, title, body, window }) {
-    // The same id would replace the first notification, but sound again.
-    const shown = await Notifications.getPresentedNotificationsAsync();
-    if (shown.some(({ request }) => request.identifier === id)) return;
     await openChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: id,

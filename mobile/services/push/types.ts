@@ -12,7 +12,6 @@ export interface Push {
 }
 
 export interface TrayMessage {
-  /** A message shown again under one id does not appear twice. */
   id: string;
   title: string;
   body: string;

@@ -9,8 +9,9 @@ import type { StackRoutes } from '@/constants/routes';
 import { useOpenSettling, useSavedFindings, useWorkspaces } from '@/hooks/queries/workspaces';
 import type { Findings, FramedSubject } from '@/lib/findings';
 import { formatLocalDay } from '@/lib/format';
+import { formatHorizonDay } from '@/lib/horizonDate';
 import { withRealPath, type Workspace } from '@/lib/workspace';
-import { ApiFailure, isTransient } from '@/services/api/failure';
+import { ApiFailure, describeFailure } from '@/services/api/failure';
 import { OutcomeAlertButton } from '@/src/features/alerts/OutcomeAlertButton';
 import { EchoView } from '@/src/features/echo/EchoView';
 import { ExportButton } from '@/src/features/export/ExportButton';
@@ -53,6 +54,9 @@ function OpenWorkspace({
   const { t } = useTranslation();
   const { error, refetch } = useOpenSettling(workspace);
   const findings = useMemo(() => withRealPath(saved, workspace), [saved, workspace]);
+  const pending = workspace.status === 'pending';
+  const asSaved = t('saved.asSaved', { date: formatLocalDay(workspace.savedAt) });
+  const failure = describeFailure(error, () => void refetch());
   return (
     <EchoView
       findings={findings}
@@ -63,15 +67,13 @@ function OpenWorkspace({
           <Notice
             calm
             title={describeStanding(t, workspace)}
-            hint={t('saved.asSaved', { date: formatLocalDay(workspace.savedAt) })}
+            hint={pending ? t('saved.due', { day: formatHorizonDay(workspace.window), asSaved }) : asSaved}
           />
           {error && (
             <Notice
               title={t('saved.uncheckedTitle')}
-              hint={t(error instanceof ApiFailure ? `failure.${error.code}.title` : 'saved.writeFailedHint')}
-              action={
-                isTransient(error) ? { label: t('common.retry'), onPress: () => void refetch() } : undefined
-              }
+              hint={error instanceof ApiFailure ? failure.title : t('saved.writeFailedHint')}
+              action={failure.action}
             />
           )}
         </>
@@ -79,7 +81,7 @@ function OpenWorkspace({
       actions={(match) => (
         <>
           <ExportButton findings={findings} match={match} />
-          {workspace.status === 'pending' && <OutcomeAlertButton subject={findings.subject} />}
+          {pending && <OutcomeAlertButton subject={findings.subject} workspaceId={workspace.id} />}
         </>
       )}
     />

@@ -16,6 +16,7 @@ export const alerts = {
     triggered: 'Triggered {{day}}',
     expired: 'Expired: its prices are gone',
   },
+  due: ' · due about {{day}}',
   added: 'Alert added.',
   notAdded: 'Alert not added. {{reason}}.',
   notChanged: 'Alert not changed. {{reason}}.',

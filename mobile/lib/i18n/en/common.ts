@@ -14,7 +14,6 @@ export const common = {
 export const tabs = {
   Market: 'Market',
   Shapes: 'Shape Search',
-  ShapesShort: 'Shapes',
   Saved: 'Saved',
   Alerts: 'Alerts',
   Settings: 'Settings',

@@ -23,6 +23,7 @@ export const saved = {
   playedOut: 'Played out {{move}}',
   noOutcome: 'No outcome · a break in the prices',
   asSaved: 'Echoes and statistics as of {{date}}.',
+  due: 'Plays out about {{day}}. {{asSaved}}',
   uncheckedTitle: 'Newer prices could not be checked',
   rename: 'Rename {{name}}',
   deleteNamed: 'Delete {{name}}',

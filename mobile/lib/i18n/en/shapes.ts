@@ -31,7 +31,9 @@ export const shapes = {
   },
   none: 'No charts trace this shape closely',
   noneHint: 'Try a simpler shape, or the other mode. This search was not counted.',
-  shares: 'Up {{up}}% · Down {{down}}%',
+  shares: 'Up\u00a0{{up}}% · Down\u00a0{{down}}%',
+  searchedToday_one: 'Searched 1 symbol · prices through {{day}}',
+  searchedToday_other: 'Searched {{count}} symbols · prices through {{day}}',
   lastResults: 'Last results',
   found: {
     today_one: '1 symbol traces it on its latest candles',

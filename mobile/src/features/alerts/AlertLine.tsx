@@ -9,10 +9,10 @@ import { Tappable } from '@/components/ui/Tappable';
 import type { Palette } from '@/constants/palette';
 import { SPACE } from '@/constants/tokens';
 import { useSwitchAlert } from '@/hooks/queries/alerts';
-import { themedStyles } from '@/hooks/usePalette';
 import { describeAlert } from '@/lib/alertWords';
 import { formatLocalDay } from '@/lib/format';
-import { failureCode } from '@/services/api/failure';
+import { formatHorizonDay } from '@/lib/horizonDate';
+import { describeFailure } from '@/services/api/failure';
 import { announce } from '@/services/toast';
 import { useAlertGate } from './useAlertGate';
 
@@ -30,19 +30,17 @@ const INERT = { inert: true };
 
 interface AlertLineProps {
   alert: Alert;
-  divided: boolean;
   onRemove: (id: string) => void;
 }
 
-export const AlertLine = memo(function AlertLine({ alert, divided, onRemove }: AlertLineProps): ReactElement {
+export const AlertLine = memo(function AlertLine({ alert, onRemove }: AlertLineProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { title, body } = describeAlert(alert);
   const name = `${title}, ${body}`;
   const finished = alert.type === 'outcome' && alert.state === 'triggered';
   const standing = alert.active || finished || alert.state === 'expired' ? alert.state : 'paused';
   return (
-    <View role="listitem" style={[styles.row, divided && styles.divided]}>
+    <View role="listitem" style={styles.row}>
       <View style={styles.words}>
         <Label variant="heading">{title}</Label>
         <Label variant="caption" tone="softInk">
@@ -50,6 +48,11 @@ export const AlertLine = memo(function AlertLine({ alert, divided, onRemove }: A
         </Label>
         <Label variant="caption" strong tone={TONES[standing]}>
           {t(`alerts.state.${standing}`, { day: alert.lastFiredAt ? formatLocalDay(alert.lastFiredAt) : '' })}
+          {standing === 'watching' && alert.window && (
+            <Label variant="caption" tone="softInk">
+              {t('alerts.due', { day: formatHorizonDay(alert.window) })}
+            </Label>
+          )}
         </Label>
       </View>
       {!finished && <ActiveSwitch alert={alert} name={name} />}
@@ -66,14 +69,12 @@ export const AlertLine = memo(function AlertLine({ alert, divided, onRemove }: A
 /** Shows the wanted position while the server is asked, and springs back if it does not agree. */
 function ActiveSwitch({ alert, name }: { alert: Alert; name: string }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const gate = useAlertGate();
   const change = useSwitchAlert(alert.id);
   const on = change.isPending ? change.variables : alert.active;
   const turn = (active: boolean): void =>
     change.mutate(active, {
-      onError: (error) =>
-        announce(t('alerts.notChanged', { reason: t(`failure.${failureCode(error)}.title`) })),
+      onError: (error) => announce(t('alerts.notChanged', { reason: describeFailure(error).title })),
     });
   const flip = (): void => (on ? turn(false) : gate(alert, () => turn(true)));
   return (
@@ -86,11 +87,8 @@ function ActiveSwitch({ alert, name }: { alert: Alert; name: string }): ReactEle
   );
 }
 
-const useStyles = themedStyles((palette) =>
-  StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingLeft: SPACE.md },
-    divided: { borderTopWidth: 1, borderTopColor: palette.hairline },
-    drawn: { pointerEvents: 'none' },
-    words: { flex: 1, gap: SPACE.hair, paddingVertical: SPACE.sm },
-  }),
-);
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingLeft: SPACE.md },
+  drawn: { pointerEvents: 'none' },
+  words: { flex: 1, gap: SPACE.hair, paddingVertical: SPACE.sm },
+});

@@ -6,7 +6,7 @@ import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Group } from '@/components/ui/Group';
 import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
-import { Panel } from '@/components/ui/Panel';
+import { RuledPanel } from '@/components/ui/RuledPanel';
 import { Vacancy } from '@/components/ui/Vacancy';
 import { useAlertSync } from '@/hooks/queries/alerts';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -48,13 +48,13 @@ export function AlertsTab(): ReactElement {
       <RecentEvents />
       {any ? (
         <Group title={t('alerts.yours')}>
-          <Panel flush role="list">
+          <RuledPanel role="list">
             {oldestFirst(alerts)
               .reverse()
-              .map((alert, index) => (
-                <AlertLine key={alert.id} alert={alert} divided={index > 0} onRemove={setRemovingId} />
+              .map((alert) => (
+                <AlertLine key={alert.id} alert={alert} onRemove={setRemovingId} />
               ))}
-          </Panel>
+          </RuledPanel>
         </Group>
       ) : (
         <Vacancy glyph="bell-o" title={t('alerts.none')} hint={t('alerts.noneHint')} action={create} />

@@ -69,14 +69,28 @@ export function NewAlertScreen(): ReactElement {
   );
 
   return (
-    <Page title={t('alerts.create')} subtitle={t('alerts.form.subtitle')}>
-      <FieldFrame label={t('alerts.form.symbol')} error={errors.symbol && t('alerts.form.symbolNeeded')}>
-        <Controller
-          control={control}
-          name="symbol"
-          render={({ field }) => <SymbolField symbol={field.value} onChange={field.onChange} />}
-        />
-      </FieldFrame>
+    <Page
+      title={t('alerts.create')}
+      subtitle={t('alerts.form.subtitle')}
+      footer={
+        <>
+          {adding.isError && <FailureNotice error={adding.error} />}
+          <MainButton label={t('alerts.form.submit')} busy={adding.isPending} onPress={() => void submit()} />
+        </>
+      }
+    >
+      <Controller
+        control={control}
+        name="symbol"
+        render={({ field }) => (
+          <SymbolField
+            ref={field.ref}
+            symbol={field.value}
+            error={errors.symbol && t('alerts.form.symbolNeeded')}
+            onChange={field.onChange}
+          />
+        )}
+      />
       <FieldFrame label={t('common.timeframe')} error={errors.timeframe && t('alerts.form.noPrices')}>
         <Controller
           control={control}
@@ -107,6 +121,7 @@ export function NewAlertScreen(): ReactElement {
         name="minStrength"
         render={({ field }) => (
           <LabelledInput
+            ref={field.ref}
             label={t('alerts.form.strength', RANGE)}
             error={errors.minStrength && t('alerts.form.strengthRange', RANGE)}
             value={field.value}
@@ -121,8 +136,6 @@ export function NewAlertScreen(): ReactElement {
         {t('alerts.form.rule', RULE)}
       </Label>
       <Notice calm title={t('alerts.form.often')} hint={t('alerts.form.oftenHint')} />
-      {adding.isError && <FailureNotice error={adding.error} />}
-      <MainButton label={t('alerts.form.submit')} busy={adding.isPending} onPress={() => void submit()} />
     </Page>
   );
 }

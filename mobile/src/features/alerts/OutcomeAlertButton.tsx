@@ -5,13 +5,19 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { findTwin, type AlertDraft } from '@/lib/alertRules';
 import type { FramedSubject } from '@/lib/findings';
 import { useAlertLedger } from '@/services/alerts/ledger';
-import { failureCode } from '@/services/api/failure';
+import { describeFailure } from '@/services/api/failure';
 import { announce } from '@/services/toast';
 import { EchoAction } from '../echo/EchoAction';
 import { useAlertGate } from './useAlertGate';
 
+interface OutcomeAlertButtonProps {
+  subject: FramedSubject;
+  /** The workspace that the window was opened from. */
+  workspaceId?: string;
+}
+
 /** Adds an alert for how the window plays out, and afterwards leads to it. */
-export function OutcomeAlertButton({ subject }: { subject: FramedSubject }): ReactElement | null {
+export function OutcomeAlertButton({ subject, workspaceId }: OutcomeAlertButtonProps): ReactElement | null {
   const { window, source } = subject;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -22,6 +28,7 @@ export function OutcomeAlertButton({ subject }: { subject: FramedSubject }): Rea
     symbolId: window.symbolId,
     timeframe: window.timeframe,
     window,
+    workspaceId: workspaceId ?? null,
   };
   const on = useAlertLedger(({ alerts }) => findTwin(draft, alerts)?.active ?? false);
   // Once the horizon has passed, Echo shows the outcome itself.
@@ -29,8 +36,7 @@ export function OutcomeAlertButton({ subject }: { subject: FramedSubject }): Rea
   const add = (): void =>
     adding.mutate(draft, {
       onSuccess: () => announce(t('alerts.echo.added', { horizon: window.horizon })),
-      onError: (error) =>
-        announce(t('alerts.notAdded', { reason: t(`failure.${failureCode(error)}.title`) })),
+      onError: (error) => announce(t('alerts.notAdded', { reason: describeFailure(error).title })),
     });
   return (
     <EchoAction

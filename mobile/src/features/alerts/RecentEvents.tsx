@@ -5,11 +5,10 @@ import { Glyph } from '@/components/ui/Glyph';
 import { Group } from '@/components/ui/Group';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
-import { Panel } from '@/components/ui/Panel';
+import { RuledPanel } from '@/components/ui/RuledPanel';
 import { Tappable } from '@/components/ui/Tappable';
 import { SPACE } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { themedStyles } from '@/hooks/usePalette';
 import { describeEvent } from '@/lib/alertWords';
 import { formatLocalDay } from '@/lib/format';
 import { useAlertLedger } from '@/services/alerts/ledger';
@@ -18,21 +17,20 @@ const SHOWN_AT_FIRST = 3;
 
 export function RecentEvents(): ReactElement | null {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const events = useAlertLedger((ledger) => ledger.events);
   const [all, setAll] = useState(false);
   if (events.length === 0) return null;
   return (
     <Group title={t('alerts.recent')}>
-      <Panel flush>
-        {events.slice(0, all ? undefined : SHOWN_AT_FIRST).map((event, index) => {
+      <RuledPanel>
+        {events.slice(0, all ? undefined : SHOWN_AT_FIRST).map((event) => {
           const { title, body } = describeEvent(event);
           return (
             <Tappable
               key={event.id}
               onPress={() => navigation.navigate('Echo', event.window)}
-              style={[styles.row, index > 0 && styles.divided]}
+              style={styles.row}
             >
               <View style={styles.words}>
                 <Label variant="heading">{title}</Label>
@@ -45,22 +43,19 @@ export function RecentEvents(): ReactElement | null {
             </Tappable>
           );
         })}
-        {events.length > SHOWN_AT_FIRST && (
-          <MainButton
-            look="plain"
-            label={all ? t('alerts.showFewer') : t('alerts.showAll', { total: events.length })}
-            onPress={() => setAll(!all)}
-          />
-        )}
-      </Panel>
+      </RuledPanel>
+      {events.length > SHOWN_AT_FIRST && (
+        <MainButton
+          look="plain"
+          label={all ? t('alerts.showFewer') : t('alerts.showAll', { total: events.length })}
+          onPress={() => setAll(!all)}
+        />
+      )}
     </Group>
   );
 }
 
-const useStyles = themedStyles((palette) =>
-  StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.md },
-    divided: { borderTopWidth: 1, borderTopColor: palette.hairline },
-    words: { flex: 1, gap: SPACE.hair, paddingVertical: SPACE.sm },
-  }),
-);
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.md },
+  words: { flex: 1, gap: SPACE.hair, paddingVertical: SPACE.sm },
+});

@@ -2,7 +2,9 @@ import type { MarketSymbol } from '@echoes/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FieldFrame } from '@/components/form/FieldFrame';
 import { SymbolSearchBox } from '@/components/form/SymbolSearchBox';
+import type { TextBoxProps } from '@/components/form/TextBox';
 import { Awaited } from '@/components/screens/Awaited';
 import { Bones } from '@/components/ui/Bones';
 import { Label } from '@/components/ui/Label';
@@ -16,28 +18,33 @@ import { useSymbolSearch } from '@/hooks/queries/symbols';
 /** Few enough to leave the rest of the form in reach. */
 const SYMBOLS_OFFERED = 4;
 
-interface SymbolFieldProps {
+interface SymbolFieldProps extends Pick<TextBoxProps, 'ref'> {
+  error?: string;
   symbol: MarketSymbol | null;
   onChange: (symbol: MarketSymbol | null) => void;
 }
 
-export function SymbolField({ symbol, onChange }: SymbolFieldProps): ReactElement {
+export function SymbolField({ ref, symbol, error, onChange }: SymbolFieldProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const search = useSymbolSearch(text);
   if (symbol) {
     return (
-      <Panel flush style={styles.picked}>
-        <View style={styles.names}>
-          <SymbolName symbol={symbol} />
-        </View>
-        <MainButton look="plain" label={t('alerts.form.change')} onPress={() => onChange(null)} />
-      </Panel>
+      <FieldFrame label={t('alerts.form.symbol')}>
+        <Panel flush style={styles.picked}>
+          <View style={styles.names}>
+            <SymbolName symbol={symbol} />
+          </View>
+          <MainButton look="plain" label={t('alerts.form.change')} onPress={() => onChange(null)} />
+        </Panel>
+      </FieldFrame>
     );
   }
   return (
-    <>
-      <SymbolSearchBox text={text} onChange={setText} />
+    <View style={styles.search}>
+      <FieldFrame label={t('alerts.form.symbol')} error={error}>
+        <SymbolSearchBox ref={ref} text={text} onChange={setText} />
+      </FieldFrame>
       <Awaited query={search} skeleton={<Bones heights={[SIZE.button, SIZE.button]} />}>
         {({ symbols }) =>
           symbols.length === 0 ? (
@@ -47,11 +54,12 @@ export function SymbolField({ symbol, onChange }: SymbolFieldProps): ReactElemen
           )
         }
       </Awaited>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  search: { gap: SPACE.sm },
   picked: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.md },
   names: { flex: 1, paddingVertical: SPACE.sm },
 });

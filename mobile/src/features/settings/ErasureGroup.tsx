@@ -5,8 +5,8 @@ import { Group } from '@/components/ui/Group';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
-import { useErasure } from '@/hooks/queries/alerts';
-import { failureCode } from '@/services/api/failure';
+import { useErasure } from '@/hooks/queries/erasure';
+import { describeFailure } from '@/services/api/failure';
 import { PartialErasure } from '@/services/erasure';
 
 export function ErasureGroup(): ReactElement {
@@ -50,7 +50,7 @@ function ErasureFailure({ error }: { error: Error }): ReactElement {
   if (error instanceof PartialErasure) {
     return <Notice title={t('settings.erase.partial')} hint={t('settings.erase.partialHint')} />;
   }
-  const reason = t(`failure.${failureCode(error)}.title`);
+  const reason = describeFailure(error).title;
   return (
     <Notice title={t('settings.erase.unconfirmed')} hint={t('settings.erase.unconfirmedHint', { reason })} />
   );

@@ -1,8 +1,8 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Label } from '@/components/ui/Label';
@@ -10,14 +10,17 @@ import { Panel } from '@/components/ui/Panel';
 import { SPACE } from '@/constants/tokens';
 import { useClaimedSwipes } from '@/hooks/useClaimedSwipes';
 import { usePalette } from '@/hooks/usePalette';
-import type { StrokePoint } from './stroke';
+import type { StrokeFault, StrokePoint } from './stroke';
 
-const HEIGHT = 260;
+/** A finger on the canvas draws, so a short screen must keep room beside it to scroll by. */
+const HEIGHT = { least: 150, most: 360, takenByTheRest: 500 };
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 interface DrawingCanvasProps {
   /** The shape as it will be searched for. */
   points?: readonly number[];
+  /** Why the last stroke was refused. */
+  fault?: StrokeFault;
   onStroke: (stroke: StrokePoint[]) => void;
 }
 
@@ -26,18 +29,19 @@ function pathThrough(stroke: readonly StrokePoint[]): string {
   return stroke.map(({ x, y }, i) => `${i === 0 ? 'M' : 'L'}${x} ${y}`).join('');
 }
 
-function spreadOver(points: readonly number[], width: number): StrokePoint[] {
+function spreadOver(points: readonly number[], width: number, height: number): StrokePoint[] {
   const [low, high] = [Math.min(...points), Math.max(...points)];
   return points.map((point, i) => ({
     x: SPACE.lg + ((width - 2 * SPACE.lg) * i) / (points.length - 1),
-    y: SPACE.lg + ((HEIGHT - 2 * SPACE.lg) * (high - point)) / (high - low),
+    y: SPACE.lg + ((height - 2 * SPACE.lg) * (high - point)) / (high - low),
   }));
 }
 
-export function DrawingCanvas({ points, onStroke }: DrawingCanvasProps): ReactElement {
+export function DrawingCanvas({ points, fault, onStroke }: DrawingCanvasProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const [width, setWidth] = useState(0);
+  const height = clamp(useWindowDimensions().height - HEIGHT.takenByTheRest, HEIGHT.least, HEIGHT.most);
   const [drawing, setDrawing] = useState(false);
   const stroke = useSharedValue<StrokePoint[]>([]);
   const surface = useRef<View>(null);
@@ -78,25 +82,38 @@ export function DrawingCanvas({ points, onStroke }: DrawingCanvasProps): ReactEl
           role="img"
           aria-label={t('shapes.canvas')}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-          style={styles.canvas}
+          style={{ height }}
         >
-          {!drawing && !points && (
-            <Label tone="softInk" style={styles.invitation}>
-              {t('shapes.invitation')}
-            </Label>
-          )}
-          <Svg width={width} height={HEIGHT} style={styles.ink}>
+          <Svg width={width} height={height} style={styles.ink}>
             {drawing && <AnimatedPath animatedProps={strokeProps} {...pen} />}
-            {!drawing && points && <Path d={pathThrough(spreadOver(points, width))} {...pen} />}
+            {!drawing && points && <Path d={pathThrough(spreadOver(points, width, height))} {...pen} />}
           </Svg>
         </View>
       </GestureDetector>
+      {!drawing && !points && (
+        <View style={styles.prompt}>
+          {fault && (
+            <Label role="alert" variant="heading" tone="cautionInk" style={styles.words}>
+              {t(`shapes.fault.${fault}.title`)}
+            </Label>
+          )}
+          <Label tone="softInk" style={styles.words}>
+            {t(fault ? `shapes.fault.${fault}.hint` : 'shapes.invitation')}
+          </Label>
+        </View>
+      )}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  canvas: { height: HEIGHT, justifyContent: 'center' },
-  ink: { position: 'absolute', pointerEvents: 'none' },
-  invitation: { textAlign: 'center', padding: SPACE.md, pointerEvents: 'none' },
+  ink: { pointerEvents: 'none' },
+  prompt: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    padding: SPACE.sm,
+    pointerEvents: 'none',
+  },
+  words: { textAlign: 'center' },
 });

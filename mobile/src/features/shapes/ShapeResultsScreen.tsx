@@ -13,9 +13,10 @@ import { Page } from '@/components/screens/Page';
 import { Label } from '@/components/ui/Label';
 import { SPACE } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { formatCandleDate } from '@/lib/format';
 import { sharesOf } from '../echo/readings';
 import { MatchList } from '../matches/MatchList';
-import { OutcomeSummary, SearchedLine } from '../matches/OutcomeSummary';
+import { OutcomeSummary } from '../matches/OutcomeSummary';
 import { LastSearch } from './LastSearch';
 
 export function ShapeResultsScreen(): ReactElement {
@@ -64,7 +65,14 @@ function ShapeResults({ query, response }: { query: ShapeQuery; response: ShapeR
                 />
               </>
             ) : (
-              <SearchedLine searched={searched} />
+              searched.lastT !== null && (
+                <Label variant="caption" tone="softInk">
+                  {t('shapes.searchedToday', {
+                    count: searched.symbols,
+                    day: formatCandleDate(searched.lastT, '1d'),
+                  })}
+                </Label>
+              )
             )}
           </View>
         }

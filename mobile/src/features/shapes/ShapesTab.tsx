@@ -80,8 +80,7 @@ export function ShapesTab(): ReactElement {
         </>
       }
     >
-      <DrawingCanvas points={points} onStroke={onStroke} />
-      {fault && <Notice title={t(`shapes.fault.${fault}.title`)} hint={t(`shapes.fault.${fault}.hint`)} />}
+      <DrawingCanvas points={points} fault={fault} onStroke={onStroke} />
       <View role="radiogroup" aria-label={t('shapes.presets')} style={styles.presets}>
         {PRESET_IDS.map((id) => (
           <ToggleChip

@@ -17,7 +17,12 @@ interface ShapeHistory {
   lastQuery: ShapeQuery | null;
 }
 
-export const useShapeHistory = createStoredState<ShapeHistory>('shapes', { usage: null, lastQuery: null });
+export const useShapeHistory = createStoredState<ShapeHistory>(
+  'shapes',
+  { usage: null, lastQuery: null },
+  // Or deleting one's data would give another free search.
+  ({ usage }) => ({ usage }),
+);
 
 function localDay(): string {
   return formatISO(Date.now(), { representation: 'date' });
