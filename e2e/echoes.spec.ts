@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { dragByTouch, enlargeText, straightLine } from '../testing/browser';
+import { dragByMouse, dragByTouch, enlargeText, straightLine } from '../testing/browser';
 import { frameWindow, searchAddress } from '../testing/searches';
 import { expect, expectAccessible, openApp, test } from './support/fixtures';
 
@@ -94,6 +94,44 @@ test('swipes, buttons and arrow keys turn the page, and its address survives a r
     await expect(chart).toBeInViewport({ ratio: 0.99 });
     await expectEcho(page, 4);
   }
+});
+
+test('a mouse drags the page over, and a short drag lets it fall back', async ({ page, server }) => {
+  await openApp(page, searchAddress('echo', await frameWindow(server.url, CRASH)));
+  const { x, y, width } = await pagerOf(page).boundingBox();
+  const from = { x: x + width / 2, y: y + 80 };
+  for (const [dx, position] of [
+    [-80, 2],
+    [-80, 3],
+    [-20, 3],
+    [150, 2],
+  ]) {
+    await dragByMouse(page, straightLine(from, { x: from.x + dx, y: from.y }));
+    await expect
+      .poll(() => pagerOf(page).evaluate(({ scrollLeft }) => scrollLeft))
+      .toBe((position - 1) * width);
+    await expectEcho(page, position);
+  }
+  await dragByTouch(page, straightLine({ x: x + width - 20, y: from.y }, { x: x + 60, y: from.y }), 300);
+  await expect.poll(() => pagerOf(page).evaluate(({ scrollLeft }) => scrollLeft)).toBe(2 * width);
+});
+
+test('after a reload of Echo, both kinds of Back retrace the search', async ({ page }) => {
+  await findEchoes(page);
+  for (const goBack of [
+    () => page.goBack(),
+    () => page.getByRole('button', { name: 'Back', exact: true }).tap(),
+  ]) {
+    await rowsOf(page).nth(1).tap();
+    await page.waitForURL(/app\/echo/);
+    await page.reload();
+    await expectEcho(page, 2);
+    await goBack();
+    await expect(page.getByRole('heading', { name: 'Echoes of BTC' })).toBeVisible();
+    await page.waitForURL(/app\/matches/);
+  }
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await expect(page.getByText('12 Aug – 20 Sep 2025', { exact: true })).toBeVisible();
 });
 
 test('going back keeps the list’s place', async ({ page, server }) => {

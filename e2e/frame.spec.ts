@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { dragByMouse, dragByTouch, straightLine, type Point } from '../testing/browser';
+import { dragByMouse, dragByTouch, enlargeText, straightLine, type Point } from '../testing/browser';
 import { frameScreen } from '../testing/frame-screen';
 import { expect, expectAccessible, openApp, serveFakes, test } from './support/fixtures';
 
@@ -241,6 +241,33 @@ test('moving on cancels the background search', async ({ page }) => {
   await button(page, 'One candle earlier').tap();
   await expect(frameScreen(page).bestEcho).toBeVisible();
   expect(superseded.failure()?.errorText).toBe('net::ERR_ABORTED');
+});
+
+test('a small screen with large text keeps the count and Find echoes in view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await enlargeText(page);
+  await openApp(page, BTC);
+  const screen = frameScreen(page);
+  await expect(screen.findEchoes).toBeInViewport({ ratio: 1 });
+  await expect(screen.chart.getByText('40', { exact: true })).toBeInViewport({ ratio: 1 });
+});
+
+test('a drag lays out only the chart and the figures that change', async ({ page, browser }) => {
+  const screen = await openFrame(page, `${SPX}&endT=${Date.UTC(2019, 9, 31)}`);
+  const from = await screen.windowPoint();
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  await page.mouse.move(from.x - 10, from.y, { steps: 3 });
+  await expect(screen.bestEcho).toHaveCount(0);
+  const before = await screen.readout.textContent();
+
+  await browser.startTracing(page, { categories: ['devtools.timeline'] });
+  await page.mouse.move(5, from.y, { steps: 20 });
+  await expect(screen.readout).not.toHaveText(before);
+  const { traceEvents } = JSON.parse(String(await browser.stopTracing()));
+  const layouts = traceEvents.filter(({ name }) => name === 'Layout');
+  const whole = layouts.filter(({ args }) => !args.beginData.partialLayout);
+  expect(whole.length).toBeLessThan(layouts.length / 2);
 });
 
 test('an address that makes no sense falls back to the defaults', async ({ page }) => {

@@ -48,8 +48,8 @@ it('draws a wick and a body for each loaded candle', () => {
   expect(
     candlePaths(two, { from: 0, to: 2, origin: 0, pitch: 9, density: 1 }, fitPrices(0, 100, 0, 100)),
   ).toEqual({
-    rising: 'M4 10h1v80h-1zM1 30h7v50h-7z',
-    falling: 'M13 20h1v50h-1zM10 30h7v30h-7z',
+    rising: 'M4 10h1v80h-1M1 30h7v50h-7',
+    falling: 'M13 20h1v50h-1M10 30h7v30h-7',
   });
 });
 

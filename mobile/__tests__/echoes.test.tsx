@@ -149,6 +149,17 @@ describe('Echo', () => {
     expect(screen.getAllByLabelText(/^Chart of/, { includeHiddenElements: true })).toHaveLength(3);
   });
 
+  it('goes back from an address through its Matches to its Frame, loading neither before', async () => {
+    const server = await launchApp({ at: addressOf('echo', { end: 500, sort: 'date' }) });
+    await heading('Echo 8 of 8');
+    expect(server.requests.filter(({ path }) => path === '/overview')).toEqual([]);
+    await press('Back');
+    expect(ranksShown()).toEqual([6, 3, 8, 5, 2, 7, 4, 1]);
+    await press('Back');
+    expect(await screen.findByText('6 Apr – 15 May 2024')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Find echoes' })).toBeOnTheScreen();
+  });
+
   it('says so when the echo named is not among the results', async () => {
     await launchApp({ at: addressOf('echo', { matchId: 'gone' }) });
     expect(await screen.findByText('That echo is not among the results')).toBeOnTheScreen();

@@ -7,7 +7,7 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { formatCandleDate, formatDateRange } from '@/lib/format';
 import { cacheStorage } from '@/services/cacheStorage';
 import { queryCache } from '@/services/queryCache';
-import { createFakeServer, FAKE_CANDLES } from '../../testing/fake-server';
+import { createFakeServer, FAKE_CANDLES, FAKE_SYMBOLS } from '../../testing/fake-server';
 import { launchApp, press, setOnline } from './support/app';
 
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(), ImpactFeedbackStyle: { Light: 'light' } }));
@@ -180,6 +180,19 @@ describe('gestures', () => {
     expect(slider('Window start')).toHaveAccessibilityValue({ text: '11 Jul 2024, 43 candles' });
   });
 
+  it('words a dragged window only as fast as can be read, and catches up with a resting finger', async () => {
+    await openFrame({ end: 200 });
+    const [x, step] = [handleX('start') + 80, pitch()];
+    const finger = await putFingerDown(x);
+    await finger.moveTo(x + 3 * step);
+    expectFramed(161, 200);
+    await wait(100);
+    expectFramed(164, 203);
+    await finger.moveTo(x + 5 * step);
+    await finger.lift();
+    expectFramed(166, 205);
+  });
+
   it('writes no cache while a finger moves', async () => {
     await openFrame();
     const write = jest.spyOn(cacheStorage, 'setItem');
@@ -245,12 +258,13 @@ describe('searching', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
-  it('explains a refused window until it is moved', async () => {
+  it('names a refused window unasked, and explains it until it is moved', async () => {
     const server = createFakeServer();
     server.routes['POST /match'] = () => Promise.reject(new Refusal('flat_window', ''));
     await openFrame({ server });
-    await press('Find echoes');
     expect(await screen.findByText('This window is flat')).toBeOnTheScreen();
+    await press('Find echoes');
+    expect(await screen.findByText(/Its closes are all equal/)).toBeOnTheScreen();
     await press('One candle earlier');
     await wait(100);
     expect(screen.queryByText('This window is flat')).toBeNull();
@@ -295,6 +309,19 @@ describe('searching', () => {
     expect(findEchoes()).toBeEnabled();
   });
 
+  it.each([
+    ['the newest candles', 599],
+    ['an older page and the newest candles', 320],
+  ])('opens the best echo with no further request for a window on %s', async (_, end) => {
+    const server = await openFrame({ end });
+    await screen.findByRole('button', { name: /^Best echo/ });
+    const asked = server.requests.length;
+    await press(/^Best echo/);
+    expect(screen.getByRole('heading', { name: 'Echo 1 of 8' })).toBeOnTheScreen();
+    await wait(100);
+    expect(server.requests.slice(asked)).toEqual([]);
+  });
+
   it('keeps the framed dates when an import adds older candles', async () => {
     const server = await openFrame({ end: 500 });
     const [candles, overview] = [server.routes['GET /candles'], server.routes['GET /overview']];
@@ -313,5 +340,37 @@ describe('searching', () => {
     await layOut();
     expect(slider('Window end')).toHaveAccessibilityValue({ now: 507 });
     expectFramed(461, 500);
+  });
+});
+
+describe('timeframes', () => {
+  it('names the symbol and its other timeframes where one has no prices', async () => {
+    await launchApp({ at: 'app/frame?symbolId=crypto:BTC&timeframe=4h', tier: 'premium' });
+    expect(await screen.findByText('Try one that it has: 1d.')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'BTC · Bitcoin' })).toBeOnTheScreen();
+  });
+
+  it('returns to the framed dates from a timeframe that does not reach them', async () => {
+    const server = createFakeServer();
+    const [candles, overview] = [server.routes['GET /candles'], server.routes['GET /overview']];
+    const hourly = FAKE_CANDLES.slice(400);
+    server.routes['GET /candles'] = (request) =>
+      request.query.timeframe === '1h'
+        ? { symbol: FAKE_SYMBOLS[0], candles: hourly, firstIndex: 0 }
+        : candles(request);
+    server.routes['GET /overview'] = (request) =>
+      request.query.timeframe === '1h'
+        ? { points: hourly.map((candle, index) => ({ index, ...candle })) }
+        : overview(request);
+    await openFrame({ server, end: 200, tier: 'premium' });
+    for (const [timeframe, start] of [
+      ['1h', 400],
+      ['1d', 161],
+    ]) {
+      await press(timeframe, 'radio');
+      await layOut();
+      await wait(500);
+      expectFramed(start, start + 39);
+    }
   });
 });

@@ -2,11 +2,12 @@ import { deviation, mean, outcomeStats } from '@echoes/core';
 import { render, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import Svg, { Path, Text } from 'react-native-svg';
+import { drawnSoFar } from '@/components/charts/lines';
 import { PALETTES } from '@/constants/palette';
 import { loadTranslations } from '@/lib/i18n';
 import { overlayOf, realisedOf } from '@/src/features/echo/overlay';
 import { OverlayDrawing } from '@/src/features/echo/OverlayDrawing';
-import { drawnSoFar, FIGURE_WIDTH, layOutOverlay } from '@/src/features/echo/overlayLayout';
+import { FIGURE_WIDTH, layOutOverlay } from '@/src/features/echo/overlayLayout';
 import { compareWithBaseline, mostCommon, sharesOf } from '@/src/features/echo/readings';
 import { FAKE_CANDLES, fakeMatches } from '../../testing/fake-server';
 

@@ -17,10 +17,15 @@ import { EchoScreen } from '@/src/screens/EchoScreen';
 import { MarketTab } from '@/src/screens/MarketTab';
 import { ShapeEchoScreen } from '@/src/screens/ShapeEchoScreen';
 import { WorkspaceScreen } from '@/src/screens/WorkspaceScreen';
+import { OnceShown } from './OnceShown';
 import { TabStrip } from './TabStrip';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+const onceShown = ({ children }: { children: ReactElement }): ReactElement => (
+  <OnceShown>{children}</OnceShown>
+);
 
 function MainTabs(): ReactElement {
   const tabBarPosition = useIsWide() ? 'left' : 'bottom';
@@ -46,8 +51,8 @@ export function MainStack(): ReactElement {
     // From iOS 26 a swipe anywhere goes back, which would take the drags meant for a chart.
     <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
-      <Stack.Screen name="Frame" component={FrameScreen} />
-      <Stack.Screen name="Matches" component={MatchesScreen} />
+      <Stack.Screen name="Frame" component={FrameScreen} layout={onceShown} />
+      <Stack.Screen name="Matches" component={MatchesScreen} layout={onceShown} />
       <Stack.Screen name="Echo" component={EchoScreen} />
       <Stack.Screen name="NewAlert" component={NewAlertScreen} />
       <Stack.Screen name="Workspace" component={WorkspaceScreen} />

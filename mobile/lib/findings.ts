@@ -1,4 +1,4 @@
-import type { Baseline, Candle, Match, OutcomeStats, PatternWindow, Source } from '@echoes/core';
+import type { Baseline, Candle, Match, OutcomeStats, PatternWindow, Source, Timeframe } from '@echoes/core';
 
 export interface FramedSubject {
   kind: 'window';
@@ -20,4 +20,21 @@ export interface Findings<Subject = FramedSubject | DrawnSubject> {
   matches: Match[];
   stats: OutcomeStats;
   baseline: Baseline;
+}
+
+/** Shapes are searched for among daily candles. */
+export function timeframeOf({ subject }: Findings): Timeframe {
+  return subject.kind === 'window' ? subject.window.timeframe : '1d';
+}
+
+/** The window alone, out of anything that holds one. */
+export function windowOf({
+  symbolId,
+  timeframe,
+  startT,
+  endT,
+  length,
+  horizon,
+}: PatternWindow): PatternWindow {
+  return { symbolId, timeframe, startT, endT, length, horizon };
 }

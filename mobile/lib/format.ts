@@ -92,6 +92,11 @@ export function formatDateRange(startT: number, endT: number, timeframe: Timefra
   return `${start.day} ${start.month}${startYear} – ${end.day} ${end.month} ${end.year}`;
 }
 
+/** Breaks a range of dates after its dash. */
+export function onTwoLines(dateRange: string): string {
+  return dateRange.replace('– ', '–\n');
+}
+
 /** In the phone's zone: "7 Dec 2024". */
 export function formatLocalDay(time: string | Date): string {
   return format(time, 'd MMM yyyy');

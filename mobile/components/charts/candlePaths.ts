@@ -44,9 +44,10 @@ function markWidths({ pitch, density }: CandleRow): { wick: number; overhang: nu
   return { wick, overhang: Math.max(0, Math.floor((pitch * density * 0.8 - wick) / 2)) };
 }
 
+/** A fill closes each outline by itself. */
 function box(x: number, y: number, width: number, height: number): string {
   'worklet';
-  return `M${x} ${y}h${width}v${Math.max(1, height)}h-${width}z`;
+  return `M${x} ${y}h${width}v${Math.max(1, height)}h-${width}`;
 }
 
 export function candlePaths({ o, h, l, c }: CandleColumns, row: CandleRow, scale: PriceScale): CandlePaths {

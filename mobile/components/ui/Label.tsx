@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Palette } from '@/constants/palette';
 import { FONT, TYPE } from '@/constants/tokens';
-import { usePalette } from '@/hooks/usePalette';
+import { themedStyles } from '@/hooks/usePalette';
 
 export interface LabelProps extends TextProps {
   variant?: keyof typeof TYPE;
@@ -21,12 +21,12 @@ export function Label({
   style,
   ...text
 }: LabelProps): ReactElement {
-  const color = usePalette()[tone];
+  const colour = useColours()[tone];
   return (
     <Text
       maxFontSizeMultiplier={2}
       {...text}
-      style={[styles[variant], strong && styles.strong, figures && styles.figures, { color }, style]}
+      style={[styles[variant], strong && styles.strong, figures && styles.figures, colour, style]}
     />
   );
 }
@@ -34,6 +34,11 @@ export function Label({
 export function toneOfMove(movePct: number): keyof Palette {
   return movePct > 0 ? 'risingInk' : movePct < 0 ? 'fallingInk' : 'softInk';
 }
+
+// On the web, a style that is not made ahead is compiled anew for each text.
+const useColours = themedStyles((palette) =>
+  StyleSheet.create(Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }]))),
+);
 
 const styles = StyleSheet.create({
   ...TYPE,

@@ -1,4 +1,5 @@
-import type { CandlesResponse, OverviewResponse, SeriesQuery } from '@echoes/core';
+// A series beyond its newest candles: its overview, its older pages, and where a date lies in it.
+import type { CandlesResponse, OverviewResponse } from '@echoes/core';
 import {
   useMutation,
   useQueries,
@@ -8,40 +9,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { cutPages, indexAtOrBefore, type CandlePage } from '@/lib/candlePages';
-import { ApiFailure, isTransient } from '@/services/api/failure';
+import { ApiFailure } from '@/services/api/failure';
 import { fetchCandles, fetchOverview } from '@/services/api/market';
 import { queryCache } from '@/services/queryCache';
-
-const NEWEST_CANDLES = 300;
-const STALE_RETRY_MS = 30_000;
-
-/** A series as its newest candles found it. Older ones are asked for, and cached, under its `edition`. */
-export interface Series extends SeriesQuery, CandlesResponse {
-  count: number;
-  /** Changes when an import extends or rescales the series, which shifts indexes or prices. */
-  edition: string;
-}
-
-/** Asked for on every visit, so that a failing server always shows as stale prices. */
-export function useSeries({ symbolId, timeframe }: SeriesQuery): UseQueryResult<Series> {
-  return useQuery({
-    queryKey: ['series', symbolId, timeframe],
-    queryFn: async ({ signal }): Promise<Series> => {
-      const answer = await fetchCandles({ symbolId, timeframe, limit: NEWEST_CANDLES }, signal);
-      const count = answer.firstIndex + answer.candles.length;
-      const edition = [symbolId, timeframe, count, answer.candles[0].t, answer.candles[0].c].join(' ');
-      return { ...answer, symbolId, timeframe, count, edition };
-    },
-    refetchOnMount: 'always',
-    refetchInterval: ({ state }) => (state.error && isTransient(state.error) ? STALE_RETRY_MS : false),
-    gcTime: Infinity,
-    meta: { keepNewest: 8 },
-  });
-}
-
-export function refreshSeries({ symbolId, timeframe }: SeriesQuery): void {
-  void queryCache.invalidateQueries({ queryKey: ['series', symbolId, timeframe] });
-}
+import { refreshSeries, type Series } from './series';
 
 /** An answer about another edition would be drawn at the wrong place, so the series is read afresh. */
 function expectCount(series: Series, count: number | undefined): void {
@@ -97,6 +68,13 @@ function combinePages(results: UseQueryResult<CandlesResponse>[]): CandlePages {
 
 export function useCandlePages(series: Series, pages: CandlePage[]): CandlePages {
   return useQueries({ queries: pages.map((page) => pageQuery(series, page)), combine: combinePages });
+}
+
+/** The older candles of a series that are in the cache, in no order. */
+export function cachedPages({ edition }: Series): CandlesResponse[] {
+  return queryCache
+    .getQueriesData<CandlesResponse>({ queryKey: ['candles', edition] })
+    .flatMap(([, page]) => page ?? []);
 }
 
 /** Asks again for whatever of the chart on screen has failed. */

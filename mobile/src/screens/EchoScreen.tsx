@@ -1,27 +1,22 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Awaited } from '@/components/screens/Awaited';
 import { Page } from '@/components/screens/Page';
 import { Bones } from '@/components/ui/Bones';
-import { Notice } from '@/components/ui/Notice';
 import type { SearchParams, StackRoutes } from '@/constants/routes';
-import { matchesQuery } from '@/hooks/queries/matches';
-import { windowCandlesQuery } from '@/hooks/queries/windowCandles';
+import { useMatches } from '@/hooks/queries/matches';
+import { useWindowCandles } from '@/hooks/queries/windowCandles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useSettled } from '@/hooks/useSettled';
-import type { Findings, FramedSubject } from '@/lib/findings';
+import { windowOf, type Findings, type FramedSubject } from '@/lib/findings';
 import { OutcomeAlertButton } from '@/src/features/alerts/OutcomeAlertButton';
+import { EchoView } from '@/src/features/echo/EchoView';
 import { ExportButton } from '@/src/features/export/ExportButton';
 import { NoEchoes } from '@/src/features/matches/NoEchoes';
 import { SearchGate } from '@/src/features/matches/SearchGate';
 import { SaveButton } from '@/src/features/saved/SaveButton';
-import { EchoView } from '@/src/features/echo/EchoView';
 
 const SKELETON = [360, 64, 110, 64];
-/** Rewriting the address renders the navigator, so it waits until swiping has stopped. */
-const ADDRESS_PAUSE_MS = 500;
 
 export function EchoScreen({ route }: NativeStackScreenProps<StackRoutes, 'Echo'>): ReactElement {
   const { t } = useTranslation();
@@ -37,23 +32,16 @@ export function EchoScreen({ route }: NativeStackScreenProps<StackRoutes, 'Echo'
 function SearchedEcho({ search, matchId }: { search: SearchParams; matchId?: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const matches = useQuery(matchesQuery(search));
-  const candles = useQuery(windowCandlesQuery(search));
-
-  const [viewedId, setViewedId] = useState(matchId);
-  const settledId = useSettled(viewedId, ADDRESS_PAUSE_MS);
-  useEffect(() => {
-    if (settledId !== matchId) navigation.setParams({ matchId: settledId });
-  }, [navigation, settledId, matchId]);
-
-  const { symbolId, timeframe, startT, endT, length, horizon } = search;
+  const matches = useMatches(search);
+  const candles = useWindowCandles(search);
+  // Any other search mounts this anew.
+  const [window] = useState(() => windowOf(search));
   const findings = useMemo((): Findings<FramedSubject> | undefined => {
     if (!matches.data?.stats || !candles.data) return undefined;
     const { stats, baseline, source } = matches.data;
-    const window = { symbolId, timeframe, startT, endT, length, horizon };
     const subject = { kind: 'window' as const, window, candles: candles.data, source };
     return { subject, matches: matches.data.matches, stats, baseline };
-  }, [matches.data, candles.data, symbolId, timeframe, startT, endT, length, horizon]);
+  }, [matches.data, candles.data, window]);
 
   if (!findings) {
     const queries = [matches, candles];
@@ -73,14 +61,12 @@ function SearchedEcho({ search, matchId }: { search: SearchParams; matchId?: str
     );
   }
 
-  const missing = viewedId !== undefined && !findings.matches.some(({ id }) => id === viewedId);
   return (
     <EchoView
       findings={findings}
       initialMatchId={matchId}
       sort={search.sort}
-      onMatchChange={({ id }) => setViewedId(id)}
-      notice={missing && <Notice calm title={t('echo.missing')} hint={t('echo.missingHint')} />}
+      onMatchChange={({ id }) => navigation.setParams({ matchId: id })}
       actions={(match) => (
         <>
           <SaveButton findings={findings} matchId={match.id} />

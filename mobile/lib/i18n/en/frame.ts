@@ -4,6 +4,7 @@ export const frame = {
   throughWeek: 'Prices through the week of {{date}}',
   log: 'Log',
   noPrices: 'No {{timeframe}} prices for this symbol',
+  otherTimeframes: 'Try one that it has: {{others}}.',
   tooShort: 'A search needs at least {{needed}} candles, and this series has {{candles}}.',
   tooLong: 'This window and horizon need {{needed}} candles, and the series has {{candles}}. Shorten either.',
   stale: 'Prices may be stale',

@@ -1,12 +1,12 @@
 import { tickerOf, type Match } from '@echoes/core';
 import type { TFunction } from 'i18next';
-import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Page } from '@/components/screens/Page';
 import { GlyphButton } from '@/components/ui/GlyphButton';
-import { Group } from '@/components/ui/Group';
 import { Label } from '@/components/ui/Label';
+import { Notice } from '@/components/ui/Notice';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useTextScale } from '@/hooks/useTextScale';
 import type { Findings } from '@/lib/findings';
@@ -14,11 +14,12 @@ import { formatCandleDate } from '@/lib/format';
 import { inOrder, type Sort } from '../matches/order';
 import { ChartCard } from './ChartCard';
 import { ContextTable } from './ContextTable';
-import { MoveTile, Tiles } from './FigureTile';
+import { OwnFigures } from './OwnFigures';
 import { TopFigures } from './TopFigures';
 
 const SIDE_COLUMN = 380;
 const MIN_CHART_COLUMN = 480;
+const SWIPING_PAUSE_MS = 500;
 
 interface EchoViewProps {
   /** Keep it the same object between renders, or every chart is drawn again. */
@@ -27,6 +28,7 @@ interface EchoViewProps {
   initialMatchId?: string;
   /** The order that swiping follows. */
   sort?: Sort;
+  /** Called once swiping has stopped, because rewriting an address renders the navigator. */
   onMatchChange?: (match: Match) => void;
   /** Takes the place of "Echo 1 of 50", which moves to the line below. */
   title?: string;
@@ -50,12 +52,15 @@ export function EchoView({
   const entries = useMemo(() => inOrder(findings.matches, sort), [findings.matches, sort]);
   // Held by id, so that fresher findings with another ranking keep the same match in view.
   const [matchId, setMatchId] = useState(initialMatchId);
-  const match = findings.matches.find(({ id }) => id === matchId) ?? findings.matches[0];
+  const named = findings.matches.find(({ id }) => id === matchId);
+  const match = named ?? findings.matches[0];
   const index = entries.findIndex((entry) => entry.match === match);
-  const show = (page: number): void => {
-    setMatchId(entries[page].match.id);
-    onMatchChange?.(entries[page].match);
-  };
+  const show = (page: number): void => setMatchId(entries[page].match.id);
+  const report = useEffectEvent(() => matchId !== initialMatchId && onMatchChange?.(match));
+  useEffect(() => {
+    const timer = setTimeout(() => report(), SWIPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [matchId]);
 
   const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   // A desktop's scroll bar takes a part of the width that only measuring tells.
@@ -102,6 +107,9 @@ export function EchoView({
       }
     >
       {notice}
+      {matchId !== undefined && !named && (
+        <Notice calm title={t('echo.missing')} hint={t('echo.missingHint')} />
+      )}
       <View
         style={twoColumns ? styles.columns : styles.stack}
         onLayout={({ nativeEvent: { layout } }) =>
@@ -136,19 +144,6 @@ function describeSubject(t: TFunction, { subject }: Findings): string {
     date: formatCandleDate(endT, timeframe),
   });
 }
-
-const OwnFigures = memo(function OwnFigures({ match }: { match: Match }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Group title={t('echo.thisEcho', { horizon: match.path.length - match.length })}>
-      <Tiles>
-        <MoveTile figure="move" movePct={match.forwardReturnPct} />
-        <MoveTile figure="best" movePct={match.maxUpPct} />
-        <MoveTile figure="worst" movePct={match.maxDownPct} />
-      </Tiles>
-    </Group>
-  );
-});
 
 const styles = StyleSheet.create({
   stack: { gap: SPACE.md },

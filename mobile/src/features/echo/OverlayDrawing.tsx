@@ -1,16 +1,14 @@
 import type { Match } from '@echoes/core';
-import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { Circle, G, Path, Rect, Text } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 import { candlePaths, emptyColumns, writeCandles } from '@/components/charts/candlePaths';
+import { areaBetween, drawnSoFar, lineThrough, type Point } from '@/components/charts/lines';
 import { priceToY } from '@/components/charts/scale';
 import type { Palette } from '@/constants/palette';
-import { FONT } from '@/constants/tokens';
 import type { Findings } from '@/lib/findings';
-import { formatCandleDate } from '@/lib/format';
-import { areaBetween, lineThrough, type Point } from '../matches/lines';
 import { strokesOf, type Mark } from './marks';
-import { drawnSoFar, FIGURE_WIDTH, layOutOverlay, type ChartBox, type OverlayLayout } from './overlayLayout';
+import { OverlayAxes } from './OverlayAxes';
+import { layOutOverlay, type ChartBox } from './overlayLayout';
 
 /** The share of `progress` spent on the echo. The rest draws what followed it. */
 const ECHO_SHARE = 0.6;
@@ -80,94 +78,7 @@ export function OverlayDrawing({
       {line('forward', forward)}
       {tip('realised', realised.at(-1))}
       {tip('forward', forward.at(-1) ?? echo.at(-1))}
-      <Axes
-        layout={layout}
-        box={box}
-        palette={palette}
-        dates={timeLabels(findings, match)}
-        ended={progress >= 1}
-      />
-    </G>
-  );
-}
-
-interface TimeLabels {
-  start: string;
-  end: string;
-  horizon: string;
-}
-
-/** The time axis is the user's window, or the match's own under a drawn shape. */
-function timeLabels({ subject }: Findings, match: Match): TimeLabels {
-  const { startT, endT, timeframe } =
-    subject.kind === 'window' ? subject.window : { ...match, timeframe: '1d' as const };
-  return {
-    start: formatCandleDate(startT, timeframe),
-    end: formatCandleDate(endT, timeframe),
-    horizon: t('echo.horizon', { horizon: match.path.length - match.length }),
-  };
-}
-
-interface AxesProps {
-  layout: OverlayLayout;
-  box: ChartBox;
-  palette: Palette;
-  dates: TimeLabels;
-  ended: boolean;
-}
-
-function Axes({ layout, box: { width, fontSize }, palette, dates, ended }: AxesProps): ReactElement {
-  const { left, right, floor, split, labels, tags, tagHeight } = layout;
-  const tagLeft = right + fontSize * 0.3;
-  const tagWidth = width - tagLeft - fontSize * 0.3;
-  const column = tagLeft + tagWidth / 2;
-  const toBaseline = fontSize * 0.36;
-  const dateY = floor + fontSize + toBaseline;
-  const bothDatesFit = (dates.start.length + dates.end.length) * FIGURE_WIDTH * fontSize < split - left;
-  const endWidth = dates.end.length * FIGURE_WIDTH * fontSize;
-  const endDateFits = endWidth < split - left;
-  return (
-    // A rasterised SVG cannot reach the page's fonts, and takes the fallback.
-    <G fontFamily={`${FONT.regular}, sans-serif`} fontSize={fontSize} fill={palette.softInk}>
-      {labels.map(({ text, y }) => (
-        <Text key={text} x={column} y={y + toBaseline} textAnchor="middle">
-          {text}
-        </Text>
-      ))}
-      {ended &&
-        tags.map(({ of, text, y }) => (
-          <G key={of}>
-            <Rect
-              x={tagLeft}
-              y={y - tagHeight / 2}
-              width={tagWidth}
-              height={tagHeight}
-              rx={tagHeight / 4}
-              fill={of === 'forward' ? palette.echoInk : palette.card}
-              stroke={of === 'forward' ? palette.echoInk : palette.accentInk}
-            />
-            <Text
-              x={column}
-              y={y + toBaseline}
-              textAnchor="middle"
-              fill={of === 'forward' ? palette.card : palette.accentInk}
-              fontFamily={`${FONT.strong}, sans-serif`}
-            >
-              {text}
-            </Text>
-          </G>
-        ))}
-      {bothDatesFit && (
-        <Text x={left} y={dateY}>
-          {dates.start}
-        </Text>
-      )}
-      <Text x={Math.max(split, left + endWidth / 2)} y={dateY} textAnchor={endDateFits ? 'end' : 'middle'}>
-        {dates.end}
-      </Text>
-      <Text x={right} y={dateY} textAnchor={right - split > fontSize * 3 ? 'end' : 'start'}>
-        {dates.horizon}
-      </Text>
+      <OverlayAxes {...{ findings, match, layout, box, palette }} ended={progress >= 1} />
     </G>
   );
 }

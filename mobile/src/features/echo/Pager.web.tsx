@@ -7,6 +7,7 @@ import {
   type ReactElement,
 } from 'react';
 import type { PagerProps } from './pagerProps';
+import { useMouseSwipe } from './useMouseSwipe';
 
 const ARROW_STEPS: Partial<Record<string, number>> = { ArrowLeft: -1, ArrowRight: 1 };
 
@@ -18,6 +19,8 @@ const STRIP: CSSProperties = {
   scrollSnapType: 'x mandatory',
   scrollbarWidth: 'none',
   outlineOffset: -2,
+  cursor: 'grab',
+  userSelect: 'none',
 };
 const PAGE: CSSProperties = {
   flex: '0 0 100%',
@@ -44,6 +47,8 @@ export function Pager({
     shown.current = { index, width };
     strip.current?.scrollTo({ left: index * width });
   }, [index, width]);
+
+  useMouseSwipe(strip);
 
   const follow = ({ scrollLeft, clientWidth }: HTMLDivElement): void => {
     // A screen that another one covers has no width.

@@ -64,7 +64,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-
     paddingHorizontal: SPACE.sm,
   },
   words: { flex: 1 },

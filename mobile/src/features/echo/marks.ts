@@ -6,7 +6,7 @@ import { realisedOf } from './overlay';
 
 export type Mark = 'shape' | 'echo' | 'forward' | 'median' | 'band' | 'realised';
 
-export interface Stroke {
+interface Stroke {
   stroke: string;
   strokeWidth: number;
   strokeDasharray?: string;

@@ -41,7 +41,7 @@ export function overlayOf({ subject, matches }: Findings, match: Match): Overlay
   };
 }
 
-export interface Realised {
+interface Realised {
   /** Percentage moves from the window's last close, starting with its own 0. */
   moves: number[];
   movePct: number;

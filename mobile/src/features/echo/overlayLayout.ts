@@ -1,8 +1,8 @@
 import type { Match } from '@echoes/core';
+import { pointsOf, type Point } from '@/components/charts/lines';
 import { fitPrices, priceTicks, priceToY, type PriceScale } from '@/components/charts/scale';
 import type { Findings } from '@/lib/findings';
 import { formatDecimal, formatSignedPct } from '@/lib/format';
-import { pointsOf, type Point } from '../matches/lines';
 import { overlayOf, realisedOf, type Overlay } from './overlay';
 
 /** Inter's figures are about this wide, as a share of the font size. */
@@ -14,12 +14,12 @@ export interface ChartBox {
   fontSize: number;
 }
 
-export interface AxisLabel {
+interface AxisLabel {
   text: string;
   y: number;
 }
 
-export interface EndTag extends AxisLabel {
+interface EndTag extends AxisLabel {
   of: 'forward' | 'realised';
 }
 
@@ -130,17 +130,4 @@ function keepApart(pair: AxisLabel[], gap: number, top: number, bottom: number):
   if (lower.y - upper.y >= gap) return;
   upper.y = Math.max(top, Math.min(bottom - gap, (upper.y + lower.y - gap) / 2));
   lower.y = upper.y + gap;
-}
-
-/** The first `share` of a line, cut between two points where it must be. */
-export function drawnSoFar(points: readonly Point[], share: number): Point[] {
-  if (share <= 0 || points.length === 0) return [];
-  const reach = Math.min(1, share) * (points.length - 1);
-  const whole = Math.floor(reach);
-  const drawn = points.slice(0, whole + 1);
-  if (reach > whole) {
-    const [[x0, y0], [x1, y1]] = [points[whole], points[whole + 1]];
-    drawn.push([x0 + (x1 - x0) * (reach - whole), y0 + (y1 - y0) * (reach - whole)]);
-  }
-  return drawn;
 }

@@ -15,7 +15,7 @@ export function sharesOf({ upPct }: OutcomeStats): { up: number; down: number } 
   return { up, down: 100 - up };
 }
 
-export interface Comparison {
+interface Comparison {
   lowPct: number;
   highPct: number;
   /** Where the interval lies against the baseline; null without one. */

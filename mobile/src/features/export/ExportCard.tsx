@@ -5,7 +5,7 @@ import { G, Path, Rect, Text } from 'react-native-svg';
 import type { Palette } from '@/constants/palette';
 import { FONT, RADIUS, SPACE } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
-import type { Findings } from '@/lib/findings';
+import { timeframeOf, type Findings } from '@/lib/findings';
 import { formatDateRange, formatSignedPct, formatSimilarity } from '@/lib/format';
 import { legendOf, strokesOf } from '../echo/marks';
 import { OverlayDrawing } from '../echo/OverlayDrawing';
@@ -33,7 +33,7 @@ export function ExportCard({ findings, match, progress }: ExportCardProps): Reac
   const { t } = useTranslation();
   const palette = usePalette();
   const { subject, stats, baseline } = findings;
-  const timeframe = subject.kind === 'window' ? subject.window.timeframe : '1d';
+  const timeframe = timeframeOf(findings);
   const named = (ticker: string, { startT, endT }: Pick<Match, 'startT' | 'endT'>): string =>
     `${ticker} · ${formatDateRange(startT, endT, timeframe)}`;
   const own =

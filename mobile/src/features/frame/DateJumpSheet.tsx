@@ -8,7 +8,8 @@ import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { useLocateCandle, type Series } from '@/hooks/queries/candles';
+import { useLocateCandle } from '@/hooks/queries/candles';
+import type { Series } from '@/hooks/queries/series';
 import { formatCandleDate } from '@/lib/format';
 import { readPeriod } from './typedDate';
 

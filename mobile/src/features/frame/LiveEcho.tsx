@@ -6,26 +6,28 @@ import { Glyph } from '@/components/ui/Glyph';
 import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
 import { SIZE, SPACE } from '@/constants/tokens';
-import { useLiveEchoes } from '@/hooks/queries/liveEchoes';
+import { useMatches } from '@/hooks/queries/matches';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTextScale } from '@/hooks/useTextScale';
 import { formatDateRange, formatSimilarity } from '@/lib/format';
+import { failureCode, isTransient } from '@/services/api/failure';
 import { useLineHeight } from './chart/useLineHeight';
 
-/** The best echo of the window at rest. A search that fails here says nothing, as nobody asked for it. */
+/** The best echo of the window at rest. A server that fails here goes unmentioned, as nobody asked it. */
 export const LiveEcho = memo(function LiveEcho({ search }: { search: PatternWindow | null }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { data, isLoading } = useLiveEchoes(search);
+  const { data, error, isLoading } = useMatches(search);
   const large = useTextScale() > 1.2;
   // Every state is as tall as the next, or the chart above would resize as the window moves.
   const line = [styles.line, { minHeight: Math.max(SIZE.touch, 2 * useLineHeight('caption')) }];
   const best = data?.matches[0];
+  const refusal = error && !isTransient(error) && t(`failure.${failureCode(error)}.title`);
   if (!search || !best)
     return (
       <View style={line}>
         <Label variant="caption" tone="softInk" numberOfLines={2} style={styles.waiting}>
-          {t(`frame.live.${data ? 'none' : isLoading ? 'searching' : 'idle'}`)}
+          {refusal || t(`frame.live.${data ? 'none' : isLoading ? 'searching' : 'idle'}`)}
         </Label>
       </View>
     );
@@ -57,11 +59,7 @@ export const LiveEcho = memo(function LiveEcho({ search }: { search: PatternWind
 });
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
-  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   words: { flex: 1 },
   waiting: { flex: 1, textAlign: 'center' },
 });

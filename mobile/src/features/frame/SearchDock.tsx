@@ -1,81 +1,54 @@
-import { candlesNeeded, type Horizon, type PatternWindow } from '@echoes/core';
-import { memo, useEffect, useMemo, type ReactElement } from 'react';
+import { candlesNeeded, type Horizon } from '@echoes/core';
+import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
-import { SPACE } from '@/constants/tokens';
-import { retryCandles, type Series } from '@/hooks/queries/candles';
-import { useFindEchoes } from '@/hooks/queries/liveEchoes';
+import { DURATION_MS, SPACE } from '@/constants/tokens';
+import { retryCandles } from '@/hooks/queries/candles';
+import { useFindEchoes } from '@/hooks/queries/matches';
+import type { Series } from '@/hooks/queries/series';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSettled } from '@/hooks/useSettled';
-import { useMirror } from './chart/live/useMirror';
+import { useTextScale } from '@/hooks/useTextScale';
+import type { Bookmark } from './address';
 import type { Chart } from './chart/useChart';
-import { useRestingWindow } from './chart/useRestingWindow';
 import { LiveEcho } from './LiveEcho';
-import type { Placement } from './params';
+import { useFramedSearch } from './useFramedSearch';
 
-/** Long enough that a run of key presses or taps makes one search. */
-const REST_MS = 200;
+/** A screen shorter than this, at standard text size, needs the room for the chart and its controls. */
+const ROOM_FOR_LIVE_ECHO = 600;
 
 export interface SearchDockProps {
   chart: Chart;
   series: Series;
   horizon: Horizon;
+  bookmark: Bookmark;
   candlesError: Error | null;
-  onPlace: (placement: Placement) => void;
 }
 
 /** Find echoes, under the best echo so far or the reason that there can be none. */
-export const SearchDock = memo(function SearchDock({
-  chart,
-  series,
-  horizon,
-  candlesError,
-  onPlace,
-}: SearchDockProps): ReactElement {
+export const SearchDock = memo(function SearchDock(props: SearchDockProps): ReactElement {
+  const { chart, series, horizon, bookmark, candlesError } = props;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const online = useIsOnline();
-  const window = useRestingWindow(chart);
-  const { held } = chart;
-  const moving = useMirror(() => {
-    'worklet';
-    return held.get();
-  });
-  const { symbolId, timeframe, count } = series;
-  const newestT = series.candles[series.candles.length - 1].t;
-  const search = useMemo<PatternWindow | null>(
-    () =>
-      window && {
-        symbolId,
-        timeframe,
-        startT: window.startT,
-        endT: window.endT,
-        length: window.length,
-        horizon,
-      },
-    [symbolId, timeframe, window, horizon],
-  );
-  const still = moving ? null : search;
-  const rested = useSettled(still, REST_MS) === still ? still : null;
+  const roomy = useWindowDimensions().height / useTextScale() >= ROOM_FOR_LIVE_ECHO;
+  const { latest, still, rested, remember } = useFramedSearch(chart, series, horizon, bookmark);
 
-  const remember = (placed: PatternWindow): void =>
-    onPlace({ endT: placed.endT === newestT ? undefined : placed.endT, length: placed.length });
-  useEffect(() => {
-    if (rested) remember(rested);
-  });
-
-  const { find, slow, error } = useFindEchoes(still);
+  const { mutate: search, reset: forget, isPending, error } = useFindEchoes();
+  useEffect(() => forget, [forget, still]);
+  // Most answers are too quick to need a spinner.
+  const slow = useSettled(isPending, DURATION_MS.normal) && isPending;
   const findEchoes = (): void => {
     if (!still) return;
-    remember(still);
-    find(() => navigation.isFocused() && navigation.navigate('Matches', still));
+    remember();
+    search(still, { onSuccess: () => navigation.isFocused() && navigation.navigate('Matches', still) });
   };
 
-  const needed = candlesNeeded(window?.length ?? 0, horizon);
+  const needed = candlesNeeded(latest?.length ?? 0, horizon);
   const obstacle = !online ? (
     <Notice title={t('common.offline')} hint={t('frame.offlineHint')} />
   ) : candlesError ? (
@@ -84,19 +57,23 @@ export const SearchDock = memo(function SearchDock({
       hint={t('frame.staleHint')}
       action={{ label: t('common.retry'), onPress: retryCandles }}
     />
-  ) : count < needed ? (
+  ) : series.count < needed ? (
     <Notice
       title={t('failure.not_enough_history.title')}
-      hint={t('frame.tooLong', { needed, candles: count })}
+      hint={t('frame.tooLong', { needed, candles: series.count })}
     />
   ) : null;
   return (
     <View style={styles.dock}>
       {obstacle ??
-        (error ? <FailureNotice error={error} onRetry={findEchoes} /> : <LiveEcho search={rested} />)}
+        (error ? (
+          <FailureNotice error={error} onRetry={findEchoes} />
+        ) : (
+          roomy && <LiveEcho search={rested} />
+        ))}
       <MainButton
         label={t('frame.find')}
-        disabled={obstacle !== null || search === null}
+        disabled={obstacle !== null || latest === null}
         busy={slow}
         onPress={findEchoes}
       />

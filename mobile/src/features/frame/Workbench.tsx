@@ -7,23 +7,20 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { emptyColumns, writeCandles } from '@/components/charts/candlePaths';
 import { ToggleChip } from '@/components/form/ToggleChip';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import type { Series } from '@/hooks/queries/candles';
+import type { Series } from '@/hooks/queries/series';
 import { useIsWide } from '@/hooks/useIsWide';
 import { themedStyles } from '@/hooks/usePalette';
-import { useTextScale } from '@/hooks/useTextScale';
 import { postponeCacheWrite } from '@/services/cachePersistence';
+import type { Bookmark } from './address';
 import { FrameChart } from './chart/FrameChart';
 import { endingAt } from './chart/geometry';
 import { useChart } from './chart/useChart';
 import { HistoryStrip } from './HistoryStrip';
-import type { Placement } from './params';
 import { SearchDock, type SearchDockProps } from './SearchDock';
 import { useLoadedCandles } from './useLoadedCandles';
 import { WindowControls } from './WindowControls';
 
 const SIDE_WIDTH = 370;
-/** On a screen shorter than this at standard text size, a pinned dock would leave the chart no room. */
-const ROOM_FOR_DOCK = 500;
 
 /** Pages arrive mid-pan, so they are loaded down here, where their arrival renders next to nothing. */
 function Supplied({ candlesError, ...dock }: SearchDockProps): ReactElement {
@@ -39,20 +36,18 @@ export interface WorkbenchProps {
   end: number;
   length: number;
   horizon: Horizon;
+  bookmark: Bookmark;
   log: boolean;
   onLog: (log: boolean) => void;
-  onPlace: (placement: Placement) => void;
-  onHorizon: (horizon: Horizon) => void;
 }
 
 /** The chart and all that works on it. No gesture renders it. */
 export const Workbench = memo(function Workbench(props: WorkbenchProps): ReactElement {
-  const { series, seriesError, end, length, horizon, log, onLog, onPlace, onHorizon } = props;
+  const { series, seriesError, end, length, horizon, bookmark, log, onLog } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useIsWide();
   const screen = useWindowDimensions();
-  const pinned = screen.height / useTextScale() >= ROOM_FOR_DOCK;
   const chart = useChart(() => ({
     columns: writeCandles(emptyColumns(series.count), series.candles, series.firstIndex),
     framed: endingAt(end, length, series.count),
@@ -64,9 +59,9 @@ export const Workbench = memo(function Workbench(props: WorkbenchProps): ReactEl
   );
 
   const controls = (
-    <WindowControls {...{ chart, series, horizon, onHorizon }} width={wide ? SIDE_WIDTH : screen.width} />
+    <WindowControls {...{ chart, series, horizon }} width={wide ? SIDE_WIDTH : screen.width} />
   );
-  const dock = <Supplied {...{ chart, series, horizon, onPlace }} candlesError={seriesError} />;
+  const dock = <Supplied {...{ chart, series, horizon, bookmark }} candlesError={seriesError} />;
   return (
     <View style={[styles.fill, wide && styles.wide]}>
       <ScrollView
@@ -83,10 +78,8 @@ export const Workbench = memo(function Workbench(props: WorkbenchProps): ReactEl
           </View>
         </View>
         {!wide && controls}
-        {!wide && !pinned && dock}
       </ScrollView>
-      {!wide && pinned && <View style={styles.pinned}>{dock}</View>}
-      {wide && (
+      {wide ? (
         <ScrollView
           style={styles.side}
           contentContainerStyle={styles.sideColumn}
@@ -95,6 +88,8 @@ export const Workbench = memo(function Workbench(props: WorkbenchProps): ReactEl
           {controls}
           {dock}
         </ScrollView>
+      ) : (
+        <View style={styles.pinned}>{dock}</View>
       )}
     </View>
   );

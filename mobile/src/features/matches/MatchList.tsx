@@ -1,5 +1,5 @@
 import { TOP_MATCHES, type Match, type Timeframe, type TodayMatch } from '@echoes/core';
-import { startTransition, useEffect, useMemo, useRef, useState, useCallback, type ReactElement } from 'react';
+import { startTransition, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Label } from '@/components/ui/Label';

@@ -1,7 +1,6 @@
 import type { Match, Timeframe, TodayMatch } from '@echoes/core';
 import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
-
 import { StyleSheet, View } from 'react-native';
 import { Label, toneOfMove } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';

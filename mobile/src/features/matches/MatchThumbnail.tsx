@@ -1,10 +1,10 @@
 import type { Match } from '@echoes/core';
 import type { ReactElement } from 'react';
+import { lineThrough, pointsOf, type Trace } from '@/components/charts/lines';
 import { fitPrices } from '@/components/charts/scale';
+import { Traces } from '@/components/charts/Traces';
 import { usePalette } from '@/hooks/usePalette';
-import { lineThrough, pointsOf, type Trace } from './lines';
 import { fitOnto, windowCloses } from './paths';
-import { Traces } from './Traces';
 
 const HEIGHT = 40;
 const INSET = 2;

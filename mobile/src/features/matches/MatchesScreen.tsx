@@ -1,7 +1,6 @@
 import { tickerOf, type Match } from '@echoes/core';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PillSwitch } from '@/components/form/PillSwitch';
@@ -11,8 +10,7 @@ import { Bones } from '@/components/ui/Bones';
 import { Label } from '@/components/ui/Label';
 import type { SearchParams, StackRoutes } from '@/constants/routes';
 import { SPACE } from '@/constants/tokens';
-import { matchesQuery } from '@/hooks/queries/matches';
-import { windowCandlesQuery } from '@/hooks/queries/windowCandles';
+import { useMatches } from '@/hooks/queries/matches';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatDateRange } from '@/lib/format';
 import { FilterChips } from './FilterChips';
@@ -38,20 +36,11 @@ export function MatchesScreen({ route }: NativeStackScreenProps<StackRoutes, 'Ma
 function Results({ search }: { search: SearchParams }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const queries = useQueryClient();
-  const query = useQuery(matchesQuery(search));
+  const query = useMatches(search);
   const { data } = query;
   const { startT, endT, timeframe, length, horizon, sort = 'similarity' } = search;
   const ticker = tickerOf(search.symbolId);
   const closes = useMemo(() => data?.source.path.slice(0, length) ?? [], [data, length]);
-
-  const found = Boolean(data?.stats);
-  useEffect(() => {
-    if (!found) return;
-    // Echo needs them next, but the list is painted first.
-    const timer = setTimeout(() => void queries.prefetchQuery(windowCandlesQuery(search)), 100);
-    return () => clearTimeout(timer);
-  }, [found, queries, search]);
 
   const header = data && (
     <View style={styles.header}>

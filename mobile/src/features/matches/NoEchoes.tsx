@@ -4,18 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Vacancy } from '@/components/ui/Vacancy';
 import type { SearchParams } from '@/constants/routes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { frameOf } from './address';
 
 const NO_FILTERS: MatchFilters = { scope: undefined, earlierOnly: undefined, similarSize: undefined };
 
 export function NoEchoes({ search }: { search: SearchParams }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { symbolId, timeframe, endT, length, horizon, scope = 'all', earlierOnly, similarSize } = search;
+  const { scope = 'all', earlierOnly, similarSize } = search;
   const filtered = scope !== 'all' || earlierOnly || similarSize;
   const clear = { label: t('matches.filters.clear'), onPress: () => navigation.setParams(NO_FILTERS) };
   const reframe = {
     label: t('matches.reframe'),
-    onPress: () => navigation.popTo('Frame', { symbolId, timeframe, endT, length, horizon }),
+    onPress: () => navigation.popTo('Frame', frameOf(search)),
   };
   return (
     <Vacancy

@@ -1,18 +1,11 @@
-import { matchFiltersSchema, patternWindowSchema } from '@echoes/core';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { Page } from '@/components/screens/Page';
 import { Vacancy } from '@/components/ui/Vacancy';
 import type { SearchParams } from '@/constants/routes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAccess } from '@/services/billing/subscription';
-import { SORTS } from './order';
-
-const searchParamsSchema = patternWindowSchema.safeExtend({
-  ...matchFiltersSchema.shape,
-  sort: z.enum(SORTS).optional(),
-});
+import { readSearch } from './address';
 
 interface SearchGateProps {
   title: string;
@@ -25,7 +18,7 @@ export function SearchGate({ title, params, children }: SearchGateProps): ReactN
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { timeframes } = useAccess();
-  const search = useMemo(() => searchParamsSchema.safeParse(params).data, [params]);
+  const search = useMemo(() => readSearch(params), [params]);
   if (search && timeframes.includes(search.timeframe)) return children(search);
   return (
     <Page title={title}>

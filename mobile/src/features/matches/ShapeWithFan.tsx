@@ -1,10 +1,10 @@
 import type { Match } from '@echoes/core';
 import type { ReactElement } from 'react';
+import { areaBetween, lineThrough, pointsOf, type Point } from '@/components/charts/lines';
 import { fitPrices } from '@/components/charts/scale';
+import { Traces } from '@/components/charts/Traces';
 import { usePalette } from '@/hooks/usePalette';
-import { areaBetween, lineThrough, pointsOf, type Point } from './lines';
 import { fanOf, pricesFrom } from './paths';
-import { Traces } from './Traces';
 
 const [WIDTH, HEIGHT, INSET] = [84, 52, 2];
 

@@ -16,6 +16,10 @@ export function windowCloses({ path, length }: Path): number[] {
   return path.slice(0, length);
 }
 
+export function horizonOf({ path, length }: Path): number {
+  return path.length - length;
+}
+
 /** The percentage move from the window's last close to each close since, starting with its own 0. */
 export function forwardMoves({ path, length }: Path): number[] {
   return path.slice(length - 1).map((close) => percentChange(path[length - 1], close));

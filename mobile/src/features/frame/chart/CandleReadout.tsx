@@ -1,16 +1,17 @@
-import { percentChange, type Candle, type Timeframe } from '@echoes/core';
-import type { ReactElement } from 'react';
+import type { Candle, Timeframe } from '@echoes/core';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { Label, toneOfMove } from '@/components/ui/Label';
+import { Label } from '@/components/ui/Label';
 import { SPACE } from '@/constants/tokens';
-import { formatCandleDate, formatMove, formatPrice, abbreviateVolume, isIntraday } from '@/lib/format';
-import { BROWSER_STYLES } from './browser';
+import { abbreviateVolume, formatCandleDate, formatPrice, isIntraday } from '@/lib/format';
 import { LiveLabel } from './live/LiveLabel';
 import type { Wording } from './live/props';
+import { Sealed } from './live/Sealed';
 import type { Sighting } from './scene';
 import type { Chart } from './useChart';
+import { wordMove } from './wordMove';
 
 const PRICE_PAIRS = [
   ['o', 'h'],
@@ -20,17 +21,27 @@ const FIGURE = { variant: 'caption', figures: true, numberOfLines: 1 } as const;
 
 const wordPrice = (price: number): Wording => ({ text: price > 0 ? formatPrice(price) : '–' });
 
-/** Says nothing of a move with an end that is missing. */
-export function wordMove([from, to]: number[]): Wording {
-  const move = percentChange(from, to);
-  return Number.isNaN(move) ? { text: '' } : { text: formatMove(move), tone: toneOfMove(move) };
+/** Has a set size, so that changing figures never rewrap the rows. */
+function Cell({
+  children,
+  ...size
+}: {
+  width: number;
+  height: number;
+  flexGrow?: number;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View style={size}>
+      <Sealed style={styles.cell}>{children}</Sealed>
+    </View>
+  );
 }
 
 interface CandleReadoutProps {
   chart: Chart;
   sighting: DerivedValue<Sighting | null>;
   timeframe: Timeframe;
-  /** Cells have fixed widths, so that changing figures never rewrap the rows. */
   priceWidth: number;
   lineHeight: number;
 }
@@ -44,22 +55,18 @@ export function CandleReadout({
   lineHeight,
 }: CandleReadoutProps): ReactElement {
   const { t } = useTranslation();
-  const { framed, columns } = chart;
-  const index = useDerivedValue(() => sighting.get()?.index ?? framed.get().end);
+  const { worded, columns } = chart;
+  const index = useDerivedValue(() => sighting.get()?.index ?? worded.get().end);
   const reading = (name: keyof Candle) => (): number => {
     'worklet';
     return columns.get()[name][index.get()];
   };
   const volumeName = t('frame.figure.v');
-  const cell = (lines: number): StyleProp<ViewStyle> => [
-    styles.cell,
-    { width: lines * lineHeight, height: lineHeight },
-  ];
-  const priceLines = priceWidth / lineHeight + 1.3;
+  const priceCell = priceWidth + 1.3 * lineHeight;
   return (
     <View testID="candle-readout" style={styles.readout}>
       <View style={styles.row}>
-        <View style={cell(isIntraday(timeframe) ? 7.9 : 5.5)}>
+        <Cell width={(isIntraday(timeframe) ? 7.9 : 5.5) * lineHeight} height={lineHeight}>
           <LiveLabel
             {...FIGURE}
             strong
@@ -68,8 +75,8 @@ export function CandleReadout({
               text: Number.isNaN(time) ? t('common.loading') : formatCandleDate(time, timeframe),
             })}
           />
-        </View>
-        <View style={cell(3.8)}>
+        </Cell>
+        <Cell width={3.8 * lineHeight} height={lineHeight}>
           <LiveLabel
             {...FIGURE}
             read={() => {
@@ -78,27 +85,27 @@ export function CandleReadout({
             }}
             word={wordMove}
           />
-        </View>
-        <View style={cell(4.4)}>
+        </Cell>
+        <Cell width={4.4 * lineHeight} height={lineHeight}>
           <LiveLabel
             {...FIGURE}
             tone="softInk"
             read={reading('v')}
             word={(volume) => ({ text: volume > 0 ? `${volumeName} ${abbreviateVolume(volume)}` : '' })}
           />
-        </View>
+        </Cell>
       </View>
       <View style={styles.row}>
         {PRICE_PAIRS.map((pair) => (
           // Spare room goes to the cells, for old prices that are longer than today's.
-          <View key={pair[0]} style={[styles.row, styles.grown, { maxWidth: 2.6 * priceLines * lineHeight }]}>
+          <View key={pair[0]} style={[styles.row, styles.grown, { maxWidth: 2.6 * priceCell }]}>
             {pair.map((name) => (
-              <View key={name} style={[cell(priceLines), styles.grown]}>
+              <Cell key={name} width={priceCell} height={lineHeight} flexGrow={1}>
                 <Label {...FIGURE} tone="softInk">
                   {t(`frame.figure.${name}`)}
                 </Label>
                 <LiveLabel {...FIGURE} read={reading(name)} word={wordPrice} />
-              </View>
+              </Cell>
             ))}
           </View>
         ))}
@@ -110,6 +117,6 @@ export function CandleReadout({
 const styles = StyleSheet.create({
   readout: { paddingLeft: SPACE.md, paddingTop: SPACE.sm, gap: SPACE.hair },
   row: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
-  cell: { flexDirection: 'row', gap: SPACE.xs, ...BROWSER_STYLES.sealed },
+  cell: { flexDirection: 'row', gap: SPACE.xs },
   grown: { flexGrow: 1 },
 });

@@ -1,13 +1,13 @@
 import type { Timeframe } from '@echoes/core';
 import { useCallback, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { themedStyles } from '@/hooks/usePalette';
 import { dateTagLeft, dateTagWidth } from './axisTag';
 import { dateTicks, wordDateTick } from './dateTicks';
-import { BROWSER_STYLES } from './browser';
 import { AxisLabels } from './live/AxisLabels';
 import { MOST_AXIS_GAPS } from './live/props';
+import { Sealed } from './live/Sealed';
 import type { Scene, Sighting } from './scene';
 import type { Chart } from './useChart';
 
@@ -60,19 +60,12 @@ export function DateAxis({
   });
   const word = useCallback((t: number, weight: number) => wordDateTick(t, weight, timeframe), [timeframe]);
   return (
-    <View aria-hidden style={[useStyles().axis, { top }]}>
+    <Sealed aria-hidden style={[useStyles().axis, { top }]}>
       <AxisLabels marks={marks} word={word} along="x" size={size} />
-    </View>
+    </Sealed>
   );
 }
 
 const useStyles = themedStyles((palette) =>
-  StyleSheet.create({
-    axis: {
-      ...StyleSheet.absoluteFill,
-      borderTopWidth: 1,
-      borderTopColor: palette.hairline,
-      ...BROWSER_STYLES.sealed,
-    },
-  }),
+  StyleSheet.create({ axis: { borderTopWidth: 1, borderTopColor: palette.hairline } }),
 );

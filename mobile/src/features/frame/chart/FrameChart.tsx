@@ -9,19 +9,20 @@ import { priceTicks } from '@/components/charts/scale';
 import { SPACE } from '@/constants/tokens';
 import { useClaimedSwipes } from '@/hooks/useClaimedSwipes';
 import { formatPrice } from '@/lib/format';
+import { BROWSER_STYLES, useMouse } from './browser';
 import { CandleLayer } from './CandleLayer';
 import { CandleReadout } from './CandleReadout';
 import { Crosshair } from './Crosshair';
 import { DateAxis } from './DateAxis';
-import { BROWSER_STYLES, useMouse } from './browser';
-import { openingView, zoomTo } from './geometry';
 import { useChartGestures } from './gestures';
 import { LiveLabel } from './live/LiveLabel';
 import { MOST_AXIS_GAPS } from './live/props';
+import { Sealed } from './live/Sealed';
+import { fitToWidth } from './moves';
 import { PriceAxis } from './PriceAxis';
 import { layOutScene, sight } from './scene';
 import { StrayWindow } from './StrayWindow';
-import { showView, viewOf, type Chart } from './useChart';
+import { viewOf, type Chart } from './useChart';
 import { useLineHeight } from './useLineHeight';
 import { WindowCount, WindowHandle, WindowWash } from './WindowLayer';
 
@@ -29,18 +30,6 @@ import { WindowCount, WindowHandle, WindowWash } from './WindowLayer';
 const DIGIT_WIDTH = 0.48;
 const LEAST_PRICE_DIGITS = 6;
 const NO_TICKS = { prices: [], decimals: 0 };
-
-function fitToWidth(chart: Chart, width: number): void {
-  'worklet';
-  const view = viewOf(chart);
-  if (view.width === width) return;
-  if (view.width === 0) return showView(chart, openingView(width, chart.framed.get(), chart.count));
-  // The same candles stay in view.
-  showView(
-    chart,
-    zoomTo({ ...view, width }, (view.pitch * width) / view.width, view.right, width, chart.count),
-  );
-}
 
 interface FrameChartProps {
   chart: Chart;
@@ -106,7 +95,7 @@ export const FrameChart = memo(function FrameChart({
             {width > 0 && (
               <>
                 <DateAxis {...axes} top={height} width={width} />
-                <View style={[styles.plot, { width, height }]}>
+                <Sealed style={[styles.plot, { width, height }]}>
                   <LiveLabel
                     variant="caption"
                     tone="softInk"
@@ -122,7 +111,7 @@ export const FrameChart = memo(function FrameChart({
                   <WindowHandle chart={chart} part="start" timeframe={timeframe} />
                   <WindowHandle chart={chart} part="end" timeframe={timeframe} />
                   <WindowCount chart={chart} lineHeight={lineHeight} />
-                </View>
+                </Sealed>
                 <PriceAxis {...axes} ticks={ticks} lastClose={lastClose} />
                 <Crosshair {...axes} width={width} height={height} />
               </>
@@ -140,5 +129,5 @@ const styles = StyleSheet.create({
   stage: { flexGrow: 1 },
   surface: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
   waiting: { position: 'absolute', width: '100%', textAlign: 'center' },
-  plot: { overflow: 'hidden', ...BROWSER_STYLES.sealed, ...BROWSER_STYLES.plot },
+  plot: { overflow: 'hidden', ...BROWSER_STYLES.plot },
 });

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { priceToY, type PriceTicks } from '@/components/charts/scale';
 import { Label } from '@/components/ui/Label';
 import { SPACE } from '@/constants/tokens';
 import { formatDecimal, formatPrice } from '@/lib/format';
 import { TAG_TEXT, useTagStyle } from './axisTag';
-import { BROWSER_STYLES } from './browser';
 import { AxisLabels } from './live/AxisLabels';
 import type { Wording } from './live/props';
+import { Sealed } from './live/Sealed';
 import type { Scene, Sighting } from './scene';
 
 const wordPrice = (price: number, decimals: number): Wording => ({
@@ -43,16 +43,16 @@ export function PriceAxis({ scene, sighting, ticks, lastClose, lineHeight }: Pri
       : { opacity: 1, transform: [{ translateY: Math.round(y - lineHeight / 2) }] };
   });
   return (
-    <View style={styles.axis} aria-hidden>
+    <Sealed style={styles.axis} aria-hidden>
       <AxisLabels marks={marks} word={wordPrice} along="y" size={lineHeight} />
       <Animated.View style={[useTagStyle(), styles.tag, tagPlace]}>
         <Label {...TAG_TEXT}>{formatPrice(lastClose)}</Label>
       </Animated.View>
-    </View>
+    </Sealed>
   );
 }
 
 const styles = StyleSheet.create({
-  axis: { ...StyleSheet.absoluteFill, pointerEvents: 'none', ...BROWSER_STYLES.sealed },
+  axis: { pointerEvents: 'none' },
   tag: { position: 'absolute', right: SPACE.xs },
 });

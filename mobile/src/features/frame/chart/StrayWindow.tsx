@@ -7,32 +7,18 @@ import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
-import { centredOn, endingAt, lengthOf, sideBeyondView, xToPosition } from './geometry';
-import { glideTo, revealWindow, setFramed, viewOf, type Chart } from './useChart';
+import { sideBeyondView } from './geometry';
 import { useMirror } from './live/useMirror';
+import { bringWindowHere, returnToWindow } from './moves';
+import { viewOf, type Chart } from './useChart';
 
-function frameHere(chart: Chart): void {
-  'worklet';
-  const view = viewOf(chart);
-  const length = lengthOf(chart.framed.get());
-  setFramed(chart, endingAt(xToPosition(view, view.width / 2) + length / 2 - 1, length, chart.count));
-  revealWindow(chart);
-}
-
-function returnToWindow(chart: Chart): void {
-  'worklet';
-  glideTo(chart, centredOn(viewOf(chart), chart.framed.get(), chart.count));
-}
-
-function Offer({
-  label,
-  glyph,
-  onPress,
-}: {
+interface OfferProps {
   label: string;
   glyph: GlyphName;
   onPress: () => void;
-}): ReactElement {
+}
+
+function Offer({ label, glyph, onPress }: OfferProps): ReactElement {
   const styles = useStyles();
   return (
     <Tappable aria-label={label} onPress={onPress}>
@@ -58,7 +44,7 @@ export function StrayWindow({ chart, plotWidth }: { chart: Chart; plotWidth: num
   if (!side) return null;
   return (
     <View style={[styles.offers, { width: plotWidth }]}>
-      <Offer label={t('frame.frameHere')} glyph="crop" onPress={() => scheduleOnUI(frameHere, chart)} />
+      <Offer label={t('frame.frameHere')} glyph="crop" onPress={() => scheduleOnUI(bringWindowHere, chart)} />
       <Offer
         label={t('frame.backToWindow')}
         glyph={`arrow-${side}`}

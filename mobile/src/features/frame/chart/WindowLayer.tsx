@@ -2,32 +2,28 @@ import type { Timeframe } from '@echoes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 import { formatCandleDate } from '@/lib/format';
 import { adjustable } from './adjustable';
 import { BROWSER_STYLES } from './browser';
-import { edgesOf, lengthOf, within } from './geometry';
+import { edgesOf, lengthOf } from './geometry';
 import { LiveLabel } from './live/LiveLabel';
-import { nudge, revealWindow, viewOf, type Chart } from './useChart';
+import { nudge, revealWindow } from './moves';
+import { viewOf, type Chart } from './useChart';
 import { useRestingWindow } from './useRestingWindow';
 
 const KNOB = { width: 14, height: 40 };
 
 /** The wash is stretched, not resized, so that moving it lays nothing out. */
-export function WindowWash({
-  chart: { right, pitch, width, framed },
-  plotWidth,
-}: {
-  chart: Chart;
-  plotWidth: number;
-}): ReactElement {
+export function WindowWash({ chart, plotWidth }: { chart: Chart; plotWidth: number }): ReactElement {
+  const { right, pitch, width, framed } = chart;
   const place = useAnimatedStyle(() => {
     const edges = edgesOf(viewOf({ right, pitch, width }), framed.get());
-    const from = within(Math.round(edges.left), 0, plotWidth);
-    const to = within(Math.round(edges.right), 0, plotWidth);
+    const from = clamp(Math.round(edges.left), 0, plotWidth);
+    const to = clamp(Math.round(edges.right), 0, plotWidth);
     return {
       opacity: to > from ? 1 : 0,
       transform: [
@@ -41,13 +37,12 @@ export function WindowWash({
 
 /** The length, where the eyes are during a drag. On a small screen the count under the chart is out of view. */
 export function WindowCount({ chart, lineHeight }: { chart: Chart; lineHeight: number }): ReactElement {
-  const { right, pitch, width, framed, held } = chart;
+  const { right, pitch, width, framed } = chart;
   const size = 2.2 * lineHeight;
   const place = useAnimatedStyle(() => {
-    if (!held.get()) return { opacity: 0 };
     const edges = edgesOf(viewOf({ right, pitch, width }), framed.get());
     const middle = (Math.max(0, edges.left) + Math.min(width.get(), edges.right)) / 2;
-    return { opacity: 1, transform: [{ translateX: Math.round(middle - size / 2) }] };
+    return { transform: [{ translateX: Math.round(middle - size / 2) }] };
   });
   return (
     <Animated.View aria-hidden style={[useStyles().count, { width: size, height: lineHeight }, place]}>
@@ -58,9 +53,9 @@ export function WindowCount({ chart, lineHeight }: { chart: Chart; lineHeight: n
         figures
         read={() => {
           'worklet';
-          return held.get() ? `${lengthOf(framed.get())}` : '';
+          return lengthOf(framed.get());
         }}
-        word={(text) => ({ text })}
+        word={(length) => ({ text: `${length}` })}
       />
     </Animated.View>
   );
@@ -87,7 +82,7 @@ export function WindowHandle({ chart, part, timeframe }: HandleProps): ReactElem
   const window = useRestingWindow(chart);
   const place = useAnimatedStyle(() => {
     const edges = edgesOf(viewOf({ right, pitch, width }), framed.get());
-    const x = within(part === 'start' ? edges.left : edges.right, -SIZE.touch, width.get() + SIZE.touch);
+    const x = clamp(part === 'start' ? edges.left : edges.right, -SIZE.touch, width.get() + SIZE.touch);
     return { transform: [{ translateX: Math.round(x) - SIZE.touch / 2 }] };
   });
   const text = window
@@ -119,6 +114,8 @@ const useStyles = themedStyles((palette) =>
     },
     count: {
       position: 'absolute',
+      top: 0,
+      left: 0,
       alignItems: 'center',
       borderBottomLeftRadius: RADIUS.small,
       borderBottomRightRadius: RADIUS.small,

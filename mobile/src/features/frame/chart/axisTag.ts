@@ -1,10 +1,10 @@
 // The look of a price or date that stands out on its axis.
 import type { Timeframe } from '@echoes/core';
+import { clamp } from 'react-native-reanimated';
 import type { LabelProps } from '@/components/ui/Label';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 import { isIntraday } from '@/lib/format';
-import { within } from './geometry';
 
 export const TAG_TEXT: LabelProps = {
   variant: 'caption',
@@ -21,7 +21,7 @@ export function dateTagWidth(timeframe: Timeframe, lineHeight: number): number {
 /** Centred on `x` where it fits. On the right, it may run a little way under the price axis. */
 export function dateTagLeft(x: number, tagWidth: number, plotWidth: number): number {
   'worklet';
-  return within(x - tagWidth / 2, 0, plotWidth - 0.7 * tagWidth);
+  return clamp(x - tagWidth / 2, 0, plotWidth - 0.7 * tagWidth);
 }
 
 export const useTagStyle = themedStyles((palette) => ({

@@ -1,7 +1,8 @@
 import { useEffect, type KeyboardEvent, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { panTo, xToPosition, zoomTo } from './geometry';
-import { showView, viewOf, type Chart } from './useChart';
+import { showView } from './moves';
+import { viewOf, type Chart } from './useChart';
 
 const KEY_STEPS: Partial<Record<string, number>> = {
   ArrowLeft: -1,
@@ -18,7 +19,6 @@ export const BROWSER_STYLES = {
   window: { cursor: 'grab' },
   handle: { cursor: 'ew-resize' },
   moving: { willChange: 'transform' },
-  // Text that changes inside it lays out nothing around it.
   sealed: { contain: 'strict' },
 };
 

@@ -1,5 +1,6 @@
 // The rules of framing, panning and zooming, as worklets. Candle `i` fills the positions `i` to `i + 1`.
 import { WINDOW_LENGTH } from '@echoes/core';
+import { clamp } from 'react-native-reanimated';
 import { SIZE } from '@/constants/tokens';
 
 /** The framed candles, as indexes into the whole series with both ends included. */
@@ -24,14 +25,19 @@ const REACH = SIZE.touch / 2;
 const WIDEST_PITCH = 28;
 const MOST_CANDLES_IN_VIEW = 400;
 
-export function within(value: number, low: number, high: number): number {
-  'worklet';
-  return Math.min(high, Math.max(low, value));
-}
-
 export function lengthOf({ start, end }: Framed): number {
   'worklet';
   return end - start + 1;
+}
+
+export function middleOf({ start, end }: Framed): number {
+  'worklet';
+  return (start + end + 1) / 2;
+}
+
+export function sameCandles(one: Framed, other: Framed): boolean {
+  'worklet';
+  return one.start === other.start && one.end === other.end;
 }
 
 export function positionToX({ right, pitch, width }: Viewport, position: number): number {
@@ -42,6 +48,11 @@ export function positionToX({ right, pitch, width }: Viewport, position: number)
 export function xToPosition({ right, pitch, width }: Viewport, x: number): number {
   'worklet';
   return right - (width - x) / pitch;
+}
+
+export function middleOfView(view: Viewport): number {
+  'worklet';
+  return xToPosition(view, view.width / 2);
 }
 
 export function edgesOf(view: Viewport, { start, end }: Framed): { left: number; right: number } {
@@ -59,8 +70,13 @@ export function sideBeyondView(view: Viewport, framed: Framed): 'left' | 'right'
 /** The window of this length that ends on `end`, or the nearest one that the series holds. */
 export function endingAt(end: number, length: number, count: number): Framed {
   'worklet';
-  const last = within(Math.round(end), length - 1, count - 1);
+  const last = clamp(Math.round(end), length - 1, count - 1);
   return { start: Math.max(0, last - length + 1), end: last };
+}
+
+export function windowAround(middle: number, length: number, count: number): Framed {
+  'worklet';
+  return endingAt(middle + length / 2 - 1, length, count);
 }
 
 /** Moves one part by whole candles, as far as the length limits and the series allow. */
@@ -70,8 +86,8 @@ export function shiftPart(framed: Framed, part: WindowPart, candles: number, cou
   const { min, max } = WINDOW_LENGTH;
   if (part === 'whole') return endingAt(end + candles, lengthOf(framed), count);
   return part === 'start'
-    ? { start: within(start + candles, Math.max(0, end - max + 1), end - min + 1), end }
-    : { start, end: within(end + candles, start + min - 1, Math.min(count - 1, start + max - 1)) };
+    ? { start: clamp(start + candles, Math.max(0, end - max + 1), end - min + 1), end }
+    : { start, end: clamp(end + candles, start + min - 1, Math.min(count - 1, start + max - 1)) };
 }
 
 export function distanceMoved(from: Framed, to: Framed, part: WindowPart): number {
@@ -112,12 +128,12 @@ export function panLimits({ pitch, width }: Viewport, count: number): [number, n
 export function panTo(view: Viewport, right: number, count: number): Viewport {
   'worklet';
   const limits = panLimits(view, count);
-  return { ...view, right: within(right, limits[0], limits[1]) };
+  return { ...view, right: clamp(right, limits[0], limits[1]) };
 }
 
 function withPitch(view: Viewport, pitch: number): Viewport {
   'worklet';
-  return { ...view, pitch: within(pitch, Math.max(1, view.width / MOST_CANDLES_IN_VIEW), WIDEST_PITCH) };
+  return { ...view, pitch: clamp(pitch, Math.max(1, view.width / MOST_CANDLES_IN_VIEW), WIDEST_PITCH) };
 }
 
 /** Zooms to `pitch`, with `position` at `x`. */
@@ -134,18 +150,17 @@ export function revealing(view: Viewport, framed: Framed, count: number): Viewpo
   const zoomed = withPitch(view, Math.min(view.pitch, fitting));
   const least = framed.end + 1 + INSET.right / zoomed.pitch;
   const most = framed.start + (view.width - INSET.left) / zoomed.pitch;
-  return panTo(zoomed, within(view.right, least, most), count);
+  return panTo(zoomed, clamp(view.right, least, most), count);
 }
 
 export function centredOn(view: Viewport, framed: Framed, count: number): Viewport {
   'worklet';
-  const middle = (framed.start + framed.end + 1) / 2;
-  return revealing(panTo(view, middle + view.width / 2 / view.pitch, count), framed, count);
+  return revealing(panTo(view, middleOf(framed) + view.width / 2 / view.pitch, count), framed, count);
 }
 
 /** The window takes a little over half of the plot, unless its candles would be too thin or too fat. */
 export function openingView(width: number, framed: Framed, count: number): Viewport {
   'worklet';
-  const pitch = within((0.6 * width) / lengthOf(framed), 3, 9);
+  const pitch = clamp((0.6 * width) / lengthOf(framed), 3, 9);
   return centredOn(withPitch({ right: count, pitch, width }, pitch), framed, count);
 }

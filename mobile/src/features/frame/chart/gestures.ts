@@ -1,7 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useMemo } from 'react';
 import { Gesture, PointerType, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
-import { cancelAnimation, useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
+import { cancelAnimation, clamp, useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
   distanceMoved,
@@ -10,14 +10,14 @@ import {
   partAt,
   shiftPart,
   travelRoom,
-  within,
   xToPosition,
   zoomTo,
   type Framed,
   type Viewport,
   type WindowPart,
 } from './geometry';
-import { revealWindow, setFramed, showView, viewOf, type Chart } from './useChart';
+import { releaseWindow, revealWindow, setFramed, showView } from './moves';
+import { viewOf, type Chart } from './useChart';
 
 const LONG_PRESS_MS = 350;
 const BACK_SWIPE_WIDTH = 20;
@@ -46,7 +46,7 @@ function followFinger(chart: Chart, touch: SharedValue<Touch | null>): number {
   const now = touch.get();
   if (now === null || now.does === 'pan' || now.does === 'inspect') return 0;
   const room = travelRoom(now.view, now.framed, now.does);
-  const travel = within(now.travel, room[0], room[1]);
+  const travel = clamp(now.travel, room[0], room[1]);
   const wanted = Math.round(travel / now.view.pitch + chart.right.get() - now.view.right);
   const framed = shiftPart(now.framed, now.does, wanted, chart.count);
   const refused = wanted - distanceMoved(now.framed, framed, now.does);
@@ -55,7 +55,7 @@ function followFinger(chart: Chart, touch: SharedValue<Touch | null>): number {
   if (atLimit !== now.atLimit) touch.set({ ...now, atLimit });
   if (atLimit && !now.atLimit) scheduleOnRN(tick);
   const pull = now.travel - travel;
-  return pull * refused > 0 ? 0 : within(pull, -DEEPEST_EDGE_PUSH, DEEPEST_EDGE_PUSH);
+  return pull * refused > 0 ? 0 : clamp(pull, -DEEPEST_EDGE_PUSH, DEEPEST_EDGE_PUSH);
 }
 
 /** Runs each frame of a drag, because a finger that rests at the edge sends no events. */
@@ -135,14 +135,14 @@ function dragGesture(chart: Chart, touch: SharedValue<Touch | null>, plotHeight:
       if (now === null || !finished) return;
       if (now.does === 'pan') {
         const { pitch } = now.view;
-        const clamp = panLimits(now.view, chart.count);
-        chart.right.set(withDecay({ velocity: -velocityX, velocityFactor: 1 / pitch, clamp }));
+        const limits = panLimits(now.view, chart.count);
+        chart.right.set(withDecay({ velocity: -velocityX, velocityFactor: 1 / pitch, clamp: limits }));
       } else if (chart.right.get() !== now.view.right) revealWindow(chart);
     })
     .onFinalize(() => {
       if (touch.get()?.does === 'inspect') chart.crosshair.set(null);
       touch.set(null);
-      chart.held.set(false);
+      releaseWindow(chart);
     });
 }
 
@@ -156,7 +156,7 @@ export function useChartGestures(chart: Chart, plotHeight: number): ComposedGest
       .onStart(({ focalX, scale }) => {
         const view = viewOf(chart);
         touch.set(null);
-        chart.held.set(false);
+        releaseWindow(chart);
         chart.crosshair.set(null);
         pinched.set({ pitch: view.pitch / scale, position: xToPosition(view, focalX) });
       })

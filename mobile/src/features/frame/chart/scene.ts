@@ -1,7 +1,8 @@
+import { clamp } from 'react-native-reanimated';
 import type { CandleColumns } from '@/components/charts/candlePaths';
 import { fitPrices, priceToY, yToPrice, type PriceScale } from '@/components/charts/scale';
 import { SPACE } from '@/constants/tokens';
-import { positionToX, within, xToPosition, type Viewport } from './geometry';
+import { positionToX, xToPosition, type Viewport } from './geometry';
 
 const VOLUME_SHARE = 0.16;
 
@@ -51,8 +52,8 @@ export function layOutScene(
     ? null
     : fitPrices(low, high, SPACE.md, height - volumeHeight - SPACE.md, log);
   return {
-    from: within(Math.floor(left), 0, last),
-    to: within(Math.floor(view.right), 0, last),
+    from: clamp(Math.floor(left), 0, last),
+    to: clamp(Math.floor(view.right), 0, last),
     origin: positionToX(view, 0),
     pitch: view.pitch,
     scale,
@@ -75,7 +76,7 @@ export function sight(
 ): Sighting | null {
   'worklet';
   if (!pointer || !scale) return null;
-  const index = within(Math.floor((pointer.x - origin) / pitch), from, to);
-  const y = Math.round(within(pointer.y, scale.top, scale.bottom));
+  const index = clamp(Math.floor((pointer.x - origin) / pitch), from, to);
+  const y = Math.round(clamp(pointer.y, scale.top, scale.bottom));
   return { index, x: Math.floor(origin + (index + 0.5) * pitch), y, price: yToPrice(scale, y) };
 }

@@ -9,11 +9,11 @@ export interface RestingWindow extends Framed {
 }
 
 /** The window where it last came to rest, or null while its candles load. It stays put during a drag. */
-export function useRestingWindow({ columns, framed, held }: Chart): RestingWindow | null {
+export function useRestingWindow({ columns, worded, held }: Chart): RestingWindow | null {
   const window = useMirror(() => {
     'worklet';
     if (held.get()) return undefined;
-    const { start, end } = framed.get();
+    const { start, end } = worded.get();
     const { t } = columns.get();
     if (Number.isNaN(t[start] + t[end])) return null;
     return { start, end, startT: t[start], endT: t[end], length: lengthOf({ start, end }) };

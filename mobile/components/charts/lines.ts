@@ -1,7 +1,7 @@
-import { priceToY, type PriceScale } from '@/components/charts/scale';
+import { priceToY, type PriceScale } from './scale';
 
 /** Values spread evenly from one x to another. */
-export interface Run {
+interface Run {
   values: readonly number[];
   from: number;
   to: number;
@@ -25,10 +25,24 @@ export function areaBetween(upper: readonly Point[], lower: readonly Point[]): s
   return `${lineThrough([...upper, ...[...lower].reverse()])}z`;
 }
 
+/** The first `share` of a line, cut between two points where it must be. */
+export function drawnSoFar(points: readonly Point[], share: number): Point[] {
+  if (share <= 0 || points.length === 0) return [];
+  const reach = Math.min(1, share) * (points.length - 1);
+  const whole = Math.floor(reach);
+  const drawn = points.slice(0, whole + 1);
+  if (reach > whole) {
+    const [[x0, y0], [x1, y1]] = [points[whole], points[whole + 1]];
+    drawn.push([x0 + (x1 - x0) * (reach - whole), y0 + (y1 - y0) * (reach - whole)]);
+  }
+  return drawn;
+}
+
 /** The attributes of one SVG path. */
 export interface Trace {
   d: string;
   fill?: string;
+  fillOpacity?: number;
   stroke?: string;
   strokeWidth?: number;
   strokeOpacity?: number;

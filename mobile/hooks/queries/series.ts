@@ -1,0 +1,56 @@
+import { tickerOf, type CandlesResponse, type MarketSymbol, type SeriesQuery } from '@echoes/core';
+import { useQuery, type QueryState, type UseQueryResult } from '@tanstack/react-query';
+import { isTransient } from '@/services/api/failure';
+import { fetchCandles, fetchSymbols } from '@/services/api/market';
+import { usePreferences } from '@/services/preferences';
+import { queryCache } from '@/services/queryCache';
+
+const NEWEST_CANDLES = 300;
+const STALE_RETRY_MS = 30_000;
+
+/** A series as its newest candles found it. Older ones are asked for, and cached, under its `edition`. */
+export interface Series extends SeriesQuery, CandlesResponse {
+  count: number;
+  /** Changes when an import extends or rescales the series, which shifts indexes or prices. */
+  edition: string;
+}
+
+const keyOf = ({ symbolId, timeframe }: SeriesQuery): string[] => ['series', symbolId, timeframe];
+
+/** Asked for on every visit, so that a failing server always shows as stale prices. */
+export function useSeries({ symbolId, timeframe }: SeriesQuery): UseQueryResult<Series> {
+  return useQuery({
+    queryKey: keyOf({ symbolId, timeframe }),
+    queryFn: async ({ signal }): Promise<Series> => {
+      const answer = await fetchCandles({ symbolId, timeframe, limit: NEWEST_CANDLES }, signal);
+      const count = answer.firstIndex + answer.candles.length;
+      const edition = [symbolId, timeframe, count, answer.candles[0].t, answer.candles[0].c].join(' ');
+      queryCache.setQueryData(['symbol', symbolId], answer.symbol);
+      return { ...answer, symbolId, timeframe, count, edition };
+    },
+    refetchOnMount: 'always',
+    refetchInterval: ({ state }) => (state.error && isTransient(state.error) ? STALE_RETRY_MS : false),
+    gcTime: Infinity,
+    meta: { keepNewest: 8 },
+  });
+}
+
+export function cachedSeries(series: SeriesQuery): QueryState<Series> | undefined {
+  return queryCache.getQueryState(keyOf(series));
+}
+
+export function refreshSeries(series: SeriesQuery): void {
+  void queryCache.invalidateQueries({ queryKey: keyOf(series) });
+}
+
+/** What another timeframe or an earlier visit told of a symbol. The server is asked only with `lookUp`. */
+export function useKnownSymbol(symbolId: string, lookUp: boolean): MarketSymbol | undefined {
+  const recent = usePreferences(({ recents }) => recents.find(({ id }) => id === symbolId));
+  const { data } = useQuery({
+    queryKey: ['symbol', symbolId],
+    queryFn: async ({ signal }) =>
+      (await fetchSymbols(tickerOf(symbolId), signal)).symbols.find(({ id }) => id === symbolId) ?? null,
+    enabled: lookUp,
+  });
+  return data ?? recent;
+}

@@ -1,0 +1,50 @@
+import { useEffect, type RefObject } from 'react';
+import { clamp, useReducedMotion } from 'react-native-reanimated';
+
+/** A shorter drag, in points, lets the page fall back. */
+const TURNING_DRAG = 40;
+
+/** Lets a mouse drag a strip of snapping pages, which a browser scrolls only for fingers and wheels. */
+export function useMouseSwipe(strip: RefObject<HTMLElement | null>): void {
+  const behavior = useReducedMotion() ? 'instant' : 'smooth';
+  useEffect(() => {
+    const element = strip.current!;
+    const snapping = element.style.scrollSnapType;
+    let grip: { x: number; left: number } | null = null;
+    const listening = new AbortController();
+    const on = (
+      type: 'pointerdown' | 'pointermove' | 'lostpointercapture',
+      act: (event: PointerEvent) => void,
+    ): void => element.addEventListener(type, act, { signal: listening.signal });
+
+    on('pointerdown', ({ pointerType, pointerId, button, clientX }) => {
+      if (pointerType !== 'mouse' || button !== 0) return;
+      grip = { x: clientX, left: element.scrollLeft };
+      element.setPointerCapture(pointerId);
+    });
+    on('pointermove', ({ clientX }) => {
+      if (!grip) return;
+      // Snapping would undo each step of the drag.
+      element.style.scrollSnapType = 'none';
+      element.scrollLeft = grip.left + clamp(grip.x - clientX, -element.clientWidth, element.clientWidth);
+    });
+    on('lostpointercapture', () => {
+      if (!grip) return;
+      const { scrollLeft, clientWidth } = element;
+      const dragged = scrollLeft - grip.left;
+      const turn = Math.abs(dragged) < TURNING_DRAG ? 0 : Math.sign(dragged);
+      element.scrollTo({ left: (Math.round(grip.left / clientWidth) + turn) * clientWidth, behavior });
+      grip = null;
+    });
+    // Once anything else scrolls it, the strip must snap again.
+    for (const type of ['wheel', 'touchstart'])
+      element.addEventListener(type, () => (element.style.scrollSnapType = snapping), {
+        passive: true,
+        signal: listening.signal,
+      });
+    return () => {
+      listening.abort();
+      element.style.scrollSnapType = snapping;
+    };
+  }, [strip, behavior]);
+}

@@ -1,0 +1,58 @@
+import {
+  DEFAULT_HORIZON,
+  horizonSchema,
+  patternWindowSchema,
+  timeframeSchema,
+  timeSchema,
+  WINDOW_LENGTH,
+} from '@echoes/core';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { z } from 'zod';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+
+/** A web address can hold anything, so a part that makes no sense falls back to its default. */
+export const frameParamsSchema = z.object({
+  symbolId: z.string().catch(''),
+  timeframe: timeframeSchema.catch('1d'),
+  /** Without it, the window ends on the newest candle. */
+  endT: timeSchema.optional().catch(undefined),
+  length: patternWindowSchema.shape.length.catch(WINDOW_LENGTH.default),
+  horizon: horizonSchema.catch(DEFAULT_HORIZON),
+});
+
+export type Placement = Pick<z.infer<typeof frameParamsSchema>, 'endT' | 'length'>;
+
+/** Where the address puts the window. The chart reads it as it opens, and from then on writes it. */
+export interface Bookmark {
+  /** Counts the placements that came from elsewhere. Each opens the chart anew. */
+  visit: number;
+  read: () => Placement;
+  write: (placement: Placement) => void;
+}
+
+const same = (one: Placement, other: Placement): boolean =>
+  one.endT === other.endT && one.length === other.length;
+
+/** It stays the same object through the chart's own writes, so that they render nothing. */
+export function useBookmark({ endT, length }: Placement): Bookmark {
+  const navigation = useAppNavigation();
+  const current = useRef<Placement>({ endT, length });
+  const [visit, setVisit] = useState(0);
+  useEffect(() => {
+    if (same(current.current, { endT, length })) return;
+    current.current = { endT, length };
+    setVisit((count) => count + 1);
+  }, [endT, length]);
+  return useMemo(
+    () => ({
+      visit,
+      read: () => current.current,
+      write(placement) {
+        if (same(current.current, placement)) return;
+        current.current = placement;
+        navigation.setParams(placement);
+      },
+    }),
+    [navigation, visit],
+  );
+}

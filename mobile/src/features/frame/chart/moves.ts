@@ -1,0 +1,106 @@
+// Every change to the chart's view and window, as worklets.
+import { withTiming } from 'react-native-reanimated';
+import { DURATION_MS } from '@/constants/tokens';
+import {
+  centredOn,
+  endingAt,
+  lengthOf,
+  middleOfView,
+  openingView,
+  revealing,
+  sameCandles,
+  shiftPart,
+  windowAround,
+  zoomTo,
+  type Framed,
+  type Viewport,
+  type WindowPart,
+} from './geometry';
+import { viewOf, type Chart } from './useChart';
+
+/** Nobody reads faster, and setting a dozen labels costs a frame more than drawing its candles does. */
+const WORDING_PAUSE_MS = 100;
+
+export function showView(chart: Chart, view: Viewport): void {
+  'worklet';
+  chart.right.set(view.right);
+  chart.pitch.set(view.pitch);
+  chart.width.set(view.width);
+}
+
+function glideTo(chart: Chart, view: Viewport): void {
+  'worklet';
+  chart.right.set(withTiming(view.right, { duration: DURATION_MS.normal }));
+  chart.pitch.set(withTiming(view.pitch, { duration: DURATION_MS.normal }));
+}
+
+/** The first width opens the view on the window. A later one keeps the same candles in view. */
+export function fitToWidth(chart: Chart, width: number): void {
+  'worklet';
+  const view = viewOf(chart);
+  if (view.width === width) return;
+  if (view.width === 0) return showView(chart, openingView(width, chart.framed.get(), chart.count));
+  const pitch = (view.pitch * width) / view.width;
+  showView(chart, zoomTo({ ...view, width }, pitch, view.right, width, chart.count));
+}
+
+export function revealWindow(chart: Chart): void {
+  'worklet';
+  glideTo(chart, revealing(viewOf(chart), chart.framed.get(), chart.count));
+}
+
+export function returnToWindow(chart: Chart): void {
+  'worklet';
+  glideTo(chart, centredOn(viewOf(chart), chart.framed.get(), chart.count));
+}
+
+function wordWindow({ framed, worded }: Chart): void {
+  'worklet';
+  if (!sameCandles(framed.get(), worded.get())) worded.set(framed.get());
+}
+
+export function setFramed(chart: Chart, framed: Framed): void {
+  'worklet';
+  const before = chart.framed.get();
+  if (sameCandles(before, framed)) return;
+  chart.framed.set(framed);
+  if (!chart.held.get()) wordWindow(chart);
+  // Text that is already behind has its turn coming.
+  else if (sameCandles(before, chart.worded.get())) setTimeout(() => wordWindow(chart), WORDING_PAUSE_MS);
+}
+
+export function releaseWindow(chart: Chart): void {
+  'worklet';
+  wordWindow(chart);
+  chart.held.set(false);
+}
+
+/** One step from a button, a key or a screen reader. */
+export function nudge(chart: Chart, part: WindowPart, candles: number): void {
+  'worklet';
+  setFramed(chart, shiftPart(chart.framed.get(), part, candles, chart.count));
+  showView(chart, revealing(viewOf(chart), chart.framed.get(), chart.count));
+}
+
+/** Puts the window somewhere else in history, and the view with it. */
+function leapTo(chart: Chart, framed: Framed): void {
+  'worklet';
+  setFramed(chart, framed);
+  showView(chart, centredOn(viewOf(chart), framed, chart.count));
+}
+
+export function endWindowOn(chart: Chart, index: number): void {
+  'worklet';
+  leapTo(chart, endingAt(index, lengthOf(chart.framed.get()), chart.count));
+}
+
+export function centreWindowOn(chart: Chart, position: number): void {
+  'worklet';
+  leapTo(chart, windowAround(position, lengthOf(chart.framed.get()), chart.count));
+}
+
+export function bringWindowHere(chart: Chart): void {
+  'worklet';
+  setFramed(chart, windowAround(middleOfView(viewOf(chart)), lengthOf(chart.framed.get()), chart.count));
+  revealWindow(chart);
+}

@@ -1,0 +1,58 @@
+import type { Horizon, PatternWindow } from '@echoes/core';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import type { Series } from '@/hooks/queries/series';
+import { useSettled } from '@/hooks/useSettled';
+import { windowOf } from '@/lib/findings';
+import type { Bookmark } from './address';
+import { useMirror } from './chart/live/useMirror';
+import type { Chart } from './chart/useChart';
+import { useRestingWindow } from './chart/useRestingWindow';
+
+/** Long enough that a run of key presses or taps makes one search. */
+const REST_MS = 200;
+
+interface FramedSearch {
+  /** Where the window last stood. Null while its candles load. */
+  latest: PatternWindow | null;
+  /** The same, but null under a finger. */
+  still: PatternWindow | null;
+  /** The same, once it has been still for a moment. */
+  rested: PatternWindow | null;
+  /** Writes it to the address without waiting for it to rest. */
+  remember: () => void;
+}
+
+/** The search that the chart's window stands for. It keeps the address on that window. */
+export function useFramedSearch(
+  chart: Chart,
+  series: Series,
+  horizon: Horizon,
+  bookmark: Bookmark,
+): FramedSearch {
+  const { held } = chart;
+  const { symbolId, timeframe } = series;
+  const window = useRestingWindow(chart);
+  const moving = useMirror(() => {
+    'worklet';
+    return held.get();
+  });
+  const latest = useMemo(
+    () => window && windowOf({ ...window, symbolId, timeframe, horizon }),
+    [window, symbolId, timeframe, horizon],
+  );
+  const still = moving ? null : latest;
+  const rested = useSettled(still, REST_MS) === still ? still : null;
+
+  // Until the user moves the window, the address keeps its date, which another timeframe may not reach.
+  const opening = useRef(window);
+  const newestT = series.candles.at(-1)?.t;
+  useEffect(() => void (opening.current ??= window), [window]);
+  const remember = useCallback(() => {
+    if (!window || window === opening.current) return;
+    bookmark.write({ endT: window.endT === newestT ? undefined : window.endT, length: window.length });
+  }, [bookmark, window, newestT]);
+  useEffect(() => {
+    if (rested) remember();
+  }, [rested, remember]);
+  return { latest, still, rested, remember };
+}
