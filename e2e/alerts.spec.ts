@@ -3,7 +3,7 @@ import { FAKE_CANDLES } from '../testing/fake-server';
 import { scratchFolder, startServer } from '../testing/product';
 import { dayT, importDays, risingClose } from '../testing/rising-prices';
 import { alertsOf, createAlert, installIdOf } from './support/alerts';
-import { expect, expectAccessible, openApp, serveFakes, test } from './support/fixtures';
+import { expect, expectAccessible, goBack, openApp, serveFakes, test } from './support/fixtures';
 import { returnToApp, watchNotifications } from './support/notifications';
 
 test('check 8: a free user with an active alert gets the upgrade prompt, and no second alert', async ({
@@ -19,7 +19,7 @@ test('check 8: a free user with an active alert gets the upgrade prompt, and no 
   await expect(page.getByText('The free plan has one active alert')).toBeVisible();
   expect(await alertsOf(page, await installIdOf(page))).toHaveLength(1);
 
-  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await goBack(page);
   await page.getByRole('switch').tap();
   await expect(page.getByText('Paused')).toBeVisible();
   await createAlert(page, 'AAPL');

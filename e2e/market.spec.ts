@@ -1,4 +1,4 @@
-import { expect, expectAccessible, openApp, test } from './support/fixtures';
+import { expect, expectAccessible, goBack, openApp, test } from './support/fixtures';
 
 test('the disclaimer is shown once', async ({ page }) => {
   await page.goto('/');
@@ -23,7 +23,7 @@ test('Market names the starter archive and finds symbols by name', async ({ page
 test('offline, Market shows a banner and only recent symbols', async ({ page, context }) => {
   await openApp(page);
   await page.getByRole('button', { name: /Bitcoin/ }).tap();
-  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await goBack(page);
   await context.setOffline(true);
   await expect(page.getByText("You're offline")).toBeVisible();
   await expect(page.getByRole('button', { name: /Bitcoin/ })).toHaveCount(1);

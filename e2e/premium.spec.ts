@@ -1,5 +1,5 @@
 import { echoAddress, saveAs } from '../testing/workspaces';
-import { expect, openApp, test } from './support/fixtures';
+import { expect, goBack, openApp, test } from './support/fixtures';
 import { leaveAndReturn } from './support/notifications';
 
 const FRAME = '/app/frame?symbolId=stock:URTH';
@@ -41,7 +41,7 @@ test('a refused purchase changes nothing, and the next one opens the timeframe',
   await timeframe(page, '4h, Premium').tap();
   await button(page, 'Get Premium for a month').tap();
   await expect(page.getByText('did not go through')).toBeVisible();
-  await button(page, 'Back').tap();
+  await goBack(page);
   await expect(timeframe(page, '1d')).toBeChecked();
 
   await changeBilling(page, { refusing: false });

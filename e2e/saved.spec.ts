@@ -1,7 +1,7 @@
 import { scratchFolder, startServer } from '../testing/product';
 import { importDays } from '../testing/rising-prices';
 import { echoAddress, multiplyWorkspace, saveAs } from '../testing/workspaces';
-import { expect, expectAccessible, openApp, test } from './support/fixtures';
+import { expect, expectAccessible, goBack, openApp, test } from './support/fixtures';
 
 const PREMIUM = { tier: 'premium' } as const;
 const isApi = (request) => request.headers()['x-install-id'] !== undefined;
@@ -106,7 +106,7 @@ test('500 pending workspaces ask only about the rows in view, and keep their pla
   await expect(last).toContainText('could not be checked');
 
   await last.tap();
-  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await goBack(page);
   await expect(last).toBeInViewport();
   expect(asked.length).toBeLessThan(100);
 });

@@ -1,6 +1,6 @@
 import manifest from '../mobile/app.json' with { type: 'json' };
 import { alertsOf, createAlert, installIdOf } from './support/alerts';
-import { expect, expectAccessible, openApp, test } from './support/fixtures';
+import { expect, expectAccessible, goBack, openApp, test } from './support/fixtures';
 
 test('Settings shows the version, and keeps the theme across launches', async ({ page }) => {
   await openApp(page, '/app/settings');
@@ -31,10 +31,32 @@ test("the store's page opens only on the user's tap", async ({ page }) => {
   await expect.poll(departures).toEqual(['https://apps.apple.com/account/subscriptions']);
 });
 
+test('a second tab keeps neither the old id nor the recent symbols after a deletion', async ({
+  page,
+  context,
+}) => {
+  await openApp(page);
+  await page.getByRole('button', { name: /Bitcoin/ }).tap();
+  await goBack(page);
+  const oldId = await installIdOf(page);
+
+  const other = await context.newPage();
+  await other.goto('/app/settings');
+  await other.getByRole('button', { name: 'Request data deletion' }).tap();
+  await other.getByRole('button', { name: 'Delete my data' }).tap();
+  await expect(other.getByText('Your data has been deleted')).toBeVisible();
+
+  await page.getByRole('button', { name: 'I understand' }).tap();
+  await expect(page.getByRole('heading', { name: 'Recent' })).toHaveCount(0);
+  const asked = page.waitForRequest('**/symbols?q=apple');
+  await page.getByRole('searchbox').fill('apple');
+  expect((await asked).headers()['x-install-id']).not.toBe(oldId);
+});
+
 test('deletion erases the server and the device, once the server confirms it', async ({ page }) => {
   await openApp(page, '/', { tier: 'premium' });
   await page.getByRole('button', { name: /Bitcoin/ }).tap();
-  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await goBack(page);
   await page.getByRole('tab', { name: 'Alerts' }).tap();
   await createAlert(page, 'BTC');
   const installId = await installIdOf(page);

@@ -1,9 +1,8 @@
 import { dragByTouch, straightLine } from '../testing/browser';
-import { expect, expectAccessible, openApp, test } from './support/fixtures';
+import { expect, expectAccessible, goBack, openApp, test } from './support/fixtures';
 
 const searchButton = (page) => page.getByRole('button', { name: /^Search/ });
 const rows = (page) => page.getByRole('button', { name: /% similar/ });
-const goBack = (page) => page.getByRole('button', { name: 'Back', exact: true }).tap();
 
 /** Draws through shares of the canvas. */
 async function draw(page, corners, steps = 15) {
@@ -81,6 +80,17 @@ test('check 6: a free user has one shape search a day', async ({ page }) => {
 
   await page.clock.fastForward('31:00');
   await expect(page.getByText('1 free search left today')).toBeVisible();
+});
+
+test('a second tab has no free search of its own', async ({ page, context }) => {
+  await openApp(page, '/app/shapes');
+  const other = await context.newPage();
+  await other.goto('/app/shapes');
+  await expect(other.getByText('1 free search left today')).toBeVisible();
+  await page.getByRole('radio', { name: 'V recovery' }).tap();
+  await page.getByRole('radio', { name: 'History' }).tap();
+  await searchButton(page).tap();
+  await expect(other.getByText('0 free searches left today')).toBeVisible();
 });
 
 test('a bad stroke, no results, a failed call and being offline spend nothing', async ({ page, context }) => {

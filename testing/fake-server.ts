@@ -78,7 +78,7 @@ function symbolOf({ symbolId, timeframe }) {
   return symbol;
 }
 
-export interface FakeRequest {
+interface FakeRequest {
   method: string;
   path: string;
   query?;

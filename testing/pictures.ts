@@ -15,7 +15,7 @@ export async function loadRenderer(resolve: (id: string) => string) {
   await initWasm(readFileSync(resolve('@resvg/resvg-wasm/index_bg.wasm')));
 }
 
-export interface Bitmap {
+interface Bitmap {
   width: number;
   height: number;
   pixels: Uint8Array;

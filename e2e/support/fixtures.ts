@@ -47,6 +47,8 @@ export async function openApp(page: Page, address = '/', visitor: Visitor = {}) 
   await page.goto(address);
 }
 
+export const goBack = (page: Page) => page.getByRole('button', { name: 'Back', exact: true }).tap();
+
 /** Answers this page's API calls from the fake server. The app itself still comes from the real one. */
 export async function serveFakes(page: Page) {
   const server = createFakeServer();

@@ -112,13 +112,15 @@ it('keeps other timeframes for Premium', async () => {
   expect(screen.getByRole('radio', { name: '1d' })).toBeChecked();
 });
 
-it('tells a Premium user of the cap, and offers no upgrade', async () => {
+it('tells a Premium user of the cap until the form changes, and offers no upgrade', async () => {
   const server = await serverWith(...Array(MAX_ALERTS).fill({}));
   await launchApp({ server, at: 'app/new-alert', tier: 'premium' });
   await press(/Apple/);
   await press('Create alert');
   expect(await screen.findByText('Too many alerts')).toBeOnTheScreen();
   expect(held(server)).toHaveLength(MAX_ALERTS);
+  await press('Change');
+  await waitFor(() => expect(screen.queryByText('Too many alerts')).toBeNull());
 });
 
 it('keeps only the oldest active daily alert on after a lapse', async () => {

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@echoes/core';
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { refusePurchases } from '@/services/billing/localBilling';
 import { useSubscription } from '@/services/billing/subscription';
 import { launchApp, press } from './support/app';
@@ -24,8 +25,12 @@ it('lapses when the period ends while the app is open', async () => {
   expect(tier()).toBe('lapsed');
 });
 
-it('restores nothing for a lapsed user', async () => {
+it('restores nothing for a lapsed user, and says so for a few seconds, also to VoiceOver', async () => {
+  const words = 'There is no active purchase to restore.';
   await launchApp({ at: 'app/premium', tier: 'lapsed' });
   await press('Restore purchases');
-  expect(await screen.findByText('There is no active purchase to restore.')).toBeOnTheScreen();
+  await screen.findByText(words);
+  if (Platform.OS === 'ios') expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(words);
+  await act(() => jest.advanceTimersByTimeAsync(4000));
+  expect(screen.queryByText(words)).toBeNull();
 });

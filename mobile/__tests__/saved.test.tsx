@@ -92,6 +92,18 @@ describe('the list', () => {
     expect(await screen.findByText(words)).toBeOnTheScreen();
   });
 
+  it('is not read at launch', async () => {
+    await saveEndingAt(LAST, 'Waiting');
+    AsyncStorage.multiGet.mockClear();
+    await launchApp({ tier: 'premium' });
+    await screen.findByText('Bitcoin');
+    const read = () => JSON.stringify(AsyncStorage.multiGet.mock.calls);
+    expect(read()).not.toContain('echoes.workspace');
+    await press('Saved', 'tab');
+    await screen.findByText('Waiting');
+    expect(read()).toContain('echoes.workspace');
+  });
+
   it('renames within 1 to 40 characters, and deletes after asking', async () => {
     await saveEndingAt(LAST, 'First');
     await launchApp(SAVED);

@@ -9,9 +9,7 @@ import { useEffect, useState } from 'react';
 import { loadTranslations } from '@/lib/i18n';
 import { refreshSubscription } from '@/services/billing/subscription';
 import { followConnectivity } from '@/services/connectivity';
-import { queryCache } from '@/services/queryCache';
 import { loadStoredState } from '@/services/storedState';
-import { workspacesQuery } from '@/services/workspaces/store';
 
 void preventAutoHideAsync();
 loadTranslations();
@@ -30,8 +28,6 @@ export function useLaunch(): boolean {
     void Promise.allSettled([loadAsync(fonts), loadStoredState(), refreshSubscription()]).then(() => {
       setReady(true);
       hide();
-      // Read ahead, so that Saved opens at once however many it holds.
-      void queryCache.prefetchQuery(workspacesQuery);
     });
     return focusManager.subscribe((focused) => {
       if (focused) void refreshSubscription();

@@ -20,7 +20,7 @@ export const FONT = {
   heavy: 'Inter_700Bold',
 } as const;
 
-export interface TypeStyle {
+interface TypeStyle {
   fontFamily: string;
   fontSize: number;
   lineHeight: number;

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import type { PaywallReason } from '@/constants/routes';
 import { useAppNavigation } from './useAppNavigation';
 
-export type Gate = (allowed: boolean, reason: PaywallReason, action: () => void) => void;
+type Gate = (allowed: boolean, reason: PaywallReason, action: () => void) => void;
 
 let blockedAction: (() => void) | null = null;
 

@@ -8,7 +8,7 @@ export interface FramedSubject {
   source: Source;
 }
 
-export interface DrawnSubject {
+interface DrawnSubject {
   kind: 'shape';
   points: number[];
 }

@@ -50,7 +50,7 @@ export function formatSimilarity(similarity: number): string {
   return `${(Math.floor(similarity * 10 + 1e-9) / 10).toFixed(1)}%`;
 }
 
-export interface DateParts {
+interface DateParts {
   year: number;
   month: string;
   day: number;

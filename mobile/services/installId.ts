@@ -2,17 +2,14 @@ import { randomUUID } from 'expo-crypto';
 import { readSecret, writeSecret } from './secrets';
 
 const KEY = 'echoes.installId';
-let known: string | null = null;
 
-/** A bearer secret: whoever holds it can read this device's alerts. */
+/** A bearer secret: whoever holds it can read this device's alerts. Another browser tab may have renewed it. */
 export function currentInstallId(): string {
-  known ??= readSecret(KEY) ?? renewInstallId();
-  return known;
+  return readSecret(KEY) ?? renewInstallId();
 }
 
 export function renewInstallId(): string {
   const installId = randomUUID();
   writeSecret(KEY, installId);
-  known = installId;
   return installId;
 }

@@ -4,7 +4,7 @@ import { createStoredState } from './storedState';
 
 const MAX_RECENTS = 8;
 
-export interface Preferences {
+interface Preferences {
   scheme: ColourScheme;
   disclaimerAcceptedAt: string | null;
   recents: MarketSymbol[];

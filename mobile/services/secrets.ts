@@ -5,10 +5,14 @@ const OPTIONS: SecureStore.SecureStoreOptions = {
   keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 };
 
+/** The keychain is too slow to ask at every request. */
+const known: Record<string, string | null> = {};
+
 export function readSecret(key: string): string | null {
-  return SecureStore.getItem(key, OPTIONS);
+  return (known[key] ??= SecureStore.getItem(key, OPTIONS));
 }
 
 export function writeSecret(key: string, value: string): void {
   SecureStore.setItem(key, value, OPTIONS);
+  known[key] = value;
 }

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 import { create, type Mutate, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 /** Its `setState` returns a promise of the write. */
-export type StoredState<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', unknown]]>>;
+type StoredState<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', unknown]]>>;
 
 const FORMAT_VERSION = 1;
 const registered: { load(): Promise<void> | void; erase(): unknown }[] = [];
@@ -15,9 +16,10 @@ export function createStoredState<State extends object>(
   initial: State,
   kept?: (state: State) => Partial<State>,
 ): StoredState<State> {
+  const key = `echoes.${name}`;
   const store = create<State>()(
     persist(() => initial, {
-      name: `echoes.${name}`,
+      name: key,
       version: FORMAT_VERSION,
       storage: createJSONStorage(() => AsyncStorage),
       skipHydration: true,
@@ -29,6 +31,9 @@ export function createStoredState<State extends object>(
     load: store.persist.rehydrate,
     erase: () => store.setState((state) => ({ ...initial, ...kept?.(state) }), true),
   });
+  // A second tab would otherwise spend the free search again, or write back what the first has erased.
+  if (Platform.OS === 'web')
+    addEventListener('storage', (event) => event.key === key && void store.persist.rehydrate());
   return store;
 }
 

@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Platform } from 'react-native';
 import { create } from 'zustand';
 
 const SHOWN_MS = 4000;
@@ -12,6 +13,8 @@ export function dismissToast(): void {
 /** Shows a short message for a few seconds, on whichever screen is in front. */
 export function announce(message: string): void {
   useToastMessage.setState({ message });
+  // VoiceOver has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
   clearTimeout(timer);
   timer = setTimeout(dismissToast, SHOWN_MS);
 }

@@ -1,5 +1,5 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import type { AlertDraft } from '@/lib/alertRules';
+import type { AlertDraft } from '@/lib/alertAllowance';
 import { addAlert, removeAlert, switchAlert } from '@/services/alerts/changes';
 import { hasAlerts, useAlertLedger } from '@/services/alerts/ledger';
 import { notificationsOffQuery } from '@/services/alerts/permission';

@@ -2,7 +2,7 @@
 import { ALERT_STRENGTH, type Alert } from '@echoes/core';
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { findTwin, upgradeNeeded, type AlertDraft } from '@/lib/alertRules';
+import { findTwin, upgradeNeeded, type AlertDraft } from '@/lib/alertAllowance';
 import { deleteAlert, putAlert } from '@/services/api/alerts';
 import { ApiFailure } from '@/services/api/failure';
 import { currentAccess } from '@/services/billing/subscription';

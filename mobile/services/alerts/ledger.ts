@@ -4,7 +4,7 @@ import { oneAtATime } from '@/lib/oneAtATime';
 import { createStoredState } from '@/services/storedState';
 
 /** What the device knows of its alerts. */
-export interface AlertLedger {
+interface AlertLedger {
   /** As the server last confirmed them. */
   alerts: Alert[];
   /** The latest that arrived, newest first. */
@@ -31,7 +31,7 @@ export function hasAlerts({ alerts, inDoubt }: AlertLedger): boolean {
   return inDoubt || alerts.length > 0;
 }
 
-const enqueue = oneAtATime();
+const queued = oneAtATime();
 
 /**
  * Runs one piece of work on the ledger at a time, on what is stored right now: a background launch has loaded
@@ -44,7 +44,7 @@ export function withLedger<Result>(work: () => Promise<Result>): Promise<Result>
   };
   // Only browsers have locks, and only they run several copies of the app.
   const locks = (globalThis.navigator as Navigator | undefined)?.locks;
-  return enqueue(async () => (locks ? await locks.request('echoes.alerts', run) : run()));
+  return queued(async () => (locks ? await locks.request('echoes.alerts', run) : run()));
 }
 
 /** Resolves once the change is stored. Call it within `withLedger`. */

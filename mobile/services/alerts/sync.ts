@@ -1,5 +1,5 @@
 import type { Alert } from '@echoes/core';
-import { beyondAllowance } from '@/lib/alertRules';
+import { beyondAllowance } from '@/lib/alertAllowance';
 import { fetchAlerts, putAlert, registerDevice } from '@/services/api/alerts';
 import { isTransient } from '@/services/api/failure';
 import { currentAccess } from '@/services/billing/subscription';

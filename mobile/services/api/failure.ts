@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@echoes/core';
 import { t } from 'i18next';
 
-export type FailureCode = ErrorCode | 'offline' | 'unreachable' | 'insecure_address';
+type FailureCode = ErrorCode | 'offline' | 'unreachable' | 'insecure_address';
 
 export class ApiFailure extends Error {
   constructor(

@@ -11,7 +11,7 @@ export interface Push {
   onReceive(handler: EventHandler): () => void;
 }
 
-export interface TrayMessage {
+interface TrayMessage {
   id: string;
   title: string;
   body: string;

@@ -66,11 +66,11 @@ export async function readFindings(id: string): Promise<Findings<FramedSubject> 
   return decode(record, savedFindingsSchema);
 }
 
-const enqueue = oneAtATime();
+const queued = oneAtATime();
 
 /** Writes run one at a time, so that settling can neither undo a rename nor bring back a deleted workspace. */
 function inTurn(write: () => Promise<void>): Promise<void> {
-  return enqueue(write).finally(async () => {
+  return queued(write).finally(async () => {
     // A first read that is under way would otherwise be kept, though it began before this write.
     await queryCache.cancelQueries(workspacesQuery);
     await queryCache.invalidateQueries(workspacesQuery);

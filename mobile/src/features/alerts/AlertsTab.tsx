@@ -11,7 +11,7 @@ import { Vacancy } from '@/components/ui/Vacancy';
 import { useAlertSync } from '@/hooks/queries/alerts';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { oldestFirst } from '@/lib/alertRules';
+import { oldestFirst } from '@/lib/alertAllowance';
 import { useAlertLedger } from '@/services/alerts/ledger';
 import { useSubscription } from '@/services/billing/subscription';
 import { AlertLine } from './AlertLine';

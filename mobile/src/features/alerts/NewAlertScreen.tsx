@@ -10,7 +10,7 @@ import {
   WINDOW_LENGTH,
 } from '@echoes/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -49,7 +49,7 @@ export function NewAlertScreen(): ReactElement {
   const navigation = useAppNavigation();
   const alertGate = useAlertGate();
   const adding = useAddAlert();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, subscribe } = useForm({
     resolver: zodResolver(projectionFormSchema),
     defaultValues: {
       symbol: null,
@@ -59,6 +59,11 @@ export function NewAlertScreen(): ReactElement {
     },
   });
   const { errors } = formState;
+  // A refusal is of the alert as it was sent, so a change to the form takes it away.
+  const { isError: refused, reset } = adding;
+  useEffect(() => {
+    if (refused) return subscribe({ formState: { values: true }, callback: reset });
+  }, [refused, subscribe, reset]);
 
   const onSuccess = (): void => {
     announce(t('alerts.added'));
@@ -74,7 +79,7 @@ export function NewAlertScreen(): ReactElement {
       subtitle={t('alerts.form.subtitle')}
       footer={
         <>
-          {adding.isError && <FailureNotice error={adding.error} />}
+          {refused && <FailureNotice error={adding.error} />}
           <MainButton label={t('alerts.form.submit')} busy={adding.isPending} onPress={() => void submit()} />
         </>
       }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAddAlert } from '@/hooks/queries/alerts';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { findTwin, type AlertDraft } from '@/lib/alertRules';
+import { findTwin, type AlertDraft } from '@/lib/alertAllowance';
 import type { FramedSubject } from '@/lib/findings';
 import { useAlertLedger } from '@/services/alerts/ledger';
 import { describeFailure } from '@/services/api/failure';

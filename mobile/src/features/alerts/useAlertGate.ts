@@ -1,6 +1,6 @@
 import { ACCESS, type Alert } from '@echoes/core';
 import { useGate } from '@/hooks/useGate';
-import { upgradeNeeded } from '@/lib/alertRules';
+import { upgradeNeeded } from '@/lib/alertAllowance';
 import { useAlertLedger } from '@/services/alerts/ledger';
 import { useSubscription } from '@/services/billing/subscription';
 

@@ -7,7 +7,7 @@ export interface StrokePoint {
 }
 
 export type StrokeFault = 'short' | 'flat' | 'upright';
-export type StrokeReading = { points: number[] } | { fault: StrokeFault };
+type StrokeReading = { points: number[] } | { fault: StrokeFault };
 
 const MIN_RAW_POINTS = 16;
 

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { shapeMatchesQuery } from '@/hooks/queries/shapes';
 import { spendSearch } from './usage';
 
-export type ShapeDraft = Pick<ShapeQuery, 'points' | 'presetId' | 'mode'>;
+type ShapeDraft = Pick<ShapeQuery, 'points' | 'presetId' | 'mode'>;
 
 /** Runs a search, and spends one of the day's only if it returns results. */
 export function useShapeSearch(): UseMutationResult<ShapeResponse, Error, ShapeDraft> {
