@@ -63,7 +63,7 @@ export function fakeMatches(length: number, horizon: number): Match[] {
   });
 }
 
-export const FAKE_SEARCHED = {
+const FAKE_SEARCHED = {
   symbols: 2,
   candles: 1200,
   firstT: FIRST_T,

@@ -53,3 +53,7 @@ const light: Palette = {
 };
 
 export const PALETTES: Record<ColourScheme, Palette> = { dark, light };
+
+export function toneOfMove(movePct: number): keyof Palette {
+  return movePct > 0 ? 'risingInk' : movePct < 0 ? 'fallingInk' : 'softInk';
+}

@@ -1,6 +1,6 @@
 import { BROWSER_TEXT_SCALE } from './browserTextScale';
 
-export const SPACE = { hair: 2, xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+export const SPACE = { hair: 2, xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
 export const RADIUS = { small: 6, card: 12, sheet: 20, pill: 999 } as const;
 export const DURATION_MS = { normal: 220, slow: 350 } as const;
 

@@ -22,22 +22,11 @@ interface PageProps {
   fixed?: boolean;
   /** Lets a chart use more of a wide window. */
   broad?: boolean;
-  /** Replaces plain going back. */
-  onBack?: () => void;
   children: ReactNode;
 }
 
 /** The frame of every screen: header, safe areas and a centred column. */
-export function Page({
-  title,
-  subtitle,
-  aside,
-  footer,
-  fixed,
-  broad,
-  onBack,
-  children,
-}: PageProps): ReactElement {
+export function Page({ title, subtitle, aside, footer, fixed, broad, children }: PageProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -50,11 +39,7 @@ export function Page({
       <View style={[styles.bar, { paddingTop: insets.top }]}>
         <View style={[column, styles.header, isTab && styles.tabHeader]}>
           {!isTab && (
-            <GlyphButton
-              glyph="chevron-left"
-              label={t('common.back')}
-              onPress={onBack ?? (() => navigation.goBack())}
-            />
+            <GlyphButton glyph="chevron-left" label={t('common.back')} onPress={() => navigation.goBack()} />
           )}
           <View style={styles.titles}>
             <Label role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={isTab ? 2 : 1}>

@@ -31,10 +31,6 @@ export function Label({
   );
 }
 
-export function toneOfMove(movePct: number): keyof Palette {
-  return movePct > 0 ? 'risingInk' : movePct < 0 ? 'fallingInk' : 'softInk';
-}
-
 // On the web, a style that is not made ahead is compiled anew for each text.
 const useColours = themedStyles((palette) =>
   StyleSheet.create(Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }]))),

@@ -16,7 +16,7 @@ import { Explained, QuestionMark } from './Explained';
 import { medianWindowMove, mostCommon, windowMove } from './readings';
 
 const ROWS = ['size', 'trend', 'volatility'] as const;
-type Row = (typeof ROWS)[number];
+type ContextMeasure = (typeof ROWS)[number];
 
 const CELL_WIDTH = 74;
 /** The column of names is as wide as this many cells. */
@@ -25,8 +25,8 @@ const NAME_CELLS = 1.4;
 interface Column {
   title: string;
   tone: keyof Palette;
-  values: Record<Row, string>;
-  notes?: Record<Row, string>;
+  values: Record<ContextMeasure, string>;
+  notes?: Record<ContextMeasure, string>;
 }
 
 interface Context {

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Label, toneOfMove } from '@/components/ui/Label';
-import type { Palette } from '@/constants/palette';
+import { Label } from '@/components/ui/Label';
+import { toneOfMove, type Palette } from '@/constants/palette';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles, usePalette } from '@/hooks/usePalette';
 import { useTextScale } from '@/hooks/useTextScale';

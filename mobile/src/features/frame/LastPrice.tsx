@@ -1,7 +1,8 @@
 import { percentChange, type Candle } from '@echoes/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Label, toneOfMove } from '@/components/ui/Label';
+import { Label } from '@/components/ui/Label';
+import { toneOfMove } from '@/constants/palette';
 import { SPACE } from '@/constants/tokens';
 import { formatMove, formatPrice } from '@/lib/format';
 

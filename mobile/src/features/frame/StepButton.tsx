@@ -9,16 +9,16 @@ import { useMirror } from './chart/live/useMirror';
 import { nudge } from './chart/moves';
 import type { Chart } from './chart/useChart';
 
-type Step = 'earlier' | 'later' | 'shorter' | 'longer';
+type WindowNudge = 'earlier' | 'later' | 'shorter' | 'longer';
 
-const GLYPHS: Record<Step, GlyphName> = {
+const GLYPHS: Record<WindowNudge, GlyphName> = {
   earlier: 'chevron-left',
   later: 'chevron-right',
   shorter: 'minus',
   longer: 'plus',
 };
 
-function takeStep(chart: Chart, step: Step): void {
+function takeStep(chart: Chart, step: WindowNudge): void {
   'worklet';
   if (step === 'earlier' || step === 'later') nudge(chart, 'whole', step === 'later' ? 1 : -1);
   else if (step === 'shorter') nudge(chart, 'start', 1);
@@ -27,7 +27,7 @@ function takeStep(chart: Chart, step: Step): void {
 }
 
 /** Moves or resizes the window by one candle. */
-export function StepButton({ chart, step }: { chart: Chart; step: Step }): ReactElement {
+export function StepButton({ chart, step }: { chart: Chart; step: WindowNudge }): ReactElement {
   const { t } = useTranslation();
   const { worded, held, count } = chart;
   const spent = useMirror(() => {

@@ -1,5 +1,5 @@
 import { percentChange } from '@echoes/core';
-import { toneOfMove } from '@/components/ui/Label';
+import { toneOfMove } from '@/constants/palette';
 import { formatMove } from '@/lib/format';
 import type { Wording } from './live/props';
 
