@@ -15,6 +15,13 @@ it('changes nothing when a purchase is refused', async () => {
   expect(tier()).toBe('free');
 });
 
+it('sells nothing to a user who has Premium', async () => {
+  await launchApp({ at: 'app/premium', tier: 'premium' });
+  await screen.findByText('Premium is active.');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(screen.queryByText(/Get Premium/)).toBeNull();
+});
+
 it('lapses when the period ends while the app is open', async () => {
   await launchApp({ at: 'app/premium' });
   await press('Get Premium for a month');

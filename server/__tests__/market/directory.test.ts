@@ -74,6 +74,15 @@ describe('symbol search', () => {
     );
   });
 
+  it('picks one class of a company’s shares', () => {
+    const classes = new SymbolDirectory([
+      symbol('stock:GOOG', 'Alphabet Inc. (Class C)', 3),
+      symbol('stock:GOOGL', 'Alphabet Inc. (Class A)', 2),
+    ]);
+    expect(classes.search('').map(({ ticker }) => ticker)).toEqual(['GOOGL']);
+    expect(classes.search('alphabet')).toHaveLength(2);
+  });
+
   it('picks the longest histories where no rank is known', () => {
     const long = { coverage: { '1d': { firstT: 0, lastT: 1, count: 9000 } } };
     const unranked = new SymbolDirectory([

@@ -44,6 +44,16 @@ function byProminence(a: ArchiveSymbol, b: ArchiveSymbol): number {
   return rank(a) - rank(b) || days(b) - days(a);
 }
 
+/** One for each company, since its classes of share have all but the same chart. */
+function picksOf(ordered: readonly ArchiveSymbol[], kind: SymbolKind): ArchiveSymbol[] {
+  const byCompany = new Map<string, ArchiveSymbol>();
+  for (const symbol of ordered.filter((one) => one.kind === kind && !one.pegged)) {
+    const company = symbol.name.replace(/ \(Class \w\)$/, '');
+    if (!byCompany.has(company)) byCompany.set(company, symbol);
+  }
+  return [...byCompany.values()].slice(0, PICKS_PER_KIND);
+}
+
 /** Finds the symbols of one archive by id, ticker or name. */
 export class SymbolDirectory {
   private readonly entries: Map<string, Entry>;
@@ -52,9 +62,9 @@ export class SymbolDirectory {
   constructor(symbols: readonly ArchiveSymbol[]) {
     const ordered = symbols.toSorted(byProminence);
     this.entries = new Map(ordered.map((symbol) => [symbol.id, toEntry(symbol)]));
-    const picks = (kind: SymbolKind): ArchiveSymbol[] =>
-      ordered.filter((symbol) => symbol.kind === kind && !symbol.pegged).slice(0, PICKS_PER_KIND);
-    this.popular = [...picks('crypto'), ...picks('stock')].map((symbol) => toEntry(symbol).symbol);
+    this.popular = [...picksOf(ordered, 'crypto'), ...picksOf(ordered, 'stock')].map(({ id }) =>
+      this.symbolOf(id),
+    );
   }
 
   /** Best first; the popular picks for a blank query. */

@@ -1,6 +1,6 @@
 import { MAX_ALERTS } from '@echoes/core';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Awaited } from '@/components/screens/Awaited';
@@ -16,6 +16,7 @@ import type { PaywallReason, StackRoutes } from '@/constants/routes';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { usePlans, usePurchase } from '@/hooks/queries/billing';
 import { takeBlockedAction } from '@/hooks/useGate';
+import { useSubscription } from '@/services/billing/subscription';
 import { announce } from '@/services/toast';
 
 const BENEFITS: [PaywallReason, GlyphName][] = [
@@ -33,6 +34,8 @@ export function PaywallScreen({
   const { t } = useTranslation();
   const plans = usePlans();
   const purchase = usePurchase();
+  // No gate leads here with Premium, but an address or the browser's history can.
+  const [cameWithPremium] = useState(useSubscription.getState().tier === 'premium');
   const reason = BENEFITS.find(([benefit]) => benefit === route.params?.reason)?.[0];
 
   // Leaving without Premium abandons what the user was doing.
@@ -68,20 +71,27 @@ export function PaywallScreen({
       </Panel>
       <Label tone="softInk">{t('paywall.noCharge')}</Label>
       {purchase.isError && <Notice title={t('paywall.refused')} />}
-      <Awaited query={plans} skeleton={<Bones heights={[SIZE.button, SIZE.button]} />}>
-        {(offered) =>
-          offered.map(({ productId, period }, index) => (
-            <MainButton
-              key={productId}
-              look={index === 0 ? 'filled' : 'outlined'}
-              label={t(`paywall.plan.${period}`)}
-              disabled={purchase.isPending}
-              onPress={() => buy(productId)}
-            />
-          ))
-        }
-      </Awaited>
-      <RestoreButton onRestored={resume} />
+      {cameWithPremium ? (
+        <Label strong>{t('paywall.active')}</Label>
+      ) : (
+        <>
+          {' '}
+          <Awaited query={plans} skeleton={<Bones heights={[SIZE.button, SIZE.button]} />}>
+            {(offered) =>
+              offered.map(({ productId, period }, index) => (
+                <MainButton
+                  key={productId}
+                  look={index === 0 ? 'filled' : 'outlined'}
+                  label={t(`paywall.plan.${period}`)}
+                  disabled={purchase.isPending}
+                  onPress={() => buy(productId)}
+                />
+              ))
+            }
+          </Awaited>
+          <RestoreButton onRestored={resume} />
+        </>
+      )}
     </Page>
   );
 }
