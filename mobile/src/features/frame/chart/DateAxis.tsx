@@ -13,6 +13,8 @@ import type { Chart } from './useChart';
 
 /** Ticks crowd each other out, so those in view are chosen with this many neighbours on each side in sight. */
 const NEIGHBOURS = 4;
+/** A pan chooses them anew once it has passed this many. */
+const TICKS_PER_BLOCK = 4;
 
 interface DateAxisProps {
   chart: Chart;
@@ -36,10 +38,11 @@ export function DateAxis({
   const size = Math.max(2.5 * lineHeight, width / MOST_AXIS_GAPS);
   // Whole numbers that seldom change, so that the ticks are not chosen anew each frame.
   const gap = useDerivedValue(() => Math.ceil(size / pitch.get()));
-  const block = useDerivedValue(() => Math.floor(scene.get().from / gap.get()));
+  const block = useDerivedValue(() => Math.floor(scene.get().from / gap.get() / TICKS_PER_BLOCK));
   const ticks = useDerivedValue(() => {
-    const from = (block.get() - NEIGHBOURS) * gap.get();
-    const to = (block.get() + Math.ceil(width / size) + 1 + NEIGHBOURS) * gap.get();
+    const first = block.get() * TICKS_PER_BLOCK;
+    const from = (first - NEIGHBOURS) * gap.get();
+    const to = (first + TICKS_PER_BLOCK + Math.ceil(width / size) + NEIGHBOURS) * gap.get();
     return dateTicks(columns.get().t, from, to, gap.get(), timeframe);
   });
   const tagWidth = dateTagWidth(timeframe, lineHeight);

@@ -167,6 +167,7 @@ export function useChartGestures(chart: Chart, plotHeight: number): ComposedGest
         showView(chart, zoomTo(viewOf(chart), pitch * scale, position, focalX, chart.count));
       });
 
-    return Gesture.Simultaneous(dragGesture(chart, touch, plotHeight), pinch);
+    // In a browser each measures the plot in turn, which would lay it out again after the drag had moved it.
+    return Gesture.Simultaneous(pinch, dragGesture(chart, touch, plotHeight));
   }, [chart, touch, pinched, plotHeight]);
 }
