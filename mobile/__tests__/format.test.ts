@@ -1,4 +1,11 @@
-import { formatDateRange, formatMove, formatPrice, formatSignedPct, formatSimilarity } from '@/lib/format';
+import {
+  abbreviateVolume,
+  formatDateRange,
+  formatMove,
+  formatPrice,
+  formatSignedPct,
+  formatSimilarity,
+} from '@/lib/format';
 import { formatHorizonDay } from '@/lib/horizonDate';
 
 it('keeps four significant digits of any price', () => {
@@ -10,6 +17,15 @@ it('keeps four significant digits of any price', () => {
     '99,921',
   ]);
 });
+
+it('shortens volumes', () =>
+  expect([0.25, 950, 999_990, 31_400_000, 6.1e9].map(abbreviateVolume)).toEqual([
+    '0.250',
+    '950.0',
+    '1.0M',
+    '31.4M',
+    '6.1B',
+  ]));
 
 it('gives moves a sign or a mark', () => {
   expect([1.84, -2.4, 0, 1234].map(formatSignedPct)).toEqual(['+1.8%', '−2.4%', '0.0%', '+1,234%']);
@@ -25,6 +41,11 @@ it('names the first year of a range only when it differs', () => {
   expect(formatDateRange(Date.UTC(1962, 11, 31), Date.UTC(1963, 1, 1), '1d')).toBe(
     '31 Dec 1962 – 1 Feb 1963',
   );
+});
+
+it('gives the hours of a range within one day', () => {
+  const at = (hour) => new Date(2025, 7, 20, hour).getTime();
+  expect(formatDateRange(at(1), at(20), '1h')).toBe('20 Aug 2025 01:00–20:00');
 });
 
 it.each([

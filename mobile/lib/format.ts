@@ -84,10 +84,12 @@ export function formatCandleDate(t: number, timeframe: Timeframe): string {
   return `${day} ${month} ${year}${isIntraday(timeframe) ? ` ${time}` : ''}`;
 }
 
-/** "3 Apr – 30 May 2013" */
+/** "3 Apr – 30 May 2013", or within one day "3 Apr 2013 01:00–20:00" */
 export function formatDateRange(startT: number, endT: number, timeframe: Timeframe): string {
   const start = candleDateParts(startT, timeframe);
   const end = candleDateParts(endT, timeframe);
+  if (start.day === end.day && start.month === end.month && start.year === end.year)
+    return `${formatCandleDate(startT, timeframe)}–${end.time}`;
   const startYear = start.year === end.year ? '' : ` ${start.year}`;
   return `${start.day} ${start.month}${startYear} – ${end.day} ${end.month} ${end.year}`;
 }
