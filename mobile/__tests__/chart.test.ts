@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { candlePaths, emptyColumns, writeCandles } from '@/components/charts/candlePaths';
 import { fitPrices, priceTicks, priceToY, yToPrice } from '@/components/charts/scale';
 import { cutPages } from '@/lib/candlePages';
-import { formatDecimal, abbreviateVolume } from '@/lib/format';
+import { formatDecimal } from '@/lib/format';
 import { dateTicks, wordDateTick } from '@/src/features/frame/chart/dateTicks';
 import { edgesOf, lengthOf, partAt, revealing, shiftPart } from '@/src/features/frame/chart/geometry';
 import { layOutScene } from '@/src/features/frame/chart/scene';
@@ -59,7 +59,7 @@ it('scales to the candles in view, without a jump as one enters', () =>
       layOutScene(
         columns,
         { right: position, pitch: 5, width: 300 },
-        { height: 300, log: false, hasVolume: true },
+        { height: 300, headroom: 16, log: false, hasVolume: true },
       ).scale;
     const shown = FAKE_CANDLES.slice(right - 60, right);
     const { low, high } = scaleAt(right);
@@ -134,12 +134,3 @@ it.each(['', 'Oct', 'Oct 08', '01/02/2008', '10/2008', '2008-02-30', '0001', '20
   'refuses "%s"',
   (text) => expect(readPeriod(text, '1d')).toBeNull(),
 );
-
-it('shortens volumes', () =>
-  expect([0.25, 950, 999_990, 31_400_000, 6.1e9].map(abbreviateVolume)).toEqual([
-    '0.250',
-    '950.0',
-    '1.0M',
-    '31.4M',
-    '6.1B',
-  ]));

@@ -22,7 +22,7 @@ export function writeCandles(columns: CandleColumns, candles: readonly Candle[],
 }
 
 /** Candles `from`..`to`, both included. Candle `i` is centred on `origin + (i + 0.5) * pitch`. */
-export interface CandleRow {
+interface CandleRow {
   from: number;
   to: number;
   origin: number;
@@ -32,7 +32,7 @@ export interface CandleRow {
 }
 
 /** Two paths to fill, however many candles there are. */
-export interface CandlePaths {
+interface CandlePaths {
   rising: string;
   falling: string;
 }

@@ -3,15 +3,8 @@ import { View } from 'react-native';
 import PagerView from 'react-native-pager-view';
 import type { PagerProps } from './pagerProps';
 
-export function Pager({
-  count,
-  index,
-  width,
-  height,
-  label,
-  onChange,
-  renderPage,
-}: PagerProps): ReactElement {
+export function Pager(props: PagerProps): ReactElement {
+  const { count, index, width, height, label, onChange, renderPage } = props;
   const pager = useRef<PagerView>(null);
   const [initialPage] = useState(index);
   const shown = useRef(index);

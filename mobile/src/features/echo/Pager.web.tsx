@@ -30,15 +30,8 @@ const PAGE: CSSProperties = {
 };
 
 /** react-native-pager-view has no web version. Scroll snapping swipes off the main thread, as it does. */
-export function Pager({
-  count,
-  index,
-  width,
-  height,
-  label,
-  onChange,
-  renderPage,
-}: PagerProps): ReactElement {
+export function Pager(props: PagerProps): ReactElement {
+  const { count, index, width, height, label, onChange, renderPage } = props;
   const strip = useRef<HTMLDivElement>(null);
   const shown = useRef({ index: -1, width });
 

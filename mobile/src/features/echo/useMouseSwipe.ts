@@ -12,10 +12,11 @@ export function useMouseSwipe(strip: RefObject<HTMLElement | null>): void {
     const snapping = element.style.scrollSnapType;
     let grip: { x: number; left: number } | null = null;
     const listening = new AbortController();
-    const on = (
-      type: 'pointerdown' | 'pointermove' | 'lostpointercapture',
-      act: (event: PointerEvent) => void,
-    ): void => element.addEventListener(type, act, { signal: listening.signal });
+    const resumeSnapping = (): void => void (element.style.scrollSnapType = snapping);
+    const on = <Type extends keyof HTMLElementEventMap>(
+      type: Type,
+      act: (event: HTMLElementEventMap[Type]) => void,
+    ): void => element.addEventListener(type, act, { passive: true, signal: listening.signal });
 
     on('pointerdown', ({ pointerType, pointerId, button, clientX }) => {
       if (pointerType !== 'mouse' || button !== 0) return;
@@ -24,7 +25,7 @@ export function useMouseSwipe(strip: RefObject<HTMLElement | null>): void {
     });
     on('pointermove', ({ clientX }) => {
       if (!grip) return;
-      // Snapping would undo each step of the drag.
+      // Snapping would undo each step of the drag, so it waits for the next finger or wheel.
       element.style.scrollSnapType = 'none';
       element.scrollLeft = grip.left + clamp(grip.x - clientX, -element.clientWidth, element.clientWidth);
     });
@@ -36,15 +37,11 @@ export function useMouseSwipe(strip: RefObject<HTMLElement | null>): void {
       element.scrollTo({ left: (Math.round(grip.left / clientWidth) + turn) * clientWidth, behavior });
       grip = null;
     });
-    // Once anything else scrolls it, the strip must snap again.
-    for (const type of ['wheel', 'touchstart'])
-      element.addEventListener(type, () => (element.style.scrollSnapType = snapping), {
-        passive: true,
-        signal: listening.signal,
-      });
+    on('wheel', resumeSnapping);
+    on('touchstart', resumeSnapping);
     return () => {
       listening.abort();
-      element.style.scrollSnapType = snapping;
+      resumeSnapping();
     };
   }, [strip, behavior]);
 }

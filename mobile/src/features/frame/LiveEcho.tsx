@@ -1,7 +1,7 @@
 import type { PatternWindow } from '@echoes/core';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Glyph } from '@/components/ui/Glyph';
 import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
@@ -13,14 +13,19 @@ import { formatDateRange, formatSimilarity } from '@/lib/format';
 import { failureCode, isTransient } from '@/services/api/failure';
 import { useLineHeight } from './chart/useLineHeight';
 
+/** A screen shorter than this, at standard text size, needs the room. It only fetches ahead for Matches. */
+const LEAST_SCREEN_HEIGHT = 600;
+
 /** The best echo of the window at rest. A server that fails here goes unmentioned, as nobody asked it. */
-export const LiveEcho = memo(function LiveEcho({ search }: { search: PatternWindow | null }): ReactElement {
+export const LiveEcho = memo(function LiveEcho({ search }: { search: PatternWindow | null }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { data, error, isLoading } = useMatches(search);
-  const large = useTextScale() > 1.2;
+  const textScale = useTextScale();
+  const large = textScale > 1.2;
   // Every state is as tall as the next, or the chart above would resize as the window moves.
   const line = [styles.line, { minHeight: Math.max(SIZE.touch, 2 * useLineHeight('caption')) }];
+  if (useWindowDimensions().height / textScale < LEAST_SCREEN_HEIGHT) return null;
   const best = data?.matches[0];
   const refusal = error && !isTransient(error) && t(`failure.${failureCode(error)}.title`);
   if (!search || !best)

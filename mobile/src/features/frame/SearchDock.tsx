@@ -1,7 +1,7 @@
 import { candlesNeeded, type Horizon } from '@echoes/core';
 import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
@@ -12,14 +12,10 @@ import type { Series } from '@/hooks/queries/series';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSettled } from '@/hooks/useSettled';
-import { useTextScale } from '@/hooks/useTextScale';
 import type { Bookmark } from './address';
 import type { Chart } from './chart/useChart';
 import { LiveEcho } from './LiveEcho';
 import { useFramedSearch } from './useFramedSearch';
-
-/** A screen shorter than this, at standard text size, needs the room for the chart and its controls. */
-const ROOM_FOR_LIVE_ECHO = 600;
 
 export interface SearchDockProps {
   chart: Chart;
@@ -35,7 +31,6 @@ export const SearchDock = memo(function SearchDock(props: SearchDockProps): Reac
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const online = useIsOnline();
-  const roomy = useWindowDimensions().height / useTextScale() >= ROOM_FOR_LIVE_ECHO;
   const { latest, still, rested, remember } = useFramedSearch(chart, series, horizon, bookmark);
 
   const { mutate: search, reset: forget, isPending, error } = useFindEchoes();
@@ -66,11 +61,7 @@ export const SearchDock = memo(function SearchDock(props: SearchDockProps): Reac
   return (
     <View style={styles.dock}>
       {obstacle ??
-        (error ? (
-          <FailureNotice error={error} onRetry={findEchoes} />
-        ) : (
-          roomy && <LiveEcho search={rested} />
-        ))}
+        (error ? <FailureNotice error={error} onRetry={findEchoes} /> : <LiveEcho search={rested} />)}
       <MainButton
         label={t('frame.find')}
         disabled={obstacle !== null || latest === null}

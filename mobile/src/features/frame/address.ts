@@ -20,7 +20,7 @@ export const frameParamsSchema = z.object({
   horizon: horizonSchema.catch(DEFAULT_HORIZON),
 });
 
-export type Placement = Pick<z.infer<typeof frameParamsSchema>, 'endT' | 'length'>;
+type Placement = Pick<z.infer<typeof frameParamsSchema>, 'endT' | 'length'>;
 
 /** Where the address puts the window. The chart reads it as it opens, and from then on writes it. */
 export interface Bookmark {

@@ -1,5 +1,5 @@
 import { TOP_MATCHES, type Match, type Timeframe, type TodayMatch } from '@echoes/core';
-import { startTransition, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Label } from '@/components/ui/Label';
@@ -8,12 +8,10 @@ import { themedStyles } from '@/hooks/usePalette';
 import { useTextScale } from '@/hooks/useTextScale';
 import { MatchRow, ROW_HEIGHT, rowLayout } from './MatchRow';
 import { inOrder, type Sort } from './order';
+import { useGrowingCount } from './useGrowingCount';
 
 /** At least this much of the window goes to the title and to whatever stands above the rows. */
 const HEADER_ROOM = 290;
-const ROWS_PER_STEP = 6;
-/** Long enough for the last step to have been painted. */
-const STEP_PAUSE_MS = 40;
 
 interface MatchListProps<Item> {
   /** Ranked by similarity. */
@@ -73,18 +71,6 @@ export function MatchList<Item extends Match | TodayMatch>({
       {entries.length === 0 ? empty : rows}
     </ScrollView>
   );
-}
-
-/** Starts at `first` and climbs to `total` in steps. It starts over once emptied. */
-function useGrowingCount(total: number, first: number): number {
-  const [count, setCount] = useState(first);
-  if (total === 0 && count > first) setCount(first);
-  useEffect(() => {
-    if (count >= total) return;
-    const timer = setTimeout(() => startTransition(() => setCount(count + ROWS_PER_STEP)), STEP_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [count, total]);
-  return count;
 }
 
 const useStyles = themedStyles((palette) =>

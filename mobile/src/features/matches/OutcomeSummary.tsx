@@ -6,7 +6,7 @@ import { Label } from '@/components/ui/Label';
 import { Panel } from '@/components/ui/Panel';
 import { SPACE } from '@/constants/tokens';
 import { useTextScale } from '@/hooks/useTextScale';
-import { formatDecimal, formatSignedPct, formatYears } from '@/lib/format';
+import { abbreviateVolume, formatDecimal, formatSignedPct, formatYears } from '@/lib/format';
 import { RiseCount } from './RiseCount';
 
 interface OutcomeSummaryProps {
@@ -53,7 +53,7 @@ export function SearchedLine({ searched }: { searched: Searched }): ReactElement
         ? t('matches.searchedNothing')
         : t('matches.searched', {
             count: symbols,
-            candles: candles < 1e6 ? formatDecimal(candles) : `${formatDecimal(candles / 1e6, 1)}M`,
+            candles: candles < 1e6 ? formatDecimal(candles) : abbreviateVolume(candles),
             years: formatYears(firstT, lastT),
           })}
     </Label>

@@ -21,16 +21,15 @@ const FIGURE = { variant: 'caption', figures: true, numberOfLines: 1 } as const;
 
 const wordPrice = (price: number): Wording => ({ text: price > 0 ? formatPrice(price) : '–' });
 
-/** Has a set size, so that changing figures never rewrap the rows. */
-function Cell({
-  children,
-  ...size
-}: {
+interface CellProps {
   width: number;
   height: number;
   flexGrow?: number;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** Has a set size, so that changing figures never rewrap the rows. */
+function Cell({ children, ...size }: CellProps): ReactElement {
   return (
     <View style={size}>
       <Sealed style={styles.cell}>{children}</Sealed>

@@ -71,7 +71,12 @@ export const FrameChart = memo(function FrameChart({
 
   const { right, pitch, width: plotWidth, columns, crosshair } = chart;
   const scene = useDerivedValue(() =>
-    layOutScene(columns.get(), viewOf({ right, pitch, width: plotWidth }), { height, log, hasVolume }),
+    layOutScene(columns.get(), viewOf({ right, pitch, width: plotWidth }), {
+      height,
+      headroom: lineHeight,
+      log,
+      hasVolume,
+    }),
   );
   const ticks = useDerivedValue(() => {
     const { scale } = scene.get();

@@ -35,14 +35,14 @@ export function WindowWash({ chart, plotWidth }: { chart: Chart; plotWidth: numb
   return <Animated.View style={[useStyles().wash, place]} />;
 }
 
-/** The length, where the eyes are during a drag. On a small screen the count under the chart is out of view. */
+/** The length, on the window itself. On a small screen the one under the chart may be out of view. */
 export function WindowCount({ chart, lineHeight }: { chart: Chart; lineHeight: number }): ReactElement {
   const { right, pitch, width, framed } = chart;
   const size = 2.2 * lineHeight;
   const place = useAnimatedStyle(() => {
     const edges = edgesOf(viewOf({ right, pitch, width }), framed.get());
     const middle = (Math.max(0, edges.left) + Math.min(width.get(), edges.right)) / 2;
-    return { transform: [{ translateX: Math.round(middle - size / 2) }] };
+    return { transform: [{ translateX: Math.round(clamp(middle - size / 2, -size, width.get())) }] };
   });
   return (
     <Animated.View aria-hidden style={[useStyles().count, { width: size, height: lineHeight }, place]}>

@@ -19,7 +19,7 @@ function weightOf(before: Date, now: Date): number {
   return WEIGHT.hour + Number(hour % 6 === 0) + Number(hour === 12);
 }
 
-export interface DateTick {
+interface DateTick {
   index: number;
   t: number;
   weight: number;

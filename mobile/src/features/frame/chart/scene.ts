@@ -37,10 +37,18 @@ function extremeInView(values: Float64Array, left: number, right: number, sign: 
   return sign * (inner + Math.max(0, leftExcess, rightExcess));
 }
 
+interface Plot {
+  height: number;
+  /** Kept clear above the highest price. */
+  headroom: number;
+  log: boolean;
+  hasVolume: boolean;
+}
+
 export function layOutScene(
   columns: CandleColumns,
   view: Viewport,
-  { height, log, hasVolume }: { height: number; log: boolean; hasVolume: boolean },
+  { height, headroom, log, hasVolume }: Plot,
 ): Scene {
   'worklet';
   const left = xToPosition(view, 0);
@@ -50,7 +58,7 @@ export function layOutScene(
   const volumeHeight = hasVolume ? height * VOLUME_SHARE : 0;
   const scale = Number.isNaN(low)
     ? null
-    : fitPrices(low, high, SPACE.md, height - volumeHeight - SPACE.md, log);
+    : fitPrices(low, high, headroom, height - volumeHeight - SPACE.md, log);
   return {
     from: clamp(Math.floor(left), 0, last),
     to: clamp(Math.floor(view.right), 0, last),

@@ -2,7 +2,7 @@ import { lengthOf, type Framed } from './geometry';
 import { useMirror } from './live/useMirror';
 import type { Chart } from './useChart';
 
-export interface RestingWindow extends Framed {
+interface RestingWindow extends Framed {
   startT: number;
   endT: number;
   length: number;
