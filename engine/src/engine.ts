@@ -6,8 +6,7 @@ import type { SearchEngine } from './types';
 
 /** Starts the threads that search an index. */
 export async function startEngine(index: SharedIndex): Promise<SearchEngine> {
-  const threads = new Threads(index);
-  await threads.ready();
+  const threads = await Threads.start(index);
   return {
     match: (request) => threads.search({ name: 'match', request, asJson: false }),
     searchAsJson: (name, request, signal) => threads.search({ name, request, asJson: true }, signal),

@@ -1,37 +1,50 @@
+import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '@echoes/core';
 import { Piscina } from 'piscina';
 import type { SharedIndex } from '../indexing/types';
 import { builtFile } from '../paths';
 import type { Searches } from '../types';
 import { Lanes } from './lanes';
-import type { Order, Reply } from './messages';
+import type { Reply, Setup, Task } from './messages';
+import { POOL_NICENESS } from './niceness';
 
-/** The search threads over one index. */
+/** A pool of one, which replaces its thread if that crashes. */
+function startThread(setup: Setup): Piscina {
+  const thread = new Piscina({
+    filename: builtFile('search.worker.js'),
+    name: 'ready',
+    workerData: setup,
+    minThreads: 1,
+    maxThreads: 1,
+    niceIncrement: POOL_NICENESS,
+    recordTiming: false,
+  });
+  // If the thread had no search to fail, nobody else hears of it.
+  return thread.on('error', (error: Error) => process.emitWarning(error));
+}
+
+/** The search threads over one index, one to a lane. */
 export class Threads {
-  private readonly pool: Piscina;
   private readonly lanes: Lanes;
 
-  constructor(index: SharedIndex) {
-    this.lanes = new Lanes(index.threads);
-    this.pool = new Piscina({
-      filename: builtFile('search.worker.js'),
-      name: 'ready',
-      workerData: index,
-      minThreads: index.threads,
-      maxThreads: index.threads,
-      recordTiming: false,
-    });
-    // The pool replaces a thread that crashes. If the thread had no search to fail, nobody else hears of it.
-    this.pool.on('error', (error: Error) => process.emitWarning(error));
+  private constructor(private readonly threads: readonly Piscina[]) {
+    this.lanes = new Lanes(threads.length);
   }
 
-  async ready(): Promise<void> {
-    await Promise.all(Array.from({ length: this.pool.maxThreads }, () => this.pool.run(undefined)));
+  static async start(index: SharedIndex): Promise<Threads> {
+    const threads: Piscina[] = [];
+    for (let lane = 0; lane < index.threads; lane++) {
+      threads.push(startThread({ index, lane }));
+      // Starting one holds the event loop for about ten milliseconds.
+      await setImmediate();
+    }
+    await Promise.all(threads.map((thread) => thread.run(undefined)));
+    return new Threads(threads);
   }
 
-  async search<Answer>(order: Order<keyof Searches>, signal?: AbortSignal): Promise<Answer> {
+  async search<Answer>(task: Task<keyof Searches>, signal?: AbortSignal): Promise<Answer> {
     const reply = await this.lanes.run(
-      (lane) => this.pool.run({ ...order, lane }, { name: 'search' }) as Promise<Reply<Answer>>,
+      (lane) => this.threads[lane].run(task, { name: 'search' }) as Promise<Reply<Answer>>,
       signal,
     );
     if ('refusal' in reply) throw new Refusal(reply.refusal.code, reply.refusal.message);
@@ -40,8 +53,8 @@ export class Threads {
 
   async stop(): Promise<void> {
     await this.lanes.drain();
-    await this.pool.destroy();
+    await Promise.all(this.threads.map((thread) => thread.destroy()));
     // Timers and handles can keep a stopped pool reachable for a while, and the index must not stay with it.
-    this.pool.options.workerData = undefined;
+    for (const thread of this.threads) thread.options.workerData = undefined;
   }
 }

@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { setFlagsFromString } from 'node:v8';
+import { POOL_NICENESS } from '@echoes/engine';
 import { Piscina } from 'piscina';
 import { distPath } from '../paths';
 import type { Source } from './files/sources';
@@ -29,6 +30,7 @@ export class ImportThreads {
       workerData: setup,
       minThreads: threads,
       maxThreads: threads,
+      niceIncrement: POOL_NICENESS,
       // One task computes while the other waits for the disk.
       concurrentTasksPerWorker: threads === 1 ? 1 : 2,
     });

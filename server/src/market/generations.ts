@@ -1,4 +1,4 @@
-import { startEngine, type SharedIndex } from '@echoes/engine';
+import { POOL_NICENESS, startEngine, type SharedIndex } from '@echoes/engine';
 import type { Logger } from 'pino';
 import { Piscina } from 'piscina';
 import { watchArchive, type Archive } from '../archive';
@@ -12,7 +12,12 @@ type Indexer = (archive: Archive) => Promise<Generation>;
  * to each thread's peak, so a new one at every import would make the server grow.
  */
 export function startIndexer(threads: number): Indexer {
-  const thread = new Piscina({ filename: distPath('server/index.worker.js'), minThreads: 1, maxThreads: 1 });
+  const thread = new Piscina({
+    filename: distPath('server/index.worker.js'),
+    minThreads: 1,
+    maxThreads: 1,
+    niceIncrement: POOL_NICENESS,
+  });
   thread.on('error', (error: Error) => process.emitWarning(error));
   return async (archive) => {
     const index = (await thread.run({ origin: archive.origin, threads })) as SharedIndex;
