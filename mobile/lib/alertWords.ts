@@ -2,7 +2,7 @@ import { risenCount, tickerOf, type Alert, type AlertEvent } from '@echoes/core'
 import { t } from 'i18next';
 import { formatCandleDate, formatMove } from './format';
 
-export interface Wording {
+interface Wording {
   title: string;
   body: string;
 }
