@@ -68,6 +68,12 @@ test('no resampled span at the threshold is lost', () =>
     { seed: 2, numRuns: 40, endOnFailure: true },
   ));
 
+// Resampling shrinks a zigzag most, so it leaves the bound on a resampled norm least room.
+test.each(SHAPE_SPANS)('no zigzag of %i resampled closes is lost', (length) => {
+  const closes = walk(length, COUNT, 100, 0.004).map((close, i) => close + (i % 2));
+  return expectNoLoss(closes, length, 700, true);
+});
+
 test.each([20, 119, 120])('sums of %i closes at the ends of the stored range do not overflow', (length) => {
   const closes = walk(3, COUNT, 1, 1e-4).map((close, i) => close + (i % 400 < 200 ? 0 : 3));
   return expectNoLoss(closes, length, 190, false);

@@ -31,7 +31,7 @@ test('history equals the reference where the best matches fill most of the time'
   const crowded = await searcherOf(
     Array.from({ length: 100 }, (_, i) => seriesOf(`stock:S${i}`, walk(i, 500))),
   );
-  for (const points of [V, walk(2, 64)]) {
+  for (const points of [V, walk(2, 64), walk(19, 64)]) {
     expect(crowded.shape({ points, mode: 'history' }).matches.length).toBeLessThan(50);
   }
 });

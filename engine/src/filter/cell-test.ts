@@ -1,5 +1,5 @@
 import { CONE_BYTES, OUTER_CONES, PHASE_CONES } from '../../kernel/layout';
-import { coneAround, enclosingCone, weighCones, type WeightedCones } from './cones';
+import { enclosingCone, weighCones, type WeightedCones } from './cones';
 import { STORED_ERROR, type Lane } from './lane';
 import { cellCount, type Probe } from './probe';
 import type { Vector } from './vectors';
@@ -8,8 +8,8 @@ const OPEN_CONES: WeightedCones = { weights: [[]], gain: 0, slack: 0 };
 
 /** Sets the coarse test. Where cells of this width can rule out nothing, it turns it off and returns false. */
 export function aimCellTest(lane: Lane, probe: Probe, width: number, threshold: number): boolean {
-  const { targets, errorPerRoughness } = probe.viewAt(width);
-  const cones = targets.map((target) => coneAround(target, threshold));
+  const view = probe.viewAt(width);
+  const cones = view.conesAt(threshold);
   const phases = weighCones(cones);
   if (phases === undefined) {
     lane.kernel.skipCells();
@@ -25,7 +25,7 @@ export function aimCellTest(lane: Lane, probe: Probe, width: number, threshold: 
     width,
     cells,
     STORED_ERROR * Math.sqrt(cells),
-    errorPerRoughness,
+    view.errorPerRoughness,
     outer.gain,
     outer.slack,
     phases.gain,

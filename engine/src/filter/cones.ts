@@ -1,7 +1,7 @@
 import { angleBetween, norm, scaled, WEIGHTS_NORM, wholeWeights, type Vector } from './vectors';
 
 /** The directions within `angle` of `axis`. */
-interface Cone {
+export interface Cone {
   axis: Vector;
   angle: number;
 }

@@ -1,7 +1,7 @@
 import { FINE_WEIGHTS, RESAMPLING, RESAMPLING_STEP_BYTES, SHARE_BITS } from '../../kernel/layout';
 import { STORED_ERROR, type Lane } from './lane';
 import type { Probe } from './probe';
-import { samplePoints } from './shape-probe';
+import { resamplingOf } from './resampling';
 import { angleBetween, norm, WEIGHTS_NORM, wholeWeights } from './vectors';
 
 /** Resampling adds a rounded share and a floor, whose even half step no correlation sees. */
@@ -31,7 +31,7 @@ export function aimFineTest(lane: Lane, probe: Probe, threshold: number, sizes: 
 }
 
 function writeResampling({ ints }: Lane, length: number): void {
-  const points = samplePoints(length);
+  const { points } = resamplingOf(length);
   for (const [i, { below, share }] of points.entries()) {
     const step = (RESAMPLING + (i >> 2) * RESAMPLING_STEP_BYTES) / 4;
     const firstBelow = points[i & ~3].below;

@@ -1,10 +1,11 @@
 import { WIDEST_CELL } from '../../kernel/layout';
+import { coneAround, type Cone } from './cones';
 import { centred, scaled, type Vector } from './vectors';
 
 /** A pattern as seen through cells of one width. */
 export interface CellView {
-  /** For each phase, the pattern's centred cells, scaled so that their residual is part of the whole one. */
-  targets: Vector[];
+  /** For each phase, the cone in which a span's cells must lie for it to score `threshold`. */
+  conesAt(threshold: number): Cone[];
   /** How far a span's cells may lie from those that it is compared by, for each unit of its roughness. */
   errorPerRoughness: number;
 }
@@ -26,6 +27,14 @@ export interface Probe {
 /** Every span holds this many whole cells of the grid, after 0 to width − 1 candles: its phase. */
 export function cellCount(length: number, width: number): number {
   return Math.floor((length + 1) / width) - 1;
+}
+
+/** Each phase's target is the pattern's centred cells, scaled so that their residual is part of the whole one. */
+export function viewOf(targets: Vector[], errorPerRoughness: number): CellView {
+  return {
+    conesAt: (threshold) => targets.map((target) => coneAround(target, threshold)),
+    errorPerRoughness,
+  };
 }
 
 export function probeOf(
@@ -52,6 +61,6 @@ export function windowProbe(pattern: Vector): Probe {
       }
       return scaled(centred(sums), 1 / Math.sqrt(width));
     });
-    return { targets, errorPerRoughness: 0 };
+    return viewOf(targets, 0);
   });
 }
