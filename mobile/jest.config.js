@@ -17,6 +17,7 @@ module.exports = {
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     setupFiles: ['<rootDir>/__tests__/support/nativeMocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/workletGuard.ts'],
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import { Profiler } from 'react';
 import { Linking } from 'react-native';
 import { EchoesApp } from '@/app/EchoesApp';
 import { transport } from '@/services/api/client';
@@ -33,6 +34,15 @@ afterEach(async () => {
   onlineManager.setOnline(true);
 });
 
+// Text outside a Text is an error on a phone, and nothing to a browser or to the test renderer.
+const bareText = new Set();
+afterAll(() => expect([...bareText]).toEqual([]));
+
+function noteBareText(node, parent = null) {
+  if (typeof node === 'string' && parent !== 'Text') bareText.add(`"${node}" lies bare in a ${parent}.`);
+  node?.children?.forEach((child) => noteBareText(child, node.type));
+}
+
 /** Starts the whole app against the fake server. `at` is a screen's address, such as "app/alerts". */
 export async function launchApp({
   server = createFakeServer(),
@@ -56,7 +66,12 @@ export async function launchApp({
   if (tier === 'lapsed') await lapsePremium();
   if (!firstLaunch) usePreferences.setState({ disclaimerAcceptedAt: new Date().toISOString() });
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(at ? `echoes:///${at}` : null);
-  render(<EchoesApp />);
+  let app = null;
+  app = render(
+    <Profiler id="app" onRender={() => noteBareText(app?.toJSON())}>
+      <EchoesApp />
+    </Profiler>,
+  );
   await screen.findAllByRole('heading');
   return server;
 }

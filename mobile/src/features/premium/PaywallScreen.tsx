@@ -75,7 +75,6 @@ export function PaywallScreen({
         <Label strong>{t('paywall.active')}</Label>
       ) : (
         <>
-          {' '}
           <Awaited query={plans} skeleton={<Bones heights={[SIZE.button, SIZE.button]} />}>
             {(offered) =>
               offered.map(({ productId, period }, index) => (
