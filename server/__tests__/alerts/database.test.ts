@@ -39,6 +39,21 @@ describe.skipIf(POSTGRES)('the embedded database', () => {
     await server.stop();
     expect(readdirSync(settings.DATA_DIR)).toEqual(['database']);
   });
+
+  it('keeps none of its answers in memory', async () => {
+    const database = new Database(locationOf(await freshSettings()), vi.fn());
+    onTestFinished(() => database.close());
+    const readMegabytes = async (count) => {
+      for (let i = 0; i < count; i++) {
+        const { rows } = await database.executeSql(`select repeat('x', 100000) from generate_series(1, 10)`);
+        expect(rows).toHaveLength(10);
+      }
+      return process.memoryUsage.rss() / 1e6;
+    };
+    const before = await readMegabytes(100);
+    const growth = (await readMegabytes(500)) - before;
+    expect(growth).toBeLessThan(200);
+  });
 });
 
 describe('a database that cannot be reached', () => {
