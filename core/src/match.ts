@@ -73,7 +73,7 @@ export const baselineSchema = z.object({
 });
 export type Baseline = z.infer<typeof baselineSchema>;
 
-export const sourceSchema = z.object({
+export const sourceWindowSchema = z.object({
   trend: trendSchema.nullable().describe('Null when too few candles lead up to the window’s end.'),
   volatility: volatilitySchema.nullable(),
   outcome: outcomeSchema.nullable().describe('Null until a whole horizon without a break has followed.'),
@@ -81,7 +81,7 @@ export const sourceSchema = z.object({
     .array(z.number())
     .describe('The closes of the window, then those of the horizon that exist so far.'),
 });
-export type Source = z.infer<typeof sourceSchema>;
+export type SourceWindow = z.infer<typeof sourceWindowSchema>;
 
 export const searchedSchema = z.object({
   symbols: z.number().int(),
@@ -96,7 +96,7 @@ export const matchResponseSchema = z.object({
   matches: z.array(matchSchema),
   stats: outcomeStatsSchema.nullable(),
   baseline: baselineSchema,
-  source: sourceSchema,
+  source: sourceWindowSchema,
   searched: searchedSchema,
 });
 export type MatchResponse = z.infer<typeof matchResponseSchema>;

@@ -1,11 +1,19 @@
-import type { Baseline, Candle, Match, OutcomeStats, PatternWindow, Source, Timeframe } from '@echoes/core';
+import type {
+  Baseline,
+  Candle,
+  Match,
+  OutcomeStats,
+  PatternWindow,
+  SourceWindow,
+  Timeframe,
+} from '@echoes/core';
 
 export interface FramedSubject {
   kind: 'window';
   window: PatternWindow;
   /** The window's own candles. */
   candles: Candle[];
-  source: Source;
+  source: SourceWindow;
 }
 
 interface DrawnSubject {

@@ -6,10 +6,10 @@ import {
   outcomeSchema,
   outcomeStatsSchema,
   patternWindowSchema,
-  sourceSchema,
+  sourceWindowSchema,
   type Candle,
   type PatternWindow,
-  type Source,
+  type SourceWindow,
 } from '@echoes/core';
 import { z } from 'zod';
 import type { Findings, FramedSubject } from './findings';
@@ -39,7 +39,7 @@ export const savedFindingsSchema: z.ZodType<Findings<FramedSubject>> = z.object(
     kind: z.literal('window'),
     window: patternWindowSchema,
     candles: z.array(candleSchema).min(1),
-    source: sourceSchema,
+    source: sourceWindowSchema,
   }),
   matches: z.array(matchSchema).min(1),
   stats: outcomeStatsSchema,
@@ -49,7 +49,7 @@ export const savedFindingsSchema: z.ZodType<Findings<FramedSubject>> = z.object(
 export type Settlement = Pick<Workspace, 'status' | 'realisedMovePct' | 'outcome' | 'followed'>;
 
 /** `closes` runs from the window's last close through as much of the horizon as exists. */
-function settlement(closes: number[], horizon: number, outcome: Source['outcome']): Settlement {
+function settlement(closes: number[], horizon: number, outcome: SourceWindow['outcome']): Settlement {
   return {
     status: closes.length > horizon ? 'played_out' : 'pending',
     realisedMovePct: outcome?.forwardReturnPct ?? null,

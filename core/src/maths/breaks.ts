@@ -7,17 +7,17 @@ const JUMP_FACTOR = 5;
 const FLAT_RUN = 10;
 
 /** The candles `from` up to but not including `to`. */
-export interface Stretch {
+export interface IndexRange {
   from: number;
   to: number;
 }
 
 type Closes = Record<'t' | 'c', Float64Array>;
 
-/** The longest stretches of two or more candles that hold no gap, jump or flat run. */
-export function unbrokenStretches({ t, c }: Closes, timeframe: Timeframe): Stretch[] {
+/** The longest ranges of two or more candles that hold no gap, jump or flat run. */
+export function unbrokenRanges({ t, c }: Closes, timeframe: Timeframe): IndexRange[] {
   const longestGap = BREAK_GAP_MS + (timeframe === '1w' ? 7 * DAY_MS : 0);
-  const stretches: Stretch[] = [];
+  const ranges: IndexRange[] = [];
   let from = 0;
   let equalUntil = 0;
   let inFlatRun = false;
@@ -30,12 +30,12 @@ export function unbrokenStretches({ t, c }: Closes, timeframe: Timeframe): Stret
     }
     const jumps = c[i] / c[i - 1] >= JUMP_FACTOR || c[i - 1] / c[i] >= JUMP_FACTOR;
     if (jumps || (equal && inFlatRun) || t[i] - t[i - 1] > longestGap) {
-      if (i - from > 1) stretches.push({ from, to: i });
+      if (i - from > 1) ranges.push({ from, to: i });
       from = i;
     }
   }
-  if (c.length - from > 1) stretches.push({ from, to: c.length });
-  return stretches;
+  if (c.length - from > 1) ranges.push({ from, to: c.length });
+  return ranges;
 }
 
 /** Whether no break lies between candles `first` and `last`. */
@@ -43,7 +43,7 @@ export function isUnbroken({ t, c }: Closes, timeframe: Timeframe, first: number
   // A flat run counts by its whole length, which may reach outside these candles.
   const offset = Math.max(0, first - FLAT_RUN);
   const nearby = { t: t.subarray(offset, last + FLAT_RUN), c: c.subarray(offset, last + FLAT_RUN) };
-  return unbrokenStretches(nearby, timeframe).some(
+  return unbrokenRanges(nearby, timeframe).some(
     ({ from, to }) => offset + from <= first && last < offset + to,
   );
 }

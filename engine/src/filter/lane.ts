@@ -1,4 +1,4 @@
-import type { Stretch } from '@echoes/core';
+import type { IndexRange } from '@echoes/core';
 import { RIVALS, WANTED } from '../../kernel/layout';
 import type { Sketches } from '../indexing/sketches';
 import { instantiateKernel, type Kernel } from '../kernel';
@@ -36,7 +36,7 @@ export function openLane(sketches: Sketches, number: number): Lane {
   };
 }
 
-export function wantStarts({ wanted }: Lane, series: number, { from, to }: Stretch): void {
+export function wantStarts({ wanted }: Lane, series: number, { from, to }: IndexRange): void {
   wanted[2 * series] = from;
   wanted[2 * series + 1] = to;
 }

@@ -1,4 +1,4 @@
-import type { Stretch, Timeframe } from '@echoes/core';
+import type { IndexRange, Timeframe } from '@echoes/core';
 import {
   BLOCK_BYTES,
   BLOCK_SERIES,
@@ -18,7 +18,7 @@ export interface Scan {
   probe: Probe;
   threshold: number;
   sizes: Sizes;
-  rows: Stretch;
+  rows: IndexRange;
   /** A span has a start that the lane wants, and this many unbroken candles from there. */
   reach: number;
   /** The cell tests take whole blocks, so they do not pay where few starts are wanted. */
@@ -37,7 +37,7 @@ export function rowsOf(
   timeframe: Timeframe,
   fromShare: number,
   toShare: number,
-): Stretch {
+): IndexRange {
   const { from, to } = sketches.rows[timeframe];
   const rowAt = (share: number): number =>
     from + Math.ceil(((to - from) / BLOCK_BYTES) * share) * BLOCK_BYTES;

@@ -1,4 +1,4 @@
-import { WINDOW_LENGTH, type Stretch } from '@echoes/core';
+import { WINDOW_LENGTH, type IndexRange } from '@echoes/core';
 import { BLOCK_STARTS, LONGEST_WINDOW, MAX_STEPS } from '../../kernel/layout';
 
 /** Closes from one unbroken stretch, to be rounded to whole steps from a centre. */
@@ -19,7 +19,7 @@ const WIDEST_RANGE = 8;
 /** Against the highest close. It keeps all the rounding of float64 arithmetic far below a step. */
 const SMALLEST_STEP = 2 ** -36;
 
-export function cutIntoBlocks(closes: Float64Array, { from: first, to }: Stretch): Block[] {
+export function cutIntoBlocks(closes: Float64Array, { from: first, to }: IndexRange): Block[] {
   const blocks: Block[] = [];
   let from = first;
   while (to - from >= WINDOW_LENGTH.min) {

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { HORIZONS, unbrokenStretches, type Timeframe } from '@echoes/core';
+import { HORIZONS, unbrokenRanges, type Timeframe } from '@echoes/core';
 import { countRises } from '../series/rises';
 import { gradeVolatility } from '../series/volatility';
 import type { PriceColumns, SeriesInput } from '../types';
@@ -10,7 +10,7 @@ import type { Columns, SeriesEntry, SharedIndex } from './types';
 
 const READ_AHEAD = 16;
 
-/** Holds its thread for long stretches. The index serves `threads` searches at once, and can be posted to another thread. */
+/** Holds its thread for long ranges. The index serves `threads` searches at once, and can be posted to another thread. */
 export async function buildIndex(inputs: readonly SeriesInput[], threads: number): Promise<SharedIndex> {
   const columns = sharedColumns(inputs.reduce((sum, { count }) => sum + count, 0));
   const calendars = new Calendars(columns.t);
@@ -28,14 +28,14 @@ export async function buildIndex(inputs: readonly SeriesInput[], threads: number
 
     const closes = columns.c.subarray(pricesAt, pricesAt + count);
     const timesAt = calendars.place(prices.t);
-    const stretches = unbrokenStretches(prices, timeframe);
-    for (const block of pegged ? [] : stretches.flatMap((stretch) => cutIntoBlocks(closes, stretch))) {
+    const ranges = unbrokenRanges(prices, timeframe);
+    for (const block of pegged ? [] : ranges.flatMap((stretch) => cutIntoBlocks(closes, stretch))) {
       blocks[timeframe].push({ block, series: entries.length, timesAt, closes });
     }
     const rises = Object.fromEntries(
-      HORIZONS.map((horizon) => [horizon, countRises(closes, stretches, horizon)]),
+      HORIZONS.map((horizon) => [horizon, countRises(closes, ranges, horizon)]),
     ) as SeriesEntry['rises'];
-    const tail = stretches.at(-1);
+    const tail = ranges.at(-1);
     const unbrokenTail = tail?.to === count ? count - tail.from : 1;
     entries.push({ ...symbol, timesAt, pricesAt, unbrokenTail, rises });
     pricesAt += count;

@@ -1,4 +1,4 @@
-import type { Stretch } from '@echoes/core';
+import type { IndexRange } from '@echoes/core';
 import { countBefore } from '../series/times';
 
 const CALENDARS_TRIED = 32;
@@ -10,7 +10,7 @@ const CALENDARS_TRIED = 32;
 export class Calendars {
   private used = 0;
   /** The most lately matched first. */
-  private readonly recent: Stretch[] = [];
+  private readonly recent: IndexRange[] = [];
 
   constructor(private readonly times: Float64Array) {}
 

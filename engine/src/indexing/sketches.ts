@@ -1,4 +1,4 @@
-import { TIMEFRAMES, type Stretch, type Timeframe } from '@echoes/core';
+import { TIMEFRAMES, type IndexRange, type Timeframe } from '@echoes/core';
 import * as layout from '../../kernel/layout';
 import { instantiateKernel, loadKernel } from '../kernel';
 import type { Block } from './blocks';
@@ -9,7 +9,7 @@ export interface Sketches {
   memory: WebAssembly.Memory;
   scratchBytes: number;
   /** The addresses of each timeframe's rows. Any first part of them is an even sample of the whole. */
-  rows: Record<Timeframe, Stretch>;
+  rows: Record<Timeframe, IndexRange>;
   /** By width. Cells of width 1 are the closes. */
   cellsAt: number[];
 }
@@ -35,7 +35,7 @@ export async function writeSketches(
 ): Promise<Sketches> {
   const scratchBytes = Math.ceil((layout.WANTED + 8 * seriesCount) / layout.CACHE_LINE) * layout.CACHE_LINE;
   let bytes = lanes * scratchBytes;
-  const allocate = (size: number): Stretch => ({ from: bytes, to: (bytes += size) });
+  const allocate = (size: number): IndexRange => ({ from: bytes, to: (bytes += size) });
   const rows = Object.fromEntries(
     TIMEFRAMES.map((timeframe) => [timeframe, allocate(blocks[timeframe].length * layout.BLOCK_BYTES)]),
   ) as Sketches['rows'];

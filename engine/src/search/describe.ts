@@ -6,7 +6,7 @@ import {
   type Horizon,
   type Match,
   type Searched,
-  type Source,
+  type SourceWindow,
   type TodayMatch,
 } from '@echoes/core';
 import type { Series } from '../indexing/types';
@@ -36,7 +36,7 @@ export function describeTodayMatch(candidate: Candidate): TodayMatch {
   return Object.assign(identify(candidate), unknown, contextOf(candidate), { path: pathOf(candidate, 0) });
 }
 
-export function describeSource(span: Span, horizon: Horizon): Source {
+export function describeSource(span: Span, horizon: Horizon): SourceWindow {
   return {
     ...contextOf(span),
     outcome: outcomeAfter(span.series, span.series.timeframe, lastIndexOf(span), horizon),
@@ -73,7 +73,7 @@ function identify({ series, startT, endT, length, score }: Candidate): Identity 
   return { id, symbolId, ticker, name, startT, endT, length, similarity: toSimilarity(score) };
 }
 
-function contextOf(span: Span): Pick<Source, 'trend' | 'volatility'> {
+function contextOf(span: Span): Pick<SourceWindow, 'trend' | 'volatility'> {
   const { c, volatilityGrades } = span.series;
   const end = lastIndexOf(span);
   return {

@@ -1,4 +1,4 @@
-import type { Stretch } from '@echoes/core';
+import type { IndexRange } from '@echoes/core';
 import { countBefore } from '../series/times';
 import type { Span } from './span';
 
@@ -12,8 +12,8 @@ interface Taken {
  * What is left of a series' `starts` without the spans of `length` that lie mostly within a match or touch the
  * source. That is only half of the overlap rule, so some spans in the gaps may still overlap a match.
  */
-export function gapsIn(times: Float64Array, starts: Stretch, length: number, taken: Taken): Stretch[] {
-  const closed: Stretch[] = [];
+export function gapsIn(times: Float64Array, starts: IndexRange, length: number, taken: Taken): IndexRange[] {
+  const closed: IndexRange[] = [];
   const closeAround = ({ startT, endT }: Span, sharedCandles: number): void => {
     if (endT < times[0]) return;
     const [from, to] = [countBefore(times, startT), countBefore(times, endT + 1)];
@@ -23,7 +23,7 @@ export function gapsIn(times: Float64Array, starts: Stretch, length: number, tak
   for (const match of taken.matches) closeAround(match, (length >> 1) + 1);
   if (taken.source) closeAround(taken.source, 1);
 
-  const gaps: Stretch[] = [];
+  const gaps: IndexRange[] = [];
   let { from } = starts;
   for (const next of [...closed.sort((a, b) => a.from - b.from), { from: starts.to, to: starts.to }]) {
     const to = Math.min(next.from, starts.to);

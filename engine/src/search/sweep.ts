@@ -1,4 +1,4 @@
-import { TREND_CANDLES, type Stretch, type Timeframe } from '@echoes/core';
+import { TREND_CANDLES, type IndexRange, type Timeframe } from '@echoes/core';
 import type { Sizes } from '../filter/fine-test';
 import { forgetRivals, wantStarts, type Lane } from '../filter/lane';
 import type { Probe } from '../filter/probe';
@@ -44,7 +44,7 @@ const WIDEST_GAPS = 0.25;
 export function startSweeper(index: OpenIndex, lane: Lane, criteria: Criteria): Sweeper {
   const { timeframe, series, probes, horizon, source, latestT, sizes = { min: 0, max: Infinity } } = criteria;
   const usable = series.map(({ count, t }) => (latestT === undefined ? count : countBefore(t, latestT + 1)));
-  const startsOf = (i: number, { length }: Probe): Stretch => ({
+  const startsOf = (i: number, { length }: Probe): IndexRange => ({
     from: TREND_CANDLES + 1 - length,
     to: usable[i] + 1 - length - horizon,
   });
@@ -75,7 +75,7 @@ export function startSweeper(index: OpenIndex, lane: Lane, criteria: Criteria): 
 
     sweepGaps(matches) {
       let room = WIDEST_GAPS * probes.length * usable.reduce((sum, count) => sum + count, 0);
-      const gapsByProbe = probes.map((): Stretch[][] => []);
+      const gapsByProbe = probes.map((): IndexRange[][] => []);
       for (const [i, { t }] of series.entries()) {
         for (const [p, probe] of probes.entries()) {
           gapsByProbe[p][i] = gapsIn(t, startsOf(i, probe), probe.length, { matches, source });
