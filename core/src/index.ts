@@ -9,7 +9,6 @@ export * from './maths/breaks';
 export * from './maths/outcome';
 export * from './maths/series';
 export * from './maths/statistics';
-export * from './maths/times';
 export * from './presets';
 export * from './refusal';
 export * from './shape';

@@ -19,12 +19,24 @@ export type PatternWindow = z.infer<typeof patternWindowSchema>;
 
 export const SCOPES = ['all', 'stock', 'crypto', 'symbol'] as const;
 
-export const matchFiltersSchema = z.strictObject({
-  scope: z.enum(SCOPES).optional(),
-  earlierOnly: z.boolean().optional(),
-  similarSize: z.boolean().optional(),
-});
+/** The descriptions are the help of the command line and of the API reference. */
+export const matchFiltersSchema = z
+  .strictObject({
+    scope: z.enum(SCOPES).describe('which symbols to search'),
+    earlierOnly: z.boolean().describe('keep echoes whose horizon had ended by the end of the window'),
+    similarSize: z.boolean().describe('keep echoes whose swings are half to twice those of the window'),
+  })
+  .partial();
 export type MatchFilters = z.infer<typeof matchFiltersSchema>;
+
+export type FlagFilter = keyof {
+  [Name in keyof MatchFilters as true extends MatchFilters[Name] ? Name : never]: unknown;
+};
+
+/** The yes-or-no filters, in the schema's order. */
+export const FLAG_FILTERS = Object.entries(matchFiltersSchema.shape)
+  .filter(([, filter]) => filter.unwrap().type === 'boolean')
+  .map(([name]) => name as FlagFilter);
 
 export const matchRequestSchema = patternWindowSchema.safeExtend({ filters: matchFiltersSchema.optional() });
 export type MatchRequest = z.infer<typeof matchRequestSchema>;
