@@ -2,14 +2,14 @@
 import { symbolKindSchema, toSymbolId } from '@echoes/core';
 import type { Listing } from '../archive/catalogue';
 import { BadFile, notUnicode, quoted } from './badFile';
-import type { Source } from './files/sources';
+import type { PriceFile } from './files/priceFiles';
 import { findColumn, plainName } from './reading/columnNames';
 import { DELIMITERS, eachRow, firstRows, isBlank, withPlainLineEnds } from './reading/rows';
 import { checkTicker } from './symbolNames';
 
 const MAX_NAME_LENGTH = 100;
 
-export function isListings({ stem }: Source): boolean {
+export function isListings({ stem }: PriceFile): boolean {
   return stem.toLowerCase() === 'symbols';
 }
 

@@ -2,7 +2,7 @@
 import { kindOf, tickerOf } from '@echoes/core';
 import type { StoredTimeframe } from '../archive/timeframes';
 import { BadFile } from './badFile';
-import type { Source } from './files/sources';
+import type { PriceFile } from './files/priceFiles';
 import type { ImportOptions } from './options';
 import type { Rows } from './reading/collector';
 import { readTable } from './reading/table';
@@ -25,7 +25,7 @@ interface ReadContext {
 
 export function readPrices(
   text: string,
-  source: Pick<Source, 'stem' | 'folders'>,
+  file: Pick<PriceFile, 'stem' | 'folders'>,
   { options, namer, now }: ReadContext,
 ): { series: ReadSeries[]; tally: Tally } {
   const tally = emptyTally();
@@ -34,11 +34,11 @@ export function readPrices(
 
   // A file has one timeframe, which its longest series shows best.
   const [, longest] = instruments.reduce((a, b) => (b[1].wall.length > a[1].wall.length ? b : a));
-  const names = [source.stem, ...source.folders.slice(0, 2)];
+  const names = [file.stem, ...file.folders.slice(0, 2)];
   const timeframe = timeframeOf(longest.wall, names, options.timeframe);
 
   const series = instruments.flatMap(([label, rows]) => {
-    const symbolId = namer.symbolId(source, label, rows.line[0]);
+    const symbolId = namer.symbolId(file, label, rows.line[0]);
     try {
       if (rows !== longest) timeframeOf(rows.wall, names, timeframe);
       const read = toFileCandles(rows, { kind: kindOf(symbolId), timeframe, zone: options.zone, now }, tally);

@@ -2,7 +2,7 @@
 import { kindOf, tickerOf, toSymbolId, type SymbolKind } from '@echoes/core';
 import type { Catalogue } from '../archive/catalogue';
 import { BadFile, quoted } from './badFile';
-import type { Source } from './files/sources';
+import type { PriceFile } from './files/priceFiles';
 import type { ImportOptions } from './options';
 
 /** It cannot begin as a spreadsheet formula does. */
@@ -21,14 +21,14 @@ const KRAKEN_TICKERS = new Map([
 ]);
 
 /** Words in file names that name no instrument. */
-const FILLER = new RegExp(
+const STOP_WORD = new RegExp(
   '^(HISTORICAL(DATA|PRICES|QUOTES)?|HISTORY|DATA|PRICES?|QUOTES?|STOCKS?|SHARES?|CANDLES|KLINES|OHLCV?|EXPORT|' +
     'DOWNLOAD|TABLE|CHART|DAILY|HOURLY|INTRADAY|ADJUSTED|COPY|OF|UPDATE|STDIN|BINANCE(US)?|BITSTAMP|BITFINEX|' +
     'COINBASE|GEMINI|KRAKEN|BYBIT|COINMARKETCAP|YAHOO|NASDAQ|NYSE|AMEX|BATS|DLY|\\d+(M|MIN|H|D)|\\(\\d+\\))$',
   'i',
 );
 
-interface Reading {
+interface ParsedTicker {
   ticker: string;
   /** What the way it is written shows. */
   kind?: SymbolKind;
@@ -49,18 +49,18 @@ export class SymbolNamer {
   ) {}
 
   /** `label` is the ticker as the file's rows or header write it, or ''. */
-  symbolId(source: Pick<Source, 'stem' | 'folders'>, label: string, line?: number): string {
+  symbolId(file: Pick<PriceFile, 'stem' | 'folders'>, label: string, line?: number): string {
     const [stated, written, named] = [
       this.stated(),
       label ? this.read(label) : undefined,
-      this.fromName(source.stem),
+      this.fromName(file.stem),
     ];
     const reading = stated ?? written ?? named;
     if (!reading) throw new BadFile('neither a column nor its name gives a ticker. Give one with --ticker.');
     // What the file's name shows holds for another ticker only where that was given in its place.
     const shownByName = stated || named?.ticker === reading.ticker ? named?.kind : undefined;
     const shown =
-      this.options.kind ?? reading.kind ?? written?.kind ?? shownByName ?? kindOfFolders(source.folders);
+      this.options.kind ?? reading.kind ?? written?.kind ?? shownByName ?? kindOfFolders(file.folders);
     // Stooq marks its coins with .V, which elsewhere is the Venture exchange.
     const ticker = shown === 'crypto' ? reading.ticker.replace(/\.V$/, '') : reading.ticker;
     const kind = shown ?? (this.lists('crypto', ticker) && !this.lists('stock', ticker) ? 'crypto' : 'stock');
@@ -81,14 +81,14 @@ export class SymbolNamer {
   }
 
   /** The option is taken at its word, unless it spells a listed symbol another way. */
-  private stated(): Reading | undefined {
+  private stated(): ParsedTicker | undefined {
     const { ticker } = this.options;
     if (ticker === undefined) return undefined;
     const reading = this.read(ticker);
     return this.lists(reading.kind ?? 'stock', reading.ticker) ? reading : { ...reading, ticker };
   }
 
-  private read(label: string): Reading {
+  private read(label: string): ParsedTicker {
     const text = label.replace(/^[A-Z]+:/, '');
     if (this.isListed(text) || DOLLAR_COINS.includes(text)) return { ticker: text };
     const pair = this.options.kind === 'stock' ? undefined : this.asPair(text);
@@ -103,7 +103,7 @@ export class SymbolNamer {
   }
 
   /** A coin priced in dollars is the coin itself. In anything else it is a symbol of its own, such as ETH-BTC. */
-  private asPair(text: string): Reading | undefined {
+  private asPair(text: string): ParsedTicker | undefined {
     const splits = QUOTES.filter((quote) => text.endsWith(quote)).map((quote) => {
       const written = text.slice(0, -quote.length);
       const base = written.replace(/[-/_]$/, '');
@@ -121,11 +121,11 @@ export class SymbolNamer {
     };
   }
 
-  private fromName(stem: string): Reading | undefined {
+  private fromName(stem: string): ParsedTicker | undefined {
     const name = stem.replace(/_us_[dh]$/i, '.us');
     const whole = name.toUpperCase();
     if (this.isListed(whole) || /^\d+(\.[A-Z]+)?$/.test(whole)) return this.read(whole);
-    const [word, ...others] = tellingWords(name);
+    const [word, ...others] = significantWords(name);
     if (word === undefined) return undefined;
     const reading = this.read(word.toUpperCase().replace(/(?<=^[A-Z]{6})(1440|60|30|15|5|1)$|\(\d+\)$/, ''));
     // "On Holding" is a company's name, and not the ticker ON.
@@ -136,7 +136,7 @@ export class SymbolNamer {
   }
 
   /** As in "Bitcoin Historical Data.csv". */
-  private withName(name: string): Reading | undefined {
+  private withName(name: string): ParsedTicker | undefined {
     for (const [id, listing] of this.catalogue) {
       if (listing.name.toUpperCase().replace(/,? (INC|CORP|CORPORATION)\.?$/, '') !== name) continue;
       return { ticker: tickerOf(id), kind: kindOf(id) };
@@ -145,20 +145,20 @@ export class SymbolNamer {
   }
 }
 
-/** The words of a file's name, less dates and filler. */
-function tellingWords(name: string): string[] {
+/** The words of a file's name, less dates and stop words. */
+function significantWords(name: string): string[] {
   const words: string[] = [];
   for (const [, mark, word] of name.matchAll(/(^|[-_ ,]+)([^-_ ,]+)/g)) {
     // A pair (BTC_USD) is one word, and so is a share with its class or exchange (BRK-B, BAJAJ-AUTO.NS).
     const pair = mark.length === 1 && QUOTES.includes(word.toUpperCase());
     const suffix = mark === '-' && /^([a-z]|[A-Z]{1,2})$|[A-Za-z]\.[A-Za-z]+$/.test(word);
     const last = words.length - 1;
-    if ((pair || suffix) && last >= 0 && !FILLER.test(words[last])) words[last] += `-${word}`;
+    if ((pair || suffix) && last >= 0 && !STOP_WORD.test(words[last])) words[last] += `-${word}`;
     else words.push(word);
   }
   const isTimeframe = (word: string, at: number): boolean => at > 0 && /^[DHM]\d*$/i.test(word);
   return words
-    .filter((word) => !FILLER.test(word) && !/^[\d.]+$/.test(word))
+    .filter((word) => !STOP_WORD.test(word) && !/^[\d.]+$/.test(word))
     .filter((word, at) => !isTimeframe(word, at));
 }
 

@@ -5,7 +5,7 @@ import { gunzipSync } from 'node:zlib';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { BadFile } from '../badFile';
 import { MAX_FILE_BYTES, tooLarge, unpackedLimit } from './limits';
-import { unreadable, type Source } from './sources';
+import { unreadable, type PriceFile } from './priceFiles';
 import { readZipEntry } from './zip';
 
 const OTHER_FORMAT = /\.(xls[xmb]?|ods|numbers|json|parquet|pdf)(\.gz)?$/i;
@@ -15,7 +15,7 @@ export async function readText({
   label,
   path,
   entry,
-}: Pick<Source, 'label' | 'path' | 'entry'>): Promise<string> {
+}: Pick<PriceFile, 'label' | 'path' | 'entry'>): Promise<string> {
   if (OTHER_FORMAT.test(label)) throw new BadFile('only delimited text is read; save it as CSV.');
   if (/\.zip$/i.test(label)) throw new BadFile('a zip inside a zip is not read; unpack the outer one.');
   try {

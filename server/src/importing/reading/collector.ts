@@ -19,7 +19,7 @@ function allocate(capacity: number): Rows {
   return makeRows((_, index) => all.subarray(index * capacity, (index + 1) * capacity));
 }
 
-interface Growing {
+interface RowBuffer {
   rows: Rows;
   count: number;
 }
@@ -27,10 +27,10 @@ interface Growing {
 /** Sorts a file's rows by instrument. */
 export class RowCollector implements RowSink {
   readonly numbers: Float64Array;
-  private readonly lists = new Map<string, Growing>();
+  private readonly lists = new Map<string, RowBuffer>();
   private count = 0;
   private lastLabel = '';
-  private lastList: Growing | undefined;
+  private lastList: RowBuffer | undefined;
 
   /** Knowing the file's `lines` spares a file of one instrument the growing. */
   constructor(
@@ -74,7 +74,7 @@ export class RowCollector implements RowSink {
     ]);
   }
 
-  private listOf(label: string, line: number): Growing {
+  private listOf(label: string, line: number): RowBuffer {
     if (label === this.lastLabel && this.lastList) return this.lastList;
     const ticker = label.trim().toUpperCase();
     if (ticker === '' && this.layout.ticker >= 0) throw new BadFile('the ticker is missing.', line);

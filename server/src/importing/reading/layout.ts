@@ -1,7 +1,7 @@
 // Which column of a file holds what.
 
 /** Column numbers, -1 for one that is absent. */
-export interface PriceColumns {
+export interface InstrumentColumns {
   /** Set where the header names the instrument. */
   ticker?: string;
   open: number;
@@ -17,12 +17,12 @@ export interface Layout {
   /** The line of the first row of prices. */
   firstLine: number;
   width: number;
-  headed: boolean;
+  hasHeader: boolean;
   date: number;
   clock: number;
   ticker: number;
   /** One set, or one for each instrument where they stand side by side. */
-  prices: PriceColumns[];
+  prices: InstrumentColumns[];
 }
 
 export const NUMBER_ROLES = ['open', 'high', 'low', 'close', 'adjusted', 'volume'] as const;

@@ -17,15 +17,10 @@ interface Notation extends TimeNotation {
   decimal: DecimalMark;
 }
 
-interface Doubt {
-  cell: string;
-  line: number;
-}
-
 /** More than the 58 days after 1970-01-01 in which milliseconds are as small as seconds. */
 const TIME_SAMPLE = 60;
 
-export function settleNotation(text: string, layout: Layout, options: ImportOptions): Notation {
+export function detectNotation(text: string, layout: Layout, options: ImportOptions): Notation {
   const eachPriceRow = (visit: RowVisitor): void =>
     eachRow(text, layout.delimiter, (cells, line) => line >= layout.firstLine && visit(cells, line));
   const sample: string[] = [];
@@ -66,7 +61,7 @@ function decimalMark(eachPriceRow: (visit: RowVisitor) => void, layout: Layout):
   const priceColumns = new Set(numberColumns(layout));
   let mark: DecimalMark | undefined;
   let markElsewhere: DecimalMark | undefined;
-  let doubt: Doubt | undefined;
+  let ambiguous: { cell: string; line: number } | undefined;
   eachPriceRow((cells, line) => {
     if (!/\d/.test(cells[layout.date] ?? '')) return false;
     return cells.some((cell, column) => {
@@ -74,16 +69,18 @@ function decimalMark(eachPriceRow: (visit: RowVisitor) => void, layout: Layout):
       const shown = /[.,]/.test(cell) ? markShownBy(cell.replace('%', '')) : undefined;
       if (!priceColumns.has(column)) markElsewhere ??= shown === 'either' ? undefined : shown;
       else if (shown !== 'either') mark = shown;
-      else if (!doubt || (cell.includes(',') && !doubt.cell.includes(','))) doubt = { cell, line };
+      else if (!ambiguous || (cell.includes(',') && !ambiguous.cell.includes(',')))
+        ambiguous = { cell, line };
       return mark !== undefined;
     });
   });
   mark ??= markElsewhere;
   // 109.125 is a decimal, except among the semicolons of countries that write thousands so.
-  if (mark || !doubt || (layout.delimiter !== ';' && !doubt.cell.includes(','))) return mark ?? 'point';
+  if (mark || !ambiguous || (layout.delimiter !== ';' && !ambiguous.cell.includes(',')))
+    return mark ?? 'point';
   throw new BadFile(
-    `${quoted(doubt.cell)} may hold decimals or thousands. ` +
+    `${quoted(ambiguous.cell)} may hold decimals or thousands. ` +
       'Name the decimal mark with --decimal point or --decimal comma.',
-    doubt.line,
+    ambiguous.line,
   );
 }

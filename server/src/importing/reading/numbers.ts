@@ -11,7 +11,7 @@ const GRAMMARS: Record<DecimalMark, RegExp> = {
   comma: /^([+-]?)(\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d*))?(?:e([+-]?\d+)| ?([kmbt]))?$/i,
 };
 
-function bare(cell: string): string {
+function unwrap(cell: string): string {
   return cell
     .trim()
     .replace(WRAPPING, '')
@@ -25,7 +25,7 @@ function bare(cell: string): string {
 export function readNumber(cell: string, mark: DecimalMark): number | undefined {
   if (cell.length > MAX_LENGTH) return undefined;
   if (mark === 'point' && /^\d+(\.\d+)?$/.test(cell)) return Number(cell);
-  const text = bare(cell);
+  const text = unwrap(cell);
   if (MISSING.test(text)) return NaN;
   const parts = GRAMMARS[mark].exec(text);
   if (!parts) return undefined;

@@ -3,7 +3,7 @@
 import { MAX_LINE_LENGTH } from '../files/limits';
 import type { DecimalMark } from '../options';
 import { numberColumns, type Layout } from './layout';
-import type { Place, ShortCut } from './rows';
+import type { Cursor, FastPath } from './rows';
 import type { TimeReader } from './timeReader';
 import type { WrittenTime } from './times';
 
@@ -16,7 +16,7 @@ export interface RowSink {
   accept(time: WrittenTime, label: string, line: number): void;
 }
 
-export class PlainLines implements ShortCut {
+export class PlainLines implements FastPath {
   private readonly mark: string;
   private readonly isNumber: Uint8Array;
   /** Where each cell of the line begins, and then the next line. */
@@ -37,24 +37,24 @@ export class PlainLines implements ShortCut {
     this.starts = new Int32Array(layout.width + 1);
   }
 
-  advance(text: string, place: Place): void {
+  advance(text: string, cursor: Cursor): void {
     const { starts, times } = this;
     const { width, date, clock, ticker, firstLine } = this.layout;
-    if (place.line < firstLine) return;
-    if (this.nextQuote < place.start) this.nextQuote = indexOrEnd(text, '"', place.start);
+    if (cursor.line < firstLine) return;
+    if (this.nextQuote < cursor.start) this.nextQuote = indexOrEnd(text, '"', cursor.start);
     for (;;) {
-      const end = text.indexOf('\n', place.start);
-      if (end < this.resumeAt || end > this.nextQuote || end - place.start > MAX_LINE_LENGTH) return;
-      if (!this.scan(text, place.start, end)) return;
+      const end = text.indexOf('\n', cursor.start);
+      if (end < this.resumeAt || end > this.nextQuote || end - cursor.start > MAX_LINE_LENGTH) return;
+      if (!this.scan(text, cursor.start, end)) return;
       let time = times.date(text, starts[date], starts[date + 1] - 1);
       if (time && clock >= 0) time = times.withClock(time, text.slice(starts[clock], starts[clock + 1] - 1));
       if (!time) return;
       this.sink.accept(
         time,
         ticker < 0 ? '' : text.slice(starts[ticker], starts[ticker + 1] - 1),
-        place.line++,
+        cursor.line++,
       );
-      place.start = starts[width];
+      cursor.start = starts[width];
     }
   }
 

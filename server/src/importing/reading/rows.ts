@@ -20,23 +20,23 @@ export function countLines(text: string): number {
   return count;
 }
 
-export interface Place {
+export interface Cursor {
   start: number;
   line: number;
 }
 
-export interface ShortCut {
-  /** May move `place` past whole lines that it has dealt with itself. */
-  advance(text: string, place: Place): void;
+export interface FastPath {
+  /** May move `cursor` past whole lines that it has dealt with itself. */
+  advance(text: string, cursor: Cursor): void;
 }
 
 /** Parses block by block, so that a look at the first rows is cheap and a large file's cells never pile up. */
-export function eachRow(text: string, delimiter: string, visit: RowVisitor, shortCut?: ShortCut): void {
-  const place = { start: 0, line: 1 };
+export function eachRow(text: string, delimiter: string, visit: RowVisitor, fastPath?: FastPath): void {
+  const cursor = { start: 0, line: 1 };
   for (let size = FIRST_BLOCK; ; size = Math.min(2 * size, MAX_LINE_LENGTH + 1)) {
-    const before = place.start;
-    shortCut?.advance(text, place);
-    const { start } = place;
+    const before = cursor.start;
+    fastPath?.advance(text, cursor);
+    const { start } = cursor;
     if (start >= text.length) return;
     if (start > before) size = FIRST_BLOCK;
     const block = text.slice(start, start + size);
@@ -46,15 +46,15 @@ export function eachRow(text: string, delimiter: string, visit: RowVisitor, shor
     const quotes = block.includes('"');
     if (data.length === 0 && size > MAX_LINE_LENGTH) {
       const hint = quotes ? ', or a quote is not closed' : '';
-      throw new BadFile(`it is longer than the limit of ${MAX_LINE_LENGTH} characters${hint}.`, place.line);
+      throw new BadFile(`it is longer than the limit of ${MAX_LINE_LENGTH} characters${hint}.`, cursor.line);
     }
     const brokenRow = errors.at(0)?.row;
     for (let row = 0; row < data.length; row++) {
-      if (row === brokenRow) throw new BadFile('a quote is not closed where its cell ends.', place.line);
-      if (visit(data[row], place.line)) return;
-      place.line += quotes ? data[row].join('').split('\n').length : 1;
+      if (row === brokenRow) throw new BadFile('a quote is not closed where its cell ends.', cursor.line);
+      if (visit(data[row], cursor.line)) return;
+      cursor.line += quotes ? data[row].join('').split('\n').length : 1;
     }
-    place.start += more ? meta.cursor : size;
+    cursor.start += more ? meta.cursor : size;
   }
 }
 

@@ -3,9 +3,10 @@ import { BadFile, quoted } from '../badFile';
 import type { ImportOptions } from '../options';
 import type { Tally } from '../tally';
 import { RowCollector, type Rows } from './collector';
-import { findLayout } from './findLayout';
-import { numberColumns } from './layout';
-import { settleNotation } from './notation';
+import { headerLayout, noLayout } from './headerLayout';
+import { headerlessLayout } from './headerlessLayout';
+import { numberColumns, type Layout } from './layout';
+import { detectNotation } from './notation';
 import { readNumber } from './numbers';
 import {
   checkColumnOrder,
@@ -14,16 +15,18 @@ import {
   hasPricesInPlace,
   isEventRow,
   notANumber,
-} from './oddRows';
+} from './rowChecks';
 import { PlainLines } from './plainLines';
-import { countLines, eachRow, isBlank, withPlainLineEnds, type Row } from './rows';
+import { countLines, DELIMITERS, eachRow, firstRows, isBlank, withPlainLineEnds, type Row } from './rows';
 import { TimeReader } from './timeReader';
+
+const HEAD_ROWS = 60;
 
 /** By the ticker as the file writes it, or '' where it writes none. */
 export function readTable(fileText: string, options: ImportOptions, tally: Tally): [string, Rows][] {
   const text = withPlainLineEnds(fileText);
   const layout = findLayout(text);
-  const notation = settleNotation(text, layout, options);
+  const notation = detectNotation(text, layout, options);
   const { decimal } = notation;
   const times = new TimeReader(notation);
   const columnsToRead = numberColumns(layout);
@@ -65,6 +68,25 @@ export function readTable(fileText: string, options: ImportOptions, tally: Tally
   );
   if (lastPrices && !text.endsWith('\n')) checkEnding(lastPrices, layout);
   const instruments = collector.instruments();
-  if (!layout.headed) for (const [, rows] of instruments) checkColumnOrder(rows);
+  if (!layout.hasHeader) for (const [, rows] of instruments) checkColumnOrder(rows);
   return instruments;
+}
+
+/** Tries each separator on the file's first rows: with a header, and failing that without one. */
+function findLayout(text: string): Layout {
+  const heads = [];
+  for (const delimiter of DELIMITERS) {
+    const head = { delimiter, ...firstRows(text, delimiter, HEAD_ROWS) };
+    const layout = headerLayout(head.rows, delimiter, head.fault);
+    if (layout) return layout;
+    heads.push(head);
+  }
+  // Decimal commas split a row too, so a comma is the last separator to believe.
+  const layout = heads.map(({ rows, delimiter }) => headerlessLayout(rows, delimiter)).findLast(Boolean);
+  if (layout) return layout;
+  const widthOf = (rows: Row[]): number => Math.max(0, ...rows.map(({ cells }) => cells.length));
+  const { rows, fault } = heads.reduce((best, head) =>
+    widthOf(head.rows) > widthOf(best.rows) ? head : best,
+  );
+  throw fault ?? noLayout(rows.find(({ cells }) => cells.length === widthOf(rows)));
 }

@@ -11,7 +11,7 @@ import {
 
 const HYPHEN = '-'.charCodeAt(0);
 const ISO_DATE_LENGTH = 10;
-const MAX_REMEMBERED = 4096;
+const MAX_CACHED = 4096;
 
 /** NaN unless all are digits. */
 function digitsAt(text: string, start: number, end: number): number {
@@ -25,7 +25,7 @@ function digitsAt(text: string, start: number, end: number): number {
 }
 
 /** A file repeats few clocks, and a daily one mostly the same. */
-class ClockMemory {
+class ClockCache {
   private readonly known = new Map<string, WrittenTime | undefined>();
   private lastText = '';
   private lastClock: WrittenTime | undefined;
@@ -37,18 +37,18 @@ class ClockMemory {
   at(clock: string): WrittenTime | undefined {
     if (clock === this.lastText) return this.lastClock;
     this.lastText = clock;
-    if (this.known.size > MAX_REMEMBERED) this.known.clear();
+    if (this.known.size > MAX_CACHED) this.known.clear();
     if (!this.known.has(clock)) this.known.set(clock, this.read(clock));
     return (this.lastClock = this.known.get(clock));
   }
 }
 
-/** Gives what `readTime` does, with short cuts for ISO 8601 and for whole numbers. */
+/** Gives what `readTime` does, with fast paths for ISO 8601 and for whole numbers. */
 export class TimeReader {
-  private readonly clockAfterDate = new ClockMemory((rest) =>
+  private readonly clockAfterDate = new ClockCache((rest) =>
     /^([T ]\d\S{0,29})?$/.test(rest) ? readClock(rest) : undefined,
   );
-  private readonly clockCell = new ClockMemory(readClockCell);
+  private readonly clockCell = new ClockCache(readClockCell);
   private month = NaN;
   private monthStart = NaN;
   private monthEnd = NaN;
@@ -56,7 +56,7 @@ export class TimeReader {
   constructor(private readonly notation: TimeNotation) {}
 
   date(text: string, start: number, end: number): WrittenTime | undefined {
-    return this.shortCut(text, start, end) ?? readTime(text.slice(start, end), this.notation);
+    return this.fastPath(text, start, end) ?? readTime(text.slice(start, end), this.notation);
   }
 
   /** Adds the cell of a clock column, unless the date brings its own clock. */
@@ -71,7 +71,7 @@ export class TimeReader {
     );
   }
 
-  private shortCut(text: string, start: number, end: number): WrittenTime | undefined {
+  private fastPath(text: string, start: number, end: number): WrittenTime | undefined {
     const length = end - start;
     if (
       length >= ISO_DATE_LENGTH &&

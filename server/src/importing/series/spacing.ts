@@ -4,7 +4,7 @@ import { counted } from '../../counted';
 import { BadFile } from '../badFile';
 
 /** From this many rows on, the spacing counts for more than the file's name. */
-const TELLING_ROWS = 5;
+const MIN_SPACING_ROWS = 5;
 const GAP_SAMPLE = 500;
 
 /**
@@ -32,7 +32,7 @@ export function timeframeOf(walls: Float64Array, names: string[], stated?: Store
   const hourly = spacing <= HOUR_MS + MINUTE_MS;
   // An hour either way allows for daylight saving.
   const daily = days >= 1 && days <= 4 && Math.abs(spacing - days * DAY_MS) <= HOUR_MS;
-  const few = walls.length < TELLING_ROWS;
+  const few = walls.length < MIN_SPACING_ROWS;
   if (stated) {
     const contradicted = stated === '1d' ? spacing < DAY_MS / 2 : allMidnight && !few;
     if (contradicted)

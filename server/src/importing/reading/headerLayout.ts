@@ -1,7 +1,7 @@
 // Reads the layout of a file from its header.
 import { BadFile, notUnicode, quoted } from '../badFile';
 import { findColumn, isKnownName, plainName } from './columnNames';
-import type { Layout, PriceColumns } from './layout';
+import type { Layout, InstrumentColumns } from './layout';
 import { looksNumeric } from './numbers';
 import type { Row } from './rows';
 import { looksLikeClock, looksLikeTime } from './times';
@@ -19,7 +19,7 @@ export function noLayout(row: Row | undefined): BadFile {
   );
 }
 
-export function headedLayout(rows: Row[], delimiter: string, fault: BadFile | undefined): Layout | undefined {
+export function headerLayout(rows: Row[], delimiter: string, fault: BadFile | undefined): Layout | undefined {
   const at = findHeader(rows);
   if (at < 0) return undefined;
   const header = rows[at];
@@ -42,7 +42,7 @@ export function headedLayout(rows: Row[], delimiter: string, fault: BadFile | un
 
   const neighbours = [...rows.slice(at + 1, Math.max(first, 0)), ...rows.slice(Math.max(at - 1, 0), at)];
   const tickerRow = neighbours.find(({ cells }) => namesTickers(cells, names, date));
-  const prices = priceColumns(names, tickerRow?.cells ?? tickers);
+  const prices = instrumentColumns(names, tickerRow?.cells ?? tickers);
   const clock = findColumn(names, 'clock');
   const clockCell = clock === date ? '' : (sample.cells[clock] ?? '');
   const name = findColumn(names, 'name');
@@ -52,7 +52,7 @@ export function headedLayout(rows: Row[], delimiter: string, fault: BadFile | un
     delimiter,
     firstLine: lastHeaderLine + 1,
     width: header.cells.length,
-    headed: true,
+    hasHeader: true,
     date: !looksLikeClock(clockCell) && looksLikeTime(clockCell) ? clock : date,
     clock: looksLikeClock(clockCell) ? clock : -1,
     ticker: ticker < 0 && TICKER_LIKE.test(sample.cells[name] ?? '') ? name : ticker,
@@ -106,8 +106,8 @@ function namesTickers(cells: string[], names: string[], date: number): boolean {
   );
 }
 
-function priceColumns(names: string[], tickers: string[]): PriceColumns[] {
-  const columnsOf = (own: string[], ticker?: string): PriceColumns => {
+function instrumentColumns(names: string[], tickers: string[]): InstrumentColumns[] {
+  const columnsOf = (own: string[], ticker?: string): InstrumentColumns => {
     const close = findColumn(own, 'close');
     const adjusted = findColumn(own, 'adjusted');
     const open = findColumn(own, 'open');

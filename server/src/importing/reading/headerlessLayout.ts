@@ -5,7 +5,7 @@ import type { Row } from './rows';
 import { looksLikeTime } from './times';
 
 /** With no header, the columns are a time, perhaps a clock, then open, high, low, close and volume, or a close. */
-export function bareLayout(rows: Row[], delimiter: string): Layout | undefined {
+export function headerlessLayout(rows: Row[], delimiter: string): Layout | undefined {
   const at = rows.findIndex(({ cells }) => cells.length > 1 && looksLikeTime(cells[0]));
   if (at < 0) return undefined;
   const { cells, line } = rows[at];
@@ -29,7 +29,7 @@ export function bareLayout(rows: Row[], delimiter: string): Layout | undefined {
     delimiter,
     firstLine: line,
     width: cells.length,
-    headed: false,
+    hasHeader: false,
     date: 0,
     clock,
     ticker: -1,
