@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { runEchoes, scratchFolder } from '../../../testing/product';
 import { loadReference, referenceMatch, untimed } from '../../../testing/reference';
 import { openArchive, type Archive } from '../../src/archive';
-import { endSchema } from '../../src/cli/match/window';
+import { endSchema } from '../../src/cli/options';
 import { symbolNamed } from '../../src/cli/symbolNamed';
 import { seriesOf } from '../../src/market/series';
 

@@ -12,7 +12,7 @@ import { scratchFolder } from '../../../testing/product';
 import { Alerts } from '../../src/alerts';
 import { openArchive } from '../../src/archive';
 import { buildApp } from '../../src/http/app';
-import { CANDLES_PER_TURN } from '../../src/http/turns';
+import { CANDLES_PER_CHUNK } from '../../src/http/timeSlices';
 import { Market } from '../../src/market/market';
 import { readSettings } from '../../src/settings';
 
@@ -196,7 +196,7 @@ describe('an answer', () => {
     const proxied = await send({ url, headers: { ...headers, 'x-forwarded-for': '192.0.2.1' } });
     for (const { rawPayload } of [remote, proxied])
       expect(gunzipSync(rawPayload).toString()).toBe(local.body);
-    expect(local.json().candles.length).toBeGreaterThan(CANDLES_PER_TURN);
+    expect(local.json().candles.length).toBeGreaterThan(CANDLES_PER_CHUNK);
     expect(local.headers['cache-control']).toBe('no-store');
   });
 

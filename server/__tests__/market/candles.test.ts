@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { makeColumns, toCandles } from '../../src/archive/columns';
-import { selectCandles, thinCloses } from '../../src/market/candles';
+import { selectCandles, downsampleCloses } from '../../src/market/candles';
 
 const columnsOf = (closes) =>
   makeColumns((name) => Float64Array.from(closes, (close, i) => (name === 't' ? i * 10 : close)));
@@ -27,7 +27,7 @@ it('selects the candles that a plain filter would', () => {
 it('thins a history to a few hundred real closes that keep its ends and extremes', () => {
   fc.assert(
     fc.property(closes(3000), (values) => {
-      const points = thinCloses(columnsOf(values));
+      const points = downsampleCloses(columnsOf(values));
       const [indexes, kept] = [points.map(({ index }) => index), points.map(({ c }) => c)];
       expect(points).toEqual(indexes.map((index) => ({ index, t: index * 10, c: values[index] })));
       expect(indexes).toEqual([...new Set(indexes)].sort((a, b) => a - b));

@@ -9,7 +9,7 @@ import {
 } from '@echoes/core';
 import type { SearchEngine } from '@echoes/engine';
 import type { Archive } from '../archive/types';
-import { selectCandles, thinCloses } from './candles';
+import { selectCandles, downsampleCloses } from './candles';
 import { SymbolDirectory } from './directory';
 
 /** An archive with the engine that has indexed it. */
@@ -61,6 +61,6 @@ export class Market extends EventEmitter<{ generation: [Archive] }> {
   }
 
   async overview({ symbolId, timeframe }: SeriesQuery): Promise<OverviewResponse> {
-    return { points: thinCloses(await this.archive.readSeries(symbolId, timeframe)) };
+    return { points: downsampleCloses(await this.archive.readSeries(symbolId, timeframe)) };
   }
 }

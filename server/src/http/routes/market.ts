@@ -15,7 +15,7 @@ import type { SearchEngine, Searches } from '@echoes/engine';
 import type { FastifyReply } from 'fastify';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import type { Market } from '../../market/market';
-import { CANDLES_PER_TURN, takeTurn, streamCandles } from '../turns';
+import { CANDLES_PER_CHUNK, yieldIfSliceSpent, streamCandles } from '../timeSlices';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 
@@ -41,7 +41,7 @@ async function answerSearch<Name extends keyof Searches>(
 export const marketRoutes: FastifyPluginCallbackZod<{ market: Market }> = (api, { market }, done) => {
   // These answers hold thousands of numbers that the types already vouch for, so zod does not check them again.
   api.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
-  api.addHook('preSerialization', takeTurn);
+  api.addHook('preSerialization', yieldIfSliceSpent);
 
   api.get(
     '/symbols',
@@ -66,7 +66,7 @@ export const marketRoutes: FastifyPluginCallbackZod<{ market: Market }> = (api, 
     },
     async ({ query }, reply) => {
       const answer = await market.candles(query);
-      if (answer.candles.length <= CANDLES_PER_TURN) return answer;
+      if (answer.candles.length <= CANDLES_PER_CHUNK) return answer;
       return (reply as FastifyReply).type(JSON_TYPE).send(streamCandles(answer));
     },
   );

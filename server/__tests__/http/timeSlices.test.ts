@@ -1,8 +1,8 @@
 import { text } from 'node:stream/consumers';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { CANDLES_PER_TURN, streamCandles, takeTurn } from '../../src/http/turns';
+import { CANDLES_PER_CHUNK, streamCandles, yieldIfSliceSpent } from '../../src/http/timeSlices';
 
-it.each([CANDLES_PER_TURN + 1, 2 * CANDLES_PER_TURN])(
+it.each([CANDLES_PER_CHUNK + 1, 2 * CANDLES_PER_CHUNK])(
   'streams %i candles as their plain JSON',
   async (length) => {
     const candles = Array.from({ length }, (_, t) => ({ t, o: 1, h: 2, l: 0.5, c: t / 7, v: null }));
@@ -17,7 +17,7 @@ it('lets the event loop run in the midst of a burst of answers, which keep their
   onTestFinished(() => clock.mockRestore());
   const order = [];
   const answer = async (name) => {
-    await takeTurn();
+    await yieldIfSliceSpent();
     if (order.push(name) === 1) setImmediate(() => order.push('loop'));
     now += 2;
   };
