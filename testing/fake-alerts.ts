@@ -1,4 +1,5 @@
-// The fake server's alerts, events and deletion, for one device. Projections are judged by the real rule.
+// The fake server's alerts, events and deletion, for one device.
+// server/__tests__/alerts/contract.test.ts holds it to what the real server does.
 import { randomUUID } from 'node:crypto';
 import {
   alertBodySchema,
@@ -12,11 +13,22 @@ import {
   type PatternWindow,
 } from '@echoes/core';
 
-const idOf = ({ path }) => path.split('/')[2];
+const idOf = ({ path }) => path.split('/')[2].toLowerCase();
+
+const pastTime = (instant) => new Date(Math.min(Date.now(), Date.parse(instant))).toISOString();
+
+function revised(stored: Alert | undefined, sent): Alert {
+  const { state = 'watching', lastFiredAt = null, createdAt = new Date().toISOString() } = stored ?? sent;
+  const past = { lastFiredAt: lastFiredAt && pastTime(lastFiredAt), createdAt: pastTime(createdAt) };
+  if (sent.type === 'outcome' && state === 'triggered')
+    return { ...(stored ?? sent), ...past, workspaceId: sent.workspaceId, active: false };
+  return { ...sent, ...past, state: state === 'expired' && sent.active ? 'watching' : state };
+}
 
 export function createFakeAlerts() {
   const held = new Map<string, Alert>();
   const inbox = new Map<string, AlertEvent>();
+  const removed = new Set<string>();
   const watching = (type) => [...held.values()].filter((alert) => alert.active && alert.type === type);
 
   function fire(alert: Alert, now: number, details) {
@@ -55,6 +67,20 @@ export function createFakeAlerts() {
         fire(alert, Date.now(), { window: alert.window, realisedMovePct });
     },
 
+    /** A symbol leaves the archive. */
+    removeSeries(symbolId: string) {
+      removed.add(symbolId);
+      for (const alert of held.values()) {
+        const finished = alert.type === 'outcome' && alert.state === 'triggered';
+        if (alert.symbolId === symbolId && !finished)
+          held.set(alert.id, { ...alert, state: 'expired', active: false });
+      }
+    },
+
+    restoreSeries(symbolId: string) {
+      removed.delete(symbolId);
+    },
+
     forget() {
       held.clear();
       inbox.clear();
@@ -62,16 +88,22 @@ export function createFakeAlerts() {
     },
 
     routes: {
-      'GET /alerts': () => ({ alerts: [...held.values()] }),
+      'GET /alerts': () => ({
+        alerts: [...held.values()].sort((a, b) => a.createdAt.localeCompare(b.createdAt)),
+      }),
       'PUT /alerts': (request) => {
-        const sent = alertBodySchema.parse(request.body) as Alert;
-        const stored = held.get(idOf(request));
-        if (!stored && held.size >= MAX_ALERTS) throw new Refusal('alert_limit', 'Too many alerts.');
-        const { state, lastFiredAt, createdAt } = stored ?? sent;
-        held.set(idOf(request), { ...sent, state, lastFiredAt, createdAt });
-        return held.get(idOf(request));
+        const id = idOf(request);
+        if (!held.has(id) && held.size >= MAX_ALERTS) throw new Refusal('alert_limit', 'Too many alerts.');
+        const alert = revised(held.get(id), { ...alertBodySchema.parse(request.body), id });
+        if (alert.active && removed.has(alert.symbolId))
+          throw new Refusal('unknown_symbol', 'No such symbol.');
+        held.set(id, alert);
+        return alert;
       },
-      'DELETE /alerts': (request) => void held.delete(idOf(request)),
+      'DELETE /alerts': (request) => {
+        held.delete(idOf(request));
+        for (const { id, alert } of inbox.values()) if (!held.has(alert.id)) inbox.delete(id);
+      },
       'GET /events': () => ({ events: [...inbox.values()] }),
       'DELETE /events': (request) => void inbox.delete(idOf(request)),
       'POST /device': ({ body }) => void (fake.pushToken = deviceBodySchema.parse(body).pushToken),

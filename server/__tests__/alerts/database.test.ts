@@ -45,7 +45,7 @@ describe.skipIf(POSTGRES)('the embedded database', () => {
     onTestFinished(() => database.close());
     const readMegabytes = async (count) => {
       for (let i = 0; i < count; i++) {
-        const { rows } = await database.executeSql(`select repeat('x', 100000) from generate_series(1, 10)`);
+        const { rows } = await database.execute(`select repeat('x', 100000) from generate_series(1, 10)`);
         expect(rows).toHaveLength(10);
       }
       return process.memoryUsage.rss() / 1e6;
@@ -95,10 +95,10 @@ describe('a Database', () => {
       .catch((error) => error);
     expect(failure.message).toContain('23505');
     expect(inspect(failure)).not.toContain('private');
-    await database.tidy();
+    await database.vacuum();
     expect(await database.use((tables) => tables.select().from(devices))).toEqual([]);
 
-    await database.executeSql(
+    await database.execute(
       `insert into drizzle.__drizzle_migrations (hash, created_at) values ('next', 9e12)`,
     );
     await database.close();

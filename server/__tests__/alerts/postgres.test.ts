@@ -58,16 +58,16 @@ describe.skipIf(!POSTGRES)('two servers on one database', { timeout: 180_000 }, 
       ...Array(30).fill(422),
     ]);
 
-    let judging = true;
+    let checking = true;
     const churn = (async () => {
-      while (judging) {
+      while (checking) {
         await Promise.all(Array.from({ length: 5 }, () => leaver.save(projection)));
         await leaver.ok('POST', '/deletion');
       }
     })();
     await importDays(settings, 1501);
     await eventually(async () => expect((await me.events()).length).toBeGreaterThanOrEqual(MAX_ALERTS));
-    judging = false;
+    checking = false;
     await churn;
 
     const fired = (await me.events()).map(({ alert }) => alert.id);
@@ -78,14 +78,14 @@ describe.skipIf(!POSTGRES)('two servers on one database', { timeout: 180_000 }, 
 });
 
 describe.skipIf(!POSTGRES)('an outage', { timeout: 180_000 }, () => {
-  it('at the start, or in the midst of judging, stops no search and loses no event', async () => {
+  it('at the start, or in the midst of checking, stops no search and loses no event', async () => {
     const settings = await freshSettings();
     const link = await cable(settings.DATABASE_URL);
     await importDays(settings, 1500);
     const server = await serve({ ...settings, DATABASE_URL: link.url });
     let lastDay = 1500;
 
-    for (const step of ['start', 'insert into "events"', 'commit', 'DELETE FROM pgboss.job']) {
+    for (const step of ['start', 'insert into "events"', 'commit', 'group by']) {
       const me = phone(() => server);
       if (step !== 'start') {
         await me.save(projection);

@@ -41,8 +41,10 @@ export function windowEnding(day: number, change: Partial<PatternWindow> = {}): 
 
 /** A phone with its own installId. `server` is asked at each call, so a test may restart it. */
 export function phone(server: () => { url: string }, installId: string = randomUUID()) {
-  const call = (method: string, path: string, body?: unknown) =>
-    apiOf(server().url, installId)(method, path, body);
+  return { installId, ...caller((...request) => apiOf(server().url, installId)(...request)) };
+}
+
+export function caller(call) {
   async function ok(method: string, path: string, body?: unknown) {
     const answer = await call(method, path, body);
     expect(answer.status, JSON.stringify(answer.body)).toBeLessThan(300);
@@ -50,7 +52,6 @@ export function phone(server: () => { url: string }, installId: string = randomU
   }
   const events = async (): Promise<AlertEvent[]> => (await ok('GET', '/events')).events;
   return {
-    installId,
     call,
     ok,
     events,

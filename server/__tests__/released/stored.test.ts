@@ -93,7 +93,7 @@ describe('what 0.1.0 stored', () => {
   it.skipIf(POSTGRES)('lies in a folder of the PostgreSQL version that is embedded today', async () => {
     const database = new Database(locationOf(await freshSettings()), console.error);
     onTestFinished(() => database.close());
-    const { rows } = await database.executeSql('show server_version');
+    const { rows } = await database.execute('show server_version');
     expect(parseInt(rows[0].server_version)).toBe(19);
   });
 });

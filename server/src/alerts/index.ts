@@ -2,7 +2,7 @@ import { mayHoldData, type DatabaseLocation } from '../db/location';
 import type { Market } from '../market/market';
 import type { AlertService } from './service';
 
-/** Loads the database and its libraries only when there is something to store or to judge. */
+/** Loads the database and its libraries only when there is something to store or to check. */
 export class Alerts {
   private service: Promise<AlertService> | undefined;
 

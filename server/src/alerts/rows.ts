@@ -9,7 +9,7 @@ export type Target = Pick<AlertRow, 'type' | 'symbolId' | 'timeframe' | 'window'
 export function toAlert(row: AlertRow, now: number): Alert {
   const { id, type, symbolId, timeframe, window, workspaceId, direction, minStrength, active } = row;
   const lastFiredAt = row.lastFiredAt === null ? null : new Date(row.lastFiredAt).toISOString();
-  const resting = type === 'projection' && row.state === 'watching' && isQuiet({ lastFiredAt }, now);
+  const recentlyFired = type === 'projection' && row.state === 'watching' && isQuiet({ lastFiredAt }, now);
   return {
     id,
     type,
@@ -20,7 +20,7 @@ export function toAlert(row: AlertRow, now: number): Alert {
     direction,
     minStrength,
     active,
-    state: resting ? 'triggered' : row.state,
+    state: recentlyFired ? 'triggered' : row.state,
     lastFiredAt,
     createdAt: new Date(row.createdAt).toISOString(),
   };
@@ -52,7 +52,7 @@ export function restore(key: Pick<AlertRow, 'deviceId' | 'id'>, sent: SentAlert,
     state: finished ? 'triggered' : sent.state === 'expired' ? 'expired' : 'watching',
     lastFiredAt: lastFiredAt ? pastTime(lastFiredAt, now) : null,
     createdAt: createdAt ? pastTime(createdAt, now) : now,
-    judgedT: Number.MIN_SAFE_INTEGER,
+    checkedT: Number.MIN_SAFE_INTEGER,
   };
 }
 
@@ -65,8 +65,8 @@ export function revise(stored: AlertRow, sent: SentAlert, watchFrom: () => numbe
   if (stored.state === 'triggered') return { ...stored, workspaceId };
   const row = { ...stored, ...targetOf(sent), workspaceId, direction, minStrength, active };
   if (!isDeepStrictEqual(targetOf(stored), targetOf(sent))) {
-    return { ...row, state: 'watching', judgedT: watchFrom() };
+    return { ...row, state: 'watching', checkedT: watchFrom() };
   }
   if (!active || stored.active) return row;
-  return { ...row, state: 'watching', judgedT: Math.max(stored.judgedT, watchFrom()) };
+  return { ...row, state: 'watching', checkedT: Math.max(stored.checkedT, watchFrom()) };
 }

@@ -3,16 +3,19 @@ import { latestCheck } from '../archive';
 import { Database } from '../db/database';
 import type { DatabaseLocation } from '../db/location';
 import type { Market } from '../market/market';
-import { AlertJobs } from './jobs';
-import { Judge } from './judge';
+import { CheckLoop } from './checkLoop';
+import { AlertChecker } from './checker';
 import { newestCandleTime, watchFrom } from './prices';
 import { targetOf, toAlert, type SentAlert } from './rows';
 import { DeviceStore } from './store';
 
-/** The database, with the judging that runs over it from the moment it is made. */
+const VACUUM_EVERY_MS = 15 * 60_000;
+
+/** The database, with the checking that runs over it from the moment it is made. */
 export class AlertService {
   private readonly database: Database;
-  private readonly jobs: AlertJobs;
+  private readonly loop: CheckLoop;
+  private readonly vacuumTimer: NodeJS.Timeout;
 
   constructor(
     location: DatabaseLocation,
@@ -20,9 +23,11 @@ export class AlertService {
     warn: (message: string) => void,
   ) {
     this.database = new Database(location, warn);
-    const judge = new Judge(this.database, market, latestCheck(location.dataDir));
-    this.jobs = new AlertJobs(this.database, judge, warn);
-    market.on('generation', () => this.jobs.wake());
+    const checker = new AlertChecker(this.database, market, latestCheck(location.dataDir));
+    this.loop = new CheckLoop(checker, warn);
+    market.on('generation', () => this.loop.wake());
+    // The database logs its own failures.
+    this.vacuumTimer = setInterval(() => void this.database.vacuum().catch(() => null), VACUUM_EVERY_MS);
   }
 
   device(installId: string): DeviceStore {
@@ -37,12 +42,13 @@ export class AlertService {
       return start;
     });
     // An outcome's horizon may have passed already, or a candle may have arrived meanwhile.
-    if (row.active && row.judgedT !== newestCandleTime(this.market.archive, row)) this.jobs.wake();
+    if (row.active && row.checkedT !== newestCandleTime(this.market.archive, row)) this.loop.wake();
     return toAlert(row, Date.now());
   }
 
   async close(): Promise<void> {
-    await this.jobs.stop();
+    clearInterval(this.vacuumTimer);
+    await this.loop.stop();
     await this.database.close();
   }
 }

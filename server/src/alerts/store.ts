@@ -83,7 +83,7 @@ export class DeviceStore {
   erase(): Promise<void> {
     return this.database.transaction(async (tables) => {
       await this.upsertDevice(tables, {});
-      // Taking the alerts' locks in the order that judging does rules out a deadlock.
+      // Taking the alerts' locks in the order that checking does rules out a deadlock.
       await tables
         .select({ id: alerts.id })
         .from(alerts)

@@ -44,8 +44,8 @@ export const alerts = pgTable(
     state: text('state').$type<Alert['state']>().notNull(),
     lastFiredAt: bigint('last_fired_at', TIME),
     createdAt: bigint('created_at', TIME).notNull(),
-    /** The series' newest candle when the alert was last judged. An active alert is due once that differs. */
-    judgedT: bigint('judged_t', TIME).notNull(),
+    /** The series' newest candle when the alert was last checked. An active alert is due once that differs. */
+    checkedT: bigint('judged_t', TIME).notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.deviceId, table.id] }),

@@ -1,4 +1,3 @@
-// Writes down what judging has decided.
 import { createHash } from 'node:crypto';
 import type { AlertEvent, PatternWindow } from '@echoes/core';
 import { sql } from 'drizzle-orm';
@@ -6,9 +5,11 @@ import type { Tables } from '../db/database';
 import { alerts, events, type AlertRow } from '../db/schema';
 import { toAlert } from './rows';
 
-type Finding<Event = AlertEvent> = Event extends unknown ? Omit<Event, 'id' | 'firedAt' | 'alert'> : never;
-type Verdict = Finding | 'waiting' | 'expired';
-export type Rule = (row: AlertRow, now: number) => Verdict;
+type EventDetails<Event = AlertEvent> = Event extends unknown
+  ? Omit<Event, 'id' | 'firedAt' | 'alert'>
+  : never;
+type CheckResult = EventDetails | 'waiting' | 'expired';
+export type Rule = (row: AlertRow, now: number) => CheckResult;
 
 const FIRED: Record<AlertRow['type'], Partial<AlertRow>> = {
   projection: {},
@@ -23,7 +24,7 @@ function eventId(alertId: string, { symbolId, timeframe, endT, horizon }: Patter
     .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
-async function change(tables: Tables, rows: AlertRow[], values: Partial<AlertRow>): Promise<void> {
+async function updateRows(tables: Tables, rows: AlertRow[], values: Partial<AlertRow>): Promise<void> {
   if (rows.length === 0) return;
   const deviceIds = sql.param(rows.map((row) => row.deviceId));
   const ids = sql.param(rows.map((row) => row.id));
@@ -35,23 +36,28 @@ async function change(tables: Tables, rows: AlertRow[], values: Partial<AlertRow
     );
 }
 
-/** Records each row's verdict and the candle it was judged on, in the caller's transaction. */
-export async function record(tables: Tables, rows: AlertRow[], rule: Rule, judgedT?: number): Promise<void> {
+/** Stores each row's result and the candle it was checked on, in the caller's transaction. */
+export async function saveResults(
+  tables: Tables,
+  rows: AlertRow[],
+  rule: Rule,
+  checkedT?: number,
+): Promise<void> {
   const now = Date.now();
   const sorted: Record<'waiting' | 'expired' | 'fired', AlertRow[]> = { waiting: [], expired: [], fired: [] };
   const firing = { ...FIRED[rows[0].type], lastFiredAt: now };
   const fired: (typeof events.$inferInsert)[] = [];
   for (const row of rows) {
-    const verdict = rule(row, now);
-    sorted[typeof verdict === 'string' ? verdict : 'fired'].push(row);
-    if (typeof verdict === 'string') continue;
-    const id = eventId(row.id, verdict.window);
+    const result = rule(row, now);
+    sorted[typeof result === 'string' ? result : 'fired'].push(row);
+    if (typeof result === 'string') continue;
+    const id = eventId(row.id, result.window);
     const alert = toAlert({ ...row, ...firing }, now);
-    const body = { ...verdict, id, firedAt: new Date(now).toISOString(), alert };
+    const body = { ...result, id, firedAt: new Date(now).toISOString(), alert };
     fired.push({ deviceId: row.deviceId, id, alertId: row.id, firedAt: now, body });
   }
-  await change(tables, sorted.waiting, { judgedT });
-  await change(tables, sorted.expired, { state: 'expired', active: false });
-  await change(tables, sorted.fired, { ...firing, judgedT });
+  await updateRows(tables, sorted.waiting, { checkedT });
+  await updateRows(tables, sorted.expired, { state: 'expired', active: false });
+  await updateRows(tables, sorted.fired, { ...firing, checkedT });
   if (fired.length > 0) await tables.insert(events).values(fired).onConflictDoNothing();
 }

@@ -1,21 +1,21 @@
-import { outcomeAfter, shouldFire, type SeriesQuery } from '@echoes/core';
-import { and, eq, max, min, ne, type SQL } from 'drizzle-orm';
+import { indexAtOrBefore, outcomeAfter, shouldFire, type SeriesQuery } from '@echoes/core';
+import { and, eq, max, min, ne, sql, type SQL } from 'drizzle-orm';
 import type { Archive } from '../archive/types';
 import type { Database, Tables } from '../db/database';
 import { alerts, type AlertRow } from '../db/schema';
 import type { Market } from '../market/market';
 import { newestCandleTime, projectNewest } from './prices';
 import { toAlert } from './rows';
-import { record, type Rule } from './verdicts';
+import { saveResults, type Rule } from './checkResults';
 
-/** The alerts of one type on one series, which are judged together. It names no device. */
+/** The alerts of one type on one series, which are checked together. It names no device. */
 export type AlertGroup = SeriesQuery & Pick<AlertRow, 'type'>;
 
 /** Alerts per transaction, which keeps the database free for requests in between. */
 const BATCH = 250;
 
-/** Judges each alert once per newest candle, however often and by however many servers it is asked to. */
-export class Judge {
+/** Checks each alert once per newest candle, however often and by however many servers it is asked to. */
+export class AlertChecker {
   constructor(
     private readonly database: Database,
     private readonly market: Market,
@@ -28,15 +28,22 @@ export class Judge {
     return this.isLatest(this.market.archive);
   }
 
-  /** The groups whose series is gone, or has another newest candle than their active alerts were judged on. */
+  /** The groups whose series is gone, or has another newest candle than their active alerts were checked on. */
   async dueGroups(): Promise<AlertGroup[]> {
     const group = { symbolId: alerts.symbolId, timeframe: alerts.timeframe, type: alerts.type };
     const watched = await this.database.use((tables) =>
       tables
-        .select({ group, active: alerts.active, earliest: min(alerts.judgedT), latest: max(alerts.judgedT) })
+        .select({
+          group,
+          active: alerts.active,
+          earliest: min(alerts.checkedT),
+          latest: max(alerts.checkedT),
+        })
         .from(alerts)
         .where(eq(alerts.state, 'watching'))
-        .groupBy(...Object.values(group), alerts.active),
+        .groupBy(...Object.values(group), alerts.active)
+        // Servers that share the database go in different orders, so each skips what another has done.
+        .orderBy(sql`random()`),
     );
     return watched
       .filter(({ group, active, earliest, latest }) => {
@@ -46,7 +53,7 @@ export class Judge {
       .map(({ group }) => group);
   }
 
-  async judge(group: AlertGroup): Promise<void> {
+  async check(group: AlertGroup): Promise<void> {
     const { archive } = this.market;
     const lastT = newestCandleTime(archive, group);
     const due = and(
@@ -54,20 +61,20 @@ export class Judge {
       eq(alerts.symbolId, group.symbolId),
       eq(alerts.timeframe, group.timeframe),
       eq(alerts.type, group.type),
-      lastT === undefined ? undefined : and(eq(alerts.active, true), ne(alerts.judgedT, lastT)),
+      lastT === undefined ? undefined : and(eq(alerts.active, true), ne(alerts.checkedT, lastT)),
     );
     if ((await this.database.use(async (tables) => tables.$count(alerts, due))) === 0) return;
     const rule: Rule = lastT === undefined ? () => 'expired' : await this.ruleFor(group, archive);
-    let judged: number;
+    let checked: number;
     do {
-      judged = await this.database.transaction(async (tables) => {
+      checked = await this.database.transaction(async (tables) => {
         const rows = await this.lockBatch(tables, due);
         // Asked with the rows in hand: none of them can then stem from prices that this server has not seen.
         if (rows.length === 0 || !(await this.isLatest(archive))) return 0;
-        await record(tables, rows, rule, lastT);
+        await saveResults(tables, rows, rule, lastT);
         return rows.length;
       });
-    } while (judged === BATCH);
+    } while (checked === BATCH);
   }
 
   /** Whoever waits for these locks finds the rows no longer due. Deletion locks in the same order. */
@@ -86,14 +93,14 @@ export class Judge {
       const projection = await projectNewest(this.market, { symbolId, timeframe });
       return (row, now) => {
         // A series that has been replaced by a shorter one has no new candle.
-        if (!projection || projection.window.endT < row.judgedT) return 'waiting';
+        if (!projection || projection.window.endT < row.checkedT) return 'waiting';
         return shouldFire(toAlert(row, now), projection, now) ? { type, ...projection } : 'waiting';
       };
     }
     const prices = await archive.readSeries(symbolId, timeframe);
     return ({ window }) => {
       if (!window) return 'expired';
-      const end = prices.t.findLastIndex((t) => t <= window.endT);
+      const end = indexAtOrBefore(prices.t, window.endT);
       if (end + window.horizon >= prices.t.length) return 'waiting';
       if (prices.t[end] !== window.endT) return 'expired';
       const outcome = outcomeAfter(prices, timeframe, end, window.horizon);

@@ -1,10 +1,9 @@
-// Judging over a real database, with a stub in place of the search.
+// Checking over a real database, with a stub in place of the search.
 import { randomUUID } from 'node:crypto';
 import { alertBodySchema, alertEventSchema, DAY_MS, outcomeStats, Refusal } from '@echoes/core';
-import PgBoss from 'pg-boss';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
-import { AlertJobs } from '../../src/alerts/jobs';
-import { Judge } from '../../src/alerts/judge';
+import { CheckLoop } from '../../src/alerts/checkLoop';
+import { AlertChecker } from '../../src/alerts/checker';
 import { watchFrom } from '../../src/alerts/prices';
 import { DeviceStore } from '../../src/alerts/store';
 import { Database } from '../../src/db/database';
@@ -26,7 +25,7 @@ const match = vi.fn();
 const warn = vi.fn();
 let database: Database;
 let market: Market;
-let judge: Judge;
+let checker: AlertChecker;
 let device: DeviceStore;
 let latest: string;
 
@@ -48,16 +47,16 @@ function publish(
   return { archive, engine: { match, close: async () => {} } } as never;
 }
 
-const judgeOver = (prices: Market) =>
-  new Judge(database, prices, async ({ generation }) => generation === latest);
+const checkerOver = (prices: Market) =>
+  new AlertChecker(database, prices, async ({ generation }) => generation === latest);
 
-async function judgeAll(by = judge) {
-  for (const group of await by.dueGroups()) await by.judge(group);
+async function checkAll(by = checker) {
+  for (const group of await by.dueGroups()) await by.check(group);
 }
 
 async function advance(...prices: Parameters<typeof publish>) {
   await market.switchTo(publish(...prices));
-  await judgeAll();
+  await checkAll();
 }
 
 async function save(change = {}, id: string = randomUUID(), store = device) {
@@ -76,7 +75,7 @@ const passTime = (ms: number) => vi.setSystemTime(Date.now() + ms);
 
 beforeAll(async () => {
   database = new Database(locationOf(await freshSettings()), warn);
-  await database.executeSql('select');
+  await database.execute('select');
 });
 afterAll(() => database.close());
 
@@ -85,7 +84,7 @@ beforeEach(async () => {
   match.mockReset().mockResolvedValue(echoes(14, 80));
   warn.mockReset();
   market = new Market(publish(200));
-  judge = judgeOver(market);
+  checker = checkerOver(market);
   device = new DeviceStore(database, randomUUID());
 });
 afterEach(() => vi.useRealTimers());
@@ -111,7 +110,7 @@ describe('a projection alert', () => {
     expect(await device.events()).toEqual([event]);
 
     passTime(1);
-    await judgeAll();
+    await checkAll();
     expect(await device.alerts()).toMatchObject([{ state: 'watching', active: true }]);
     expect(await device.events()).toEqual([event]);
     await advance(203);
@@ -126,29 +125,29 @@ describe('a projection alert', () => {
     await advance(205);
     expect(match.mock.calls.map(([window]) => window)).toEqual([windowEnding(205, { horizon: 20 })]);
     for (const store of crowd) expect(await store.events()).toHaveLength(130);
-    expect(await judge.dueGroups()).toEqual([]);
+    expect(await checker.dueGroups()).toEqual([]);
   });
 
   it('waits for a candle that closes after it was made or switched on', async () => {
     await save();
     const paused = await save({ ...OTHER, active: false });
-    await judgeAll();
+    await checkAll();
     expect(match).not.toHaveBeenCalled();
     await market.switchTo(publish(201));
     await save(OTHER, paused);
-    await judgeAll();
+    await checkAll();
     expect(await device.events()).toMatchObject([{ window: RISE }]);
   });
 
-  it('is still judged when it is sent again between a candle and its job', async () => {
+  it('is still checked when it is sent again between a candle and its check', async () => {
     const id = await save();
     await market.switchTo(publish(201));
     await save({}, id);
-    await judgeAll();
+    await checkAll();
     expect(await device.events()).toHaveLength(1);
   });
 
-  it('is not judged again on a corrected candle', async () => {
+  it('is not checked again on a corrected candle', async () => {
     await save();
     match.mockResolvedValueOnce(echoes(10, 80));
     await advance(201);
@@ -169,7 +168,7 @@ describe('a projection alert', () => {
     await save();
     match.mockRejectedValue(new Refusal('flat_window', 'Flat.'));
     await advance(201);
-    expect(await judge.dueGroups()).toEqual([]);
+    expect(await checker.dueGroups()).toEqual([]);
     expect(await device.events()).toEqual([]);
   });
 });
@@ -217,7 +216,7 @@ describe('an outcome alert', () => {
     const [first] = await device.events();
     await device.erase();
     await save(outcome, id);
-    await judgeAll();
+    await checkAll();
     expect(await device.events()).toMatchObject([{ id: first.id }]);
   });
 });
@@ -225,11 +224,11 @@ describe('an outcome alert', () => {
 it('leaves a paused alert alone until its series is removed, and then expires it', async () => {
   await save({ active: false });
   await market.switchTo(publish(201));
-  expect(await judge.dueGroups()).toEqual([]);
+  expect(await checker.dueGroups()).toEqual([]);
   await save();
   await advance(202, { ids: [OTHER.symbolId] });
   expect(await device.alerts()).toMatchObject([{ state: 'expired' }, { state: 'expired' }]);
-  expect(await judge.dueGroups()).toEqual([]);
+  expect(await checker.dueGroups()).toEqual([]);
 });
 
 describe('alerts sent to a server that had lost them', () => {
@@ -247,31 +246,31 @@ describe('alerts sent to a server that had lost them', () => {
   });
 });
 
-describe('several judges', () => {
-  it('record each event once when they run the same job together', async () => {
+describe('several checkers', () => {
+  it('record each event once when they check one group together', async () => {
     for (let i = 0; i < 20; i++) await save();
     await market.switchTo(publish(201));
-    const [group] = await judge.dueGroups();
-    await Promise.all([judge, judgeOver(market), judgeOver(market)].map((by) => by.judge(group)));
+    const [group] = await checker.dueGroups();
+    await Promise.all([checker, checkerOver(market), checkerOver(market)].map((by) => by.check(group)));
     const events = await device.events();
     expect(new Set(events.map(({ alert }) => alert.id)).size).toBe(20);
     expect(events).toHaveLength(20);
 
     for (const { id } of events) await device.acknowledge(id);
     passTime(2 * DAY_MS);
-    await judge.judge(group);
+    await checker.check(group);
     expect(await device.events()).toEqual([]);
   });
 
   it('neither fire nor expire anything on prices that an import has replaced', async () => {
     await save();
-    const behind = judgeOver(new Market(publish(201, { ids: [RISE.symbolId] })));
+    const behind = checkerOver(new Market(publish(201, { ids: [RISE.symbolId] })));
     await market.switchTo(publish(202));
     await save(OTHER);
     expect(await behind.dueGroups()).toHaveLength(2);
-    await judgeAll(behind);
+    await checkAll(behind);
     expect(await device.alerts()).toMatchObject([{ state: 'watching' }, { state: 'watching' }]);
-    await judgeAll();
+    await checkAll();
     expect(await device.events()).toMatchObject([{ window: { endT: dayT(202) } }]);
   });
 
@@ -287,39 +286,18 @@ describe('several judges', () => {
   });
 });
 
-describe('the jobs', () => {
+describe('the loop', () => {
   it.each([
     ['a busy engine, in silence', new Refusal('busy', 'Busy.'), 0],
     ['a crashed search, with one warning', new Error('Crashed.'), 1],
-  ])('try again after %s', async (_, failure, warnings) => {
+  ])('tries again after %s', async (_, failure, warnings) => {
     await save();
     await save(OTHER);
     await market.switchTo(publish(201));
     match.mockRejectedValueOnce(failure).mockRejectedValueOnce(failure);
-    const jobs = new AlertJobs(database, judge, warn);
+    const loop = new CheckLoop(checker, warn);
     await eventually(async () => expect(await device.events()).toHaveLength(2));
-    await jobs.stop();
+    await loop.stop();
     expect(warn).toHaveBeenCalledTimes(warnings);
-    expect((await database.executeSql('select from pgboss.job')).rowCount).toBe(0);
-  });
-
-  it('judge a group whose job died with its server, and clear that job away later', async () => {
-    await save();
-    await market.switchTo(publish(201));
-    const boss = await new PgBoss({ db: database, schedule: false, supervise: false }).start();
-    await boss.createQueue('judge-alerts', { name: 'judge-alerts', policy: 'short', retryLimit: 0 });
-    const [group] = await judge.dueGroups();
-    await boss.send('judge-alerts', group, { singletonKey: Object.values(group).join() });
-    expect(await boss.fetch('judge-alerts')).toHaveLength(1);
-    await database.executeSql(`update pgboss.job set started_on = now() - interval '1 hour'`);
-
-    const jobs = new AlertJobs(database, judge, warn);
-    passTime(DAY_MS);
-    await eventually(async () => {
-      expect(await device.events()).toHaveLength(1);
-      expect((await database.executeSql('select state from pgboss.job')).rows).toEqual([{ state: 'failed' }]);
-    });
-    await jobs.stop();
-    expect(warn).not.toHaveBeenCalled();
   });
 });
