@@ -46,7 +46,7 @@ it('draws a wick and a body for each loaded candle', () => {
     { t: 1, o: 70, h: 80, l: 30, c: 40, v: null },
   ]);
   expect(
-    candlePaths(two, { from: 0, to: 2, origin: 0, pitch: 9, density: 1 }, fitPrices(0, 100, 0, 100)),
+    candlePaths(two, { from: 0, to: 2, origin: 0, barSpacing: 9, density: 1 }, fitPrices(0, 100, 0, 100)),
   ).toEqual({
     rising: 'M4 10h1v80h-1M1 30h7v50h-7',
     falling: 'M13 20h1v50h-1M10 30h7v30h-7',
@@ -58,7 +58,7 @@ it('scales to the candles in view, without a jump as one enters', () =>
     const scaleAt = (position) =>
       layOutScene(
         columns,
-        { right: position, pitch: 5, width: 300 },
+        { right: position, barSpacing: 5, width: 300 },
         { height: 300, headroom: 16, log: false, hasVolume: true },
       ).scale;
     const shown = FAKE_CANDLES.slice(right - 60, right);
@@ -79,18 +79,24 @@ describe('the window', () => {
       expect(lengthOf(framed)).toBeLessThanOrEqual(120);
       expect(framed.start).toBeGreaterThanOrEqual(0);
       expect(framed.end).toBeLessThan(count);
-      const { left, right } = edgesOf(revealing({ right: count, pitch: 9, width }, framed, count), framed);
+      const { left, right } = edgesOf(
+        revealing({ right: count, barSpacing: 9, width }, framed, count),
+        framed,
+      );
       expect(left).toBeGreaterThan(43.99);
       expect(right).toBeLessThan(width - 19.99);
     }));
 
-  it.each([1, 2, 5, 9])('gives each handle 44 points and keeps a middle, at %d points a candle', (pitch) => {
-    const view = { right: 10 + 200 / pitch, pitch, width: 400 };
-    const parts = Array.from({ length: 400 }, (_, x) => partAt(view, { start: 0, end: 19 }, x + 0.5));
-    const points = (part) => parts.filter((one) => one === part).length;
-    expect([points('start'), points('end')]).toEqual([44, 44]);
-    expect(points('whole')).toBeGreaterThan(0);
-  });
+  it.each([1, 2, 5, 9])(
+    'gives each handle 44 points and keeps a middle, at %d points a candle',
+    (barSpacing) => {
+      const view = { right: 10 + 200 / barSpacing, barSpacing, width: 400 };
+      const parts = Array.from({ length: 400 }, (_, x) => partAt(view, { start: 0, end: 19 }, x + 0.5));
+      const points = (part) => parts.filter((one) => one === part).length;
+      expect([points('start'), points('end')]).toEqual([44, 44]);
+      expect(points('whole')).toBeGreaterThan(0);
+    },
+  );
 });
 
 it('labels dates by the roundest that fit', () => {

@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { Text } from 'react-native-svg';
 import NativeSvgView from 'react-native-svg/lib/commonjs/fabric/NativeSvgViewModule';
 import { PALETTES } from '@/constants/palette';
-import { outlets } from '@/services/export/outlets';
+import { shareTargets } from '@/src/features/export/shareTargets';
 import { baseNameOf } from '@/src/features/export/fileName';
 import { decodeGif, decodePng, loadRenderer, spellsInAmber, spotsOf } from '../../testing/pictures';
 import { launchApp, press } from './support/app';
@@ -25,7 +25,7 @@ beforeAll(() => loadRenderer(require.resolve));
 beforeEach(() => NativeSvgView.toDataURL.mockImplementation(toDataURL));
 afterEach(() => {
   jest.clearAllMocks();
-  outlets.eraseCopies();
+  shareTargets.eraseCopies();
   expect([...files.keys()]).toEqual([]);
 });
 

@@ -18,7 +18,7 @@ const measure = (element, width, height) =>
   fireEvent(element, 'layout', { nativeEvent: { layout: { width, height } } });
 const slider = (name) => screen.getByLabelText(name);
 const handleX = (part) => getAnimatedStyle(slider(`Window ${part}`)).transform[0].translateX + 22;
-const pitch = (length = 40) => (handleX('end') - handleX('start')) / length;
+const barSpacing = (length = 40) => (handleX('end') - handleX('start')) / length;
 const searches = (server) => server.requests.filter(({ path }) => path === '/match');
 const findEchoes = () => screen.getByRole('button', { name: 'Find echoes' });
 
@@ -82,7 +82,7 @@ describe('gestures', () => {
   it('snaps a handle to candles, and stops at 20 with one tick', async () => {
     await openFrame();
     expectFramed(560, 599);
-    const step = pitch();
+    const step = barSpacing();
     await drag(handleX('start') - 15, 5.3 * step);
     expectFramed(565, 599);
     expect(impactAsync).not.toHaveBeenCalled();
@@ -107,11 +107,11 @@ describe('gestures', () => {
   it('moves the whole window, also after a pause on a handle', async () => {
     await openFrame({ end: 200 });
     expectFramed(161, 200);
-    await drag(handleX('start') + 80, 6 * pitch());
+    await drag(handleX('start') + 80, 6 * barSpacing());
     expectFramed(167, 206);
     const finger = await putFingerDown(handleX('end'));
     await wait(1000);
-    await finger.moveTo(handleX('end') - 10 * pitch());
+    await finger.moveTo(handleX('end') - 10 * barSpacing());
     await finger.lift();
     expectFramed(167, 196);
   });
@@ -131,7 +131,7 @@ describe('gestures', () => {
 
   it('pinches about the fingers', async () => {
     await openFrame({ end: 200 });
-    const [focalX, before] = [handleX('start'), pitch()];
+    const [focalX, before] = [handleX('start'), barSpacing()];
     await act(async () =>
       fireGestureHandler(
         getByGestureTestId('chart-pinch'),
@@ -139,13 +139,13 @@ describe('gestures', () => {
       ),
     );
     await wait(20);
-    expect(pitch()).toBeCloseTo(before / 2, 1);
+    expect(barSpacing()).toBeCloseTo(before / 2, 1);
     expect(Math.abs(handleX('start') - focalX)).toBeLessThanOrEqual(1);
   });
 
   it('reads candles under a long press, and moves nothing', async () => {
     await openFrame();
-    const xOf = (index) => handleX('start') + (index - 560 + 0.5) * pitch();
+    const xOf = (index) => handleX('start') + (index - 560 + 0.5) * barSpacing();
     const dateOf = (index) => formatCandleDate(FAKE_CANDLES[index].t, '1d');
     const finger = await putFingerDown(xOf(575));
     await wait(500);
@@ -182,7 +182,7 @@ describe('gestures', () => {
 
   it('words a dragged window only as fast as can be read, and catches up with a resting finger', async () => {
     await openFrame({ end: 200 });
-    const [x, step] = [handleX('start') + 80, pitch()];
+    const [x, step] = [handleX('start') + 80, barSpacing()];
     const finger = await putFingerDown(x);
     await finger.moveTo(x + 3 * step);
     expectFramed(161, 200);
@@ -214,7 +214,7 @@ describe('searching', () => {
     const server = await openFrame();
     await screen.findByRole('button', { name: /^Best echo: AAPL.*97\.0% similar/ });
     const finger = await putFingerDown(handleX('start'));
-    await finger.moveTo(handleX('start') + 10 * pitch());
+    await finger.moveTo(handleX('start') + 10 * barSpacing());
     await wait(1000);
     expect(searches(server)).toHaveLength(1);
     await finger.lift();

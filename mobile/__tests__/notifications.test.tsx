@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS, Refusal } from '@echoes/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { useAlertLedger } from '@/services/alerts/ledger';
-import { lapsePremium } from '@/services/billing/localBilling';
-import { emitAlertEvent } from '@/services/push/localPush';
+import { useAlertStore } from '@/src/features/alerts/alertStore';
+import { lapsePremium } from '@/src/features/premium/billing';
+import { emitAlertEvent } from '@/src/features/alerts/push';
 import { poll, serverWith } from './support/alerts';
 import { launchApp, press } from './support/app';
 import { phone } from './support/notifications';
@@ -24,7 +24,7 @@ async function launchWith(...alerts) {
 async function closeApp() {
   screen.unmount();
   const stored = await AsyncStorage.getItem('echoes.alerts');
-  await useAlertLedger.setState(useAlertLedger.getInitialState(), true);
+  await useAlertStore.setState(useAlertStore.getInitialState(), true);
   await AsyncStorage.setItem('echoes.alerts', stored);
   phone.inFront = false;
 }
@@ -80,7 +80,7 @@ it('shows an event once while its acknowledgement keeps failing, also after a re
   server.alerts.project(LATEST_WINDOW);
   await poll();
   expect(phone.shown).toHaveLength(2);
-  phone.tray = [];
+  phone.systemNotifications = [];
   await closeApp();
   await phone.runBackgroundTasks();
   server.routes['DELETE /events'] = acknowledge;
@@ -112,7 +112,7 @@ it('shows an event on its next delivery if the system refused it, and lists it o
   await phone.runBackgroundTasks();
   await phone.runBackgroundTasks();
   expect([phone.shown.length, server.alerts.inbox.size]).toEqual([1, 0]);
-  expect(useAlertLedger.getState().events).toHaveLength(1);
+  expect(useAlertStore.getState().events).toHaveLength(1);
 });
 
 it('does not repeat a dismissed event after the app died as it was shown', async () => {
@@ -126,7 +126,7 @@ it('does not repeat a dismissed event after the app died as it was shown', async
 
   await AsyncStorage.setItem('echoes.alerts', storedAtDeath);
   server.alerts.inbox.set(event.id, event);
-  phone.tray = [];
+  phone.systemNotifications = [];
   await phone.runBackgroundTasks();
   expect([phone.shown.length, server.alerts.inbox.size]).toEqual([1, 0]);
 });
@@ -138,7 +138,7 @@ it('shows an event once when a push and two background runs bring it together', 
   await act(() =>
     Promise.all([phone.runBackgroundTasks(), emitAlertEvent(event), phone.runBackgroundTasks()]),
   );
-  expect([phone.shown.length, useAlertLedger.getState().events.length]).toEqual([1, 1]);
+  expect([phone.shown.length, useAlertStore.getState().events.length]).toEqual([1, 1]);
 });
 
 it('pauses alerts from the background only after a lapse', async () => {
@@ -156,7 +156,7 @@ it('opens the Echo of a notification that is tapped', async () => {
   const server = await launchWith({});
   server.alerts.project(LATEST_WINDOW);
   await poll();
-  await act(async () => phone.tap(phone.tray[0]));
+  await act(async () => phone.tap(phone.systemNotifications[0]));
   expect(await screen.findByRole('heading', { name: /^Echo 1/ })).toBeOnTheScreen();
   expect(searched(server)).toMatchObject([LATEST_WINDOW]);
 });
@@ -166,7 +166,7 @@ it('opens the Echo of the notification that launched the app, once', async () =>
   await closeApp();
   server.alerts.project(LATEST_WINDOW);
   await phone.runBackgroundTasks();
-  phone.tap(phone.tray[0]);
+  phone.tap(phone.systemNotifications[0]);
   await launchApp({ server });
   expect(await screen.findByRole('heading', { name: /^Echo 1/ })).toBeOnTheScreen();
   expect(searched(server)).toMatchObject([LATEST_WINDOW]);

@@ -1,8 +1,8 @@
 import { DAY_MS } from '@echoes/core';
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
-import { refusePurchases } from '@/services/billing/localBilling';
-import { useSubscription } from '@/services/billing/subscription';
+import { refusePurchases } from '@/src/features/premium/billing';
+import { useSubscription } from '@/src/features/premium/subscription';
 import { launchApp, press } from './support/app';
 
 const tier = () => useSubscription.getState().tier;

@@ -3,15 +3,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { formatMove } from '@/lib/format';
-import { eraseEverything } from '@/services/erasure';
+import { eraseEverything } from '@/src/features/settings/erasure';
 import { queryCache } from '@/services/queryCache';
-import { settleFromEvent, settleFromPrices } from '@/services/workspaces/settling';
+import { settleFromEvent, settleFromPrices } from '@/src/features/workspaces/settling';
 import {
   changeWorkspaces,
   deleteWorkspace,
   eraseWorkspaces,
   listWorkspaces,
-} from '@/services/workspaces/store';
+} from '@/src/features/workspaces/workspaceStore';
 import { createFakeServer, FAKE_CANDLES, fakeMatches } from '../../testing/fake-server';
 import { launchApp, press } from './support/app';
 import { ECHO_ADDRESS, saveEndingAt, windowTo } from './support/workspaces';

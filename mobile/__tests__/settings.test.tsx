@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
-import { useAlertLedger } from '@/services/alerts/ledger';
+import { useAlertStore } from '@/src/features/alerts/alertStore';
 import { cacheStorage } from '@/services/cacheStorage';
 import { currentInstallId } from '@/services/installId';
 import { rememberSymbol, usePreferences } from '@/services/preferences';
@@ -63,7 +63,11 @@ it('erases the server and the device, takes a new id, and keeps Premium', async 
   await poll();
   await press('I understand');
 
-  expect([server.alerts.held.size, phone.tray, phone.registeredTasks.size]).toEqual([0, [], 0]);
+  expect([server.alerts.held.size, phone.systemNotifications, phone.registeredTasks.size]).toEqual([
+    0,
+    [],
+    0,
+  ]);
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify([stored, cacheStorage.getItem('echoes.cache')])).not.toContain('BTC');
   expect(currentInstallId()).not.toBe(installId);
@@ -79,7 +83,7 @@ it.each([
   server.routes['POST /deletion'] = answer;
   await requestDeletion();
   expect(await screen.findByText('The server did not confirm the deletion')).toBeOnTheScreen();
-  expect(useAlertLedger.getState().alerts).toHaveLength(1);
+  expect(useAlertStore.getState().alerts).toHaveLength(1);
   expect(await AsyncStorage.getItem(WORKSPACE_KEY)).not.toBeNull();
   expect(currentInstallId()).toBe(installId);
 });

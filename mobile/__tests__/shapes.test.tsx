@@ -2,7 +2,7 @@ import { DAY_MS } from '@echoes/core';
 import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { eraseEverything } from '@/services/erasure';
+import { eraseEverything } from '@/src/features/settings/erasure';
 import { launchApp, press } from './support/app';
 
 it('searches for a drawn stroke, and gives a free user the next search at midnight', async () => {

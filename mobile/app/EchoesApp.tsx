@@ -5,13 +5,13 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { DisclaimerSheet } from '@/components/ui/DisclaimerSheet';
+import { DisclaimerSheet } from '@/src/features/settings';
 import { DURATION_MS } from '@/constants/tokens';
-import { useSettled } from '@/hooks/useSettled';
+import { useDebounce } from '@/hooks/useDebounce';
 import { cachePersistence } from '@/services/cachePersistence';
 import { usePreferences } from '@/services/preferences';
 import { queryCache } from '@/services/queryCache';
-import { screenAddresses } from './addresses';
+import { screenLinks } from './screenLinks';
 import { MainStack } from './Navigators';
 import { navigationTheme, paperTheme } from './themes';
 import { useLaunch } from './useLaunch';
@@ -23,12 +23,12 @@ export function EchoesApp(): ReactElement | null {
   const scheme = usePreferences((preferences) => preferences.scheme);
   const accepted = usePreferences((preferences) => preferences.disclaimerAcceptedAt !== null);
   // After a deletion the disclaimer returns, and iOS drops a sheet that opens while another is closing.
-  const wasAccepted = useSettled(accepted, 2 * DURATION_MS.slow);
+  const wasAccepted = useDebounce(accepted, 2 * DURATION_MS.slow);
   const themes = useMemo(
     () => ({ paper: paperTheme(scheme), navigation: navigationTheme(scheme) }),
     [scheme],
   );
-  const [linking] = useState(screenAddresses);
+  const [linking] = useState(screenLinks);
   if (!ready) return null;
   return (
     <GestureHandlerRootView>

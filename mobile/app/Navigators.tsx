@@ -3,22 +3,20 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import type { StackRoutes, TabRoutes } from '@/constants/routes';
 import { useIsWide } from '@/hooks/useIsWide';
-import { AlertsTab } from '@/src/features/alerts/AlertsTab';
-import { AlertWatch } from '@/src/features/alerts/AlertWatch';
-import { NewAlertScreen } from '@/src/features/alerts/NewAlertScreen';
-import { FrameScreen } from '@/src/features/frame/FrameScreen';
-import { MatchesScreen } from '@/src/features/matches/MatchesScreen';
-import { PaywallScreen } from '@/src/features/premium/PaywallScreen';
-import { SavedTab } from '@/src/features/saved/SavedTab';
-import { SettingsTab } from '@/src/features/settings/SettingsTab';
-import { ShapeResultsScreen } from '@/src/features/shapes/ShapeResultsScreen';
-import { ShapesTab } from '@/src/features/shapes/ShapesTab';
+import { AlertsTab } from '@/src/screens/AlertsTab';
+import { AlertWatch, NewAlertScreen } from '@/src/features/alerts';
+import { FrameScreen } from '@/src/features/frame';
+import { MatchesScreen } from '@/src/features/matches';
+import { PaywallScreen } from '@/src/features/premium';
+import { SavedTab } from '@/src/screens/SavedTab';
+import { SettingsTab } from '@/src/screens/SettingsTab';
+import { ShapeResultsScreen, ShapesTab } from '@/src/features/shapes';
 import { EchoScreen } from '@/src/screens/EchoScreen';
 import { MarketTab } from '@/src/screens/MarketTab';
 import { ShapeEchoScreen } from '@/src/screens/ShapeEchoScreen';
 import { WorkspaceScreen } from '@/src/screens/WorkspaceScreen';
 import { OnceShown } from './OnceShown';
-import { TabStrip } from './TabStrip';
+import { MainTabBar } from './MainTabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -32,7 +30,7 @@ function MainTabs(): ReactElement {
   return (
     <>
       <Tabs.Navigator
-        tabBar={(props) => <TabStrip {...props} />}
+        tabBar={(props) => <MainTabBar {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition }}
       >
         <Tabs.Screen name="Market" component={MarketTab} />

@@ -15,21 +15,28 @@ export function paperTheme(scheme: ColourScheme): MD3Theme {
       onPrimary: palette.onAccent,
       background: palette.page,
       surface: palette.card,
-      surfaceVariant: palette.well,
-      onSurface: palette.ink,
-      onSurfaceVariant: palette.softInk,
-      inverseSurface: palette.ink,
+      surfaceVariant: palette.mutedFill,
+      onSurface: palette.mainText,
+      onSurfaceVariant: palette.mutedText,
+      inverseSurface: palette.mainText,
       inverseOnSurface: palette.page,
-      error: palette.fallingInk,
+      error: palette.fallingText,
     },
   };
 }
 
 export function navigationTheme(scheme: ColourScheme): Theme {
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
-  const { accentInk, page, bar, ink, hairline } = PALETTES[scheme];
+  const { accentText, page, bar, mainText, hairline } = PALETTES[scheme];
   return {
     ...base,
-    colors: { ...base.colors, primary: accentInk, background: page, card: bar, text: ink, border: hairline },
+    colors: {
+      ...base.colors,
+      primary: accentText,
+      background: page,
+      card: bar,
+      text: mainText,
+      border: hairline,
+    },
   };
 }

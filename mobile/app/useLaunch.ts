@@ -7,7 +7,7 @@ import { loadAsync } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { loadTranslations } from '@/lib/i18n';
-import { refreshSubscription } from '@/services/billing/subscription';
+import { refreshSubscription } from '@/src/features/premium';
 import { followConnectivity } from '@/services/connectivity';
 import { loadStoredState } from '@/services/storedState';
 

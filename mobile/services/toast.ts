@@ -11,7 +11,7 @@ export function dismissToast(): void {
 }
 
 /** Shows a short message for a few seconds, on whichever screen is in front. */
-export function announce(message: string): void {
+export function showToast(message: string): void {
   useToastMessage.setState({ message });
   // VoiceOver has no live regions.
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);

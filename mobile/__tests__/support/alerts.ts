@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@echoes/core';
 import { act } from '@testing-library/react-native';
-import { useAlertLedger } from '@/services/alerts/ledger';
+import { useAlertStore } from '@/src/features/alerts/alertStore';
 import { createFakeServer } from '../../../testing/fake-server';
 
 /** A fake server and a device that agree on these alerts, which were made in this order. */
@@ -23,7 +23,7 @@ export async function serverWith(...changes) {
     ...change,
   }));
   for (const alert of alerts) server.alerts.held.set(alert.id, alert);
-  await useAlertLedger.setState({ alerts, permissionAsked: true });
+  await useAlertStore.setState({ alerts, permissionAsked: true });
   return server;
 }
 

@@ -6,7 +6,7 @@ import { Profiler } from 'react';
 import { Linking } from 'react-native';
 import { EchoesApp } from '@/app/EchoesApp';
 import { transport } from '@/services/api/client';
-import { grantPremium, lapsePremium } from '@/services/billing/localBilling';
+import { grantPremium, lapsePremium } from '@/src/features/premium/billing';
 import { cachePersistence } from '@/services/cachePersistence';
 import { usePreferences } from '@/services/preferences';
 import { queryCache } from '@/services/queryCache';

@@ -14,9 +14,9 @@ const untouched = () => ({
   inFront: true,
   /** Runs as a notification is handed to the system. */
   onShow: () => {},
-  /** Every notification that was ever shown, and those that are still in the tray. */
+  /** Every notification that was ever shown, and those that are still in the systemNotifications. */
   shown: [],
-  tray: [],
+  systemNotifications: [],
   channels: new Set(),
   registeredTasks: new Set(),
   lastResponse: null,
@@ -26,7 +26,7 @@ export const phone = {
   ...untouched(),
   reset: () => Object.assign(phone, untouched()),
   tap(request) {
-    phone.tray = phone.tray.filter((other) => other !== request);
+    phone.systemNotifications = phone.systemNotifications.filter((other) => other !== request);
     phone.lastResponse = { notification: { request } };
     tapListeners.forEach((listener) => listener(phone.lastResponse));
   },
@@ -59,9 +59,9 @@ export const notificationsModule = {
     if (android && !phone.channels.has(request.trigger?.channelId)) return;
     if (phone.inFront && !(await foregroundHandler?.handleNotification())?.shouldShowBanner) return;
     phone.shown.push(request);
-    phone.tray.push(request);
+    phone.systemNotifications.push(request);
   },
-  dismissAllNotificationsAsync: async () => (phone.tray = []),
+  dismissAllNotificationsAsync: async () => (phone.systemNotifications = []),
   getLastNotificationResponse: () => phone.lastResponse,
   clearLastNotificationResponse: () => (phone.lastResponse = null),
   addNotificationResponseReceivedListener(listener) {

@@ -1,5 +1,5 @@
 import { outcomeStats } from '@echoes/core';
-import { saveWorkspace } from '@/services/workspaces/store';
+import { saveWorkspace } from '@/src/features/workspaces/workspaceStore';
 import { FAKE_CANDLES, fakeMatches } from '../../../testing/fake-server';
 
 /** The 40 fake candles that end on candle `end`. */

@@ -21,12 +21,12 @@ export function writeCandles(columns: CandleColumns, candles: readonly Candle[],
   return columns;
 }
 
-/** Candles `from`..`to`, both included. Candle `i` is centred on `origin + (i + 0.5) * pitch`. */
+/** Candles `from`..`to`, both included. Candle `i` is centred on `origin + (i + 0.5) * barSpacing`. */
 interface CandleRow {
   from: number;
   to: number;
   origin: number;
-  pitch: number;
+  barSpacing: number;
   /** Paths hold whole numbers, this many to the point. Draw them scaled by `1 / density`. */
   density: number;
 }
@@ -38,10 +38,10 @@ interface CandlePaths {
 }
 
 /** Bodies overhang their wicks equally on both sides, and keep a gap while there is room for one. */
-function markWidths({ pitch, density }: CandleRow): { wick: number; overhang: number } {
+function markWidths({ barSpacing, density }: CandleRow): { wick: number; overhang: number } {
   'worklet';
-  const wick = Math.max(1, Math.min(Math.floor(density), Math.round(0.6 * pitch * density)));
-  return { wick, overhang: Math.max(0, Math.floor((pitch * density * 0.8 - wick) / 2)) };
+  const wick = Math.max(1, Math.min(Math.floor(density), Math.round(0.6 * barSpacing * density)));
+  return { wick, overhang: Math.max(0, Math.floor((barSpacing * density * 0.8 - wick) / 2)) };
 }
 
 /** A fill closes each outline by itself. */
@@ -52,14 +52,14 @@ function box(x: number, y: number, width: number, height: number): string {
 
 export function candlePaths({ o, h, l, c }: CandleColumns, row: CandleRow, scale: PriceScale): CandlePaths {
   'worklet';
-  const { from, to, origin, pitch, density } = row;
+  const { from, to, origin, barSpacing, density } = row;
   const { wick, overhang } = markWidths(row);
   const yOf = (price: number): number => Math.round(priceToY(scale, price) * density);
   let rising = '';
   let falling = '';
   for (let i = from; i <= to; i++) {
     if (Number.isNaN(c[i])) continue;
-    const x = Math.round((origin + (i + 0.5) * pitch) * density - wick / 2);
+    const x = Math.round((origin + (i + 0.5) * barSpacing) * density - wick / 2);
     const high = yOf(h[i]);
     let mark = box(x, high, wick, yOf(l[i]) - high);
     if (overhang > 0) {
@@ -79,14 +79,14 @@ export function volumePaths(
   { floor, height, peak }: { floor: number; height: number; peak: number },
 ): CandlePaths {
   'worklet';
-  const { from, to, origin, pitch, density } = row;
+  const { from, to, origin, barSpacing, density } = row;
   const { wick, overhang } = markWidths(row);
   const base = Math.round(floor * density);
   let rising = '';
   let falling = '';
   for (let i = from; i <= to; i++) {
     if (!(v[i] > 0)) continue;
-    const x = Math.round((origin + (i + 0.5) * pitch) * density - wick / 2) - overhang;
+    const x = Math.round((origin + (i + 0.5) * barSpacing) * density - wick / 2) - overhang;
     const tall = Math.ceil(Math.min(1, v[i] / peak) * height * density);
     const bar = box(x, base - tall, wick + 2 * overhang, tall);
     if (c[i] >= o[i]) rising += bar;

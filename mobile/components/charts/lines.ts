@@ -10,8 +10,8 @@ interface Run {
 export type Point = readonly [x: number, y: number];
 
 export function pointsOf({ values, from, to }: Run, scale: PriceScale): Point[] {
-  const pitch = (to - from) / Math.max(1, values.length - 1);
-  return values.map((value, index) => [from + index * pitch, priceToY(scale, value)]);
+  const barSpacing = (to - from) / Math.max(1, values.length - 1);
+  return values.map((value, index) => [from + index * barSpacing, priceToY(scale, value)]);
 }
 
 export function lineThrough(points: readonly Point[]): string {

@@ -13,12 +13,12 @@ interface FieldFrameProps {
 export function FieldFrame({ label, error, children }: FieldFrameProps): ReactElement {
   return (
     <View style={styles.field}>
-      <Label variant="caption" tone="softInk" strong>
+      <Label variant="caption" tone="mutedText" strong>
         {label}
       </Label>
       {children}
       {error !== undefined && (
-        <Label role="alert" variant="caption" tone="fallingInk">
+        <Label role="alert" variant="caption" tone="fallingText">
           {error}
         </Label>
       )}

@@ -9,10 +9,10 @@ interface LabelledInputProps extends TextBoxProps {
 }
 
 export function LabelledInput({ label, error, ...input }: LabelledInputProps): ReactElement {
-  const { fallingInk } = usePalette();
+  const { fallingText } = usePalette();
   return (
     <FieldFrame label={label} error={error}>
-      <TextBox aria-label={label} {...input} style={error !== undefined && { borderColor: fallingInk }} />
+      <TextBox aria-label={label} {...input} style={error !== undefined && { borderColor: fallingText }} />
     </FieldFrame>
   );
 }

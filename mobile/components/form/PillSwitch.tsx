@@ -40,7 +40,7 @@ export function PillSwitch<Value extends string | number>({
             style={styles.option}
           >
             <View style={[styles.pill, chosen && styles.chosen]}>
-              <Label strong tone={chosen ? 'onAccent' : 'softInk'} numberOfLines={1} style={styles.words}>
+              <Label strong tone={chosen ? 'onAccent' : 'mutedText'} numberOfLines={1} style={styles.words}>
                 {option.label}
               </Label>
               {option.locked && <LockBadge />}

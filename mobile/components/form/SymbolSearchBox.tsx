@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Glyph } from '@/components/ui/Glyph';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { AppIcon } from '@/components/ui/AppIcon';
+import { AppIconButton } from '@/components/ui/AppIconButton';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { TextBox, type TextBoxProps } from './TextBox';
 
@@ -28,13 +28,13 @@ export function SymbolSearchBox({ ref, text, onChange }: SymbolSearchBoxProps): 
         enterKeyHint="search"
         style={styles.input}
       />
-      <View style={styles.glyph}>
-        <Glyph name="search" tone="softInk" />
+      <View style={styles.icon}>
+        <AppIcon name="search" tone="mutedText" />
       </View>
       {text !== '' && (
-        <GlyphButton
-          glyph="times-circle"
-          tone="softInk"
+        <AppIconButton
+          icon="times-circle"
+          tone="mutedText"
           label={t('market.clear')}
           onPress={() => onChange('')}
           style={styles.clear}
@@ -47,6 +47,6 @@ export function SymbolSearchBox({ ref, text, onChange }: SymbolSearchBoxProps): 
 const styles = StyleSheet.create({
   box: { justifyContent: 'center' },
   input: { paddingHorizontal: SIZE.touch },
-  glyph: { position: 'absolute', left: SPACE.md, pointerEvents: 'none' },
+  icon: { position: 'absolute', left: SPACE.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

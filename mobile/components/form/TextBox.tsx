@@ -12,7 +12,7 @@ export interface TextBoxProps extends TextInputProps {
 export function TextBox({ style, ...input }: TextBoxProps): ReactElement {
   return (
     <TextInput
-      placeholderTextColor={usePalette().softInk}
+      placeholderTextColor={usePalette().mutedText}
       keyboardAppearance={usePreferences(({ scheme }) => scheme)}
       {...input}
       style={[useStyles().box, style]}
@@ -26,10 +26,10 @@ const useStyles = themedStyles((palette) =>
       ...TYPE.body,
       minHeight: SIZE.button,
       paddingHorizontal: SPACE.md,
-      color: palette.ink,
+      color: palette.mainText,
       borderRadius: RADIUS.card,
       borderWidth: 1,
-      borderColor: palette.well,
+      borderColor: palette.mutedFill,
       backgroundColor: palette.card,
     },
   }),

@@ -17,7 +17,7 @@ export function ToggleChip({ label, on, onPress, role = 'checkbox' }: ToggleChip
   return (
     <Tappable role={role} aria-checked={on} onPress={onPress}>
       <View style={[styles.chip, on && styles.on]}>
-        <Label variant="caption" strong tone={on ? 'accentInk' : 'softInk'}>
+        <Label variant="caption" strong tone={on ? 'accentText' : 'mutedText'}>
           {label}
         </Label>
       </View>
@@ -33,9 +33,9 @@ const useStyles = themedStyles((palette) =>
       paddingVertical: SPACE.sm,
       borderRadius: RADIUS.pill,
       borderWidth: 1,
-      borderColor: palette.well,
+      borderColor: palette.mutedFill,
       backgroundColor: palette.card,
     },
-    on: { borderColor: palette.accent, backgroundColor: palette.accentWash },
+    on: { borderColor: palette.accent, backgroundColor: palette.accentTint },
   }),
 );

@@ -3,7 +3,7 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { AppIconButton } from '@/components/ui/AppIconButton';
 import { Label } from '@/components/ui/Label';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -39,14 +39,14 @@ export function Page({ title, subtitle, aside, footer, fixed, broad, children }:
       <View style={[styles.bar, { paddingTop: insets.top }]}>
         <View style={[column, styles.header, isTab && styles.tabHeader]}>
           {!isTab && (
-            <GlyphButton glyph="chevron-left" label={t('common.back')} onPress={() => navigation.goBack()} />
+            <AppIconButton icon="chevron-left" label={t('common.back')} onPress={() => navigation.goBack()} />
           )}
           <View style={styles.titles}>
             <Label role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={isTab ? 2 : 1}>
               {title}
             </Label>
             {subtitle !== undefined && (
-              <Label variant="caption" tone="softInk" numberOfLines={2}>
+              <Label variant="caption" tone="mutedText" numberOfLines={2}>
                 {subtitle}
               </Label>
             )}

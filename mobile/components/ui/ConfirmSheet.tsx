@@ -28,7 +28,7 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   return (
     <Sheet title={title} onClose={onClose}>
-      <Label tone="softInk">{consequence}</Label>
+      <Label tone="mutedText">{consequence}</Label>
       {children}
       <MainButton look="danger" label={confirmLabel} busy={busy} onPress={onConfirm} />
       <MainButton look="plain" label={t('common.cancel')} onPress={onClose} />

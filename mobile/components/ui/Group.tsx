@@ -7,7 +7,7 @@ import { Label } from './Label';
 export function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <View style={styles.group}>
-      <Label role="heading" aria-level={2} variant="caption" tone="softInk" strong style={styles.title}>
+      <Label role="heading" aria-level={2} variant="caption" tone="mutedText" strong style={styles.title}>
         {title}
       </Label>
       {children}

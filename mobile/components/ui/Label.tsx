@@ -15,7 +15,7 @@ export interface LabelProps extends TextProps {
 /** All text in the app. */
 export function Label({
   variant = 'body',
-  tone = 'ink',
+  tone = 'mainText',
   strong,
   figures,
   style,

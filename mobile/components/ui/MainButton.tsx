@@ -3,17 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { themedStyles, usePalette } from '@/hooks/usePalette';
-import { Glyph, type GlyphName } from './Glyph';
+import { AppIcon, type AppIconName } from './AppIcon';
 import { Label } from './Label';
 import { LockBadge } from './LockBadge';
 import { Tappable, type TappableProps } from './Tappable';
 
-const TONES = { filled: 'onAccent', outlined: 'ink', plain: 'accentInk', danger: 'fallingInk' } as const;
+const TONES = {
+  filled: 'onAccent',
+  outlined: 'mainText',
+  plain: 'accentText',
+  danger: 'fallingText',
+} as const;
 
 interface MainButtonProps extends TappableProps {
   label: string;
   look?: keyof typeof TONES;
-  glyph?: GlyphName;
+  icon?: AppIconName;
   locked?: boolean;
   busy?: boolean;
 }
@@ -21,7 +26,7 @@ interface MainButtonProps extends TappableProps {
 export function MainButton({
   label,
   look = 'filled',
-  glyph,
+  icon,
   locked,
   busy,
   disabled,
@@ -43,7 +48,7 @@ export function MainButton({
       {busy ? (
         <ActivityIndicator color={palette[tone]} aria-hidden />
       ) : (
-        glyph && <Glyph name={glyph} tone={tone} />
+        icon && <AppIcon name={icon} tone={tone} />
       )}
       <Label variant="heading" tone={tone} style={styles.label}>
         {label}
@@ -54,7 +59,7 @@ export function MainButton({
 }
 
 const useStyles = themedStyles((palette) => {
-  const outlined = { borderWidth: 1, borderColor: palette.well, backgroundColor: palette.card };
+  const outlined = { borderWidth: 1, borderColor: palette.mutedFill, backgroundColor: palette.card };
   return StyleSheet.create({
     button: {
       minHeight: SIZE.button,

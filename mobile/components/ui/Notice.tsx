@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 import { useTextScale } from '@/hooks/useTextScale';
-import { Glyph } from './Glyph';
+import { AppIcon } from './AppIcon';
 import { Label } from './Label';
 import { Tappable } from './Tappable';
 
@@ -20,10 +20,10 @@ interface NoticeProps {
 
 export function Notice({ title, hint, calm, action }: NoticeProps): ReactElement {
   const styles = useStyles();
-  const tone = calm ? 'ink' : 'cautionInk';
+  const tone = calm ? 'mainText' : 'cautionText';
   return (
     <View role={calm ? 'note' : 'alert'} style={[styles.notice, calm && styles.calm]}>
-      <Glyph name={calm ? 'info-circle' : 'exclamation-triangle'} tone={calm ? 'accentInk' : tone} />
+      <AppIcon name={calm ? 'info-circle' : 'exclamation-triangle'} tone={calm ? 'accentText' : tone} />
       <View style={styles.body}>
         <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * useTextScale() }]}>
           <Label strong tone={tone}>
@@ -57,7 +57,7 @@ const useStyles = themedStyles((palette) =>
       borderRadius: RADIUS.card,
       backgroundColor: palette.cautionFill,
     },
-    calm: { backgroundColor: palette.accentWash },
+    calm: { backgroundColor: palette.accentTint },
     body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
     words: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.sm },
     actionLabel: { textDecorationLine: 'underline' },

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { useIsWide } from '@/hooks/useIsWide';
 import { themedStyles } from '@/hooks/usePalette';
-import { GlyphButton } from './GlyphButton';
+import { AppIconButton } from './AppIconButton';
 import { Label } from './Label';
 
 interface SheetProps {
@@ -50,7 +50,7 @@ export function Sheet({ title, onClose, holdsInput, children }: SheetProps): Rea
               {title}
             </Label>
             {onClose && (
-              <GlyphButton glyph="close" tone="softInk" label={t('common.close')} onPress={onClose} />
+              <AppIconButton icon="close" tone="mutedText" label={t('common.close')} onPress={onClose} />
             )}
           </View>
           <ScrollView

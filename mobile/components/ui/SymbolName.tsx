@@ -7,7 +7,7 @@ export function SymbolName({ symbol }: { symbol: MarketSymbol }): ReactElement {
   return (
     <>
       <Label variant="heading">{symbol.ticker}</Label>
-      <Label variant="caption" tone="softInk" numberOfLines={1}>
+      <Label variant="caption" tone="mutedText" numberOfLines={1}>
         {symbol.name}
       </Label>
     </>

@@ -6,7 +6,7 @@ import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 import { useTextScale } from '@/hooks/useTextScale';
 import { formatYears } from '@/lib/format';
-import { Glyph } from './Glyph';
+import { AppIcon } from './AppIcon';
 import { Label } from './Label';
 import { RuledPanel } from './RuledPanel';
 import { SymbolName } from './SymbolName';
@@ -29,21 +29,21 @@ export function SymbolRows({ symbols, onPick }: SymbolRowsProps): ReactElement {
         <Tappable key={symbol.id} onPress={() => onPick(symbol)} style={styles.row}>
           {hasRoomForIcon && (
             <View style={styles.disc}>
-              <Glyph name={symbol.kind === 'crypto' ? 'cube' : 'line-chart'} size={14} tone="accentInk" />
+              <AppIcon name={symbol.kind === 'crypto' ? 'cube' : 'line-chart'} size={14} tone="accentText" />
             </View>
           )}
           <View style={styles.names}>
             <SymbolName symbol={symbol} />
           </View>
           <View style={styles.facts}>
-            <Label variant="caption" tone="softInk">
+            <Label variant="caption" tone="mutedText">
               {t(`common.kind.${symbol.kind}`)}
             </Label>
-            <Label variant="caption" tone="softInk" figures>
+            <Label variant="caption" tone="mutedText" figures>
               {yearsHeld(symbol)}
             </Label>
           </View>
-          <Glyph name="angle-right" tone="softInk" />
+          <AppIcon name="angle-right" tone="mutedText" />
         </Tappable>
       ))}
     </RuledPanel>
@@ -70,7 +70,7 @@ const useStyles = themedStyles((palette) =>
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: RADIUS.pill,
-      backgroundColor: palette.accentWash,
+      backgroundColor: palette.accentTint,
     },
     names: { flex: 1 },
     facts: { alignItems: 'flex-end' },

@@ -1,16 +1,16 @@
 import type { SymbolsResponse } from '@echoes/core';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { DURATION_MS } from '@/constants/tokens';
-import { useSettled } from '@/hooks/useSettled';
+import { useDebounce } from '@/hooks/useDebounce';
 import { fetchSymbols } from '@/services/api/market';
 
 const TYPING_PAUSE_MS = 300;
 
 /** Searches once typing stops. With no text, the answer is the popular picks. */
 export function useSymbolSearch(text: string): UseQueryResult<SymbolsResponse & { query: string }> {
-  const query = useSettled(text.trim(), TYPING_PAUSE_MS);
+  const query = useDebounce(text.trim(), TYPING_PAUSE_MS);
   // The last answer stays while the next is quick, and a slow one shows as loading.
-  const waitedLong = useSettled(query, DURATION_MS.slow) === query;
+  const waitedLong = useDebounce(query, DURATION_MS.slow) === query;
   return useQuery({
     queryKey: ['symbols', query],
     queryFn: async ({ signal }) => ({ ...(await fetchSymbols(query, signal)), query }),

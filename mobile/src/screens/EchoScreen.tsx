@@ -1,20 +1,19 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Awaited } from '@/components/screens/Awaited';
+import { QueryBoundary } from '@/components/screens/QueryBoundary';
 import { Page } from '@/components/screens/Page';
-import { Bones } from '@/components/ui/Bones';
+import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import type { SearchParams, StackRoutes } from '@/constants/routes';
 import { useMatches } from '@/hooks/queries/matches';
 import { useWindowCandles } from '@/hooks/queries/windowCandles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { windowOf, type Findings, type FramedSubject } from '@/lib/findings';
-import { OutcomeAlertButton } from '@/src/features/alerts/OutcomeAlertButton';
-import { EchoView } from '@/src/features/echo/EchoView';
-import { ExportButton } from '@/src/features/export/ExportButton';
-import { NoEchoes } from '@/src/features/matches/NoEchoes';
-import { SearchGate } from '@/src/features/matches/SearchGate';
-import { SaveButton } from '@/src/features/saved/SaveButton';
+import { OutcomeAlertButton } from '@/src/features/alerts';
+import { EchoView } from '@/src/features/echo';
+import { ExportButton } from '@/src/features/export';
+import { NoEchoes, SearchGate } from '@/src/features/matches';
+import { SaveButton } from '@/src/features/workspaces';
 
 const SKELETON = [360, 64, 110, 64];
 
@@ -54,9 +53,9 @@ function SearchedEcho({ search, matchId }: { search: SearchParams; matchId?: str
     };
     return (
       <Page title={t('echo.untitled')}>
-        <Awaited query={both} skeleton={<Bones heights={SKELETON} />}>
+        <QueryBoundary query={both} skeleton={<LoadingPlaceholder heights={SKELETON} />}>
           {() => <NoEchoes search={search} />}
-        </Awaited>
+        </QueryBoundary>
       </Page>
     );
   }

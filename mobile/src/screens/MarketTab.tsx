@@ -2,12 +2,12 @@ import type { MarketSymbol } from '@echoes/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SymbolSearchBox } from '@/components/form/SymbolSearchBox';
-import { Awaited } from '@/components/screens/Awaited';
+import { QueryBoundary } from '@/components/screens/QueryBoundary';
 import { Page } from '@/components/screens/Page';
 import { Group } from '@/components/ui/Group';
 import { Notice } from '@/components/ui/Notice';
 import { SymbolRows } from '@/components/ui/SymbolRows';
-import { Vacancy } from '@/components/ui/Vacancy';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { useSymbolSearch } from '@/hooks/queries/symbols';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -41,13 +41,13 @@ export function MarketTab(): ReactElement {
       )}
       {(!online || !search.data?.query) && group(t('market.recent'), recents)}
       {!online && recents.length === 0 && (
-        <Vacancy glyph="history" title={t('market.noRecents')} hint={t('market.noRecentsHint')} />
+        <EmptyView icon="history" title={t('market.noRecents')} hint={t('market.noRecentsHint')} />
       )}
       {online && (
-        <Awaited query={search}>
+        <QueryBoundary query={search}>
           {({ query, symbols }) => {
             if (symbols.length === 0)
-              return <Vacancy glyph="search" title={t('market.none')} hint={t('market.noneHint')} />;
+              return <EmptyView icon="search" title={t('market.none')} hint={t('market.noneHint')} />;
             if (query !== '') return <SymbolRows symbols={symbols} onPick={open} />;
             return (['crypto', 'stock'] as const).map((kind) =>
               group(
@@ -56,7 +56,7 @@ export function MarketTab(): ReactElement {
               ),
             );
           }}
-        </Awaited>
+        </QueryBoundary>
       )}
     </Page>
   );

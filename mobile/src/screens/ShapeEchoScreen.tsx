@@ -3,9 +3,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import type { StackRoutes } from '@/constants/routes';
 import type { Findings } from '@/lib/findings';
-import { EchoView } from '@/src/features/echo/EchoView';
-import { ExportButton } from '@/src/features/export/ExportButton';
-import { LastSearch, NoSearch } from '@/src/features/shapes/LastSearch';
+import { EchoView } from '@/src/features/echo';
+import { ExportButton } from '@/src/features/export';
+import { LastSearch, NoSearch } from '@/src/features/shapes';
 
 type ScreenProps = NativeStackScreenProps<StackRoutes, 'ShapeEcho'>;
 

@@ -1,21 +1,26 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Awaited } from '@/components/screens/Awaited';
+import { QueryBoundary } from '@/components/screens/QueryBoundary';
 import { Page } from '@/components/screens/Page';
 import { Notice } from '@/components/ui/Notice';
-import { Vacancy } from '@/components/ui/Vacancy';
+import { EmptyView } from '@/components/ui/EmptyView';
 import type { StackRoutes } from '@/constants/routes';
-import { useOpenSettling, useSavedFindings, useWorkspaces } from '@/hooks/queries/workspaces';
+import {
+  describeStanding,
+  useOpenSettling,
+  useSavedFindings,
+  useWorkspaces,
+  withRealPath,
+  type Workspace,
+} from '@/src/features/workspaces';
 import type { Findings, FramedSubject } from '@/lib/findings';
 import { formatLocalDay } from '@/lib/format';
 import { formatHorizonDay } from '@/lib/horizonDate';
-import { withRealPath, type Workspace } from '@/lib/workspace';
 import { ApiFailure, describeFailure } from '@/services/api/failure';
-import { OutcomeAlertButton } from '@/src/features/alerts/OutcomeAlertButton';
-import { EchoView } from '@/src/features/echo/EchoView';
-import { ExportButton } from '@/src/features/export/ExportButton';
-import { describeStanding } from '@/src/features/saved/standing';
+import { OutcomeAlertButton } from '@/src/features/alerts';
+import { EchoView } from '@/src/features/echo';
+import { ExportButton } from '@/src/features/export';
 
 export function WorkspaceScreen({ route }: NativeStackScreenProps<StackRoutes, 'Workspace'>): ReactElement {
   const { t } = useTranslation();
@@ -27,19 +32,23 @@ export function WorkspaceScreen({ route }: NativeStackScreenProps<StackRoutes, '
     return <OpenWorkspace key={id} workspace={workspace} saved={findings.data} />;
   return (
     <Page title={workspace?.name ?? t('saved.workspace')}>
-      <Awaited query={list} skeleton={null}>
+      <QueryBoundary query={list} skeleton={null}>
         {({ unreadableIds }) => (
-          <Awaited query={findings} skeleton={null}>
+          <QueryBoundary query={findings} skeleton={null}>
             {() =>
               workspace || unreadableIds.includes(id) ? (
-                <Vacancy glyph="exclamation" title={t('saved.unreadable')} hint={t('saved.unreadableHint')} />
+                <EmptyView
+                  icon="exclamation"
+                  title={t('saved.unreadable')}
+                  hint={t('saved.unreadableHint')}
+                />
               ) : (
-                <Vacancy glyph="bookmark" title={t('saved.gone')} hint={t('saved.goneHint')} />
+                <EmptyView icon="bookmark" title={t('saved.gone')} hint={t('saved.goneHint')} />
               )
             }
-          </Awaited>
+          </QueryBoundary>
         )}
-      </Awaited>
+      </QueryBoundary>
     </Page>
   );
 }

@@ -3,26 +3,26 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { AppIconButton } from '@/components/ui/AppIconButton';
 import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
 import type { Palette } from '@/constants/palette';
 import { SPACE } from '@/constants/tokens';
-import { useSwitchAlert } from '@/hooks/queries/alerts';
-import { describeAlert } from '@/lib/alertWords';
+import { useSwitchAlert } from './queries';
+import { describeAlert } from './descriptions';
 import { formatLocalDay } from '@/lib/format';
 import { formatHorizonDay } from '@/lib/horizonDate';
 import { describeFailure } from '@/services/api/failure';
-import { announce } from '@/services/toast';
+import { showToast } from '@/services/toast';
 import { useAlertGate } from './useAlertGate';
 
 type Standing = Alert['state'] | 'paused';
 
 const TONES: Record<Standing, keyof Palette> = {
-  watching: 'accentInk',
-  triggered: 'ink',
-  paused: 'softInk',
-  expired: 'cautionInk',
+  watching: 'accentText',
+  triggered: 'mainText',
+  paused: 'mutedText',
+  expired: 'cautionText',
 };
 
 /** In a browser the switch is an input, which would otherwise take the keyboard's focus. */
@@ -43,22 +43,22 @@ export const AlertLine = memo(function AlertLine({ alert, onRemove }: AlertLineP
     <View role="listitem" style={styles.row}>
       <View style={styles.words}>
         <Label variant="heading">{title}</Label>
-        <Label variant="caption" tone="softInk">
+        <Label variant="caption" tone="mutedText">
           {body}
         </Label>
         <Label variant="caption" strong tone={TONES[standing]}>
           {t(`alerts.state.${standing}`, { day: alert.lastFiredAt ? formatLocalDay(alert.lastFiredAt) : '' })}
           {standing === 'watching' && alert.window && (
-            <Label variant="caption" tone="softInk">
+            <Label variant="caption" tone="mutedText">
               {t('alerts.due', { day: formatHorizonDay(alert.window) })}
             </Label>
           )}
         </Label>
       </View>
       {!finished && <ActiveSwitch alert={alert} name={name} />}
-      <GlyphButton
-        glyph="trash-o"
-        tone="softInk"
+      <AppIconButton
+        icon="trash-o"
+        tone="mutedText"
         label={t('alerts.removeOne', { name })}
         onPress={() => onRemove(alert.id)}
       />
@@ -74,7 +74,7 @@ function ActiveSwitch({ alert, name }: { alert: Alert; name: string }): ReactEle
   const on = change.isPending ? change.variables : alert.active;
   const turn = (active: boolean): void =>
     change.mutate(active, {
-      onError: (error) => announce(t('alerts.notChanged', { reason: describeFailure(error).title })),
+      onError: (error) => showToast(t('alerts.notChanged', { reason: describeFailure(error).title })),
     });
   const flip = (): void => (on ? turn(false) : gate(alert, () => turn(true)));
   return (

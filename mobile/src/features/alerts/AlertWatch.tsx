@@ -1,16 +1,16 @@
 import { useEffect } from 'react';
-import { useAlertSync } from '@/hooks/queries/alerts';
+import { useAlertSync } from './queries';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { syncInBackground } from '@/services/alerts/backgroundTask';
-import { hasAlerts, useAlertLedger } from '@/services/alerts/ledger';
-import { tray } from '@/services/push/tray';
+import { syncInBackground } from './backgroundTask';
+import { hasAlerts, useAlertStore } from './alertStore';
+import { systemNotifications } from './systemNotifications';
 
 /** Keeps events arriving on every screen, and opens the Echo of a notification that is tapped. */
 export function AlertWatch(): null {
   const navigation = useAppNavigation();
-  const watching = useAlertLedger(hasAlerts);
+  const watching = useAlertStore(hasAlerts);
   useAlertSync();
   useEffect(() => void syncInBackground(watching), [watching]);
-  useEffect(() => tray.onTap((window) => navigation.push('Echo', window)), [navigation]);
+  useEffect(() => systemNotifications.onTap((window) => navigation.push('Echo', window)), [navigation]);
   return null;
 }

@@ -18,16 +18,16 @@ import { z } from 'zod';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { LabelledInput } from '@/components/form/LabelledInput';
 import { PillSwitch } from '@/components/form/PillSwitch';
-import { TimeframeSwitch } from '@/components/form/TimeframeSwitch';
+import { TimeframeSwitch } from '@/src/features/premium';
 import { Page } from '@/components/screens/Page';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
 import { RADIUS } from '@/constants/tokens';
-import { useAddAlert } from '@/hooks/queries/alerts';
+import { useAddAlert } from './queries';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { announce } from '@/services/toast';
+import { showToast } from '@/services/toast';
 import { SymbolField } from './SymbolField';
 import { useAlertGate } from './useAlertGate';
 
@@ -66,7 +66,7 @@ export function NewAlertScreen(): ReactElement {
   }, [refused, subscribe, reset]);
 
   const onSuccess = (): void => {
-    announce(t('alerts.added'));
+    showToast(t('alerts.added'));
     navigation.popTo('Tabs', { screen: 'Alerts' });
   };
   const submit = handleSubmit(({ symbol, ...rule }) =>
@@ -137,7 +137,7 @@ export function NewAlertScreen(): ReactElement {
           />
         )}
       />
-      <Label variant="caption" tone="softInk">
+      <Label variant="caption" tone="mutedText">
         {t('alerts.form.rule', RULE)}
       </Label>
       <Notice calm title={t('alerts.form.often')} hint={t('alerts.form.oftenHint')} />

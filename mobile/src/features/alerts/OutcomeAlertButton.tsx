@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAddAlert } from '@/hooks/queries/alerts';
+import { useAddAlert } from './queries';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { findTwin, type AlertDraft } from '@/lib/alertAllowance';
+import { findDuplicate, type AlertDraft } from './allowance';
 import type { FramedSubject } from '@/lib/findings';
-import { useAlertLedger } from '@/services/alerts/ledger';
+import { useAlertStore } from './alertStore';
 import { describeFailure } from '@/services/api/failure';
-import { announce } from '@/services/toast';
-import { EchoAction } from '../echo/EchoAction';
+import { showToast } from '@/services/toast';
+import { EchoAction } from '@/src/features/echo';
 import { useAlertGate } from './useAlertGate';
 
 interface OutcomeAlertButtonProps {
@@ -30,17 +30,17 @@ export function OutcomeAlertButton({ subject, workspaceId }: OutcomeAlertButtonP
     window,
     workspaceId: workspaceId ?? null,
   };
-  const on = useAlertLedger(({ alerts }) => findTwin(draft, alerts)?.active ?? false);
+  const on = useAlertStore(({ alerts }) => findDuplicate(draft, alerts)?.active ?? false);
   // Once the horizon has passed, Echo shows the outcome itself.
   if (source.path.length >= window.length + window.horizon) return null;
   const add = (): void =>
     adding.mutate(draft, {
-      onSuccess: () => announce(t('alerts.echo.added', { horizon: window.horizon })),
-      onError: (error) => announce(t('alerts.notAdded', { reason: describeFailure(error).title })),
+      onSuccess: () => showToast(t('alerts.echo.added', { horizon: window.horizon })),
+      onError: (error) => showToast(t('alerts.notAdded', { reason: describeFailure(error).title })),
     });
   return (
     <EchoAction
-      glyph={on ? 'bell' : 'bell-o'}
+      icon={on ? 'bell' : 'bell-o'}
       label={t(on ? 'alerts.echo.on' : 'alerts.echo.add')}
       aria-label={t(on ? 'alerts.echo.on' : 'alerts.echo.addLabel')}
       disabled={adding.isPending}

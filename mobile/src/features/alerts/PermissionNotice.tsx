@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Label } from '@/components/ui/Label';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { useNotificationsOff } from '@/hooks/queries/alerts';
-import { tray } from '@/services/push/tray';
+import { useNotificationsOff } from './queries';
+import { systemNotifications } from './systemNotifications';
 
 export function PermissionNotice(): ReactElement | null {
   const { t } = useTranslation();
   const [explaining, setExplaining] = useState(false);
   if (!useNotificationsOff()) return null;
-  const open = (): void => (tray.openSettings ? void tray.openSettings() : setExplaining(true));
+  const open = (): void =>
+    systemNotifications.openSettings ? void systemNotifications.openSettings() : setExplaining(true);
   return (
     <>
       <Notice

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Glyph } from '@/components/ui/Glyph';
+import { AppIcon } from '@/components/ui/AppIcon';
 import { Group } from '@/components/ui/Group';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
@@ -9,16 +9,16 @@ import { RuledPanel } from '@/components/ui/RuledPanel';
 import { Tappable } from '@/components/ui/Tappable';
 import { SPACE } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { describeEvent } from '@/lib/alertWords';
+import { describeEvent } from './descriptions';
 import { formatLocalDay } from '@/lib/format';
-import { useAlertLedger } from '@/services/alerts/ledger';
+import { useAlertStore } from './alertStore';
 
 const SHOWN_AT_FIRST = 3;
 
 export function RecentEvents(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const events = useAlertLedger((ledger) => ledger.events);
+  const events = useAlertStore((store) => store.events);
   const [all, setAll] = useState(false);
   if (events.length === 0) return null;
   return (
@@ -35,11 +35,11 @@ export function RecentEvents(): ReactElement | null {
               <View style={styles.words}>
                 <Label variant="heading">{title}</Label>
                 <Label variant="caption">{body}</Label>
-                <Label variant="caption" tone="softInk">
+                <Label variant="caption" tone="mutedText">
                   {formatLocalDay(event.firedAt)}
                 </Label>
               </View>
-              <Glyph name="angle-right" tone="softInk" />
+              <AppIcon name="angle-right" tone="mutedText" />
             </Tappable>
           );
         })}

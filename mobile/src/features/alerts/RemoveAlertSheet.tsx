@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FailureNotice } from '@/components/ui/FailureNotice';
-import { useRemoveAlert } from '@/hooks/queries/alerts';
-import { describeAlert } from '@/lib/alertWords';
+import { useRemoveAlert } from './queries';
+import { describeAlert } from './descriptions';
 
 export function RemoveAlertSheet({ alert, onClose }: { alert: Alert; onClose: () => void }): ReactElement {
   const { t } = useTranslation();

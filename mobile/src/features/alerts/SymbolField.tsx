@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { SymbolSearchBox } from '@/components/form/SymbolSearchBox';
 import type { TextBoxProps } from '@/components/form/TextBox';
-import { Awaited } from '@/components/screens/Awaited';
-import { Bones } from '@/components/ui/Bones';
+import { QueryBoundary } from '@/components/screens/QueryBoundary';
+import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { Panel } from '@/components/ui/Panel';
@@ -45,15 +45,15 @@ export function SymbolField({ ref, symbol, error, onChange }: SymbolFieldProps):
       <FieldFrame label={t('alerts.form.symbol')} error={error}>
         <SymbolSearchBox ref={ref} text={text} onChange={setText} />
       </FieldFrame>
-      <Awaited query={search} skeleton={<Bones heights={[SIZE.button, SIZE.button]} />}>
+      <QueryBoundary query={search} skeleton={<LoadingPlaceholder heights={[SIZE.button, SIZE.button]} />}>
         {({ symbols }) =>
           symbols.length === 0 ? (
-            <Label tone="softInk">{t('market.none')}</Label>
+            <Label tone="mutedText">{t('market.none')}</Label>
           ) : (
             <SymbolRows symbols={symbols.slice(0, SYMBOLS_OFFERED)} onPick={onChange} />
           )
         }
-      </Awaited>
+      </QueryBoundary>
     </View>
   );
 }

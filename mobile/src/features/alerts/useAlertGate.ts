@@ -1,8 +1,7 @@
 import { ACCESS, type Alert } from '@echoes/core';
-import { useGate } from '@/hooks/useGate';
-import { upgradeNeeded } from '@/lib/alertAllowance';
-import { useAlertLedger } from '@/services/alerts/ledger';
-import { useSubscription } from '@/services/billing/subscription';
+import { useGate, useSubscription } from '@/src/features/premium';
+import { upgradeNeeded } from './allowance';
+import { useAlertStore } from './alertStore';
 
 type AlertGate = (alert: Pick<Alert, 'timeframe'> & { id?: string }, turnOn: () => void) => void;
 
@@ -11,7 +10,7 @@ export function useAlertGate(): AlertGate {
   const gate = useGate();
   return (alert, turnOn) => {
     const access = ACCESS[useSubscription.getState().tier];
-    const reason = upgradeNeeded(alert, useAlertLedger.getState().alerts, access);
+    const reason = upgradeNeeded(alert, useAlertStore.getState().alerts, access);
     gate(reason === null, reason ?? 'alerts', turnOn);
   };
 }

@@ -6,7 +6,7 @@ import { Label } from '@/components/ui/Label';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 import { formatDecimal } from '@/lib/format';
-import { RiseCount, riseCountText } from '../matches/RiseCount';
+import { RiseCount, riseCountText } from '@/src/features/matches';
 import { Explained, QuestionMark } from './Explained';
 import { compareWithBaseline } from './readings';
 
@@ -40,7 +40,7 @@ export function BaselineGauge({
         <QuestionMark />
       </View>
       <View style={styles.heading}>
-        <Label variant="caption" tone="softInk">
+        <Label variant="caption" tone="mutedText">
           0%
         </Label>
         <View style={styles.gauge}>
@@ -49,11 +49,11 @@ export function BaselineGauge({
           <View style={[styles.dot, { left: `${stats.upPct}%` }]} />
           {baseline.upPct !== null && <View style={[styles.usual, { left: `${baseline.upPct}%` }]} />}
         </View>
-        <Label variant="caption" tone="softInk">
+        <Label variant="caption" tone="mutedText">
           100%
         </Label>
       </View>
-      <Label variant="caption" tone="softInk">
+      <Label variant="caption" tone="mutedText">
         {reading}
       </Label>
     </Explained>
@@ -73,7 +73,7 @@ const useStyles = themedStyles((palette) =>
     heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
     words: { flex: 1 },
     gauge: { flex: 1, height: 18, justifyContent: 'center' },
-    track: { height: 4, borderRadius: RADIUS.pill, backgroundColor: palette.well },
+    track: { height: 4, borderRadius: RADIUS.pill, backgroundColor: palette.mutedFill },
     interval: {
       position: 'absolute',
       height: DOT,
@@ -95,7 +95,7 @@ const useStyles = themedStyles((palette) =>
       bottom: 0,
       width: 2,
       marginLeft: -1,
-      backgroundColor: palette.ink,
+      backgroundColor: palette.mainText,
     },
   }),
 );

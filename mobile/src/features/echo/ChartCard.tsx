@@ -8,8 +8,7 @@ import { SPACE } from '@/constants/tokens';
 import { useTextScale } from '@/hooks/useTextScale';
 import { timeframeOf, type Findings } from '@/lib/findings';
 import { formatDateRange, formatSimilarity, onTwoLines } from '@/lib/format';
-import type { Ranked } from '../matches/order';
-import { TickerAndName } from '../matches/TickerAndName';
+import { TickerAndName, type Ranked } from '@/src/features/matches';
 import { Explained, QuestionMark } from './Explained';
 import { Legend } from './Legend';
 import { OverlayChart } from './OverlayChart';
@@ -50,16 +49,16 @@ export function ChartCard({ findings, entries, ...paging }: ChartCardProps): Rea
             ticker={match.ticker}
             name={match.name}
           />
-          <Label variant="caption" tone="softInk">
+          <Label variant="caption" tone="mutedText">
             {narrow ? onTwoLines(dates) : dates}
           </Label>
         </View>
         <Explained figure="similarity" spoken={`${similarity}, ${ranking}`} style={styles.score}>
-          <Label variant="title" tone="echoInk" figures>
+          <Label variant="title" tone="echoText" figures>
             {similarity}
           </Label>
           <View style={styles.rank}>
-            <Label variant="caption" tone="softInk">
+            <Label variant="caption" tone="mutedText">
               {ranking}
             </Label>
             <QuestionMark />

@@ -65,7 +65,7 @@ export const ContextTable = memo(function ContextTable({
               style={[listed ? styles.list : styles.row, (!listed || index > 0) && styles.divided]}
             >
               <View style={[styles.name, !listed && styles.nameCell]}>
-                <Label variant="caption" tone="softInk" style={styles.shrink}>
+                <Label variant="caption" tone="mutedText" style={styles.shrink}>
                   {name}
                 </Label>
                 <QuestionMark />
@@ -78,7 +78,7 @@ export const ContextTable = memo(function ContextTable({
                       {column.values[row]}
                     </Label>
                     {column.notes?.[row] ? (
-                      <Label variant="caption" tone="softInk">
+                      <Label variant="caption" tone="mutedText">
                         {column.notes[row]}
                       </Label>
                     ) : null}

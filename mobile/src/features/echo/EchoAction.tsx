@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Glyph, type GlyphName } from '@/components/ui/Glyph';
+import { AppIcon, type AppIconName } from '@/components/ui/AppIcon';
 import { Label } from '@/components/ui/Label';
 import { LockBadge } from '@/components/ui/LockBadge';
 import { Tappable, type TappableProps } from '@/components/ui/Tappable';
@@ -10,12 +10,12 @@ import { themedStyles } from '@/hooks/usePalette';
 
 interface EchoActionProps extends Omit<TappableProps, 'style'> {
   label: string;
-  glyph: GlyphName;
+  icon: AppIconName;
   locked?: boolean;
 }
 
 /** A button for Echo's row of actions. Three fit a phone 320 wide, because a lock takes the icon's place. */
-export function EchoAction({ label, glyph, locked, ...tappable }: EchoActionProps): ReactElement {
+export function EchoAction({ label, icon, locked, ...tappable }: EchoActionProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Tappable
@@ -23,7 +23,7 @@ export function EchoAction({ label, glyph, locked, ...tappable }: EchoActionProp
       {...tappable}
       style={useStyles().action}
     >
-      {locked ? <LockBadge /> : <Glyph name={glyph} size={14} tone="accentInk" />}
+      {locked ? <LockBadge /> : <AppIcon name={icon} size={14} tone="accentText" />}
       <Label strong>{label}</Label>
     </Tappable>
   );
@@ -39,7 +39,7 @@ const useStyles = themedStyles((palette) =>
       paddingHorizontal: SPACE.xs,
       borderRadius: RADIUS.card,
       borderWidth: 1,
-      borderColor: palette.well,
+      borderColor: palette.mutedFill,
       backgroundColor: palette.card,
     },
   }),

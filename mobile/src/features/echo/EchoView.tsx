@@ -4,14 +4,14 @@ import { useEffect, useEffectEvent, useMemo, useState, type ReactElement, type R
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Page } from '@/components/screens/Page';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { AppIconButton } from '@/components/ui/AppIconButton';
 import { Label } from '@/components/ui/Label';
 import { Notice } from '@/components/ui/Notice';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useTextScale } from '@/hooks/useTextScale';
 import type { Findings } from '@/lib/findings';
 import { formatCandleDate } from '@/lib/format';
-import { inOrder, type Sort } from '../matches/order';
+import { inOrder, type Sort } from '@/src/features/matches';
 import { ChartCard } from './ChartCard';
 import { ContextTable } from './ContextTable';
 import { OwnFigures } from './OwnFigures';
@@ -83,14 +83,14 @@ export function EchoView({
       subtitle={title === undefined ? subject : `${position} · ${subject}`}
       aside={
         <>
-          <GlyphButton
-            glyph="arrow-left"
+          <AppIconButton
+            icon="arrow-left"
             label={t('echo.previous')}
             disabled={index === 0}
             onPress={() => show(index - 1)}
           />
-          <GlyphButton
-            glyph="arrow-right"
+          <AppIconButton
+            icon="arrow-right"
             label={t('echo.next')}
             disabled={index === entries.length - 1}
             onPress={() => show(index + 1)}
@@ -100,7 +100,7 @@ export function EchoView({
       footer={
         <View style={styles.footer}>
           {actions && <View style={styles.actions}>{actions(match)}</View>}
-          <Label variant="caption" tone="softInk" style={styles.disclaimer}>
+          <Label variant="caption" tone="mutedText" style={styles.disclaimer}>
             {t('common.notAdvice')}
           </Label>
         </View>

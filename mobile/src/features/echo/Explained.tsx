@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Glyph } from '@/components/ui/Glyph';
+import { AppIcon } from '@/components/ui/AppIcon';
 import { Label } from '@/components/ui/Label';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tappable } from '@/components/ui/Tappable';
@@ -36,5 +36,5 @@ export function Explained({ figure, spoken, style, children }: ExplainedProps): 
 }
 
 export function QuestionMark(): ReactElement {
-  return <Glyph name="question-circle-o" size={14} tone="softInk" />;
+  return <AppIcon name="question-circle-o" size={14} tone="mutedText" />;
 }

@@ -29,7 +29,7 @@ export function FigureTile({ figure, value, spoken = value, tone, broad }: Figur
     <Explained figure={figure} spoken={`${label}: ${spoken}`} style={[styles.tile, { flexBasis }]}>
       <View style={[styles.accent, { borderTopColor }]} />
       <View style={styles.heading}>
-        <Label variant="caption" tone="softInk">
+        <Label variant="caption" tone="mutedText">
           {label}
         </Label>
         <QuestionMark />

@@ -16,7 +16,7 @@ export const Legend = memo(function Legend({ findings }: { findings: Findings })
       {legendOf(t, findings).map(({ mark, label }) => (
         <View key={mark} style={styles.entry}>
           <Traces width={14} height={10} traces={[{ d: 'M0 5H14', ...strokes[mark] }]} />
-          <Label variant="caption" tone="softInk">
+          <Label variant="caption" tone="mutedText">
             {label}
           </Label>
         </View>

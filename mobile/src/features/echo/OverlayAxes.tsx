@@ -6,7 +6,7 @@ import type { Palette } from '@/constants/palette';
 import { FONT } from '@/constants/tokens';
 import { timeframeOf, type Findings } from '@/lib/findings';
 import { formatCandleDate } from '@/lib/format';
-import { horizonOf } from '../matches/paths';
+import { horizonOf } from '@/src/features/matches';
 import { FIGURE_WIDTH, type ChartBox, type OverlayLayout } from './overlayLayout';
 
 interface OverlayAxesProps {
@@ -42,7 +42,7 @@ export function OverlayAxes({
   const endDateFits = endWidth < split - left;
   return (
     // A rasterised SVG cannot reach the page's fonts, and takes the fallback.
-    <G fontFamily={`${FONT.regular}, sans-serif`} fontSize={fontSize} fill={palette.softInk}>
+    <G fontFamily={`${FONT.regular}, sans-serif`} fontSize={fontSize} fill={palette.mutedText}>
       {labels.map(({ text, y }) => (
         <Text key={text} x={column} y={y + toBaseline} textAnchor="middle">
           {text}
@@ -57,14 +57,14 @@ export function OverlayAxes({
               width={tagWidth}
               height={tagHeight}
               rx={tagHeight / 4}
-              fill={of === 'forward' ? palette.echoInk : palette.card}
-              stroke={of === 'forward' ? palette.echoInk : palette.accentInk}
+              fill={of === 'forward' ? palette.echoText : palette.card}
+              stroke={of === 'forward' ? palette.echoText : palette.accentText}
             />
             <Text
               x={column}
               y={y + toBaseline}
               textAnchor="middle"
-              fill={of === 'forward' ? palette.card : palette.accentInk}
+              fill={of === 'forward' ? palette.card : palette.accentText}
               fontFamily={`${FONT.strong}, sans-serif`}
             >
               {text}

@@ -34,10 +34,10 @@ export function OverlayDrawing({
   ...box
 }: OverlayDrawingProps): ReactElement {
   const layout = layOutOverlay(findings, match, box);
-  const { overlay, scale, left, right, floor, split, pitch, lines, grid } = layout;
+  const { overlay, scale, left, right, floor, split, barSpacing, lines, grid } = layout;
   const { candles } = overlay;
   const strokes = strokesOf(palette);
-  const row = { from: 0, to: candles.length - 1, origin: left, pitch, density: CANDLE_DENSITY };
+  const row = { from: 0, to: candles.length - 1, origin: left, barSpacing, density: CANDLE_DENSITY };
   const bodies = candlePaths(writeCandles(emptyColumns(candles.length), candles), row, scale);
 
   const elapsed = (progress - ECHO_SHARE) / (1 - ECHO_SHARE);
@@ -61,10 +61,10 @@ export function OverlayDrawing({
       />
       <Path
         d={`M${split} 0V${floor}M${split} ${priceToY(scale, overlay.origin)}H${right}`}
-        stroke={palette.softInk}
+        stroke={palette.mutedText}
         strokeOpacity={0.45}
       />
-      {elapsed > 0 && <Path d={areaBetween(soFar(lines.p75), soFar(lines.p25))} fill={palette.echoWash} />}
+      {elapsed > 0 && <Path d={areaBetween(soFar(lines.p75), soFar(lines.p25))} fill={palette.echoTint} />}
       {candles.length > 0 && (
         <G transform={`scale(${1 / CANDLE_DENSITY})`}>
           <Path d={bodies.rising} fill={palette.risingCandle} />

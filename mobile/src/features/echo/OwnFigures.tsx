@@ -2,7 +2,7 @@ import type { Match } from '@echoes/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '@/components/ui/Group';
-import { horizonOf } from '../matches/paths';
+import { horizonOf } from '@/src/features/matches';
 import { MoveTile, Tiles } from './FigureTile';
 
 /** What followed the echo in view. */

@@ -32,7 +32,7 @@ export const RealisedLine = memo(function RealisedLine({
       spoken={`${words}: ${formatSignedPct(realised.movePct)}`}
       style={styles.line}
     >
-      <Label tone="accentInk" style={styles.words}>
+      <Label tone="accentText" style={styles.words}>
         {words}
       </Label>
       <Label variant="heading" figures tone={toneOfMove(realised.movePct)}>

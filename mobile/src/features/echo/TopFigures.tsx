@@ -30,8 +30,8 @@ export const TopFigures = memo(function TopFigures({ findings }: { findings: Fin
     <Group title={t('echo.top', { top: stats.count })}>
       <BaselineGauge stats={stats} baseline={baseline} />
       <Tiles>
-        <FigureTile figure="up" tone="risingInk" value={`${up}%`} />
-        <FigureTile figure="down" tone="fallingInk" value={`${down}%`} />
+        <FigureTile figure="up" tone="risingText" value={`${up}%`} />
+        <FigureTile figure="down" tone="fallingText" value={`${down}%`} />
         <MoveTile figure="median" movePct={stats.medianMovePct} />
         <FigureTile
           broad
@@ -52,7 +52,7 @@ function Caveat({ figure, text }: { figure: 'later' | 'survivors'; text: string 
   return (
     <Explained figure={figure} spoken={text} style={styles.caveat}>
       <QuestionMark />
-      <Label variant="caption" tone="softInk" style={styles.words}>
+      <Label variant="caption" tone="mutedText" style={styles.words}>
         {text}
       </Label>
     </Explained>

@@ -37,7 +37,7 @@ function describe(
 export function echoColumn(t: TFunction, match: Match): Column {
   return {
     title: t('echo.columns.echo'),
-    tone: 'echoInk',
+    tone: 'echoText',
     values: describe(t, windowMove(match), match, ''),
   };
 }
@@ -51,7 +51,7 @@ export function columnsBesideEcho(t: TFunction, { subject, matches }: Findings):
     value === null ? '' : t('echo.share', { part: count, total: top.length });
   const topColumn: Column = {
     title: t('echo.columns.top', { top: top.length }),
-    tone: 'softInk',
+    tone: 'mutedText',
     values: describe(
       t,
       medianWindowMove(top),
@@ -68,5 +68,5 @@ export function columnsBesideEcho(t: TFunction, { subject, matches }: Findings):
     source,
     t('echo.unknown'),
   );
-  return [{ title: t('echo.columns.own'), tone: 'accentInk', values }, topColumn];
+  return [{ title: t('echo.columns.own'), tone: 'accentText', values }, topColumn];
 }

@@ -14,14 +14,14 @@ interface Stroke {
 
 /** How each mark looks, on the chart and as a short line in a legend. */
 export function strokesOf(palette: Palette): Record<Mark, Stroke> {
-  const own = { stroke: palette.accentInk, strokeWidth: 2 };
+  const own = { stroke: palette.accentText, strokeWidth: 2 };
   return {
     shape: own,
     realised: own,
     echo: { stroke: palette.echo, strokeWidth: 2 },
     forward: { stroke: palette.echo, strokeWidth: 2, strokeDasharray: '5 3' },
-    median: { stroke: palette.softInk, strokeWidth: 1.25, strokeDasharray: '1.5 2' },
-    band: { stroke: palette.echoWash, strokeWidth: 10 },
+    median: { stroke: palette.mutedText, strokeWidth: 1.25, strokeDasharray: '1.5 2' },
+    band: { stroke: palette.echoTint, strokeWidth: 10 },
   };
 }
 

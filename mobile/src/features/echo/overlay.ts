@@ -2,7 +2,7 @@
 // percentages from the match's last close.
 import { percentChange, type Candle, type Match, type Outcome } from '@echoes/core';
 import type { Findings, FramedSubject } from '@/lib/findings';
-import { fanOf, fitOnto, forwardMoves, pricesFrom, windowCloses, type Fan } from '../matches/paths';
+import { fanOf, fitOnto, forwardMoves, pricesFrom, windowCloses, type Fan } from '@/src/features/matches';
 
 export interface Overlay {
   candles: Candle[];

@@ -31,7 +31,7 @@ export interface OverlayLayout {
   right: number;
   floor: number;
   split: number;
-  pitch: number;
+  barSpacing: number;
   lines: Record<'shape' | 'echo' | 'forward' | 'p25' | 'median' | 'p75' | 'realised', Point[]>;
   grid: number[];
   labels: AxisLabel[];
@@ -89,12 +89,12 @@ export function layOutOverlay(findings: Findings, match: Match, box: ChartBox): 
   const texts = ['+00.0%', ...[...axis, ...tags].map(({ text }) => text)];
   const right = width - (Math.max(...texts.map(({ length }) => length)) * FIGURE_WIDTH + 1.4) * fontSize;
   const left = fontSize / 2;
-  const pitch = (right - left) / match.path.length;
-  const first = left + pitch / 2;
-  const split = first + (match.length - 1) * pitch;
+  const barSpacing = (right - left) / match.path.length;
+  const first = left + barSpacing / 2;
+  const split = first + (match.length - 1) * barSpacing;
   const within = (run: number[]): Point[] => pointsOf({ values: run, from: first, to: split }, scale);
   const after = (run: number[]): Point[] =>
-    pointsOf({ values: run, from: split, to: split + (run.length - 1) * pitch }, scale);
+    pointsOf({ values: run, from: split, to: split + (run.length - 1) * barSpacing }, scale);
 
   return {
     overlay,
@@ -103,7 +103,7 @@ export function layOutOverlay(findings: Findings, match: Match, box: ChartBox): 
     right,
     floor,
     split,
-    pitch,
+    barSpacing,
     lines: {
       shape: within(shape),
       echo: within(echo),

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGate } from '@/hooks/useGate';
-import { useAccess } from '@/services/billing/subscription';
-import { EchoAction } from '../echo/EchoAction';
+import { useAccess, useGate } from '@/src/features/premium';
+import { EchoAction } from '@/src/features/echo';
 import { ExportSheet, type ExportProps } from './ExportSheet';
 
 export function ExportButton(echo: ExportProps): ReactElement {
@@ -13,7 +12,7 @@ export function ExportButton(echo: ExportProps): ReactElement {
   return (
     <>
       <EchoAction
-        glyph="share-square-o"
+        icon="share-square-o"
         label={t('exporting.export')}
         locked={!allowed}
         onPress={() => gate(allowed, 'exports', () => setOpen(true))}

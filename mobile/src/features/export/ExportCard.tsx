@@ -7,9 +7,8 @@ import { FONT, RADIUS, SPACE } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 import { timeframeOf, type Findings } from '@/lib/findings';
 import { formatDateRange, formatSignedPct, formatSimilarity } from '@/lib/format';
-import { legendOf, strokesOf } from '../echo/marks';
-import { OverlayDrawing } from '../echo/OverlayDrawing';
-import { riseCountText } from '../matches/RiseCount';
+import { legendOf, OverlayDrawing, strokesOf } from '@/src/features/echo';
+import { riseCountText } from '@/src/features/matches';
 
 export const CARD_SIDE = 432;
 
@@ -49,16 +48,23 @@ export function ExportCard({ findings, match, progress }: ExportCardProps): Reac
   return (
     <G>
       <Rect width={CARD_SIDE} height={CARD_SIDE} fill={palette.page} />
-      <Words y={30} size={16} room={WIDTH - 84} font="strong" tone="accentInk" text={own} />
+      <Words y={30} size={16} room={WIDTH - 84} font="strong" tone="accentText" text={own} />
       <Words
         y={52}
         size={16}
         room={WIDTH - 84}
         font="strong"
-        tone="echoInk"
+        tone="echoText"
         text={named(match.ticker, match)}
       />
-      <Words atRight y={33} size={22} font="heavy" tone="ink" text={formatSimilarity(match.similarity)} />
+      <Words
+        atRight
+        y={33}
+        size={22}
+        font="heavy"
+        tone="mainText"
+        text={formatSimilarity(match.similarity)}
+      />
       <Words atRight y={52} size={12} text={t('exporting.similar')} />
 
       <Rect
@@ -79,9 +85,9 @@ export function ExportCard({ findings, match, progress }: ExportCardProps): Reac
       </G>
       <Legend findings={findings} />
 
-      <Words y={375} size={13} font="strong" tone="ink" text={t('exporting.closest', { outcome })} />
+      <Words y={375} size={13} font="strong" tone="mainText" text={t('exporting.closest', { outcome })} />
       <Words y={393} size={13} text={median} />
-      <Words y={418} size={14} font="strong" tone="cautionInk" text={t('common.notAdvice')} />
+      <Words y={418} size={14} font="strong" tone="cautionText" text={t('common.notAdvice')} />
       <Words atRight y={418} size={12} text={t('exporting.credit', { length: match.length, timeframe })} />
     </G>
   );
@@ -124,7 +130,7 @@ function Words({
   room = WIDTH,
   atRight,
   font = 'regular',
-  tone = 'softInk',
+  tone = 'mutedText',
 }: WordsProps): ReactElement {
   return (
     <Text

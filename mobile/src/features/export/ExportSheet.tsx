@@ -10,8 +10,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 import type { Findings } from '@/lib/findings';
-import { outlets } from '@/services/export/outlets';
-import type { ExportFormat, Picture } from '@/services/export/types';
+import { shareTargets } from './shareTargets';
+import type { ExportFormat, Picture } from './types';
 import { ExportCard } from './ExportCard';
 import { baseNameOf } from './fileName';
 import { Stage } from './Stage';
@@ -39,7 +39,7 @@ export function ExportSheet({ onClose, ...echo }: ExportProps & { onClose: () =>
     gcTime: 0,
   });
   const busy = making.isPending || sending.isPending;
-  const { share, sharesBy, addToPhotos } = outlets;
+  const { share, sharesBy, addToPhotos } = shareTargets;
 
   const sendTo = (outlet: Outlet): void => {
     const send = (picture: Picture): void => sending.mutate({ outlet, picture });
@@ -68,7 +68,7 @@ export function ExportSheet({ onClose, ...echo }: ExportProps & { onClose: () =>
       {photosRefused && <Notice calm title={t('exporting.refused')} hint={t('exporting.refusedHint')} />}
       {sending.data === 'added' && <Notice calm title={t('exporting.added')} />}
       <MainButton
-        glyph={sharesBy === 'sheet' ? 'share-square-o' : 'download'}
+        icon={sharesBy === 'sheet' ? 'share-square-o' : 'download'}
         label={t(`exporting.share.${sharesBy}`)}
         disabled={busy}
         onPress={() => sendTo(share)}
@@ -76,7 +76,7 @@ export function ExportSheet({ onClose, ...echo }: ExportProps & { onClose: () =>
       {addToPhotos && !photosRefused && (
         <MainButton
           look="outlined"
-          glyph="picture-o"
+          icon="picture-o"
           label={t('exporting.addToPhotos')}
           disabled={busy}
           onPress={() => sendTo(addToPhotos)}
@@ -115,8 +115,8 @@ const useStyles = themedStyles((palette) =>
       bottom: -(SPACE.sm + SPACE.hair),
       height: SPACE.xs,
       borderRadius: RADIUS.pill,
-      backgroundColor: palette.well,
+      backgroundColor: palette.mutedFill,
     },
-    fill: { flex: 1, borderRadius: RADIUS.pill, backgroundColor: palette.accentInk },
+    fill: { flex: 1, borderRadius: RADIUS.pill, backgroundColor: palette.accentText },
   }),
 );

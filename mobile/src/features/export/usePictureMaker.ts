@@ -1,9 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRef, useState, type RefObject } from 'react';
 import type Svg from 'react-native-svg';
-import { encodeGif } from '@/services/export/gif';
-import { rasterisePng, rasteriseRgba } from '@/services/export/raster';
-import type { ExportFormat, Picture } from '@/services/export/types';
+import { encodeGif } from './gif';
+import { rasterisePng, rasteriseRgba } from './raster';
+import type { ExportFormat, Picture } from './types';
 import type { StageHandle } from './Stage';
 
 const PNG_SIDE = 1080;

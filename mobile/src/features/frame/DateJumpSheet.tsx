@@ -37,7 +37,7 @@ export function DateJumpSheet({ series, onFound, onClose }: DateJumpSheetProps):
     void form.handleSubmit((typed) => locating.mutate(typed.period.to, { onSuccess: onFound }))();
   return (
     <Sheet title={t('frame.jump.title')} onClose={onClose} holdsInput={form.formState.isDirty}>
-      <Label tone="softInk">{t('frame.jump.hint', range)}</Label>
+      <Label tone="mutedText">{t('frame.jump.hint', range)}</Label>
       <Controller
         control={form.control}
         name="period"

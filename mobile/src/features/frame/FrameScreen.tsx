@@ -13,11 +13,11 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { TimeframeSwitch } from '@/components/form/TimeframeSwitch';
-import { Awaited } from '@/components/screens/Awaited';
+import { TimeframeSwitch, useAccess } from '@/src/features/premium';
+import { QueryBoundary } from '@/components/screens/QueryBoundary';
 import { Page } from '@/components/screens/Page';
-import { Bones } from '@/components/ui/Bones';
-import { Vacancy } from '@/components/ui/Vacancy';
+import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
+import { EmptyView } from '@/components/ui/EmptyView';
 import type { StackRoutes } from '@/constants/routes';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useCandleIndex } from '@/hooks/queries/candles';
@@ -26,7 +26,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTextScale } from '@/hooks/useTextScale';
 import { formatCandleDate } from '@/lib/format';
 import { failureCode, isTransient } from '@/services/api/failure';
-import { useAccess } from '@/services/billing/subscription';
 import { frameParamsSchema, useBookmark, type Bookmark } from './address';
 import { LastPrice } from './LastPrice';
 import { Workbench, type WorkbenchProps } from './Workbench';
@@ -91,13 +90,13 @@ const FramePage = memo(function FramePage(props: FramePageProps): ReactElement {
       {noPrices ? (
         <NoPrices timeframe={timeframe} symbol={symbol} />
       ) : series && series.count < FEWEST_CANDLES ? (
-        <Vacancy
-          glyph="hourglass-start"
+        <EmptyView
+          icon="hourglass-start"
           title={t('failure.not_enough_history.title')}
           hint={t('frame.tooShort', { needed: FEWEST_CANDLES, candles: series.count })}
         />
       ) : (
-        <Awaited query={{ data: series, error, isFetching, refetch }} skeleton={<ChartBones />}>
+        <QueryBoundary query={{ data: series, error, isFetching, refetch }} skeleton={<ChartBones />}>
           {(loaded) => (
             <Opening
               key={`${loaded.edition} ${bookmark.visit}`}
@@ -109,7 +108,7 @@ const FramePage = memo(function FramePage(props: FramePageProps): ReactElement {
               onLog={setLog}
             />
           )}
-        </Awaited>
+        </QueryBoundary>
       )}
     </Page>
   );
@@ -120,9 +119,9 @@ function Opening(bench: Omit<WorkbenchProps, 'end' | 'length'>): ReactElement {
   const [{ endT, length }] = useState(bench.bookmark.read);
   const end = useCandleIndex(bench.series, endT ?? Number.MAX_SAFE_INTEGER);
   return (
-    <Awaited query={end} skeleton={<ChartBones />}>
+    <QueryBoundary query={end} skeleton={<ChartBones />}>
       {(index) => <Workbench {...bench} end={index} length={length} />}
-    </Awaited>
+    </QueryBoundary>
   );
 }
 
@@ -130,8 +129,8 @@ function NoPrices({ timeframe, symbol }: { timeframe: Timeframe; symbol?: Market
   const { t } = useTranslation();
   const others = TIMEFRAMES.filter((other) => other !== timeframe && symbol?.coverage[other]).join(', ');
   return (
-    <Vacancy
-      glyph="clock-o"
+    <EmptyView
+      icon="clock-o"
       title={t('frame.noPrices', { timeframe })}
       hint={others ? t('frame.otherTimeframes', { others }) : t('failure.no_prices.hint')}
     />
@@ -141,7 +140,7 @@ function NoPrices({ timeframe, symbol }: { timeframe: Timeframe; symbol?: Market
 function ChartBones(): ReactElement {
   return (
     <View style={styles.skeleton}>
-      <Bones heights={[320, SIZE.touch, SIZE.touch, SIZE.touch]} />
+      <LoadingPlaceholder heights={[320, SIZE.touch, SIZE.touch, SIZE.touch]} />
     </View>
   );
 }

@@ -22,15 +22,15 @@ export const HistoryOutline = memo(function HistoryOutline({
   points,
   width,
 }: HistoryOutlineProps): ReactElement {
-  const { softInk } = usePalette();
+  const { mutedText } = usePalette();
   const closes = points.map(({ c }) => c);
   const bottom = OUTLINE_HEIGHT - SPACE.hair;
   const scale = fitPrices(Math.min(...closes), Math.max(...closes), SPACE.xs, bottom, true);
   const xOf = (index: number): number => (index / points[points.length - 1].index) * width;
   const line = lineThrough(points.map(({ index, c }) => [xOf(index), priceToY(scale, c)]));
   const traces = [
-    { d: `${line}V${OUTLINE_HEIGHT}H0z`, fill: softInk, fillOpacity: 0.15 },
-    { d: line, stroke: softInk },
+    { d: `${line}V${OUTLINE_HEIGHT}H0z`, fill: mutedText, fillOpacity: 0.15 },
+    { d: line, stroke: mutedText },
   ];
   return (
     <View aria-hidden style={styles.outline}>
@@ -39,7 +39,7 @@ export const HistoryOutline = memo(function HistoryOutline({
         <Label
           key={index}
           variant="caption"
-          tone="softInk"
+          tone="mutedText"
           maxFontSizeMultiplier={1}
           style={[styles.mark, { left: xOf(index) - MARK_WIDTH / 2 }]}
         >

@@ -38,7 +38,7 @@ export const HistoryStrip = memo(function HistoryStrip({ chart, series }: Histor
   const { timeframe } = series;
   const points = useOverview(series).data?.points;
   const [width, setWidth] = useState(0);
-  const { framed, right, pitch, width: plotWidth, count } = chart;
+  const { framed, right, barSpacing, width: plotWidth, count } = chart;
   const window = useRestingWindow(chart);
   const surface = useRef<View>(null);
   useClaimedSwipes(surface);
@@ -49,7 +49,7 @@ export const HistoryStrip = memo(function HistoryStrip({ chart, series }: Histor
   });
   // Where a pan has taken the view, once that is away from the window.
   const viewPlace = useAnimatedStyle(() => {
-    const view = viewOf({ right, pitch, width: plotWidth });
+    const view = viewOf({ right, barSpacing, width: plotWidth });
     if (!sideBeyondView(view, framed.get())) return { opacity: 0 };
     return { opacity: 1, transform: [{ translateX: Math.round((middleOfView(view) / count) * width) }] };
   });
@@ -97,7 +97,7 @@ const useStyles = themedStyles((palette) =>
       position: 'absolute',
       width: SPACE.hair,
       height: OUTLINE_HEIGHT,
-      backgroundColor: palette.ink,
+      backgroundColor: palette.mainText,
       ...BROWSER_STYLES.moving,
     },
     marker: {
@@ -105,7 +105,7 @@ const useStyles = themedStyles((palette) =>
       borderRadius: RADIUS.small / 2,
       borderWidth: 2,
       borderColor: palette.accent,
-      backgroundColor: palette.accentWash,
+      backgroundColor: palette.accentTint,
       ...BROWSER_STYLES.moving,
     },
   }),

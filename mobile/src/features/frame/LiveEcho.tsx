@@ -2,7 +2,7 @@ import type { PatternWindow } from '@echoes/core';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Glyph } from '@/components/ui/Glyph';
+import { AppIcon } from '@/components/ui/AppIcon';
 import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
 import { SIZE, SPACE } from '@/constants/tokens';
@@ -31,7 +31,7 @@ export const LiveEcho = memo(function LiveEcho({ search }: { search: PatternWind
   if (!search || !best)
     return (
       <View style={line}>
-        <Label variant="caption" tone="softInk" numberOfLines={2} style={styles.waiting}>
+        <Label variant="caption" tone="mutedText" numberOfLines={2} style={styles.waiting}>
           {refusal || t(`frame.live.${data ? 'none' : isLoading ? 'searching' : 'idle'}`)}
         </Label>
       </View>
@@ -45,20 +45,20 @@ export const LiveEcho = memo(function LiveEcho({ search }: { search: PatternWind
       style={line}
     >
       <View style={styles.words}>
-        <Label variant="caption" tone="softInk">
+        <Label variant="caption" tone="mutedText">
           {`${t('frame.live.best')} · `}
-          <Label variant="caption" tone="echoInk" strong>
+          <Label variant="caption" tone="echoText" strong>
             {large ? `${best.ticker} ${similarity}` : best.ticker}
           </Label>
         </Label>
         <Label variant="caption">{dates}</Label>
       </View>
       {!large && (
-        <Label variant="heading" tone="echoInk" figures>
+        <Label variant="heading" tone="echoText" figures>
           {similarity}
         </Label>
       )}
-      <Glyph name="chevron-right" size={12} tone="softInk" />
+      <AppIcon name="chevron-right" size={12} tone="mutedText" />
     </Tappable>
   );
 });

@@ -11,7 +11,7 @@ import { useFindEchoes } from '@/hooks/queries/matches';
 import type { Series } from '@/hooks/queries/series';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useSettled } from '@/hooks/useSettled';
+import { useDebounce } from '@/hooks/useDebounce';
 import type { Bookmark } from './address';
 import type { Chart } from './chart/useChart';
 import { LiveEcho } from './LiveEcho';
@@ -36,7 +36,7 @@ export const SearchDock = memo(function SearchDock(props: SearchDockProps): Reac
   const { mutate: search, reset: forget, isPending, error } = useFindEchoes();
   useEffect(() => forget, [forget, still]);
   // Most answers are too quick to need a spinner.
-  const slow = useSettled(isPending, DURATION_MS.normal) && isPending;
+  const slow = useDebounce(isPending, DURATION_MS.normal) && isPending;
   const findEchoes = (): void => {
     if (!still) return;
     remember();

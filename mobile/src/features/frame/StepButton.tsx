@@ -2,8 +2,8 @@ import { WINDOW_LENGTH } from '@echoes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { scheduleOnUI } from 'react-native-worklets';
-import type { GlyphName } from '@/components/ui/Glyph';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import type { AppIconName } from '@/components/ui/AppIcon';
+import { AppIconButton } from '@/components/ui/AppIconButton';
 import { lengthOf } from './chart/geometry';
 import { useMirror } from './chart/live/useMirror';
 import { nudge } from './chart/moves';
@@ -11,7 +11,7 @@ import type { Chart } from './chart/useChart';
 
 type WindowNudge = 'earlier' | 'later' | 'shorter' | 'longer';
 
-const GLYPHS: Record<WindowNudge, GlyphName> = {
+const ICONS: Record<WindowNudge, AppIconName> = {
   earlier: 'chevron-left',
   later: 'chevron-right',
   shorter: 'minus',
@@ -39,9 +39,9 @@ export function StepButton({ chart, step }: { chart: Chart; step: WindowNudge })
     return lengthOf(now) === (step === 'shorter' ? WINDOW_LENGTH.min : Math.min(count, WINDOW_LENGTH.max));
   });
   return (
-    <GlyphButton
-      glyph={GLYPHS[step]}
-      tone="accentInk"
+    <AppIconButton
+      icon={ICONS[step]}
+      tone="accentText"
       label={t(`frame.${step}`)}
       disabled={spent}
       onPress={() => scheduleOnUI(takeStep, chart, step)}

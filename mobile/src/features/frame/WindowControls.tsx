@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
 import { PillSwitch } from '@/components/form/PillSwitch';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { AppIconButton } from '@/components/ui/AppIconButton';
 import { Label } from '@/components/ui/Label';
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import type { Series } from '@/hooks/queries/series';
@@ -48,16 +48,16 @@ export const WindowControls = memo(function WindowControls(props: WindowControls
           <WindowMove chart={chart} />
         </View>
         <StepButton chart={chart} step="later" />
-        <GlyphButton
-          glyph="calendar"
-          tone="accentInk"
+        <AppIconButton
+          icon="calendar"
+          tone="accentText"
           label={t('frame.jump.title')}
           onPress={() => setJumping(true)}
         />
       </View>
       <View style={styles.sizes}>
         <View style={styles.size}>
-          <Label variant="caption" tone="softInk">
+          <Label variant="caption" tone="mutedText">
             {t('frame.window')}
           </Label>
           <View style={styles.stepper}>
@@ -67,7 +67,7 @@ export const WindowControls = memo(function WindowControls(props: WindowControls
           </View>
         </View>
         <View style={styles.size}>
-          <Label variant="caption" tone="softInk" aria-hidden>
+          <Label variant="caption" tone="mutedText" aria-hidden>
             {t('frame.horizonCaption')}
           </Label>
           <PillSwitch

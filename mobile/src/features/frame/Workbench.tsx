@@ -52,9 +52,9 @@ export const Workbench = memo(function Workbench(props: WorkbenchProps): ReactEl
     columns: writeCandles(emptyColumns(series.count), series.candles, series.firstIndex),
     framed: endingAt(end, length, series.count),
   }));
-  const { right, pitch, framed, held, crosshair } = chart;
+  const { right, barSpacing, framed, held, crosshair } = chart;
   useAnimatedReaction(
-    () => [right.get(), pitch.get(), framed.get(), held.get(), crosshair.get()],
+    () => [right.get(), barSpacing.get(), framed.get(), held.get(), crosshair.get()],
     () => scheduleOnRN(postponeCacheWrite),
   );
 

@@ -1,7 +1,7 @@
 import type { Horizon, PatternWindow } from '@echoes/core';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import type { Series } from '@/hooks/queries/series';
-import { useSettled } from '@/hooks/useSettled';
+import { useDebounce } from '@/hooks/useDebounce';
 import { windowOf } from '@/lib/findings';
 import type { Bookmark } from './address';
 import { useMirror } from './chart/live/useMirror';
@@ -41,7 +41,7 @@ export function useFramedSearch(
     [window, symbolId, timeframe, horizon],
   );
   const still = moving ? null : latest;
-  const rested = useSettled(still, REST_MS) === still ? still : null;
+  const rested = useDebounce(still, REST_MS) === still ? still : null;
 
   // Until the user moves the window, the address keeps its date, which another timeframe may not reach.
   const opening = useRef(window);

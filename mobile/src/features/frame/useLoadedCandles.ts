@@ -28,14 +28,14 @@ function supply(chart: Chart, { candles, firstIndex }: CandlesResponse): void {
 export function useLoadedCandles(series: Series, chart: Chart): Error | null {
   const { data: overview, error: overviewError } = useOverview(series);
   const pages = useMemo(() => (overview ? cutPages(overview.points, series) : []), [overview, series]);
-  const { columns, right, pitch, width, framed } = chart;
+  const { columns, right, barSpacing, width, framed } = chart;
   const lacking = useMirror(() => {
     'worklet';
     const { start, end } = framed.get();
     const { c } = columns.get();
     const measured = width.get() > 0;
-    const from = measured ? right.get() - (width.get() + LOOK_AHEAD) / pitch.get() : start;
-    const to = measured ? right.get() + LOOK_AHEAD / pitch.get() : end;
+    const from = measured ? right.get() - (width.get() + LOOK_AHEAD) / barSpacing.get() : start;
+    const to = measured ? right.get() + LOOK_AHEAD / barSpacing.get() : end;
     return pages.filter(
       ({ first, last }) =>
         Number.isNaN(c[first]) && ((first <= to && last >= from) || (first <= end && last >= start)),

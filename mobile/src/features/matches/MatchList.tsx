@@ -59,7 +59,7 @@ export function MatchList<Item extends Match | TodayMatch>({
     ));
   if (sort === 'similarity' && rows.length > TOP_MATCHES && matches[0].forwardReturnPct !== null) {
     const cut = (
-      <Label key="cut" variant="caption" tone="softInk" style={styles.cut}>
+      <Label key="cut" variant="caption" tone="mutedText" style={styles.cut}>
         {t('matches.uncounted', { top: TOP_MATCHES })}
       </Label>
     );

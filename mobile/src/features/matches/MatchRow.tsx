@@ -62,12 +62,12 @@ export const MatchRow = memo(function MatchRow({
       onPress={() => onOpen(rank)}
       style={[styles.row, layout.stacked && styles.stacked]}
     >
-      <Label variant="caption" tone="softInk" figures style={{ minWidth: layout.rank }}>
+      <Label variant="caption" tone="mutedText" figures style={{ minWidth: layout.rank }}>
         {rank}
       </Label>
       <View style={layout.stacked ? { width: layout.sparkline + SPACE.sm + layout.figures } : styles.names}>
         <TickerAndName variant="heading" ticker={ticker} name={name} />
-        <Label variant="caption" tone="softInk">
+        <Label variant="caption" tone="mutedText">
           {breakingAtDash(dates)}
           {move === null && `\n${t('matches.span', { length: match.length })}`}
         </Label>
@@ -113,7 +113,7 @@ const useStyles = themedStyles((palette) =>
       alignSelf: 'stretch',
       marginBottom: SPACE.xs,
       borderRadius: RADIUS.pill,
-      backgroundColor: palette.well,
+      backgroundColor: palette.mutedFill,
     },
     bar: { height: 3, borderRadius: RADIUS.pill, backgroundColor: palette.echo },
   }),

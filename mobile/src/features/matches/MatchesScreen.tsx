@@ -4,9 +4,9 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PillSwitch } from '@/components/form/PillSwitch';
-import { Awaited } from '@/components/screens/Awaited';
+import { QueryBoundary } from '@/components/screens/QueryBoundary';
 import { Page } from '@/components/screens/Page';
-import { Bones } from '@/components/ui/Bones';
+import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import { Label } from '@/components/ui/Label';
 import type { SearchParams, StackRoutes } from '@/constants/routes';
 import { SPACE } from '@/constants/tokens';
@@ -56,7 +56,7 @@ function Results({ search }: { search: SearchParams }): ReactElement {
           <View style={styles.sorting}>
             <View>
               <Label strong>{t('matches.listed', { count: data.matches.length })}</Label>
-              <Label variant="caption" tone="softInk">
+              <Label variant="caption" tone="mutedText">
                 {t('matches.listedHint')}
               </Label>
             </View>
@@ -75,7 +75,7 @@ function Results({ search }: { search: SearchParams }): ReactElement {
   );
   const skeleton = (
     <View style={styles.header}>
-      <Bones heights={SKELETON} />
+      <LoadingPlaceholder heights={SKELETON} />
     </View>
   );
 
@@ -96,9 +96,9 @@ function Results({ search }: { search: SearchParams }): ReactElement {
         onOpen={({ id }) => navigation.navigate('Echo', { ...search, matchId: id })}
         header={header}
         empty={
-          <Awaited query={query} skeleton={skeleton}>
+          <QueryBoundary query={query} skeleton={skeleton}>
             {() => <NoEchoes search={search} />}
-          </Awaited>
+          </QueryBoundary>
         }
       />
     </Page>

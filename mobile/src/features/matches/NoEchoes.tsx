@@ -1,7 +1,7 @@
 import { MIN_SIMILARITY, type MatchFilters } from '@echoes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Vacancy } from '@/components/ui/Vacancy';
+import { EmptyView } from '@/components/ui/EmptyView';
 import type { SearchParams } from '@/constants/routes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { frameOf } from './address';
@@ -19,8 +19,8 @@ export function NoEchoes({ search }: { search: SearchParams }): ReactElement {
     onPress: () => navigation.popTo('Frame', frameOf(search)),
   };
   return (
-    <Vacancy
-      glyph="search"
+    <EmptyView
+      icon="search"
       title={t('matches.none')}
       hint={t(filtered ? 'matches.noneFilteredHint' : 'matches.noneHint', { floor: MIN_SIMILARITY })}
       action={filtered ? clear : reframe}

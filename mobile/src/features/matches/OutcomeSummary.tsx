@@ -33,7 +33,7 @@ export function OutcomeSummary({
         {picture}
         <View style={[styles.words, { flexBasis: 140 * textScale }]}>
           <RiseCount stats={stats} baseline={baseline} />
-          <Label variant="caption" tone="softInk">
+          <Label variant="caption" tone="mutedText">
             {t('matches.median', { move: formatSignedPct(stats.medianMovePct), horizon })}
           </Label>
         </View>
@@ -48,7 +48,7 @@ export function SearchedLine({ searched }: { searched: Searched }): ReactElement
   const { t } = useTranslation();
   const { symbols, candles, firstT, lastT } = searched;
   return (
-    <Label variant="caption" tone="softInk">
+    <Label variant="caption" tone="mutedText">
       {firstT === null || lastT === null
         ? t('matches.searchedNothing')
         : t('matches.searched', {

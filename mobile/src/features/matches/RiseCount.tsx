@@ -18,7 +18,7 @@ export function RiseCount({ stats, baseline }: { stats: OutcomeStats; baseline: 
   return (
     <Label variant="heading">
       {rose}
-      <Label tone="softInk">{usually}</Label>
+      <Label tone="mutedText">{usually}</Label>
     </Label>
   );
 }

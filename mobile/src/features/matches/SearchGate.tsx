@@ -1,10 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/screens/Page';
-import { Vacancy } from '@/components/ui/Vacancy';
+import { EmptyView } from '@/components/ui/EmptyView';
 import type { SearchParams } from '@/constants/routes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useAccess } from '@/services/billing/subscription';
+import { useAccess } from '@/src/features/premium';
 import { readSearch } from './address';
 
 interface SearchGateProps {
@@ -23,8 +23,8 @@ export function SearchGate({ title, params, children }: SearchGateProps): ReactN
   return (
     <Page title={title}>
       {search ? (
-        <Vacancy
-          glyph="lock"
+        <EmptyView
+          icon="lock"
           title={t('matches.locked', { timeframe: search.timeframe })}
           hint={t('matches.lockedHint')}
           action={{
@@ -33,8 +33,8 @@ export function SearchGate({ title, params, children }: SearchGateProps): ReactN
           }}
         />
       ) : (
-        <Vacancy
-          glyph="chain-broken"
+        <EmptyView
+          icon="chain-broken"
           title={t('matches.badAddress')}
           hint={t('matches.badAddressHint')}
           action={{

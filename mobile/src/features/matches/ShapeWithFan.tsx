@@ -20,9 +20,9 @@ export function ShapeWithFan({ closes, matches }: { closes: number[]; matches: M
   const after = (values: number[]): Point[] => pointsOf({ values, from: end, to: WIDTH }, scale);
   const own = pointsOf({ values: closes, from: INSET, to: end }, scale);
   const traces = [
-    { d: areaBetween(after(high), after(low)), fill: palette.echoWash },
-    { d: lineThrough(after(median)), stroke: palette.softInk, strokeDasharray: '2 2' },
-    { d: lineThrough(own), stroke: palette.accentInk, strokeWidth: 1.6 },
+    { d: areaBetween(after(high), after(low)), fill: palette.echoTint },
+    { d: lineThrough(after(median)), stroke: palette.mutedText, strokeDasharray: '2 2' },
+    { d: lineThrough(own), stroke: palette.accentText, strokeWidth: 1.6 },
   ];
   return <Traces width={WIDTH} height={HEIGHT} traces={traces} />;
 }

@@ -14,7 +14,7 @@ export function TickerAndName({ variant, ticker, name, ...label }: TickerAndName
     <Label
       {...label}
       variant="caption"
-      tone="softInk"
+      tone="mutedText"
       numberOfLines={1}
       style={{ lineHeight: TYPE[variant].lineHeight }}
     >

@@ -3,23 +3,23 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Awaited } from '@/components/screens/Awaited';
+import { QueryBoundary } from '@/components/screens/QueryBoundary';
 import { Page } from '@/components/screens/Page';
-import { Bones } from '@/components/ui/Bones';
-import { Glyph, type GlyphName } from '@/components/ui/Glyph';
+import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
+import { AppIcon, type AppIconName } from '@/components/ui/AppIcon';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
-import { RestoreButton } from '@/components/ui/RestoreButton';
+import { RestoreButton } from './RestoreButton';
 import type { PaywallReason, StackRoutes } from '@/constants/routes';
 import { SIZE, SPACE } from '@/constants/tokens';
-import { usePlans, usePurchase } from '@/hooks/queries/billing';
-import { takeBlockedAction } from '@/hooks/useGate';
-import { useSubscription } from '@/services/billing/subscription';
-import { announce } from '@/services/toast';
+import { usePlans, usePurchase } from './queries';
+import { takeBlockedAction } from './useGate';
+import { useSubscription } from './subscription';
+import { showToast } from '@/services/toast';
 
-const BENEFITS: [PaywallReason, GlyphName][] = [
+const BENEFITS: [PaywallReason, AppIconName][] = [
   ['timeframes', 'clock-o'],
   ['workspaces', 'bookmark'],
   ['alerts', 'bell'],
@@ -49,7 +49,7 @@ export function PaywallScreen({
   const buy = (productId: string): void =>
     purchase.mutate(productId, {
       onSuccess() {
-        announce(t('paywall.active'));
+        showToast(t('paywall.active'));
         resume();
       },
     });
@@ -58,10 +58,10 @@ export function PaywallScreen({
     <Page title={t('paywall.title')}>
       {reason && <Label variant="title">{t(`paywall.reason.${reason}`)}</Label>}
       <Panel>
-        {BENEFITS.map(([benefit, glyph]) => (
+        {BENEFITS.map(([benefit, icon]) => (
           <View key={benefit} style={styles.benefit}>
-            <View style={styles.glyph}>
-              <Glyph name={glyph} tone="accentInk" />
+            <View style={styles.icon}>
+              <AppIcon name={icon} tone="accentText" />
             </View>
             <Label strong={benefit === reason} style={styles.words}>
               {t(`paywall.benefit.${benefit}`, { max: MAX_ALERTS })}
@@ -69,13 +69,13 @@ export function PaywallScreen({
           </View>
         ))}
       </Panel>
-      <Label tone="softInk">{t('paywall.noCharge')}</Label>
+      <Label tone="mutedText">{t('paywall.noCharge')}</Label>
       {purchase.isError && <Notice title={t('paywall.refused')} />}
       {cameWithPremium ? (
         <Label strong>{t('paywall.active')}</Label>
       ) : (
         <>
-          <Awaited query={plans} skeleton={<Bones heights={[SIZE.button, SIZE.button]} />}>
+          <QueryBoundary query={plans} skeleton={<LoadingPlaceholder heights={[SIZE.button, SIZE.button]} />}>
             {(offered) =>
               offered.map(({ productId, period }, index) => (
                 <MainButton
@@ -87,7 +87,7 @@ export function PaywallScreen({
                 />
               ))
             }
-          </Awaited>
+          </QueryBoundary>
           <RestoreButton onRestored={resume} />
         </>
       )}
@@ -97,6 +97,6 @@ export function PaywallScreen({
 
 const styles = StyleSheet.create({
   benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.xs },
-  glyph: { width: SPACE.lg },
+  icon: { width: SPACE.lg },
   words: { flex: 1 },
 });

@@ -5,9 +5,9 @@ import { Group } from '@/components/ui/Group';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
-import { useErasure } from '@/hooks/queries/erasure';
+import { useErasure } from './queries';
 import { describeFailure } from '@/services/api/failure';
-import { PartialErasure } from '@/services/erasure';
+import { PartialErasure } from './erasure';
 
 export function ErasureGroup(): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function ErasureGroup(): ReactElement {
   const failure = erasure.isError && <ErasureFailure error={erasure.error} />;
   return (
     <Group title={t('settings.data')}>
-      <Label tone="softInk">{t('settings.dataHint')}</Label>
+      <Label tone="mutedText">{t('settings.dataHint')}</Label>
       {erasure.isSuccess && <Notice calm title={t('settings.erase.done')} />}
       {!confirming && failure}
       <MainButton

@@ -66,7 +66,7 @@ export function DrawingCanvas({ points, fault, onStroke }: DrawingCanvasProps): 
   );
   const strokeProps = useAnimatedProps(() => ({ d: pathThrough(stroke.get()) }));
   const pen = {
-    stroke: palette.accentInk,
+    stroke: palette.accentText,
     strokeWidth: 3,
     strokeLinecap: 'round',
     strokeLinejoin: 'round',
@@ -84,7 +84,7 @@ export function DrawingCanvas({ points, fault, onStroke }: DrawingCanvasProps): 
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           style={{ height }}
         >
-          <Svg width={width} height={height} style={styles.ink}>
+          <Svg width={width} height={height} style={styles.drawing}>
             {drawing && <AnimatedPath animatedProps={strokeProps} {...pen} />}
             {!drawing && points && <Path d={pathThrough(spreadOver(points, width, height))} {...pen} />}
           </Svg>
@@ -93,11 +93,11 @@ export function DrawingCanvas({ points, fault, onStroke }: DrawingCanvasProps): 
       {!drawing && !points && (
         <View style={styles.prompt}>
           {fault && (
-            <Label role="alert" variant="heading" tone="cautionInk" style={styles.words}>
+            <Label role="alert" variant="heading" tone="cautionText" style={styles.words}>
               {t(`shapes.fault.${fault}.title`)}
             </Label>
           )}
-          <Label tone="softInk" style={styles.words}>
+          <Label tone="mutedText" style={styles.words}>
             {t(fault ? `shapes.fault.${fault}.hint` : 'shapes.invitation')}
           </Label>
         </View>
@@ -107,7 +107,7 @@ export function DrawingCanvas({ points, fault, onStroke }: DrawingCanvasProps): 
 }
 
 const styles = StyleSheet.create({
-  ink: { pointerEvents: 'none' },
+  drawing: { pointerEvents: 'none' },
   prompt: {
     position: 'absolute',
     inset: 0,

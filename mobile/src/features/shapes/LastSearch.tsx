@@ -2,10 +2,10 @@ import type { ShapeQuery, ShapeResponse } from '@echoes/core';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Awaited } from '@/components/screens/Awaited';
+import { QueryBoundary } from '@/components/screens/QueryBoundary';
 import { Page } from '@/components/screens/Page';
-import { Vacancy } from '@/components/ui/Vacancy';
-import { shapeMatchesQuery } from '@/hooks/queries/shapes';
+import { EmptyView } from '@/components/ui/EmptyView';
+import { shapeMatchesQuery } from './queries';
 import { useShapeHistory } from './usage';
 
 interface LastSearchProps {
@@ -24,7 +24,7 @@ function Loaded({ query, children }: LastSearchProps & { query: ShapeQuery }): R
   if (results.data) return children(query, results.data);
   return (
     <Page title={t('tabs.Shapes')}>
-      <Awaited query={results}>{() => null}</Awaited>
+      <QueryBoundary query={results}>{() => null}</QueryBoundary>
     </Page>
   );
 }
@@ -33,7 +33,7 @@ export function NoSearch(): ReactElement {
   const { t } = useTranslation();
   return (
     <Page title={t('tabs.Shapes')}>
-      <Vacancy glyph="pencil" title={t('shapes.gone')} hint={t('shapes.goneHint')} />
+      <EmptyView icon="pencil" title={t('shapes.gone')} hint={t('shapes.goneHint')} />
     </Page>
   );
 }

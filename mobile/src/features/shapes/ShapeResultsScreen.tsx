@@ -14,9 +14,8 @@ import { Label } from '@/components/ui/Label';
 import { SPACE } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatCandleDate } from '@/lib/format';
-import { sharesOf } from '../echo/readings';
-import { MatchList } from '../matches/MatchList';
-import { OutcomeSummary } from '../matches/OutcomeSummary';
+import { sharesOf } from '@/src/features/echo';
+import { MatchList, OutcomeSummary } from '@/src/features/matches';
 import { LastSearch } from './LastSearch';
 
 export function ShapeResultsScreen(): ReactElement {
@@ -66,7 +65,7 @@ function ShapeResults({ query, response }: { query: ShapeQuery; response: ShapeR
               </>
             ) : (
               searched.lastT !== null && (
-                <Label variant="caption" tone="softInk">
+                <Label variant="caption" tone="mutedText">
                   {t('shapes.searchedToday', {
                     count: searched.symbols,
                     day: formatCandleDate(searched.lastT, '1d'),

@@ -11,7 +11,7 @@ import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useGate } from '@/hooks/useGate';
+import { useGate } from '@/src/features/premium';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { DrawingCanvas } from './DrawingCanvas';
 import { readStroke, type StrokeFault, type StrokePoint } from './stroke';
@@ -74,7 +74,7 @@ export function ShapesTab(): ReactElement {
             busy={search.isPending}
             onPress={submit}
           />
-          <Label variant="caption" tone="softInk" style={styles.centred}>
+          <Label variant="caption" tone="mutedText" style={styles.centred}>
             {left === Infinity ? t('shapes.unlimited') : t('shapes.left', { count: left })}
           </Label>
         </>
@@ -99,12 +99,12 @@ export function ShapesTab(): ReactElement {
           value={mode}
           onChange={setMode}
         />
-        <Label variant="caption" tone="softInk" style={styles.centred}>
+        <Label variant="caption" tone="mutedText" style={styles.centred}>
           {t(`shapes.modeHint.${mode}`)}
         </Label>
       </View>
       {hasResults && (
-        <MainButton look="outlined" glyph="history" label={t('shapes.lastResults')} onPress={showResults} />
+        <MainButton look="outlined" icon="history" label={t('shapes.lastResults')} onPress={showResults} />
       )}
     </Page>
   );

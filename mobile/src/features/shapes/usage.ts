@@ -3,7 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { formatISO } from 'date-fns/formatISO';
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { useSyncExternalStore } from 'react';
-import { useAccess } from '@/services/billing/subscription';
+import { useAccess } from '@/src/features/premium';
 import { createStoredState } from '@/services/storedState';
 
 interface UsageCounter {

@@ -1,7 +1,7 @@
 import type { ShapeQuery, ShapeResponse } from '@echoes/core';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { shapeMatchesQuery } from '@/hooks/queries/shapes';
+import { shapeMatchesQuery } from './queries';
 import { spendSearch } from './usage';
 
 type ShapeDraft = Pick<ShapeQuery, 'points' | 'presetId' | 'mode'>;

@@ -61,7 +61,7 @@ export function CandleLayer({
         <LivePath
           paths={rules}
           part="lastPrice"
-          stroke={palette.softInk}
+          stroke={palette.mutedText}
           strokeWidth={hairline}
           strokeDasharray={`${hairline} ${3 * hairline}`}
         />

@@ -88,7 +88,7 @@ export function CandleReadout({
         <Cell width={4.4 * lineHeight} height={lineHeight}>
           <LiveLabel
             {...FIGURE}
-            tone="softInk"
+            tone="mutedText"
             read={reading('v')}
             word={(volume) => ({ text: volume > 0 ? `${volumeName} ${abbreviateVolume(volume)}` : '' })}
           />
@@ -100,7 +100,7 @@ export function CandleReadout({
           <View key={pair[0]} style={[styles.row, styles.grown, { maxWidth: 2.6 * priceCell }]}>
             {pair.map((name) => (
               <Cell key={name} width={priceCell} height={lineHeight} flexGrow={1}>
-                <Label {...FIGURE} tone="softInk">
+                <Label {...FIGURE} tone="mutedText">
                   {t(`frame.figure.${name}`)}
                 </Label>
                 <LiveLabel {...FIGURE} read={reading(name)} word={wordPrice} />

@@ -73,9 +73,9 @@ const useStyles = themedStyles((palette) => {
   const moving = { position: 'absolute' } as const;
   return StyleSheet.create({
     layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none', ...BROWSER_STYLES.sealed },
-    upright: { ...moving, width: 1, backgroundColor: palette.softInk },
+    upright: { ...moving, width: 1, backgroundColor: palette.mutedText },
     level: { ...moving, left: 0, right: SPACE.xs, flexDirection: 'row', alignItems: 'center' },
-    rule: { flex: 1, height: 1, backgroundColor: palette.softInk },
+    rule: { flex: 1, height: 1, backgroundColor: palette.mutedText },
     date: { ...moving, alignItems: 'center' },
   });
 });

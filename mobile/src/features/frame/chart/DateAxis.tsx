@@ -27,7 +27,7 @@ interface DateAxisProps {
 }
 
 export function DateAxis({
-  chart: { columns, pitch },
+  chart: { columns, barSpacing },
   scene,
   sighting,
   timeframe,
@@ -37,7 +37,7 @@ export function DateAxis({
 }: DateAxisProps): ReactElement {
   const size = Math.max(2.5 * lineHeight, width / MOST_AXIS_GAPS);
   // Whole numbers that seldom change, so that the ticks are not chosen anew each frame.
-  const gap = useDerivedValue(() => Math.ceil(size / pitch.get()));
+  const gap = useDerivedValue(() => Math.ceil(size / barSpacing.get()));
   const block = useDerivedValue(() => Math.floor(scene.get().from / gap.get() / TICKS_PER_BLOCK));
   const ticks = useDerivedValue(() => {
     const first = block.get() * TICKS_PER_BLOCK;
@@ -55,7 +55,7 @@ export function DateAxis({
       .map(({ index, t, weight }) => ({
         value: t,
         form: weight,
-        at: Math.round(now.origin + (index + 0.5) * now.pitch),
+        at: Math.round(now.origin + (index + 0.5) * now.barSpacing),
       }))
       .filter(
         ({ at }) => at >= 1.2 * lineHeight && at <= width && Math.abs(at - tagX) > tagWidth / 2 + lineHeight,

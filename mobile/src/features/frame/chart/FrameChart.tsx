@@ -69,9 +69,9 @@ export const FrameChart = memo(function FrameChart({
     setPlot(plot);
   };
 
-  const { right, pitch, width: plotWidth, columns, crosshair } = chart;
+  const { right, barSpacing, width: plotWidth, columns, crosshair } = chart;
   const scene = useDerivedValue(() =>
-    layOutScene(columns.get(), viewOf({ right, pitch, width: plotWidth }), {
+    layOutScene(columns.get(), viewOf({ right, barSpacing, width: plotWidth }), {
       height,
       headroom: lineHeight,
       log,
@@ -103,7 +103,7 @@ export const FrameChart = memo(function FrameChart({
                 <Sealed style={[styles.plot, { width, height }]}>
                   <LiveLabel
                     variant="caption"
-                    tone="softInk"
+                    tone="mutedText"
                     style={[styles.waiting, { top: height / 4 }]}
                     read={() => {
                       'worklet';

@@ -13,7 +13,7 @@ import type { Scene, Sighting } from './scene';
 
 const wordPrice = (price: number, decimals: number): Wording => ({
   text: formatDecimal(price, decimals),
-  tone: 'softInk',
+  tone: 'mutedText',
 });
 
 interface PriceAxisProps {

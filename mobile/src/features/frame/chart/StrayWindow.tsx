@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
-import { Glyph, type GlyphName } from '@/components/ui/Glyph';
+import { AppIcon, type AppIconName } from '@/components/ui/AppIcon';
 import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
 import { RADIUS, SPACE } from '@/constants/tokens';
@@ -14,17 +14,17 @@ import { viewOf, type Chart } from './useChart';
 
 interface OfferProps {
   label: string;
-  glyph: GlyphName;
+  icon: AppIconName;
   onPress: () => void;
 }
 
-function Offer({ label, glyph, onPress }: OfferProps): ReactElement {
+function Offer({ label, icon, onPress }: OfferProps): ReactElement {
   const styles = useStyles();
   return (
     <Tappable aria-label={label} onPress={onPress}>
       <View style={styles.offer}>
-        <Glyph name={glyph} size={12} tone="accentInk" />
-        <Label variant="caption" tone="accentInk" strong>
+        <AppIcon name={icon} size={12} tone="accentText" />
+        <Label variant="caption" tone="accentText" strong>
           {label}
         </Label>
       </View>
@@ -36,18 +36,18 @@ function Offer({ label, glyph, onPress }: OfferProps): ReactElement {
 export function StrayWindow({ chart, plotWidth }: { chart: Chart; plotWidth: number }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { right, pitch, width, framed } = chart;
+  const { right, barSpacing, width, framed } = chart;
   const side = useMirror(() => {
     'worklet';
-    return sideBeyondView(viewOf({ right, pitch, width }), framed.get());
+    return sideBeyondView(viewOf({ right, barSpacing, width }), framed.get());
   });
   if (!side) return null;
   return (
     <View style={[styles.offers, { width: plotWidth }]}>
-      <Offer label={t('frame.frameHere')} glyph="crop" onPress={() => scheduleOnUI(bringWindowHere, chart)} />
+      <Offer label={t('frame.frameHere')} icon="crop" onPress={() => scheduleOnUI(bringWindowHere, chart)} />
       <Offer
         label={t('frame.backToWindow')}
-        glyph={`arrow-${side}`}
+        icon={`arrow-${side}`}
         onPress={() => scheduleOnUI(returnToWindow, chart)}
       />
     </View>

@@ -19,9 +19,9 @@ const KNOB = { width: 14, height: 40 };
 
 /** The wash is stretched, not resized, so that moving it lays nothing out. */
 export function WindowWash({ chart, plotWidth }: { chart: Chart; plotWidth: number }): ReactElement {
-  const { right, pitch, width, framed } = chart;
+  const { right, barSpacing, width, framed } = chart;
   const place = useAnimatedStyle(() => {
-    const edges = edgesOf(viewOf({ right, pitch, width }), framed.get());
+    const edges = edgesOf(viewOf({ right, barSpacing, width }), framed.get());
     const from = clamp(Math.round(edges.left), 0, plotWidth);
     const to = clamp(Math.round(edges.right), 0, plotWidth);
     return {
@@ -37,10 +37,10 @@ export function WindowWash({ chart, plotWidth }: { chart: Chart; plotWidth: numb
 
 /** The length, on the window itself. On a small screen the one under the chart may be out of view. */
 export function WindowCount({ chart, lineHeight }: { chart: Chart; lineHeight: number }): ReactElement {
-  const { right, pitch, width, framed } = chart;
+  const { right, barSpacing, width, framed } = chart;
   const size = 2.2 * lineHeight;
   const place = useAnimatedStyle(() => {
-    const edges = edgesOf(viewOf({ right, pitch, width }), framed.get());
+    const edges = edgesOf(viewOf({ right, barSpacing, width }), framed.get());
     const middle = (Math.max(0, edges.left) + Math.min(width.get(), edges.right)) / 2;
     return { transform: [{ translateX: Math.round(clamp(middle - size / 2, -size, width.get())) }] };
   });
@@ -78,10 +78,10 @@ interface HandleProps {
 export function WindowHandle({ chart, part, timeframe }: HandleProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { right, pitch, width, framed, count } = chart;
+  const { right, barSpacing, width, framed, count } = chart;
   const window = useRestingWindow(chart);
   const place = useAnimatedStyle(() => {
-    const edges = edgesOf(viewOf({ right, pitch, width }), framed.get());
+    const edges = edgesOf(viewOf({ right, barSpacing, width }), framed.get());
     const x = clamp(part === 'start' ? edges.left : edges.right, -SIZE.touch, width.get() + SIZE.touch);
     return { transform: [{ translateX: Math.round(x) - SIZE.touch / 2 }] };
   });
@@ -108,7 +108,7 @@ const useStyles = themedStyles((palette) =>
   StyleSheet.create({
     wash: {
       ...StyleSheet.absoluteFill,
-      backgroundColor: palette.accentWash,
+      backgroundColor: palette.accentTint,
       ...BROWSER_STYLES.window,
       ...BROWSER_STYLES.moving,
     },

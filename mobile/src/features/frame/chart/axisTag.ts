@@ -27,5 +27,5 @@ export function dateTagLeft(x: number, tagWidth: number, plotWidth: number): num
 export const useTagStyle = themedStyles((palette) => ({
   paddingHorizontal: SPACE.xs,
   borderRadius: RADIUS.small / 2,
-  backgroundColor: palette.ink,
+  backgroundColor: palette.mainText,
 }));

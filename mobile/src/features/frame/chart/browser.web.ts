@@ -30,11 +30,11 @@ export function useMouse(plot: RefObject<View | null>, chart: Chart): void {
       event.preventDefault();
       const view = viewOf(chart);
       if (Math.abs(event.deltaX) > Math.abs(event.deltaY))
-        return showView(chart, panTo(view, view.right + event.deltaX / view.pitch, chart.count));
+        return showView(chart, panTo(view, view.right + event.deltaX / view.barSpacing, chart.count));
       const x = Math.min(view.width, event.clientX - element.getBoundingClientRect().left);
       // A trackpad's pinch arrives as small turns of the wheel with Ctrl held.
-      const pitch = view.pitch * Math.exp(-event.deltaY / (event.ctrlKey ? 100 : 600));
-      showView(chart, zoomTo(view, pitch, xToPosition(view, x), x, chart.count));
+      const barSpacing = view.barSpacing * Math.exp(-event.deltaY / (event.ctrlKey ? 100 : 600));
+      showView(chart, zoomTo(view, barSpacing, xToPosition(view, x), x, chart.count));
     };
     const onPointer = (event: PointerEvent): void => {
       if (event.pointerType === 'touch') return;

@@ -50,6 +50,6 @@ export function dateTicks(
 
 export function wordDateTick(t: number, weight: number, timeframe: Timeframe): Wording {
   const { year, month, day, time } = candleDateParts(t, timeframe);
-  if (weight >= WEIGHT.month) return { text: weight >= WEIGHT.year ? String(year) : month, tone: 'ink' };
-  return { text: weight >= WEIGHT.day ? String(day) : time, tone: 'softInk' };
+  if (weight >= WEIGHT.month) return { text: weight >= WEIGHT.year ? String(year) : month, tone: 'mainText' };
+  return { text: weight >= WEIGHT.day ? String(day) : time, tone: 'mutedText' };
 }

@@ -9,10 +9,10 @@ export interface Framed {
   end: number;
 }
 
-/** `right` is the position at the plot's right edge, and `pitch` the points that a candle takes. */
+/** `right` is the position at the plot's right edge, and `barSpacing` the points that a candle takes. */
 export interface Viewport {
   right: number;
-  pitch: number;
+  barSpacing: number;
   width: number;
 }
 
@@ -40,14 +40,14 @@ export function sameCandles(one: Framed, other: Framed): boolean {
   return one.start === other.start && one.end === other.end;
 }
 
-export function positionToX({ right, pitch, width }: Viewport, position: number): number {
+export function positionToX({ right, barSpacing, width }: Viewport, position: number): number {
   'worklet';
-  return width - (right - position) * pitch;
+  return width - (right - position) * barSpacing;
 }
 
-export function xToPosition({ right, pitch, width }: Viewport, x: number): number {
+export function xToPosition({ right, barSpacing, width }: Viewport, x: number): number {
   'worklet';
-  return right - (width - x) / pitch;
+  return right - (width - x) / barSpacing;
 }
 
 export function middleOfView(view: Viewport): number {
@@ -119,10 +119,10 @@ export function travelRoom(view: Viewport, framed: Framed, part: WindowPart): [n
 }
 
 /** The lowest and highest `right`. A series too short to fill the plot stays at its right side. */
-export function panLimits({ pitch, width }: Viewport, count: number): [number, number] {
+export function panLimits({ barSpacing, width }: Viewport, count: number): [number, number] {
   'worklet';
-  const newest = count + INSET.right / pitch;
-  return [Math.min(newest, (width - INSET.left) / pitch), newest];
+  const newest = count + INSET.right / barSpacing;
+  return [Math.min(newest, (width - INSET.left) / barSpacing), newest];
 }
 
 export function panTo(view: Viewport, right: number, count: number): Viewport {
@@ -131,36 +131,45 @@ export function panTo(view: Viewport, right: number, count: number): Viewport {
   return { ...view, right: clamp(right, limits[0], limits[1]) };
 }
 
-function withPitch(view: Viewport, pitch: number): Viewport {
+function withPitch(view: Viewport, barSpacing: number): Viewport {
   'worklet';
-  return { ...view, pitch: clamp(pitch, Math.max(1, view.width / MOST_CANDLES_IN_VIEW), WIDEST_PITCH) };
+  return {
+    ...view,
+    barSpacing: clamp(barSpacing, Math.max(1, view.width / MOST_CANDLES_IN_VIEW), WIDEST_PITCH),
+  };
 }
 
-/** Zooms to `pitch`, with `position` at `x`. */
-export function zoomTo(view: Viewport, pitch: number, position: number, x: number, count: number): Viewport {
+/** Zooms to `barSpacing`, with `position` at `x`. */
+export function zoomTo(
+  view: Viewport,
+  barSpacing: number,
+  position: number,
+  x: number,
+  count: number,
+): Viewport {
   'worklet';
-  const zoomed = withPitch(view, pitch);
-  return panTo(zoomed, position + (view.width - x) / zoomed.pitch, count);
+  const zoomed = withPitch(view, barSpacing);
+  return panTo(zoomed, position + (view.width - x) / zoomed.barSpacing, count);
 }
 
 /** The nearest view that shows the whole window with both handles inside the insets. */
 export function revealing(view: Viewport, framed: Framed, count: number): Viewport {
   'worklet';
   const fitting = (view.width - INSET.left - INSET.right) / lengthOf(framed);
-  const zoomed = withPitch(view, Math.min(view.pitch, fitting));
-  const least = framed.end + 1 + INSET.right / zoomed.pitch;
-  const most = framed.start + (view.width - INSET.left) / zoomed.pitch;
+  const zoomed = withPitch(view, Math.min(view.barSpacing, fitting));
+  const least = framed.end + 1 + INSET.right / zoomed.barSpacing;
+  const most = framed.start + (view.width - INSET.left) / zoomed.barSpacing;
   return panTo(zoomed, clamp(view.right, least, most), count);
 }
 
 export function centredOn(view: Viewport, framed: Framed, count: number): Viewport {
   'worklet';
-  return revealing(panTo(view, middleOf(framed) + view.width / 2 / view.pitch, count), framed, count);
+  return revealing(panTo(view, middleOf(framed) + view.width / 2 / view.barSpacing, count), framed, count);
 }
 
 /** The window takes a little over half of the plot, unless its candles would be too thin or too fat. */
 export function openingView(width: number, framed: Framed, count: number): Viewport {
   'worklet';
-  const pitch = clamp((0.6 * width) / lengthOf(framed), 3, 9);
-  return centredOn(withPitch({ right: count, pitch, width }, pitch), framed, count);
+  const barSpacing = clamp((0.6 * width) / lengthOf(framed), 3, 9);
+  return centredOn(withPitch({ right: count, barSpacing, width }, barSpacing), framed, count);
 }

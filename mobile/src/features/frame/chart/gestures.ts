@@ -47,7 +47,7 @@ function followFinger(chart: Chart, touch: SharedValue<Touch | null>): number {
   if (now === null || now.does === 'pan' || now.does === 'inspect') return 0;
   const room = travelRoom(now.view, now.framed, now.does);
   const travel = clamp(now.travel, room[0], room[1]);
-  const wanted = Math.round(travel / now.view.pitch + chart.right.get() - now.view.right);
+  const wanted = Math.round(travel / now.view.barSpacing + chart.right.get() - now.view.right);
   const framed = shiftPart(now.framed, now.does, wanted, chart.count);
   const refused = wanted - distanceMoved(now.framed, framed, now.does);
   const atLimit = refused !== 0;
@@ -69,7 +69,7 @@ function scrollAtEdge(chart: Chart, touch: SharedValue<Touch | null>): void {
     if (pull !== 0 && before > 0) {
       const view = viewOf(chart);
       const points = (pull * EDGE_SCROLL_GAIN * Math.min(50, time - before)) / 1000;
-      showView(chart, panTo(view, view.right + points / view.pitch, chart.count));
+      showView(chart, panTo(view, view.right + points / view.barSpacing, chart.count));
       followFinger(chart, touch);
     }
     before = time;
@@ -98,7 +98,7 @@ function dragGesture(chart: Chart, touch: SharedValue<Touch | null>, plotHeight:
     .hitSlop({ left: -BACK_SWIPE_WIDTH })
     .onBegin(({ x, y, pointerType }) => {
       cancelAnimation(chart.right);
-      cancelAnimation(chart.pitch);
+      cancelAnimation(chart.barSpacing);
       const view = viewOf(chart);
       const framed = chart.framed.get();
       const does = (y <= plotHeight ? partAt(view, framed, x) : null) ?? 'pan';
@@ -124,7 +124,7 @@ function dragGesture(chart: Chart, touch: SharedValue<Touch | null>, plotHeight:
       const travel = x - now.x;
       if (now.does === 'inspect') chart.crosshair.set({ x, y });
       else if (now.does === 'pan')
-        showView(chart, panTo(now.view, now.view.right - travel / now.view.pitch, chart.count));
+        showView(chart, panTo(now.view, now.view.right - travel / now.view.barSpacing, chart.count));
       else {
         touch.set({ ...now, travel });
         followFinger(chart, touch);
@@ -134,9 +134,9 @@ function dragGesture(chart: Chart, touch: SharedValue<Touch | null>, plotHeight:
       const now = touch.get();
       if (now === null || !finished) return;
       if (now.does === 'pan') {
-        const { pitch } = now.view;
+        const { barSpacing } = now.view;
         const limits = panLimits(now.view, chart.count);
-        chart.right.set(withDecay({ velocity: -velocityX, velocityFactor: 1 / pitch, clamp: limits }));
+        chart.right.set(withDecay({ velocity: -velocityX, velocityFactor: 1 / barSpacing, clamp: limits }));
       } else if (chart.right.get() !== now.view.right) revealWindow(chart);
     })
     .onFinalize(() => {
@@ -149,7 +149,7 @@ function dragGesture(chart: Chart, touch: SharedValue<Touch | null>, plotHeight:
 /** Dragging, panning, pinching and the crosshair. Below `plotHeight` lies the date axis, which only pans. */
 export function useChartGestures(chart: Chart, plotHeight: number): ComposedGesture {
   const touch = useSharedValue<Touch | null>(null);
-  const pinched = useSharedValue({ pitch: 1, position: 0 });
+  const pinched = useSharedValue({ barSpacing: 1, position: 0 });
   return useMemo(() => {
     const pinch = Gesture.Pinch()
       .withTestId('chart-pinch')
@@ -158,13 +158,13 @@ export function useChartGestures(chart: Chart, plotHeight: number): ComposedGest
         touch.set(null);
         releaseWindow(chart);
         chart.crosshair.set(null);
-        pinched.set({ pitch: view.pitch / scale, position: xToPosition(view, focalX) });
+        pinched.set({ barSpacing: view.barSpacing / scale, position: xToPosition(view, focalX) });
       })
       .onUpdate(({ focalX, scale, numberOfPointers }) => {
         // As one finger lifts, the focus leaps to the other.
         if (numberOfPointers === 1) return;
-        const { pitch, position } = pinched.get();
-        showView(chart, zoomTo(viewOf(chart), pitch * scale, position, focalX, chart.count));
+        const { barSpacing, position } = pinched.get();
+        showView(chart, zoomTo(viewOf(chart), barSpacing * scale, position, focalX, chart.count));
       });
 
     // In a browser each measures the plot in turn, which would lay it out again after the drag had moved it.

@@ -24,14 +24,14 @@ const WORDING_PAUSE_MS = 100;
 export function showView(chart: Chart, view: Viewport): void {
   'worklet';
   chart.right.set(view.right);
-  chart.pitch.set(view.pitch);
+  chart.barSpacing.set(view.barSpacing);
   chart.width.set(view.width);
 }
 
 function glideTo(chart: Chart, view: Viewport): void {
   'worklet';
   chart.right.set(withTiming(view.right, { duration: DURATION_MS.normal }));
-  chart.pitch.set(withTiming(view.pitch, { duration: DURATION_MS.normal }));
+  chart.barSpacing.set(withTiming(view.barSpacing, { duration: DURATION_MS.normal }));
 }
 
 /** The first width opens the view on the window. A later one keeps the same candles in view. */
@@ -40,8 +40,8 @@ export function fitToWidth(chart: Chart, width: number): void {
   const view = viewOf(chart);
   if (view.width === width) return;
   if (view.width === 0) return showView(chart, openingView(width, chart.framed.get(), chart.count));
-  const pitch = (view.pitch * width) / view.width;
-  showView(chart, zoomTo({ ...view, width }, pitch, view.right, width, chart.count));
+  const barSpacing = (view.barSpacing * width) / view.width;
+  showView(chart, zoomTo({ ...view, width }, barSpacing, view.right, width, chart.count));
 }
 
 export function revealWindow(chart: Chart): void {

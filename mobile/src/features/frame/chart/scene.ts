@@ -12,7 +12,7 @@ export interface Scene {
   from: number;
   to: number;
   origin: number;
-  pitch: number;
+  barSpacing: number;
   /** Null while no candle in view has loaded. */
   scale: PriceScale | null;
   /** Null unless the newest candle is in view. */
@@ -63,7 +63,7 @@ export function layOutScene(
     from: clamp(Math.floor(left), 0, last),
     to: clamp(Math.floor(view.right), 0, last),
     origin: positionToX(view, 0),
-    pitch: view.pitch,
+    barSpacing: view.barSpacing,
     scale,
     lastPriceY: scale && view.right >= last + 1 ? priceToY(scale, columns.c[last]) : null,
     volume: { floor: height, height: volumeHeight, peak: extremeInView(columns.v, left, view.right, 1) || 1 },
@@ -79,12 +79,12 @@ export interface Sighting {
 }
 
 export function sight(
-  { from, to, origin, pitch, scale }: Scene,
+  { from, to, origin, barSpacing, scale }: Scene,
   pointer: { x: number; y: number } | null,
 ): Sighting | null {
   'worklet';
   if (!pointer || !scale) return null;
-  const index = clamp(Math.floor((pointer.x - origin) / pitch), from, to);
+  const index = clamp(Math.floor((pointer.x - origin) / barSpacing), from, to);
   const y = Math.round(clamp(pointer.y, scale.top, scale.bottom));
-  return { index, x: Math.floor(origin + (index + 0.5) * pitch), y, price: yToPrice(scale, y) };
+  return { index, x: Math.floor(origin + (index + 0.5) * barSpacing), y, price: yToPrice(scale, y) };
 }

@@ -11,7 +11,7 @@ export interface Chart {
   count: number;
   columns: SharedValue<CandleColumns>;
   right: SharedValue<number>;
-  pitch: SharedValue<number>;
+  barSpacing: SharedValue<number>;
   /** 0 until the plot has been measured. */
   width: SharedValue<number>;
   framed: SharedValue<Framed>;
@@ -27,19 +27,23 @@ export function useChart(opening: () => { columns: CandleColumns; framed: Framed
   const count = first.columns.c.length;
   const columns = useSharedValue(first.columns);
   const right = useSharedValue(count);
-  const pitch = useSharedValue(1);
+  const barSpacing = useSharedValue(1);
   const width = useSharedValue(0);
   const framed = useSharedValue(first.framed);
   const worded = useSharedValue(first.framed);
   const held = useSharedValue(false);
   const crosshair = useSharedValue<{ x: number; y: number } | null>(null);
   return useMemo(
-    () => ({ count, columns, right, pitch, width, framed, worded, held, crosshair }),
-    [count, columns, right, pitch, width, framed, worded, held, crosshair],
+    () => ({ count, columns, right, barSpacing, width, framed, worded, held, crosshair }),
+    [count, columns, right, barSpacing, width, framed, worded, held, crosshair],
   );
 }
 
-export function viewOf({ right, pitch, width }: Pick<Chart, 'right' | 'pitch' | 'width'>): Viewport {
+export function viewOf({
+  right,
+  barSpacing,
+  width,
+}: Pick<Chart, 'right' | 'barSpacing' | 'width'>): Viewport {
   'worklet';
-  return { right: right.get(), pitch: pitch.get(), width: width.get() };
+  return { right: right.get(), barSpacing: barSpacing.get(), width: width.get() };
 }

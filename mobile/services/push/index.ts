@@ -1,4 +1,0 @@
-import { localPush } from './localPush';
-import type { Push } from './types';
-
-export const push: Push = localPush;

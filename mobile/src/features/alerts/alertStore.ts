@@ -1,0 +1,64 @@
+import type { Alert, AlertEvent } from '@echoes/core';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { oneAtATime } from '@/lib/oneAtATime';
+import { createStoredState } from '@/services/storedState';
+
+/** What the device knows of its alerts. */
+interface AlertStore {
+  /** As the server last confirmed them. */
+  alerts: Alert[];
+  /** The latest that arrived, newest first. */
+  events: AlertEvent[];
+  /** Events whose notification must never be shown again. */
+  notifiedIds: string[];
+  /** A request went unanswered, so the server may hold an alert that is not listed here. */
+  inDoubt: boolean;
+  permissionAsked: boolean;
+  registeredToken: string | null;
+}
+
+export const useAlertStore = createStoredState<AlertStore>('alerts', {
+  alerts: [],
+  events: [],
+  notifiedIds: [],
+  inDoubt: false,
+  permissionAsked: false,
+  registeredToken: null,
+});
+
+/** While this is false, the server is asked nothing about alerts. */
+export function hasAlerts({ alerts, inDoubt }: AlertStore): boolean {
+  return inDoubt || alerts.length > 0;
+}
+
+const queued = oneAtATime();
+
+/**
+ * Runs one piece of work on the store at a time, on what is stored right now: a background launch has loaded
+ * nothing, and another browser tab may have written since. The work must not call this again.
+ */
+export function withAlertStore<Result>(work: () => Promise<Result>): Promise<Result> {
+  const run = async (): Promise<Result> => {
+    await useAlertStore.persist.rehydrate();
+    return work();
+  };
+  // Only browsers have locks, and only they run several copies of the app.
+  const locks = (globalThis.navigator as Navigator | undefined)?.locks;
+  return queued(async () => (locks ? await locks.request('echoes.alerts', run) : run()));
+}
+
+/** Resolves once the change is stored. Call it within `withAlertStore`. */
+export async function writeAlertStore(change: Partial<AlertStore>): Promise<void> {
+  const before = useAlertStore.getState();
+  const after = replaceEqualDeep(before, { ...before, ...change });
+  if (after !== before) await useAlertStore.setState(after, true);
+}
+
+/** Adds the alert, or replaces the one of its id. */
+export function writeAlert(alert: Alert): Promise<void> {
+  const { alerts } = useAlertStore.getState();
+  const known = alerts.some(({ id }) => id === alert.id);
+  return writeAlertStore({
+    alerts: known ? alerts.map((other) => (other.id === alert.id ? alert : other)) : [...alerts, alert],
+  });
+}

@@ -1,0 +1,12 @@
+export { AlertLine } from './AlertLine';
+export { useAlertStore, withAlertStore, writeAlertStore } from './alertStore';
+export { AlertWatch } from './AlertWatch';
+export { oldestFirst } from './allowance';
+export { NewAlertScreen } from './NewAlertScreen';
+export { OutcomeAlertButton } from './OutcomeAlertButton';
+export { PermissionNotice } from './PermissionNotice';
+export { useAlertSync } from './queries';
+export { RecentEvents } from './RecentEvents';
+export { RemoveAlertSheet } from './RemoveAlertSheet';
+export { systemNotifications } from './systemNotifications';
+export { useAlertGate } from './useAlertGate';

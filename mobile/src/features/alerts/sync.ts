@@ -1,0 +1,58 @@
+import type { Alert } from '@echoes/core';
+import { beyondAllowance } from './allowance';
+import { fetchAlerts, putAlert, registerDevice } from '@/services/api/alerts';
+import { isTransient } from '@/services/api/failure';
+import { currentAccess } from '@/src/features/premium';
+import { push } from './push';
+import { drainInbox } from './push';
+import { hasAlerts, useAlertStore, withAlertStore, writeAlert, writeAlertStore } from './alertStore';
+import { receiveEvent } from './receive';
+
+push.onReceive(receiveEvent);
+
+/** Collects what has fired, and brings the device's alerts and the server's into agreement. */
+export async function syncAlerts(): Promise<void> {
+  if (!(await withAlertStore(() => Promise.resolve(hasAlerts(useAlertStore.getState()))))) return;
+  try {
+    await drainInbox();
+  } finally {
+    await withAlertStore(reconcileAlerts);
+  }
+}
+
+/** The server's word stands on the alerts that it has, and it is sent those that it lacks. */
+export async function reconcileAlerts(): Promise<void> {
+  const store = useAlertStore.getState();
+  if (!hasAlerts(store)) return;
+  const { alerts: held } = await fetchAlerts();
+  const heldIds = new Set(held.map(({ id }) => id));
+  const lacking = store.alerts.filter(({ id }) => !heldIds.has(id));
+  await writeAlertStore({
+    alerts: [...held, ...lacking],
+    inDoubt: false,
+    // A server that lost alerts may have lost the token too.
+    registeredToken: lacking.length > 0 ? null : store.registeredToken,
+  });
+  for (const alert of lacking) await writeAlert(await resend(alert));
+
+  const { alerts, registeredToken } = useAlertStore.getState();
+  for (const alert of beyondAllowance(alerts, await currentAccess())) {
+    await writeAlert(await putAlert({ ...alert, active: false }));
+  }
+
+  const pushToken = await push.getToken();
+  if (alerts.length > 0 && pushToken !== registeredToken) {
+    await registerDevice({ pushToken });
+    await writeAlertStore({ registeredToken: pushToken });
+  }
+}
+
+async function resend(alert: Alert): Promise<Alert> {
+  try {
+    return await putAlert(alert);
+  } catch (error) {
+    if (isTransient(error)) throw error;
+    // The server can no longer watch it, as when its symbol has left the archive.
+    return { ...alert, active: false, state: 'expired' };
+  }
+}

@@ -1,0 +1,48 @@
+import type { PatternWindow } from '@echoes/core';
+import { showToast } from '@/services/toast';
+import type { SystemNotifications } from './types';
+
+// Safari on an iPhone has no notifications in a tab.
+const supported = 'Notification' in globalThis;
+const shown = new Set<Notification>();
+const tapHandlers = new Set<(window: PatternWindow) => void>();
+
+export const systemNotifications: SystemNotifications = {
+  permission() {
+    const permission = supported ? Notification.permission : 'denied';
+    return Promise.resolve(permission === 'default' ? 'askable' : permission);
+  },
+
+  async requestPermission() {
+    if (supported) await Notification.requestPermission();
+  },
+
+  openSettings: null,
+
+  show({ id, title, body, window }) {
+    try {
+      const notification = new Notification(title, { body, tag: id });
+      shown.add(notification);
+      notification.onclose = () => shown.delete(notification);
+      notification.onclick = () => {
+        focus();
+        notification.close();
+        for (const handler of tapHandlers) handler(window);
+      };
+    } catch {
+      // Chrome on Android grants the permission, then lets only a service worker use it.
+      showToast(`${title}. ${body}`);
+    }
+    return Promise.resolve();
+  },
+
+  clear() {
+    for (const notification of shown) notification.close();
+    return Promise.resolve();
+  },
+
+  onTap(handler) {
+    tapHandlers.add(handler);
+    return () => void tapHandlers.delete(handler);
+  },
+};

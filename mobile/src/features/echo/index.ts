@@ -1,0 +1,5 @@
+export { EchoAction } from './EchoAction';
+export { EchoView } from './EchoView';
+export { legendOf, strokesOf } from './marks';
+export { OverlayDrawing } from './OverlayDrawing';
+export { sharesOf } from './readings';

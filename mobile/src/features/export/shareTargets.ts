@@ -1,0 +1,32 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { shareAsync } from 'expo-sharing';
+import type { ShareTargets, Picture } from './types';
+
+const copies = (): Directory => new Directory(Paths.cache, 'exports');
+
+/** The copy stays, since the app that it was shared with may read it later. */
+function writeCopy({ fileName, bytes }: Picture): string {
+  const folder = copies();
+  folder.create({ idempotent: true });
+  const file = new File(folder, fileName);
+  file.write(bytes);
+  return file.uri;
+}
+
+export const shareTargets: ShareTargets = {
+  sharesBy: 'sheet',
+  async share(picture) {
+    await shareAsync(writeCopy(picture), { mimeType: `image/${picture.format}` });
+  },
+  async addToPhotos(picture) {
+    const writeOnly = true;
+    if (!(await requestPermissionsAsync(writeOnly, [])).granted) return 'refused';
+    await Asset.create(writeCopy(picture));
+    return 'added';
+  },
+  eraseCopies() {
+    const folder = copies();
+    if (folder.exists) folder.delete();
+  },
+};

@@ -1,0 +1,10 @@
+export { frameOf, readSearch } from './address';
+export { MatchesScreen } from './MatchesScreen';
+export { MatchList } from './MatchList';
+export { NoEchoes } from './NoEchoes';
+export { inOrder, type Ranked, type Sort } from './order';
+export { OutcomeSummary } from './OutcomeSummary';
+export { fanOf, fitOnto, forwardMoves, horizonOf, pricesFrom, windowCloses, type Fan } from './paths';
+export { RiseCount, riseCountText } from './RiseCount';
+export { SearchGate } from './SearchGate';
+export { TickerAndName } from './TickerAndName';

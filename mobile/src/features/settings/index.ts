@@ -1,0 +1,3 @@
+export { DisclaimerSheet } from './DisclaimerSheet';
+export { ErasureGroup } from './ErasureGroup';
+export { SubscriptionGroup } from './SubscriptionGroup';

@@ -1,0 +1,3 @@
+export { LastSearch, NoSearch } from './LastSearch';
+export { ShapeResultsScreen } from './ShapeResultsScreen';
+export { ShapesTab } from './ShapesTab';

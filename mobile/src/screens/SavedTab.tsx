@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryBoundary } from '@/components/screens/QueryBoundary';
+import { Page } from '@/components/screens/Page';
+import { EmptyView } from '@/components/ui/EmptyView';
+import { SavedList, useWorkspaces } from '@/src/features/workspaces';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAccess } from '@/src/features/premium';
+
+export function SavedTab(): ReactElement {
+  const { t } = useTranslation();
+  const list = useWorkspaces();
+  const any = !!list.data && list.data.workspaces.length + list.data.unreadableIds.length > 0;
+  return (
+    <Page fixed={any} title={t('tabs.Saved')}>
+      <QueryBoundary query={list} skeleton={null}>
+        {(stored) => (any ? <SavedList {...stored} /> : <NothingSaved />)}
+      </QueryBoundary>
+    </Page>
+  );
+}
+
+function NothingSaved(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return useAccess().workspaces === 'write' ? (
+    <EmptyView
+      icon="bookmark"
+      title={t('saved.empty')}
+      hint={t('saved.emptyHint')}
+      action={{
+        label: t('saved.findEchoes'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Market' }),
+      }}
+    />
+  ) : (
+    <EmptyView
+      icon="lock"
+      title={t('saved.locked')}
+      hint={t('saved.lockedHint')}
+      action={{
+        label: t('saved.upgrade'),
+        onPress: () => navigation.navigate('Paywall', { reason: 'workspaces' }),
+      }}
+    />
+  );
+}
