@@ -1,27 +1,36 @@
 import { errorResponseSchema } from '@echoes/core';
 import { onlineManager } from '@tanstack/react-query';
-import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+import axios, { AxiosError, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { z } from 'zod';
 import { currentInstallId } from '@/services/installId';
 import { API_URL, isPrivateInTransit } from './address';
 import { ApiFailure } from './failure';
 
 export const transport = axios.create({ baseURL: API_URL, timeout: 15_000 });
 
+/** The answer of a call that returns nothing. */
+export const noContentSchema = z.literal(['', null, undefined]).transform((): void => undefined);
+
+function failureOf({ response }: AxiosError): ApiFailure {
+  if (!response) return new ApiFailure(onlineManager.isOnline() ? 'unreachable' : 'offline');
+  // A proxy in front of the server answers in its own words.
+  const code = errorResponseSchema.safeParse(response.data).data?.error.code;
+  return new ApiFailure(code ?? (response.status === 429 ? 'rate_limited' : 'internal'), response.status);
+}
+
 /** Rejects with an ApiFailure, unless the caller cancelled. */
-export async function callServer<Answer>(request: AxiosRequestConfig): Promise<Answer> {
+export async function callServer<Answer>(
+  request: AxiosRequestConfig,
+  schema: z.ZodType<Answer> = z.any(),
+): Promise<Answer> {
   if (!__DEV__ && !isPrivateInTransit(API_URL)) throw new ApiFailure('insecure_address');
-  try {
-    const { data } = await transport.request<Answer>({
-      ...request,
-      headers: { 'X-Install-Id': currentInstallId() },
+  const { data } = await transport
+    .request<unknown>({ ...request, headers: { ...request.headers, 'X-Install-Id': currentInstallId() } })
+    .catch((error: unknown) => {
+      throw isAxiosError(error) && error.code !== AxiosError.ERR_CANCELED ? failureOf(error) : error;
     });
-    return data;
-  } catch (error) {
-    if (isCancel(error) || !isAxiosError(error)) throw error;
-    if (!error.response) throw new ApiFailure(onlineManager.isOnline() ? 'unreachable' : 'offline');
-    const { status } = error.response;
-    // A proxy in front of the server answers in its own words.
-    const code = errorResponseSchema.safeParse(error.response.data).data?.error.code;
-    throw new ApiFailure(code ?? (status === 429 ? 'rate_limited' : 'internal'), status);
-  }
+  // Status 200 proves nothing: a Wi-Fi sign-in page has it too.
+  const answer = schema.safeParse(data);
+  if (!answer.success) throw new ApiFailure('unreachable');
+  return answer.data;
 }
