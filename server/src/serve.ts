@@ -1,14 +1,13 @@
 import { existsSync } from 'node:fs';
 import { destination, pino, stdTimeFunctions } from 'pino';
 import { Alerts } from './alerts';
-import { openArchive, type Archive } from './archive';
+import { openArchive, STARTER_NOTE, type Archive } from './archive';
 import { counted } from './counted';
 import { drain, listen, readCredentials, requireEncryption } from './http/transport';
 import { followImports, startIndexer } from './market/generations';
 import { Market } from './market/market';
 import { distPath } from './paths';
 import type { Settings } from './settings';
-import { STARTER_NOTE } from './starterNote';
 
 /** Serves until SIGTERM or SIGINT, then lets the requests under way finish. */
 export async function serve(settings: Settings, { unencrypted = false }): Promise<void> {

@@ -7,7 +7,7 @@ import { zipSync } from 'fflate';
 import { expect, test, vi } from 'vitest';
 import { ECHOES, runEchoes, scratchFolder, startServer } from '../../../testing/product';
 import { openArchive, toCandles, watchArchive, type Archive } from '../../src/archive';
-import { findSources } from '../../src/importing/files/sources';
+import { findPriceFiles } from '../../src/importing/files/priceFiles';
 import { threadsFor } from '../../src/importing/threads';
 import { csvOf, folderWith, scaled, walk } from './support';
 
@@ -123,7 +123,7 @@ test('a full disk or a kill leaves the archive whole, and two imports at once bo
 
 test('large files get fewer threads, so that memory stays bounded', async () => {
   const folder = folderWith({ 'A.csv': 'x', 'B.csv.gz': 'x', 'C.csv': 'x', 'D.csv': 'x' });
-  const threads = async () => threadsFor((await findSources([folder])).sources, 3);
+  const threads = async () => threadsFor((await findPriceFiles([folder])).files, 3);
   expect(await threads()).toBe(3);
   truncateSync(join(folder, 'B.csv.gz'), 25_000_000);
   expect(await threads()).toBe(2);

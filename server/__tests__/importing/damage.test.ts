@@ -9,7 +9,7 @@ import { expect, test } from 'vitest';
 import { scratchFolder } from '../../../testing/product';
 import type { CandleColumns } from '../../src/archive';
 import { BadFile } from '../../src/importing/badFile';
-import { findSources } from '../../src/importing/files/sources';
+import { findPriceFiles } from '../../src/importing/files/priceFiles';
 import { readText } from '../../src/importing/files/text';
 import { readListings } from '../../src/importing/listings';
 import { csvOf, read, refusalOr, seeded, walk } from './support';
@@ -112,10 +112,10 @@ test('a damaged gzip or zip gives the text that was packed, or a refusal', async
       async ({ name, bytes }, place, byte, cut) => {
         const at = 1 + (place % (bytes.length - 1));
         writeFileSync(join(folder, name), cut ? bytes.subarray(0, at) : bytes.with(at, byte));
-        const { sources, refused } = await findSources([join(folder, name)]);
-        expect(sources.length + refused.length).toBe(1);
-        for (const source of sources) {
-          const result = await readText(source).catch((error) => error);
+        const { files, refused } = await findPriceFiles([join(folder, name)]);
+        expect(files.length + refused.length).toBe(1);
+        for (const file of files) {
+          const result = await readText(file).catch((error) => error);
           if (!(result instanceof BadFile)) expect(result).toBe(text);
         }
       },

@@ -1,10 +1,12 @@
-// Each folder here is what a release stored, and is never edited: its archive, a pg_dump of its database, and
-// what it answered one device. The prices are made up.
+// Each folder here is what a release stored, and is never edited: its archive, its database (a pg_dump, or
+// the embedded one's whole folder), and what it answered one device. The prices are made up.
 import { cpSync, readFileSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
+import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { HOUR_MS } from '@echoes/core';
 import pg from 'pg';
+import { extract } from 'tar';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { startServer } from '../../../testing/product';
 import { openArchive, toCandles } from '../../src/archive';
@@ -24,23 +26,31 @@ import {
   type TestSettings,
 } from '../alerts/support';
 
-const RELEASE = join(import.meta.dirname, '0.1.0');
-const answers = JSON.parse(readFileSync(join(RELEASE, 'answers.json'), 'utf8'));
-
 /** Goes round `Database`, which would migrate the empty database first. */
-async function restoreDatabase({ DATA_DIR, DATABASE_URL }: TestSettings) {
+async function restoreDump(release: string, { DATA_DIR, DATABASE_URL }: TestSettings) {
   const embedded = DATABASE_URL ? undefined : new EmbeddedPostgres(embeddedFolder(DATA_DIR), console.error);
   await embedded?.start();
   const client = new pg.Client(embedded?.poolConfig ?? DATABASE_URL);
   await client.connect();
-  await client.query(gunzipSync(readFileSync(join(RELEASE, 'database.sql.gz'))).toString());
+  await client.query(gunzipSync(readFileSync(join(release, 'database.sql.gz'))).toString());
   await client.end();
   await embedded?.stop();
 }
 
-describe('what 0.1.0 stored', () => {
+async function restoreFolder(release: string, { DATA_DIR }: TestSettings) {
+  const packed = brotliDecompressSync(await readFile(join(release, 'database.tar.br')));
+  extract({ cwd: DATA_DIR, sync: true, strict: true, preserveOwner: false }).end(packed);
+}
+
+describe.each([
+  { version: '0.1.0', restoreDatabase: restoreDump, only: {} },
+  { version: '0.2.0', restoreDatabase: restoreFolder, only: { DATABASE_URL: '' } },
+])('what $version stored', ({ version, restoreDatabase, only }) => {
+  const release = join(import.meta.dirname, version);
+  const answers = JSON.parse(readFileSync(join(release, 'answers.json'), 'utf8'));
+
   it('opens with every symbol, name and candle', async () => {
-    const archive = await openArchive(RELEASE);
+    const archive = await openArchive(release);
     expect(archive.symbols).toMatchObject(answers.symbols);
     expect(archive.symbols[1]).toMatchObject({ name: 'Hourly Café', rank: 7, catalogued: true });
     expect(toCandles(await archive.readSeries('crypto:RISE', '1d'))).toEqual(
@@ -58,9 +68,9 @@ describe('what 0.1.0 stored', () => {
   });
 
   it('gives a device its alerts and events, and goes on judging them', async () => {
-    const settings = await freshSettings();
-    cpSync(join(RELEASE, 'archive'), join(settings.DATA_DIR, 'archive'), { recursive: true });
-    await restoreDatabase(settings);
+    const settings = { ...(await freshSettings()), ...only };
+    cpSync(join(release, 'archive'), join(settings.DATA_DIR, 'archive'), { recursive: true });
+    await restoreDatabase(release, settings);
     const server = await startServer(settings);
     onTestFinished(() => server.stop());
     const me = phone(() => server, answers.installId);
@@ -88,12 +98,12 @@ describe('what 0.1.0 stored', () => {
       { pushToken: 'local-token', disclaimerAcceptedAt: Date.UTC(2024, 6, 1, 12) },
     ]);
   });
+});
 
-  // PostgreSQL opens no folder of another major version, so a PGlite that brings one needs a migration first.
-  it.skipIf(POSTGRES)('lies in a folder of the PostgreSQL version that is embedded today', async () => {
-    const database = new Database(locationOf(await freshSettings()), console.error);
-    onTestFinished(() => database.close());
-    const { rows } = await database.execute('show server_version');
-    expect(parseInt(rows[0].server_version)).toBe(19);
-  });
+// PostgreSQL opens no folder of another major version, so a PGlite that brings one needs a migration first.
+it.skipIf(POSTGRES)('released folders are of the PostgreSQL version that is embedded today', async () => {
+  const database = new Database(locationOf(await freshSettings()), console.error);
+  onTestFinished(() => database.close());
+  const { rows } = await database.execute('show server_version');
+  expect(parseInt(rows[0].server_version)).toBe(19);
 });

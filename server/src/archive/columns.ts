@@ -1,8 +1,10 @@
 import type { Candle } from '@echoes/core';
-import type { CandleColumns } from './types';
 
 export const COLUMN_NAMES = ['t', 'o', 'h', 'l', 'c', 'v'] as const;
 type ColumnName = (typeof COLUMN_NAMES)[number];
+
+/** One series, oldest first. A missing volume is NaN. */
+export type CandleColumns = Record<ColumnName, Float64Array>;
 
 export function makeColumns(make: (name: ColumnName) => Float64Array): CandleColumns {
   return { t: make('t'), o: make('o'), h: make('h'), l: make('l'), c: make('c'), v: make('v') };

@@ -1,4 +1,5 @@
-export { sliceColumns, toCandles } from './columns';
-export { archiveFrom, openArchive } from './open';
-export type { Archive, ArchiveOrigin, ArchiveSymbol, CandleColumns } from './types';
+export { sliceColumns, toCandles, type CandleColumns } from './columns';
+export { archiveFrom, openArchive, STARTER_NOTE } from './open';
+export { timeText } from './timeframes';
+export type { Archive, ArchiveOrigin, ArchiveSymbol } from './types';
 export { latestCheck, watchArchive } from './watch';

@@ -1,8 +1,13 @@
-import { assemble } from './assemble';
-import { catalogueWith } from './catalogue';
+import { kindOf, Refusal, tickerOf } from '@echoes/core';
+import { catalogueWith, type Catalogue } from './catalogue';
+import type { CandleColumns } from './columns';
 import { readManifest, type StoredSeries } from './manifest';
 import { readSeriesFile } from './seriesFile';
-import type { Archive, ArchiveOrigin, CandleColumns } from './types';
+import type { SeriesSummary, SeriesTable } from './summary';
+import { buildTimeframe } from './timeframes';
+import type { Archive, ArchiveOrigin, ArchiveSymbol } from './types';
+
+export const STARTER_NOTE = 'Prices: the small starter archive. Add your own with "echoes import PATH".';
 
 /** Reads the manifest alone. */
 export async function openArchive(dataDir: string): Promise<Archive> {
@@ -13,8 +18,11 @@ export async function openArchive(dataDir: string): Promise<Archive> {
 export async function archiveFrom(origin: ArchiveOrigin): Promise<Archive> {
   const { generation, series, listings } = origin.manifest;
   if (Object.keys(series).length === 0) {
-    const { openStarter } = await import('./starter');
-    return { origin, ...(await openStarter()) };
+    const { readStarter, STARTER_LISTINGS } = await import('./starter');
+    const contents = symbolsAndReader(await readStarter(), catalogueWith(STARTER_LISTINGS), ({ candles }) =>
+      Promise.resolve(candles),
+    );
+    return { origin, generation: 'starter', starter: true, ...contents };
   }
 
   // A file supplies several timeframes and pages, which are asked for together.
@@ -25,5 +33,54 @@ export async function archiveFrom(origin: ArchiveOrigin): Promise<Archive> {
     reads.set(stored, read);
     return read;
   };
-  return { origin, generation, starter: false, ...assemble(series, catalogueWith(listings), readOnce) };
+  return {
+    origin,
+    generation,
+    starter: false,
+    ...symbolsAndReader(series, catalogueWith(listings), readOnce),
+  };
+}
+
+/** Presents stored series as symbols with every timeframe. Daily prices, where there are any, supply 1d and 1w. */
+function symbolsAndReader<Series extends SeriesSummary>(
+  table: SeriesTable<Series>,
+  catalogue: Catalogue,
+  read: (series: Series, label: string) => Promise<CandleColumns>,
+): Pick<Archive, 'symbols' | 'readSeries'> {
+  const describe = (id: string): ArchiveSymbol => {
+    const { '1h': hourly, '1d': daily } = table[id];
+    const { '1h': hours, '4h': fourHours } = hourly?.coverage ?? {};
+    const listing = catalogue.get(id);
+    const ticker = tickerOf(id);
+    return {
+      id,
+      kind: kindOf(id),
+      ticker,
+      name: listing?.name ?? ticker,
+      providerId: ticker,
+      coverage: {
+        ...(hours && { '1h': hours }),
+        ...(fourHours && { '4h': fourHours }),
+        ...(daily ?? hourly)?.coverage,
+      },
+      rank: listing?.rank ?? null,
+      catalogued: listing !== undefined,
+      pegged: (daily ?? hourly)?.pegged ?? false,
+    };
+  };
+  return {
+    symbols: Object.keys(table).sort().map(describe),
+    async readSeries(id, timeframe) {
+      if (!Object.hasOwn(table, id)) throw new Refusal('unknown_symbol', `There is no symbol ${id}.`);
+      const from = (timeframe === '1d' || timeframe === '1w') && table[id]['1d'] ? '1d' : '1h';
+      const series = table[id][from];
+      if (!series?.coverage[timeframe])
+        throw new Refusal('no_prices', `There are no ${timeframe} prices for ${tickerOf(id)}.`);
+      const candles = buildTimeframe(await read(series, `${id} ${from}`), kindOf(id), from, timeframe);
+      if (candles.t.length !== series.coverage[timeframe].count) {
+        throw new Error(`The archive's manifest.json is damaged: it miscounts ${id} ${timeframe}.`);
+      }
+      return candles;
+    },
+  };
 }

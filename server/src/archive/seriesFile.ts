@@ -4,9 +4,8 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { crc32 } from 'node:zlib';
 import { tableFromArrays, tableFromIPC, tableToIPC } from '@uwdata/flechette';
-import { makeColumns } from './columns';
+import { makeColumns, type CandleColumns } from './columns';
 import { archiveFolder, type StoredSeries } from './manifest';
-import type { CandleColumns } from './types';
 
 type SeriesFile = Pick<StoredSeries, 'file' | 'crc32'>;
 

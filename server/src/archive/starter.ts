@@ -3,11 +3,8 @@ import { gunzipSync } from 'node:zlib';
 import { kindOf, tickerOf } from '@echoes/core';
 import Papa from 'papaparse';
 import { distPath } from '../paths';
-import { assemble, type SeriesTable } from './assemble';
-import { catalogueWith } from './catalogue';
-import { COLUMN_NAMES, makeColumns } from './columns';
-import { summarise, type SeriesSummary } from './summary';
-import type { Archive, CandleColumns } from './types';
+import { COLUMN_NAMES, makeColumns, type CandleColumns } from './columns';
+import { summarise, type SeriesSummary, type SeriesTable } from './summary';
 
 const SERIES = [
   ['crypto:BTC', '1d'],
@@ -18,15 +15,17 @@ const SERIES = [
   ['stock:URTH', '1h'],
 ] as const;
 
-const LISTINGS = {
+export const STARTER_LISTINGS = {
   'stock:NDX': { name: 'Nasdaq-100', rank: null },
   'stock:SPX': { name: 'S&P 500', rank: null },
   'stock:URTH': { name: 'iShares MSCI World ETF', rank: null },
 };
 
+type StarterSeries = SeriesSummary & { candles: CandleColumns };
+
 /** The few real series that ship with Echoes. They are small enough to stay in memory. */
-export async function openStarter(): Promise<Omit<Archive, 'origin'>> {
-  const table: SeriesTable<SeriesSummary & { candles: CandleColumns }> = {};
+export async function readStarter(): Promise<SeriesTable<StarterSeries>> {
+  const table: SeriesTable<StarterSeries> = {};
   for (const [id, timeframe] of SERIES) {
     const packed = await readFile(distPath(`server/assets/starter/${tickerOf(id)}.csv.gz`));
     const rows = Papa.parse<string[]>(gunzipSync(packed).toString().trimEnd()).data.slice(1);
@@ -37,6 +36,5 @@ export async function openStarter(): Promise<Omit<Archive, 'origin'>> {
     });
     table[id] = { [timeframe]: { ...summarise(candles, kindOf(id), timeframe), candles } };
   }
-  const contents = assemble(table, catalogueWith(LISTINGS), ({ candles }) => Promise.resolve(candles));
-  return { generation: 'starter', starter: true, ...contents };
+  return table;
 }

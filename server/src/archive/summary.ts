@@ -1,7 +1,7 @@
 import { coverageSchema, quartiles, timeframeSchema, type SymbolKind } from '@echoes/core';
 import { z } from 'zod';
+import type { CandleColumns } from './columns';
 import { BUILT_FROM, buildTimeframe, type StoredTimeframe } from './timeframes';
-import type { CandleColumns } from './types';
 
 const PEG = { minCloses: 90, share: 0.9, tolerance: 0.02 };
 
@@ -11,6 +11,9 @@ export const seriesSummarySchema = z.object({
   pegged: z.boolean(),
 });
 export type SeriesSummary = z.infer<typeof seriesSummarySchema>;
+
+/** By symbol id and stored timeframe. */
+export type SeriesTable<Series> = Record<string, Partial<Record<StoredTimeframe, Series>>>;
 
 export function summarise(candles: CandleColumns, kind: SymbolKind, stored: StoredTimeframe): SeriesSummary {
   const summary: SeriesSummary = { coverage: {}, pegged: false };

@@ -1,7 +1,6 @@
 // Builds the longer timeframes from the stored ones. A built candle exists only once it has closed.
 import { DAY_MS, HOUR_MS, type SymbolKind, type Timeframe } from '@echoes/core';
-import { rollUp, sliceColumns } from './columns';
-import type { CandleColumns } from './types';
+import { rollUp, sliceColumns, type CandleColumns } from './columns';
 
 export const STORED_TIMEFRAMES = ['1h', '1d'] as const;
 export type StoredTimeframe = (typeof STORED_TIMEFRAMES)[number];
@@ -18,6 +17,12 @@ const STOCK_HOURS = { firstPart: 4, day: 7 };
 
 export function floorTo(time: number, step: number): number {
   return Math.floor(time / step) * step;
+}
+
+/** ISO 8601 in UTC: the date alone for days and weeks. */
+export function timeText(time: number, timeframe: Timeframe): string {
+  const text = new Date(time).toISOString();
+  return timeframe === '1d' || timeframe === '1w' ? text.slice(0, 10) : text.replace('.000', '');
 }
 
 export function buildTimeframe(

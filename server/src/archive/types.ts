@@ -1,8 +1,6 @@
 import type { MarketSymbol, Timeframe } from '@echoes/core';
+import type { CandleColumns } from './columns';
 import type { Manifest } from './manifest';
-
-/** One series, oldest first. A missing volume is NaN. */
-export type CandleColumns = Record<'t' | 'o' | 'h' | 'l' | 'c' | 'v', Float64Array>;
 
 export interface ArchiveSymbol extends MarketSymbol {
   /** By market value within its kind, 1 first. */

@@ -31,13 +31,13 @@ export async function updateArchive(
   const release = await takeLock(dataDir, onWait, () => (held = false));
   try {
     const before = await readManifest(dataDir);
-    await sweep(dataDir, before);
+    await deleteUnlisted(dataDir, before);
     try {
       const contents = structuredClone({ series: before.series, listings: before.listings });
       await change(contents);
       if (isDeepStrictEqual({ ...before, ...contents }, before)) return false;
       const after = nextGeneration(before, contents);
-      const draft = await prepare(dataDir, before, after);
+      const draft = await writeDraft(dataDir, before, after);
       // A process that was suspended for long loses its lock, and may not have noticed yet.
       if (!held || (await readManifest(dataDir)).generation !== before.generation) {
         throw new Error('Another import took over while this one was paused. Run this one again.');
@@ -47,7 +47,7 @@ export async function updateArchive(
       if (process.platform !== 'win32') await flush(archiveFolder(dataDir), 'r');
       return true;
     } finally {
-      if (held) await sweep(dataDir, await readManifest(dataDir));
+      if (held) await deleteUnlisted(dataDir, await readManifest(dataDir));
     }
   } finally {
     if (held) await release();
@@ -86,7 +86,7 @@ function nextGeneration(before: Manifest, contents: Contents): Manifest {
 }
 
 /** Puts the new files and a draft of the manifest safely on disk, and returns the draft's path. */
-async function prepare(dataDir: string, before: Manifest, after: Manifest): Promise<string> {
+async function writeDraft(dataDir: string, before: Manifest, after: Manifest): Promise<string> {
   const draft = join(seriesFolder(dataDir), `${after.generation}.draft`);
   await writeFile(draft, JSON.stringify(after));
   const old = filesOf(before);
@@ -102,7 +102,7 @@ async function flush(path: string, flags: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-async function sweep(dataDir: string, manifest: Manifest): Promise<void> {
+async function deleteUnlisted(dataDir: string, manifest: Manifest): Promise<void> {
   const needed = filesOf(manifest);
   const folder = seriesFolder(dataDir);
   const unused = (await readdir(folder)).filter(

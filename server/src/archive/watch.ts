@@ -40,7 +40,7 @@ export function watchArchive(
   let seen: string | undefined;
   let retryAt = Infinity;
 
-  const look = async (): Promise<void> => {
+  const checkManifest = async (): Promise<void> => {
     const stamp = await manifestStamp(dataDir);
     if (stamp === seen && Date.now() < retryAt) return;
     seen = stamp;
@@ -55,7 +55,7 @@ export function watchArchive(
     for (;;) {
       await sleep(POLL_MS, undefined, { ref: false });
       if (stopped) return;
-      await look().catch((error: Error) => {
+      await checkManifest().catch((error: Error) => {
         retryAt = Date.now() + RETRY_MS;
         onError(error);
       });

@@ -1,13 +1,10 @@
 #!/usr/bin/env node
 // Every command and option. Each action imports its own code, so that no command loads another's libraries.
-import { symbolKindSchema } from '@echoes/core';
 import { Command, Option } from 'commander';
 import { version } from '../../../package.json';
-import { STORED_TIMEFRAMES } from '../archive/timeframes';
-import { DATE_ORDERS, DECIMAL_MARKS, type ImportOptions } from '../importing/options';
 import { readSettings } from '../settings';
-import type { CandlesOptions } from './archive/candles';
-import { SYMBOL_HELP, timeframeOption, withSearchOptions, type SearchOptions } from './options';
+import { addArchiveCommands } from './archive/commands';
+import { SYMBOL_HELP, withSearchOptions, type SearchOptions } from './options';
 
 const program = new Command('echoes')
   .description('Find the closest shapes in decades of prices, and see what followed.')
@@ -32,41 +29,7 @@ withSearchOptions(program.command('match'))
     (await import('./search/run')).runMatch(name, options),
   );
 
-program
-  .command('import')
-  .description('add price files to the archive, or bring it up to date')
-  .argument('<path...>', 'CSV files, folders, .gz and .zip')
-  .addOption(new Option('--kind <kind>', 'what the symbols are').choices(symbolKindSchema.options))
-  .option('--ticker <ticker>', 'whose prices these are, or which to take from a file of many')
-  .addOption(new Option('--timeframe <frame>', 'where the spacing cannot show it').choices(STORED_TIMEFRAMES))
-  .addOption(new Option('--date-order <order>', 'how to read 01/02/2024').choices(DATE_ORDERS))
-  .addOption(new Option('--decimal <mark>', 'how to read 1,234').choices(DECIMAL_MARKS))
-  .option('--zone <zone>', 'of times that state none, such as America/New_York (default: UTC)')
-  .option('--replace', 'overwrite stored series instead of merging into them')
-  .action(async (paths: string[], options: ImportOptions) =>
-    (await import('./archive/import')).runImport(paths, options),
-  );
-
-program
-  .command('list')
-  .description('list the series of the archive')
-  .action(async () => (await import('./archive/list')).runList());
-
-program
-  .command('candles')
-  .description('print a series as CSV')
-  .argument('<id>', SYMBOL_HELP)
-  .addOption(timeframeOption)
-  .option('--json', 'print a JSON array of candles')
-  .action(async (name: string, options: CandlesOptions) =>
-    (await import('./archive/candles')).runCandles(name, options),
-  );
-
-program
-  .command('remove')
-  .description('remove a symbol and all its prices')
-  .argument('<id>', SYMBOL_HELP)
-  .action(async (name: string) => (await import('./archive/remove')).runRemove(name));
+addArchiveCommands(program);
 
 function fail(error: Error): void {
   program.error(`error: ${error.message}`);

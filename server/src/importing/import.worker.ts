@@ -2,14 +2,13 @@
 import { kindOf } from '@echoes/core';
 import { workerData } from 'piscina';
 import { catalogueWith, type Listing } from '../archive/catalogue';
-import { sliceColumns } from '../archive/columns';
+import { sliceColumns, type CandleColumns } from '../archive/columns';
 import type { StoredSeries } from '../archive/manifest';
 import { DamagedSeries, readSeriesFile, writeSeriesFile } from '../archive/seriesFile';
 import { summarise } from '../archive/summary';
 import type { StoredTimeframe } from '../archive/timeframes';
-import type { CandleColumns } from '../archive/types';
 import { BadFile } from './badFile';
-import type { Refused, Source } from './files/sources';
+import type { Refused, PriceFile } from './files/priceFiles';
 import { readText } from './files/text';
 import type { ImportOptions } from './options';
 import { readPrices } from './readPrices';
@@ -61,10 +60,10 @@ async function store(
   return { ...summarise(candles, kindOf(symbolId), timeframe), ...(await writeSeriesFile(dataDir, candles)) };
 }
 
-export async function stage(source: Source): Promise<Staged> {
-  const { label } = source;
+export async function stage(file: PriceFile): Promise<Staged> {
+  const { label } = file;
   try {
-    const { series, tally } = readPrices(await readText(source), source, { options, namer, now });
+    const { series, tally } = readPrices(await readText(file), file, { options, namer, now });
     const pieces: Piece[] = [];
     for (const { symbolId, timeframe, candles, partialStart } of series) {
       const jumps = kindOf(symbolId) === 'stock' ? findSplitLikeJumps(candles) : [];

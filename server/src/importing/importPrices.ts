@@ -1,7 +1,7 @@
 import type { StoredSeries } from '../archive/manifest';
 import { updateArchive, type Contents } from '../archive/update';
 import { BadFile } from './badFile';
-import { findSources, type Source } from './files/sources';
+import { findPriceFiles, type PriceFile } from './files/priceFiles';
 import { readText } from './files/text';
 import type { Joined, JoinTask, Piece, Staged } from './import.worker';
 import { isListings, readListings } from './listings';
@@ -24,29 +24,29 @@ export async function importPrices(
   options: ImportOptions,
   progress: ImportProgress,
 ): Promise<ImportReport> {
-  const { sources, refused, passedOver } = await findSources(paths);
+  const { files, refused, passedOver } = await findPriceFiles(paths);
   const report: ImportReport = { ...emptyReport(), refused, passedOver };
-  if (sources.length === 0) return report;
+  if (files.length === 0) return report;
   const change = async (contents: Contents): Promise<void> => {
-    await addListings(sources.filter(isListings), contents, report);
-    const prices = sources.filter((source) => !isListings(source));
+    await addListings(files.filter(isListings), contents, report);
+    const prices = files.filter((file) => !isListings(file));
     const threads = new ImportThreads(
       { dataDir, options, listings: contents.listings, now: Date.now() },
       prices,
     );
     try {
-      const staged = await counting(
+      const staged = await withProgress(
         'Reading',
-        prices.map((source) => threads.stage(source)),
+        prices.map((file) => threads.stage(file)),
         progress,
       );
       const tasks = piecesBySeries(staged, report).map((pieces) => joinTask(pieces, contents));
-      const joined = await counting(
+      const joined = await withProgress(
         'Merging',
         tasks.map((task) => threads.join(task)),
         progress,
       );
-      tasks.forEach((task, i) => enter(task, joined[i], contents, report));
+      tasks.forEach((task, i) => recordJoined(task, joined[i], contents, report));
     } finally {
       await threads.close();
     }
@@ -55,21 +55,25 @@ export async function importPrices(
   return report;
 }
 
-function counting<Result>(step: Step, work: Promise<Result>[], progress: ImportProgress): Promise<Result[]> {
+function withProgress<Result>(
+  step: Step,
+  work: Promise<Result>[],
+  progress: ImportProgress,
+): Promise<Result[]> {
   let done = 0;
   progress.step(step, done, work.length);
   return Promise.all(work.map((result) => result.finally(() => progress.step(step, ++done, work.length))));
 }
 
-async function addListings(sources: Source[], contents: Contents, report: ImportReport): Promise<void> {
-  for (const source of sources) {
+async function addListings(files: PriceFile[], contents: Contents, report: ImportReport): Promise<void> {
+  for (const file of files) {
     try {
-      const listings = readListings(await readText(source));
+      const listings = readListings(await readText(file));
       Object.assign(contents.listings, listings);
       report.listings += Object.keys(listings).length;
     } catch (error) {
       if (!(error instanceof BadFile)) throw error;
-      report.refused.push({ label: source.label, cause: error.message });
+      report.refused.push({ label: file.label, cause: error.message });
     }
   }
 }
@@ -102,8 +106,8 @@ function joinTask(pieces: Piece[], contents: Contents): JoinTask {
   return { stored, pieces: [...older.toReversed(), ...sorted.slice(older.length)] };
 }
 
-/** Enters a joined series in the archive's contents and in the report. */
-function enter({ stored }: JoinTask, joined: Joined, contents: Contents, report: ImportReport): void {
+/** Records a joined series in the archive's contents and in the report. */
+function recordJoined({ stored }: JoinTask, joined: Joined, contents: Contents, report: ImportReport): void {
   const { series, accepted, refused, scales } = joined;
   report.refused.push(...refused);
   if (!series || accepted.length === 0) return;

@@ -1,7 +1,7 @@
 import type { StoredTimeframe } from '../archive/timeframes';
-import { timeText } from '../archive/timeText';
+import { timeText } from '../archive/timeframes';
 import { counted } from '../counted';
-import type { Refused } from './files/sources';
+import type { Refused } from './files/priceFiles';
 import type { Jump } from './series/splits';
 import { emptyTally, NOTES, ROW_NOTES, type Tally } from './tally';
 

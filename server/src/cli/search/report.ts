@@ -9,7 +9,7 @@ import {
   type PatternWindow,
   type Timeframe,
 } from '@echoes/core';
-import { timeText } from '../../archive/timeText';
+import { timeText } from '../../archive/timeframes';
 import { counted } from '../../counted';
 import { asText } from '../asText';
 import { formatTable, type TableColumn } from '../table';

@@ -1,9 +1,8 @@
 import { candlesNeeded, indexAtOrBefore, Refusal, type PatternWindow } from '@echoes/core';
 import { buildIndex, startEngine } from '@echoes/engine';
-import { openArchive } from '../../archive';
+import { openArchive, STARTER_NOTE } from '../../archive';
 import { seriesOf } from '../../market/series';
 import { readSettings } from '../../settings';
-import { STARTER_NOTE } from '../../starterNote';
 import type { SearchOptions } from '../options';
 import { symbolNamed } from '../symbolNamed';
 import { formatReport } from './report';

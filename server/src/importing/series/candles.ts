@@ -1,8 +1,7 @@
 // Makes sound candles of one instrument's rows: in order, once each, closed, and repaired.
 import { DAY_MS, HOUR_MS, type SymbolKind } from '@echoes/core';
-import { makeColumns, sliceColumns } from '../../archive/columns';
+import { makeColumns, sliceColumns, type CandleColumns } from '../../archive/columns';
 import type { StoredTimeframe } from '../../archive/timeframes';
-import type { CandleColumns } from '../../archive/types';
 import { BadFile } from '../badFile';
 import type { Rows } from '../reading/collector';
 import type { Tally } from '../tally';

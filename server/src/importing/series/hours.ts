@@ -1,8 +1,7 @@
 // Puts intraday candles on an hourly grid.
 import { DAY_MS, HOUR_MS, type SymbolKind } from '@echoes/core';
-import { rollUp, sliceColumns } from '../../archive/columns';
+import { rollUp, sliceColumns, type CandleColumns } from '../../archive/columns';
 import { floorTo, tradingDateOf } from '../../archive/timeframes';
-import type { CandleColumns } from '../../archive/types';
 import type { Tally } from '../tally';
 
 const QUARTER_HOUR_MS = HOUR_MS / 4;

@@ -1,4 +1,4 @@
-import type { CandleColumns } from '../../archive/types';
+import type { CandleColumns } from '../../archive/columns';
 
 export interface Jump {
   time: number;

@@ -1,4 +1,7 @@
+// The commands that change the archive.
 import { SingleBar } from 'cli-progress';
+import { openArchive } from '../../archive';
+import { updateArchive } from '../../archive/update';
 import { importPrices } from '../../importing/importPrices';
 import type { ImportOptions } from '../../importing/options';
 import { describeImport } from '../../importing/report';
@@ -6,7 +9,7 @@ import { zoneOffset } from '../../importing/series/openingTimes';
 import { checkTicker } from '../../importing/symbolNames';
 import { readSettings } from '../../settings';
 import { asText } from '../asText';
-import { announceWait } from './wait';
+import { symbolNamed } from '../symbolNamed';
 
 export async function runImport(paths: string[], given: ImportOptions): Promise<void> {
   const options = checked(given);
@@ -19,7 +22,7 @@ export async function runImport(paths: string[], given: ImportOptions): Promise<
     linewrap: true,
   });
   const report = await importPrices(readSettings().dataDir, paths, options, {
-    waiting: announceWait,
+    waiting: printWaiting,
     step(name, done, total) {
       if (done === 0) bar.start(total, 0, { name });
       else bar.update(done);
@@ -42,4 +45,18 @@ function checked(options: ImportOptions): ImportOptions {
   }
   if (ticker === undefined) return options;
   return { ...options, ticker: checkTicker(ticker.trim().toUpperCase().replace('/', '-')) };
+}
+
+export async function runRemove(name: string): Promise<void> {
+  const { dataDir } = readSettings();
+  const archive = await openArchive(dataDir);
+  if (archive.starter)
+    throw new Error('Nothing has been imported. The starter archive goes with the first import.');
+  const { id } = symbolNamed(archive, name);
+  await updateArchive(dataDir, ({ series }) => void delete series[id], printWaiting);
+  console.log(`Removed ${id}.`);
+}
+
+function printWaiting(): void {
+  console.error('Waiting for another import to finish…');
 }

@@ -1,9 +1,9 @@
-import { TIMEFRAMES } from '@echoes/core';
-import { openArchive } from '../../archive';
-import { timeText } from '../../archive/timeText';
+// The commands that only read the archive.
+import { TIMEFRAMES, type Timeframe } from '@echoes/core';
+import { openArchive, STARTER_NOTE, timeText, toCandles } from '../../archive';
 import { readSettings } from '../../settings';
-import { STARTER_NOTE } from '../../starterNote';
 import { asText } from '../asText';
+import { symbolNamed } from '../symbolNamed';
 import { formatTable } from '../table';
 
 export async function runList(): Promise<void> {
@@ -26,4 +26,17 @@ export async function runList(): Promise<void> {
   );
   console.log(table);
   if (archive.starter) console.error(STARTER_NOTE);
+}
+
+export interface CandlesOptions {
+  timeframe: Timeframe;
+  json?: boolean;
+}
+
+export async function runCandles(name: string, { timeframe, json }: CandlesOptions): Promise<void> {
+  const archive = await openArchive(readSettings().dataDir);
+  const candles = toCandles(await archive.readSeries(symbolNamed(archive, name).id, timeframe));
+  if (json) return console.log(JSON.stringify(candles));
+  const rows = candles.map(({ t, o, h, l, c, v }) => [timeText(t, timeframe), o, h, l, c, v].join(','));
+  console.log(['time,open,high,low,close,volume', ...rows].join('\n'));
 }

@@ -1,3 +1,0 @@
-export function announceWait(): void {
-  console.error('Waiting for another import to finish…');
-}

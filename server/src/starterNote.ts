@@ -1,1 +1,0 @@
-export const STARTER_NOTE = 'Prices: the small starter archive. Add your own with "echoes import PATH".';
