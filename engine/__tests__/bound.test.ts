@@ -1,22 +1,22 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { isFlat, isUnbroken, resample, SHAPE_SPANS } from '@echoes/core';
-import { forgetRivals, wantStarts } from '../src/filter/lane';
-import { windowProbe } from '../src/filter/probe';
-import { rowsOf, scan } from '../src/filter/scan';
-import { shapeProbe } from '../src/filter/shape-probe';
+import { clearRivals, setStartRange } from '../src/pruning/context';
+import { windowQuery } from '../src/pruning/query';
+import { rowsOf, scanBlocks } from '../src/pruning/scan';
+import { shapeQuery } from '../src/pruning/shapeQuery';
 import { scorerFor, unitPattern } from '../src/search/score';
 import { awkwardCloses, searcherOf, seriesOf, walk } from './fixtures';
 
 const COUNT = 2500;
 
 /** One series has no rivals, so the kernel must report every span at the threshold. */
-function reported(lane, probe, threshold) {
+function reported(context, query, threshold) {
   const highestScores = new Map();
-  forgetRivals(lane);
-  wantStarts(lane, 0, { from: 0, to: COUNT });
-  const job = { probe, threshold, sizes: { min: 0, max: Infinity }, sparse: false, reach: probe.length };
-  scan(lane, { ...job, rows: rowsOf(lane, '1d', 0, 1) }, (_, start, score) =>
+  clearRivals(context);
+  setStartRange(context, 0, { from: 0, to: COUNT });
+  const job = { query, threshold, sizes: { min: 0, max: Infinity }, sparse: false, reach: query.length };
+  scanBlocks(context, { ...job, rows: rowsOf(context, '1d', 0, 1) }, (_, start, score) =>
     highestScores.set(start, score),
   );
   return highestScores;
@@ -24,14 +24,14 @@ function reported(lane, probe, threshold) {
 
 async function expectNoLoss(closes, length, offset, asShape) {
   const input = seriesOf('stock:A', closes);
-  const { lane } = await searcherOf([input]);
+  const { context } = await searcherOf([input]);
   const valuesAt = (start) => {
     const span = input.columns.c.subarray(start, start + length);
     return asShape ? Float64Array.from(resample(span, 64)) : span;
   };
   fc.pre(!isFlat(valuesAt(offset)));
   const pattern = unitPattern(valuesAt(offset));
-  const probe = asShape ? shapeProbe(pattern, length) : windowProbe(pattern);
+  const query = asShape ? shapeQuery(pattern, length) : windowQuery(pattern);
   const score = scorerFor(valuesAt(offset));
   const spans = Array.from({ length: COUNT - length + 1 }, (_, start) => ({
     start,
@@ -42,17 +42,17 @@ async function expectNoLoss(closes, length, offset, asShape) {
 
   // Each threshold is some span's own score, which leaves the bound no room.
   for (const rank of [0, 1, 5, 30, 200].filter((rank) => rank < spans.length)) {
-    for (probe.width of [1, 2, 3, 4, 5, 6, 7, 8]) {
-      const highestScores = reported(lane, probe, spans[rank].r);
+    for (query.width of [1, 2, 3, 4, 5, 6, 7, 8]) {
+      const highestScores = reported(context, query, spans[rank].r);
       const lost = spans.slice(0, rank + 1).filter(({ start, r }) => !(highestScores.get(start) >= r));
-      expect(lost, `width ${probe.width}`).toEqual([]);
+      expect(lost, `width ${query.width}`).toEqual([]);
     }
   }
 }
 
 const offsets = fc.integer({ min: 0, max: COUNT - 120 });
 
-test('no span at the threshold is lost, at any length or cell width', () =>
+test('no span at the threshold is lost, at any length or segment width', () =>
   fc.assert(
     fc.asyncProperty(fc.nat(), fc.integer({ min: 20, max: 120 }), offsets, (seed, length, offset) =>
       expectNoLoss(awkwardCloses(seed, COUNT), length, offset, false),
@@ -81,7 +81,7 @@ test.each([20, 119, 120])('sums of %i closes at the ends of the stored range do 
 
 test('the kernel reports little beyond what reaches the threshold', async () => {
   const input = seriesOf('stock:A', walk(4, COUNT));
-  const { lane } = await searcherOf([input]);
-  const probe = windowProbe(unitPattern(input.columns.c.subarray(500, 540)));
-  expect([...reported(lane, probe, 0.99).keys()]).toEqual([500]);
+  const { context } = await searcherOf([input]);
+  const query = windowQuery(unitPattern(input.columns.c.subarray(500, 540)));
+  expect([...reported(context, query, 0.99).keys()]).toEqual([500]);
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { trendAt } from '../src/series/trend';
-import { gradeVolatility, VOLATILITY_BY_GRADE } from '../src/series/volatility';
+import { trendAt } from '../src/search/trend';
+import { rankVolatility, VOLATILITY_LEVELS } from '../src/indexing/volatility';
 
 test.each([
   [1.00051, 'up'],
@@ -18,9 +18,9 @@ test.each([
 
 function labelsOf(rangeAt, closeAt) {
   const c = Float64Array.from({ length: 114 }, (_, i) => closeAt(i));
-  const grades = new Uint8Array(c.length);
-  gradeVolatility({ t: c, c, l: c, h: c.map((close, i) => close + rangeAt(i)) }, grades);
-  return Array.from(grades.subarray(14), (grade) => VOLATILITY_BY_GRADE[grade]);
+  const levels = new Uint8Array(c.length);
+  rankVolatility({ t: c, c, l: c, h: c.map((close, i) => close + rangeAt(i)) }, levels);
+  return Array.from(levels.subarray(14), (level) => VOLATILITY_LEVELS[level]);
 }
 
 test('volatility is low below the 33rd percentile and high above the 66th', () => {

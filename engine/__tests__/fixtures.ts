@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 import { DAY_MS } from '@echoes/core';
 import { seededRandom } from '../../testing/random';
 import { loadReference, referenceMatch, referenceShape, untimed } from '../../testing/reference';
-import { openLane } from '../src/filter/lane';
+import { createContext } from '../src/pruning/context';
 import { buildIndex } from '../src/indexing/build';
 import { openIndex } from '../src/indexing/open';
 import { searchWindow } from '../src/search/match';
@@ -38,19 +38,19 @@ export function windowOf({ symbolId, timeframe, columns: { t } }, start, length,
 export async function searcherOf(inputs) {
   const shared = await buildIndex(inputs, 1);
   const index = openIndex(shared);
-  const lane = openLane(shared.sketches, 0);
+  const context = createContext(shared.quantised, 0);
   const reference = await loadReference(inputs);
   const checked = (answer, expected) => {
     expect(untimed(answer)).toEqual(expected);
     return answer;
   };
   const unchecked = {
-    match: (request) => searchWindow(index, lane, request),
-    shape: (request) => searchShape(index, lane, request),
+    match: (request) => searchWindow(index, context, request),
+    shape: (request) => searchShape(index, context, request),
   };
   return {
     index,
-    lane,
+    context,
     unchecked,
     match: (request) => checked(unchecked.match(request), referenceMatch(reference, request)),
     shape: (request) => checked(unchecked.shape(request), referenceShape(reference, request)),

@@ -83,7 +83,7 @@ describe('equals the reference', () => {
     return searchAtRandom(inputs, 30);
   });
 
-  test('on an archive large enough to try several cell widths', () =>
+  test('on an archive large enough to try several segment widths', () =>
     searchAtRandom(
       Array.from({ length: 40 }, (_, i) => seriesOf(idOf(i), walk(i, 9000))),
       6,

@@ -1,14 +1,15 @@
-// The memory that the kernel and its caller share. Both compile this file, so it holds only integers.
+// The memory that the kernel and its caller share. The build hands the kernel these values, so all are integers.
+import { SHAPE_POINTS, WINDOW_LENGTH } from '@echoes/core';
 
 /** Closes are stored as 16-bit steps of at most this size from their block's centre, so no sum overflows. */
 export const MAX_STEPS = 2047;
 
 /** A block serves at most this many starts, and holds the closes of their longest windows. */
 export const BLOCK_STARTS = 960;
-export const LONGEST_WINDOW = 120;
+export const LONGEST_WINDOW = WINDOW_LENGTH.max;
 
-/** Beside its closes, a block has the means of cells of each width from 2 to this. */
-export const WIDEST_CELL = 8;
+/** Beside its closes, a block has the means of segments of each width from 2 to this. */
+export const WIDEST_SEGMENT = 8;
 
 export const CACHE_LINE = 64;
 
@@ -17,10 +18,10 @@ export const SHARE_BITS = 14;
 
 // The table of blocks. These are byte offsets into a row; all but the last two hold 32-bit integers.
 
-/** Its cells of width w begin at slot ÷ w, rounded down, among all the cells of that width. */
+/** Its segments of width w begin at slot ÷ w, rounded down, among all the segments of that width. */
 export const BLOCK_SLOT = 0;
 export const BLOCK_SERIES = 4;
-/** In the series: its first start, the start after its last, and the end of its unbroken stretch. */
+/** In the series: its first start, the start after its last, and the end of its unbroken range. */
 export const BLOCK_FROM = 8;
 export const BLOCK_STARTS_TO = 12;
 export const BLOCK_UNBROKEN_TO = 16;
@@ -34,32 +35,33 @@ export const BLOCK_BYTES = 40;
 
 // Each search has a scratch area. These are byte offsets into it.
 
-/** Weights are kept as one vector of four pairs for each pair of cells. */
+/** Weights are kept as one vector of four pairs for each pair of segments. */
 export const CONE_BYTES = 8 * LONGEST_WINDOW;
 /** Two cones that between them hold the cones of every phase. Each repeats its pairs to fill the vectors. */
 export const OUTER_CONES = 0;
 /** The cones of phases 0 to 3 side by side, then those of 4 to 7. */
 export const PHASE_CONES = OUTER_CONES + 2 * CONE_BYTES;
 /** A weight for each value that is compared, then zeros to the end of the vector. */
-export const FINE_WEIGHTS = PHASE_CONES + 2 * CONE_BYTES;
+export const PATTERN_WEIGHTS = PHASE_CONES + 2 * CONE_BYTES;
 /** For each four resampled points: the bytes to pick, their shares, and the offset to pick them from. */
-export const RESAMPLING = FINE_WEIGHTS + 2 * LONGEST_WINDOW;
+export const RESAMPLING = PATTERN_WEIGHTS + 2 * LONGEST_WINDOW;
 export const RESAMPLING_STEP_BYTES = 48;
-export const RESAMPLED = RESAMPLING + 16 * RESAMPLING_STEP_BYTES;
+export const RESAMPLED = RESAMPLING + (SHAPE_POINTS / 4) * RESAMPLING_STEP_BYTES;
+export const RESAMPLED_BYTES = 2 * SHAPE_POINTS;
 /** For each byte, a vector that lists its clear bits. */
-export const CLEAR_BITS = RESAMPLED + 128;
+export const CLEAR_BITS = RESAMPLED + RESAMPLED_BYTES;
 /** Lists of one block, each with room for a vector past its end. */
 export const NORMS = CLEAR_BITS + 256 * 16;
 export const POSITIONS = NORMS + 4 * BLOCK_STARTS + 64;
 export const STARTS = POSITIONS + 2 * BLOCK_STARTS + 64;
-/** Counters of the work done: by the outer cones, by the phases' cones and by the fine test. */
+/** Counters of the work done: by the outer cones, by the phases' cones and by the correlation test. */
 export const SCANNED_STARTS = STARTS + 2 * BLOCK_STARTS + 256;
 export const TESTED_POSITIONS = SCANNED_STARTS + 4;
 export const TESTED_STARTS = TESTED_POSITIONS + 4;
 export const CANDIDATE_COUNT = TESTED_STARTS + 4;
 /** Written and never read. */
 export const PREFETCHED = CANDIDATE_COUNT + 4;
-/** Four 32-bit integers for each start that passed the fine test: product, sum, squares and start. */
+/** Four 32-bit integers for each start that passed the correlation test: product, sum, squares and start. */
 export const SURVIVORS = PREFETCHED + 16;
 /** For each survivor that may be a match: the most that it can score as a float64, then its start in the series. */
 export const CANDIDATES = SURVIVORS + 16 * BLOCK_STARTS;
@@ -68,4 +70,4 @@ export const CANDIDATE_BYTES = 16;
 export const RIVALS = CANDIDATES + CANDIDATE_BYTES * BLOCK_STARTS;
 export const RIVAL_SLOTS = 32768;
 /** For each series, two 32-bit integers: the first start that a scan wants, and the one after its last. */
-export const WANTED = RIVALS + 8 * RIVAL_SLOTS;
+export const START_RANGES = RIVALS + 8 * RIVAL_SLOTS;

@@ -4,19 +4,19 @@ import { NORMS } from './layout';
 const SHRINK: f32 = 1 - 4e-7;
 
 /**
- * Writes cells × (norm² − error²) of the centred cells at each position from `means` to `end`: four even
+ * Writes segments × (norm² − error²) of the centred segments at each position from `means` to `end`: four even
  * positions, then the four odd ones between. Sums slide from one position to the next, exactly, in integers.
  */
-export function measureNorms(scratch: usize, means: usize, end: usize, cells: i32, error: f32): void {
-  const windowBytes: usize = 2 * cells;
+export function measureNorms(scratch: usize, means: usize, end: usize, segments: i32, error: f32): void {
+  const windowBytes: usize = 2 * segments;
   let firstSum = 0;
   let firstSquares = 0;
   for (let at = means; at < means + windowBytes; at += 2) {
-    const cell = <i32>load<i16>(at);
-    firstSum += cell;
-    firstSquares += cell * cell;
+    const segment = <i32>load<i16>(at);
+    firstSum += segment;
+    firstSquares += segment * segment;
   }
-  const count = f32x4.splat(<f32>cells * SHRINK);
+  const count = f32x4.splat(<f32>segments * SHRINK);
   const ones = i16x8.splat(1);
   const firstOfPairs = i32x4.splat(0xffff);
   let sum = i32x4.splat(firstSum);

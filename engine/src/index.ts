@@ -1,5 +1,4 @@
-export { startEngine } from './engine';
 export { buildIndex } from './indexing/build';
 export type { SharedIndex } from './indexing/types';
-export { POOL_NICENESS } from './pool/niceness';
+export { POOL_NICENESS, startEngine } from './pool/threads';
 export type * from './types';

@@ -1,17 +1,17 @@
 import { readFile } from 'node:fs/promises';
-import { builtFile } from './paths';
+import { fileURLToPath } from 'node:url';
 
 /** What the kernel exports. Its source, in engine/kernel, describes each call. */
 export interface Kernel {
   toSteps(closes: number, count: number, centre: number, step: number): void;
   roughness(steps: number, count: number): number;
   toTotals(steps: number, count: number): void;
-  writeCells(totals: number, count: number, width: number, cells: number): void;
+  writeSegments(totals: number, count: number, width: number, segments: number): void;
   listClearBits(scratch: number): void;
-  aimCells(
+  configureSegments(
     address: number,
     width: number,
-    cells: number,
+    segments: number,
     fixedError: number,
     errorPerRoughness: number,
     outerGain: number,
@@ -19,9 +19,9 @@ export interface Kernel {
     phaseGain: number,
     phaseSlack: number,
   ): void;
-  skipCells(): void;
-  aimFine(closes: number, count: number, resampled: boolean, gain: number, slack: number): void;
-  aimJudge(
+  skipSegments(): void;
+  configureCorrelation(closes: number, count: number, resampled: boolean, gain: number, slack: number): void;
+  configureCandidates(
     length: number,
     count: number,
     threshold: number,
@@ -41,4 +41,9 @@ export async function loadKernel(): Promise<WebAssembly.Module> {
 
 export function instantiateKernel(module: WebAssembly.Module, memory: WebAssembly.Memory): Kernel {
   return new WebAssembly.Instance(module, { env: { memory } }).exports as unknown as Kernel;
+}
+
+/** This file and its bundle (in dist/server) both lie two folders below the package root. */
+export function builtFile(name: string): string {
+  return fileURLToPath(new URL(`../../dist/server/${name}`, import.meta.url));
 }

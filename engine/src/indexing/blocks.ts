@@ -1,7 +1,7 @@
 import { WINDOW_LENGTH, type IndexRange } from '@echoes/core';
 import { BLOCK_STARTS, LONGEST_WINDOW, MAX_STEPS } from '../../kernel/layout';
 
-/** Closes from one unbroken stretch, to be rounded to whole steps from a centre. */
+/** Closes from one unbroken range, to be rounded to whole steps from a centre. */
 export interface Block {
   /** It serves the spans that begin at `from` up to but not including `startsTo`. */
   from: number;

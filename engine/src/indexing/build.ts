@@ -1,16 +1,15 @@
 import { Readable } from 'node:stream';
-import { HORIZONS, unbrokenRanges, type Timeframe } from '@echoes/core';
-import { countRises } from '../series/rises';
-import { gradeVolatility } from '../series/volatility';
+import { HORIZONS, unbrokenRanges, type IndexRange, type Timeframe } from '@echoes/core';
 import type { PriceColumns, SeriesInput } from '../types';
 import { cutIntoBlocks } from './blocks';
 import { Calendars } from './calendars';
-import { writeSketches, type SeriesBlock } from './sketches';
-import type { Columns, SeriesEntry, SharedIndex } from './types';
+import { quantiseBlocks, type SeriesBlock } from './quantised';
+import type { Columns, RiseCount, SeriesEntry, SharedIndex } from './types';
+import { rankVolatility } from './volatility';
 
 const READ_AHEAD = 16;
 
-/** Holds its thread for long ranges. The index serves `threads` searches at once, and can be posted to another thread. */
+/** Holds its thread for a long time. The index serves `threads` searches at once, and can be posted to another thread. */
 export async function buildIndex(inputs: readonly SeriesInput[], threads: number): Promise<SharedIndex> {
   const columns = sharedColumns(inputs.reduce((sum, { count }) => sum + count, 0));
   const calendars = new Calendars(columns.t);
@@ -24,12 +23,12 @@ export async function buildIndex(inputs: readonly SeriesInput[], threads: number
       throw new Error(`${symbolId} has ${prices.c.length} ${timeframe} candles where ${count} were listed.`);
     }
     for (const column of ['h', 'l', 'c'] as const) columns[column].set(prices[column], pricesAt);
-    gradeVolatility(prices, columns.volatilityGrades.subarray(pricesAt, pricesAt + count));
+    rankVolatility(prices, columns.volatilityLevels.subarray(pricesAt, pricesAt + count));
 
     const closes = columns.c.subarray(pricesAt, pricesAt + count);
     const timesAt = calendars.place(prices.t);
     const ranges = unbrokenRanges(prices, timeframe);
-    for (const block of pegged ? [] : ranges.flatMap((stretch) => cutIntoBlocks(closes, stretch))) {
+    for (const block of pegged ? [] : ranges.flatMap((range) => cutIntoBlocks(closes, range))) {
       blocks[timeframe].push({ block, series: entries.length, timesAt, closes });
     }
     const rises = Object.fromEntries(
@@ -40,7 +39,7 @@ export async function buildIndex(inputs: readonly SeriesInput[], threads: number
     entries.push({ ...symbol, timesAt, pricesAt, unbrokenTail, rises });
     pricesAt += count;
   }
-  return { threads, entries, columns, sketches: await writeSketches(blocks, entries.length, threads) };
+  return { threads, entries, columns, quantised: await quantiseBlocks(blocks, entries.length, threads) };
 }
 
 /**
@@ -65,6 +64,17 @@ function readLongestFirst(
 /** Pages that are never written, as most of `t` is not, take no memory. */
 function sharedColumns(count: number): Columns {
   const floats = (): Float64Array => new Float64Array(new SharedArrayBuffer(count * 8));
-  const volatilityGrades = new Uint8Array(new SharedArrayBuffer(count));
-  return { t: floats(), h: floats(), l: floats(), c: floats(), volatilityGrades };
+  const volatilityLevels = new Uint8Array(new SharedArrayBuffer(count));
+  return { t: floats(), h: floats(), l: floats(), c: floats(), volatilityLevels };
+}
+
+/** Counts the unbroken spans of one horizon, and those that rose. */
+function countRises(closes: Float64Array, ranges: readonly IndexRange[], horizon: number): RiseCount {
+  let spans = 0;
+  let risen = 0;
+  for (const { from, to } of ranges) {
+    spans += Math.max(0, to - from - horizon);
+    for (let i = from + horizon; i < to; i++) risen += Number(closes[i] > closes[i - horizon]);
+  }
+  return { spans, risen };
 }

@@ -1,5 +1,4 @@
-import type { IndexRange } from '@echoes/core';
-import { countBefore } from '../series/times';
+import { countBefore, type IndexRange } from '@echoes/core';
 
 const CALENDARS_TRIED = 32;
 

@@ -13,7 +13,7 @@ export function openIndex({ entries, columns }: SharedIndex): OpenIndex {
 }
 
 /** Not by spreading, which gives each object a layout of its own and slows every search that reads them. */
-function openSeries(entry: SeriesEntry, number: number, { t, h, l, c, volatilityGrades }: Columns): Series {
+function openSeries(entry: SeriesEntry, number: number, { t, h, l, c, volatilityLevels }: Columns): Series {
   const { timesAt, pricesAt, count } = entry;
   return Object.assign(
     {
@@ -24,7 +24,7 @@ function openSeries(entry: SeriesEntry, number: number, { t, h, l, c, volatility
       h: h.subarray(pricesAt, pricesAt + count),
       l: l.subarray(pricesAt, pricesAt + count),
       c: c.subarray(pricesAt, pricesAt + count),
-      volatilityGrades: volatilityGrades.subarray(pricesAt, pricesAt + count),
+      volatilityLevels: volatilityLevels.subarray(pricesAt, pricesAt + count),
     },
     entry,
   );

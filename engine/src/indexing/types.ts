@@ -1,10 +1,14 @@
 import type { Horizon, Timeframe } from '@echoes/core';
-import type { RiseCount } from '../series/rises';
 import type { PriceColumns, SeriesInput } from '../types';
-import type { Sketches } from './sketches';
+import type { QuantisedIndex } from './quantised';
 
 export interface Columns extends PriceColumns {
-  volatilityGrades: Uint8Array;
+  volatilityLevels: Uint8Array;
+}
+
+export interface RiseCount {
+  spans: number;
+  risen: number;
 }
 
 export interface SeriesEntry extends Omit<SeriesInput, 'read'> {
@@ -17,13 +21,13 @@ export interface SeriesEntry extends Omit<SeriesInput, 'read'> {
   rises: Record<Horizon, RiseCount>;
 }
 
-/** All that a search thread is given. The columns and sketches are shared between threads. */
+/** All that a search thread is given. The columns and the quantised index are shared between threads. */
 export interface SharedIndex {
-  /** The sketches have a scratch area for each. */
+  /** The quantised index has a scratch area for each. */
   threads: number;
   entries: SeriesEntry[];
   columns: Columns;
-  sketches: Sketches;
+  quantised: QuantisedIndex;
 }
 
 export interface Series extends SeriesEntry, Columns {

@@ -1,24 +1,38 @@
-import { Refusal } from '@echoes/core';
+import { Refusal, type ErrorCode } from '@echoes/core';
 import { workerData } from 'piscina';
-import { openLane, type Lane } from '../filter/lane';
+import { createContext, type WorkerContext } from '../pruning/context';
 import { openIndex } from '../indexing/open';
-import type { OpenIndex } from '../indexing/types';
+import type { OpenIndex, SharedIndex } from '../indexing/types';
 import { searchWindow } from '../search/match';
 import { searchShape } from '../search/shape';
 import type { Searches } from '../types';
-import type { Reply, Setup, Task } from './messages';
+
+export interface Setup {
+  index: SharedIndex;
+  /** No other thread has this number, so its scratch area is this one's alone. */
+  thread: number;
+}
+
+export interface Task<Name extends keyof Searches> {
+  name: Name;
+  request: Searches[Name]['request'];
+  asJson: boolean;
+}
+
+/** A thrown error loses its class and code between threads, so a refusal travels as data. */
+export type Reply<Answer> = { answer: Answer } | { refusal: { code: ErrorCode; message: string } };
 
 const SEARCHES: {
   [Name in keyof Searches]: (
     index: OpenIndex,
-    lane: Lane,
+    context: WorkerContext,
     request: Searches[Name]['request'],
   ) => Searches[Name]['response'];
 } = { match: searchWindow, shape: searchShape };
 
 const setup = workerData as Setup;
 const index = openIndex(setup.index);
-const lane = openLane(setup.index.sketches, setup.lane);
+const context = createContext(setup.index.quantised, setup.thread);
 
 /** Answers once the thread has loaded. */
 export function ready(): void {}
@@ -29,7 +43,7 @@ export function search<Name extends keyof Searches>({
   asJson,
 }: Task<Name>): Reply<Searches[Name]['response'] | string> {
   try {
-    const response = SEARCHES[name](index, lane, request);
+    const response = SEARCHES[name](index, context, request);
     return { answer: asJson ? JSON.stringify(response) : response };
   } catch (error) {
     if (error instanceof Refusal) return { refusal: { code: error.code, message: error.message } };

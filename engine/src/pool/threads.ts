@@ -1,12 +1,19 @@
 import { setImmediate } from 'node:timers/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { Refusal } from '@echoes/core';
 import { Piscina } from 'piscina';
 import type { SharedIndex } from '../indexing/types';
-import { builtFile } from '../paths';
-import type { Searches } from '../types';
-import { Lanes } from './lanes';
-import type { Reply, Setup, Task } from './messages';
-import { POOL_NICENESS } from './niceness';
+import { builtFile } from '../kernel';
+import type { SearchEngine, Searches } from '../types';
+import { ThreadQueue } from './queue';
+import type { Reply, Setup, Task } from './search.worker';
+
+/**
+ * Makes a pool's threads give way to the one that takes requests, when the cores are all busy.
+ * Only Linux has a niceness for each thread.
+ */
+export const POOL_NICENESS = process.platform === 'linux' ? 5 : 0;
 
 /** A pool of one, which replaces its thread if that crashes. */
 function startThread(setup: Setup): Piscina {
@@ -23,18 +30,18 @@ function startThread(setup: Setup): Piscina {
   return thread.on('error', (error: Error) => process.emitWarning(error));
 }
 
-/** The search threads over one index, one to a lane. */
-export class Threads {
-  private readonly lanes: Lanes;
+/** The search threads over one index. */
+class Threads {
+  private readonly queue: ThreadQueue;
 
   private constructor(private readonly threads: readonly Piscina[]) {
-    this.lanes = new Lanes(threads.length);
+    this.queue = new ThreadQueue(threads.length);
   }
 
   static async start(index: SharedIndex): Promise<Threads> {
     const threads: Piscina[] = [];
-    for (let lane = 0; lane < index.threads; lane++) {
-      threads.push(startThread({ index, lane }));
+    for (let thread = 0; thread < index.threads; thread++) {
+      threads.push(startThread({ index, thread }));
       // Starting one holds the event loop for about ten milliseconds.
       await setImmediate();
     }
@@ -43,8 +50,8 @@ export class Threads {
   }
 
   async search<Answer>(task: Task<keyof Searches>, signal?: AbortSignal): Promise<Answer> {
-    const reply = await this.lanes.run(
-      (lane) => this.threads[lane].run(task, { name: 'search' }) as Promise<Reply<Answer>>,
+    const reply = await this.queue.run(
+      (thread) => this.threads[thread].run(task, { name: 'search' }) as Promise<Reply<Answer>>,
       signal,
     );
     if ('refusal' in reply) throw new Refusal(reply.refusal.code, reply.refusal.message);
@@ -52,9 +59,28 @@ export class Threads {
   }
 
   async stop(): Promise<void> {
-    await this.lanes.drain();
+    await this.queue.drain();
     await Promise.all(this.threads.map((thread) => thread.destroy()));
     // Timers and handles can keep a stopped pool reachable for a while, and the index must not stay with it.
     for (const thread of this.threads) thread.options.workerData = undefined;
   }
+}
+
+/** Starts the threads that search an index. */
+export async function startEngine(index: SharedIndex): Promise<SearchEngine> {
+  const threads = await Threads.start(index);
+  return {
+    match: (request) => threads.search({ name: 'match', request, asJson: false }),
+    searchAsJson: (name, request, signal) => threads.search({ name, request, asJson: true }, signal),
+    async close() {
+      await threads.stop();
+      collectGarbage();
+    },
+  };
+}
+
+/** V8 does not count shared memory as pressure, so it could leave a dropped index in place indefinitely. */
+function collectGarbage(): void {
+  setFlagsFromString('--expose-gc');
+  (runInNewContext('gc') as () => void)();
 }

@@ -10,8 +10,8 @@ import {
   type TodayMatch,
 } from '@echoes/core';
 import type { Series } from '../indexing/types';
-import { trendAt } from '../series/trend';
-import { ATR_CANDLES, VOLATILITY_BY_GRADE } from '../series/volatility';
+import { trendAt } from './trend';
+import { ATR_CANDLES, VOLATILITY_LEVELS } from '../indexing/volatility';
 import type { Candidate } from './ranking';
 import { toSimilarity } from './score';
 import { lastIndexOf, type Span } from './span';
@@ -26,7 +26,7 @@ export function describeMatch(candidate: Candidate, horizon: Horizon): Match {
   const end = lastIndexOf(candidate);
   return Object.assign(identify(candidate), measureOutcome(series, end, horizon), {
     trend: trendAt(series.c, end),
-    volatility: VOLATILITY_BY_GRADE[series.volatilityGrades[end]],
+    volatility: VOLATILITY_LEVELS[series.volatilityLevels[end]],
     path: pathOf(candidate, horizon),
   });
 }
@@ -74,11 +74,11 @@ function identify({ series, startT, endT, length, score }: Candidate): Identity 
 }
 
 function contextOf(span: Span): Pick<SourceWindow, 'trend' | 'volatility'> {
-  const { c, volatilityGrades } = span.series;
+  const { c, volatilityLevels } = span.series;
   const end = lastIndexOf(span);
   return {
     trend: end < TREND_CANDLES ? null : trendAt(c, end),
-    volatility: end < ATR_CANDLES ? null : VOLATILITY_BY_GRADE[volatilityGrades[end]],
+    volatility: end < ATR_CANDLES ? null : VOLATILITY_LEVELS[volatilityLevels[end]],
   };
 }
 

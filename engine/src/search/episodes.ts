@@ -1,10 +1,10 @@
 import { MAX_MATCHES } from '@echoes/core';
 import { MIN_SCORE, rankEpisodes, type Candidate } from './ranking';
 import type { Span } from './span';
-import type { Part, Sweeper } from './sweep';
+import type { Part, Scanner } from './scanner';
 
 /**
- * Once each share of the archive is swept, the score of the episode of this rank is the next threshold.
+ * Once each share of the archive is scanned, the score of the episode of this rank is the next threshold.
  * The ranks are well above the share's part of the final 50, so that a guess is seldom too high.
  */
 const STAGES = [
@@ -19,7 +19,7 @@ const STAGES = [
 
 /** How much further from 1 a threshold may move from one stage to the next. */
 const STAGE_LOOSENING = 1.2;
-/** The same for the first sweep that is made again. Each further one squares it. */
+/** The same for the first scan that is made again. Each further one squares it. */
 const FIRST_LOOSENING = 1.5;
 const LEAST_DISTANCE = 0.01;
 
@@ -31,14 +31,14 @@ interface Batch {
 
 /**
  * Ranks the whole archive exactly. Thresholds are guesses, and are checked: the ranking stands only when no
- * part was swept above the last match's score (or above the floor, if there are too few matches).
+ * part was scanned above the last match's score (or above the floor, if there are too few matches).
  */
-export function findEpisodes(sweeper: Sweeper, scoreOf: (span: Span) => number): Candidate[] {
+export function findEpisodes(scanner: Scanner, scoreOf: (span: Span) => number): Candidate[] {
   const batches: Batch[] = [];
   let kept: Candidate[] = [];
   let cutOff = MIN_SCORE;
   const rankTo = (limit: number): void => {
-    for (const batch of batches) batch.candidates = batch.candidates.filter(sweeper.isUnbeaten);
+    for (const batch of batches) batch.candidates = batch.candidates.filter(scanner.isUnbeaten);
     const all = ([] as Candidate[]).concat(...batches.map(({ candidates }) => candidates));
     kept = rankEpisodes(all, limit, scoreOf);
     cutOff = kept.length === limit ? kept[limit - 1].score : MIN_SCORE;
@@ -51,7 +51,7 @@ export function findEpisodes(sweeper: Sweeper, scoreOf: (span: Span) => number):
   let threshold = MIN_SCORE;
   for (const { share, rank } of STAGES) {
     const part = { fromShare: batches.at(-1)?.part.toShare ?? 0, toShare: share };
-    batches.push({ part, threshold, candidates: sweeper.sweep(part, threshold) });
+    batches.push({ part, threshold, candidates: scanner.scan(part, threshold) });
     rankTo(rank);
     threshold = towardsCutOff(threshold, STAGE_LOOSENING);
   }
@@ -62,12 +62,12 @@ export function findEpisodes(sweeper: Sweeper, scoreOf: (span: Span) => number):
     const lowered = towardsCutOff(highest, loosening);
     // A cut-off that is far below may also mean that the matches so far leave little time for others.
     const settled = kept.filter(({ score }) => score >= highest);
-    const inGaps = lowered > cutOff && sweeper.sweepGaps(settled);
-    if (inGaps) return rankEpisodes([...settled, ...inGaps.filter(sweeper.isUnbeaten)], MAX_MATCHES, scoreOf);
+    const inGaps = lowered > cutOff && scanner.scanGaps(settled);
+    if (inGaps) return rankEpisodes([...settled, ...inGaps.filter(scanner.isUnbeaten)], MAX_MATCHES, scoreOf);
 
     for (const batch of batches.filter(({ threshold }) => threshold > lowered)) {
       batch.threshold = lowered;
-      batch.candidates = sweeper.sweep(batch.part, lowered);
+      batch.candidates = scanner.scan(batch.part, lowered);
     }
     rankTo(MAX_MATCHES);
   }

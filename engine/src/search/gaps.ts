@@ -1,5 +1,4 @@
-import type { IndexRange } from '@echoes/core';
-import { countBefore } from '../series/times';
+import { countBefore, type IndexRange } from '@echoes/core';
 import type { Span } from './span';
 
 /** The times that no further match can have. */

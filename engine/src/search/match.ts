@@ -1,21 +1,21 @@
 import { outcomeStats, type MatchRequest, type MatchResponse } from '@echoes/core';
-import { windowProbe } from '../filter/probe';
-import type { Lane } from '../filter/lane';
+import { windowQuery } from '../pruning/query';
+import type { WorkerContext } from '../pruning/context';
 import type { OpenIndex, Series } from '../indexing/types';
 import { baselineOf, describeMatch, describeSearched, describeSource } from './describe';
 import { findEpisodes } from './episodes';
 import { scorerFor, sizeOf, unitPattern } from './score';
-import { locateSource } from './source';
+import { locateWindow } from './window';
 import { closesOf, shareTime, type Span } from './span';
-import { startSweeper } from './sweep';
+import { createScanner } from './scanner';
 
 const SIZE_FACTOR = 2;
 
-export function searchWindow(index: OpenIndex, lane: Lane, request: MatchRequest): MatchResponse {
+export function searchWindow(index: OpenIndex, context: WorkerContext, request: MatchRequest): MatchResponse {
   const startedAt = performance.now();
   const { timeframe, horizon } = request;
   const { scope = 'all', earlierOnly = false, similarSize = false } = request.filters ?? {};
-  const source = locateSource(index, request);
+  const source = locateWindow(index, request);
   const isSearched = (one: Series): boolean =>
     !one.pegged && (scope === 'all' || scope === one.kind || (scope === 'symbol' && one === source.series));
   const series = [...index.byTimeframe[timeframe].values()].filter(isSearched);
@@ -30,10 +30,10 @@ export function searchWindow(index: OpenIndex, lane: Lane, request: MatchRequest
     const spanSize = sizeOf(closes);
     return spanSize >= sizes.min && spanSize <= sizes.max ? score(closes) : 0;
   };
-  const probes = [windowProbe(unitPattern(closesOf(source)))];
+  const queries = [windowQuery(unitPattern(closesOf(source)))];
   const latestT = earlierOnly ? source.endT : undefined;
   const episodes = findEpisodes(
-    startSweeper(index, lane, { timeframe, series, probes, horizon, source, latestT, sizes }),
+    createScanner(index, context, { timeframe, series, queries, horizon, source, latestT, sizes }),
     scoreOf,
   );
 

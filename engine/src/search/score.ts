@@ -1,5 +1,5 @@
 import { deviation, isFlat, mean } from '@echoes/core';
-import { centred, norm, scaled, type Vector } from '../filter/vectors';
+import { centred, norm, scaled, type Vector } from '../pruning/vectors';
 
 /** Scores are rounded to this many parts, so that rounding noise never decides an order. */
 const SCORE_PARTS = 1e9;

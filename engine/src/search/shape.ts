@@ -11,19 +11,23 @@ import {
   type ShapeRequest,
   type ShapeResponse,
 } from '@echoes/core';
-import type { Lane } from '../filter/lane';
-import { shapeProbe } from '../filter/shape-probe';
+import type { WorkerContext } from '../pruning/context';
+import { shapeQuery } from '../pruning/shapeQuery';
 import type { OpenIndex, Series } from '../indexing/types';
 import { baselineOf, describeMatch, describeSearched, describeTodayMatch } from './describe';
 import { findEpisodes } from './episodes';
 import { byRank, MIN_SCORE, type Candidate } from './ranking';
 import { scorerFor, unitPattern } from './score';
 import { closesOf, spanOf, type Span } from './span';
-import { startSweeper } from './sweep';
+import { createScanner } from './scanner';
 
 const CURRENT_WITHIN_MS = 7 * DAY_MS;
 
-export function searchShape(index: OpenIndex, lane: Lane, { points, mode }: ShapeRequest): ShapeResponse {
+export function searchShape(
+  index: OpenIndex,
+  context: WorkerContext,
+  { points, mode }: ShapeRequest,
+): ShapeResponse {
   const startedAt = performance.now();
   if (isFlat(points)) throw new Refusal('flat_shape', 'This shape is flat. Draw one that rises or falls.');
   const pattern = Float64Array.from(points);
@@ -42,9 +46,9 @@ export function searchShape(index: OpenIndex, lane: Lane, { points, mode }: Shap
   const series = daily.filter(({ pegged }) => !pegged);
   const horizon = DEFAULT_HORIZON;
   const unit = unitPattern(pattern);
-  const probes = SHAPE_SPANS.map((length) => shapeProbe(unit, length));
+  const queries = SHAPE_SPANS.map((length) => shapeQuery(unit, length));
   const episodes = findEpisodes(
-    startSweeper(index, lane, { timeframe: '1d', series, probes, horizon }),
+    createScanner(index, context, { timeframe: '1d', series, queries, horizon }),
     scoreOf,
   );
   const matches = episodes.map((episode) => describeMatch(episode, horizon));
@@ -69,17 +73,10 @@ function currentSeries(daily: readonly Series[]): Series[] {
 
 /** The series' best unbroken span that ends on its last candle, if that is a match. The longer wins a tie. */
 function bestEndingToday(series: Series, scoreOf: (span: Span) => number): Candidate[] {
-  let best: Span | undefined;
-  let bestScore = MIN_SCORE;
-  for (const length of SHAPE_SPANS) {
-    if (length > series.unbrokenTail) break;
-    const span = spanOf(series, series.count - length, length);
-    const score = scoreOf(span);
-    if (score < bestScore) continue;
-    best = span;
-    bestScore = score;
-  }
-  if (!best) return [];
-  const { start, length, startT, endT } = best;
-  return [{ series, start, length, startT, endT, score: bestScore, exact: true }];
+  return SHAPE_SPANS.filter((length) => length <= series.unbrokenTail)
+    .map((length) => spanOf(series, series.count - length, length))
+    .map((span) => Object.assign(span, { score: scoreOf(span), exact: true }))
+    .filter(({ score }) => score >= MIN_SCORE)
+    .sort(byRank)
+    .slice(0, 1);
 }

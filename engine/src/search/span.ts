@@ -1,5 +1,5 @@
+import { countBefore } from '@echoes/core';
 import type { Series } from '../indexing/types';
-import { countBefore } from '../series/times';
 
 /** Consecutive candles of one series. */
 export interface Span {

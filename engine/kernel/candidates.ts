@@ -1,15 +1,6 @@
-// Turns the sums of a span that passed the fine test into bounds on its score and size, and lists it at
+// Turns the sums of a span that passed the correlation test into bounds on its score and size, and lists it at
 // CANDIDATES unless they rule it out.
-import {
-  BLOCK_CENTRE,
-  BLOCK_FROM,
-  BLOCK_TIMES_AT,
-  CANDIDATE_BYTES,
-  CANDIDATES,
-  RIVAL_SLOTS,
-  RIVALS,
-  SURVIVORS,
-} from './layout';
+import * as layout from './layout';
 
 /** Covers the rounding of an exact score to nine decimals, and of a rival's to float32. */
 const SCORE_MARGIN = 1e-7;
@@ -26,7 +17,7 @@ let leastSize: f64 = 0;
 let mostSize: f64 = 0;
 
 /** Sizes are deviation ÷ mean. */
-export function aimJudge(
+export function configureCandidates(
   spanLength: i32,
   values: f64,
   leastScore: f64,
@@ -47,21 +38,22 @@ export function aimJudge(
 }
 
 /** Returns how many candidates it listed. */
-export function judge(scratch: usize, row: usize, survivors: i32): i32 {
+export function listCandidates(scratch: usize, row: usize, survivors: i32): i32 {
   let candidates = 0;
   for (let at = scratch; at < scratch + 16 * survivors; at += 16) {
-    const sum = <f64>load<i32>(at, SURVIVORS + 4);
-    const spread = sqrt(<f64>load<i32>(at, SURVIVORS + 8) * count - sum * sum);
-    const cosine = spread > 0 ? (<f64>load<i32>(at, SURVIVORS) * sqrt(count)) / (weightsNorm * spread) : 0;
+    const sum = <f64>load<i32>(at, layout.SURVIVORS + 4);
+    const spread = sqrt(<f64>load<i32>(at, layout.SURVIVORS + 8) * count - sum * sum);
+    const cosine =
+      spread > 0 ? (<f64>load<i32>(at, layout.SURVIVORS) * sqrt(count)) / (weightsNorm * spread) : 0;
     // The sine of the most that rounding can have turned the span against the pattern.
     const turn = min(1, (valueError * count) / spread + weightsAngle);
     const margin = turn * (sqrt(max(0, 1 - cosine * cosine)) + 2 * turn) + SCORE_MARGIN;
-    const start = load<i32>(row, BLOCK_FROM) + load<i32>(at, SURVIVORS + 12);
-    const timesAt = load<i32>(row, BLOCK_TIMES_AT) + start;
+    const start = load<i32>(row, layout.BLOCK_FROM) + load<i32>(at, layout.SURVIVORS + 12);
+    const timesAt = load<i32>(row, layout.BLOCK_TIMES_AT) + start;
     const rival = scoreToBeat(scratch, timesAt, length);
     if (cosine + margin < threshold || cosine + margin < rival) continue;
 
-    const level = load<f64>(row, BLOCK_CENTRE) + sum / count;
+    const level = load<f64>(row, layout.BLOCK_CENTRE) + sum / count;
     const lowestSize = max(0, spread / count - valueError) / (level + valueError);
     const highestSize = (spread / count + valueError) / max(0, level - valueError);
     if (highestSize < leastSize || lowestSize > mostSize) continue;
@@ -70,9 +62,9 @@ export function judge(scratch: usize, row: usize, survivors: i32): i32 {
       store<i32>(slot, timesAt);
       store<f32>(slot, <f32>(cosine - margin), 4);
     }
-    const candidate = scratch + CANDIDATE_BYTES * candidates++;
-    store<f64>(candidate, min(1, cosine + margin), CANDIDATES);
-    store<i32>(candidate, start, CANDIDATES + 8);
+    const candidate = scratch + layout.CANDIDATE_BYTES * candidates++;
+    store<f64>(candidate, min(1, cosine + margin), layout.CANDIDATES);
+    store<i32>(candidate, start, layout.CANDIDATES + 8);
   }
   return candidates;
 }
@@ -87,5 +79,5 @@ export function scoreToBeat(scratch: usize, timesAt: i32, spanLength: i32): f64 
 }
 
 function rivalSlot(scratch: usize, timesAt: i32, spanLength: i32): usize {
-  return scratch + RIVALS + 8 * ((timesAt + spanLength * LENGTH_STRIDE) & (RIVAL_SLOTS - 1));
+  return scratch + layout.RIVALS + 8 * ((timesAt + spanLength * LENGTH_STRIDE) & (layout.RIVAL_SLOTS - 1));
 }

@@ -3,15 +3,15 @@ import * as layout from '../../kernel/layout';
 import { instantiateKernel, loadKernel } from '../kernel';
 import type { Block } from './blocks';
 
-/** The kernel's view of the archive: scratch areas, then the table of blocks, then their cells by width. */
-export interface Sketches {
+/** The kernel's view of the archive: scratch areas, then the table of blocks, then their segments by width. */
+export interface QuantisedIndex {
   module: WebAssembly.Module;
   memory: WebAssembly.Memory;
   scratchBytes: number;
   /** The addresses of each timeframe's rows. Any first part of them is an even sample of the whole. */
   rows: Record<Timeframe, IndexRange>;
-  /** By width. Cells of width 1 are the closes. */
-  cellsAt: number[];
+  /** By width. Segments of width 1 are the closes. */
+  segmentsAt: number[];
 }
 
 export interface SeriesBlock {
@@ -23,29 +23,30 @@ export interface SeriesBlock {
 }
 
 const PAGE_BYTES = 65_536;
-/** Vector loads reach this far past the cells that they use. */
+/** Vector loads reach this far past the segments that they use. */
 const OVERREACH = 512;
 const GOLDEN_SHARE = (Math.sqrt(5) - 1) / 2;
 
-/** Cells are stored in the order that they are scanned, so that a search reads memory straight through. */
-export async function writeSketches(
+/** Segments are stored in the order that they are scanned, so that a search reads memory straight through. */
+export async function quantiseBlocks(
   blocks: Record<Timeframe, SeriesBlock[]>,
   seriesCount: number,
-  lanes: number,
-): Promise<Sketches> {
-  const scratchBytes = Math.ceil((layout.WANTED + 8 * seriesCount) / layout.CACHE_LINE) * layout.CACHE_LINE;
-  let bytes = lanes * scratchBytes;
+  threads: number,
+): Promise<QuantisedIndex> {
+  const scratchBytes =
+    Math.ceil((layout.START_RANGES + 8 * seriesCount) / layout.CACHE_LINE) * layout.CACHE_LINE;
+  let bytes = threads * scratchBytes;
   const allocate = (size: number): IndexRange => ({ from: bytes, to: (bytes += size) });
   const rows = Object.fromEntries(
     TIMEFRAMES.map((timeframe) => [timeframe, allocate(blocks[timeframe].length * layout.BLOCK_BYTES)]),
-  ) as Sketches['rows'];
+  ) as QuantisedIndex['rows'];
   const slots = Object.values(blocks).reduce(
     (all, some) => some.reduce((sum, { block }) => sum + block.count, all),
     0,
   );
-  const cellsAt = [0];
-  for (let width = 1; width <= layout.WIDEST_CELL; width++) {
-    cellsAt.push(allocate(2 * Math.floor(slots / width)).from);
+  const segmentsAt = [0];
+  for (let width = 1; width <= layout.WIDEST_SEGMENT; width++) {
+    segmentsAt.push(allocate(2 * Math.floor(slots / width)).from);
   }
 
   const pages = Math.ceil((bytes + OVERREACH) / PAGE_BYTES);
@@ -72,14 +73,14 @@ export async function writeSketches(
       table.setFloat32(row + layout.BLOCK_ROUGHNESS, kernel.roughness(0, count), true);
       table.setFloat64(row + layout.BLOCK_CENTRE, centre / step, true);
       kernel.toTotals(0, count);
-      for (let width = 1; width <= layout.WIDEST_CELL; width++) {
-        kernel.writeCells(0, count, width, cellsAt[width] + 2 * Math.floor(slot / width));
+      for (let width = 1; width <= layout.WIDEST_SEGMENT; width++) {
+        kernel.writeSegments(0, count, width, segmentsAt[width] + 2 * Math.floor(slot / width));
       }
       slot += count;
       row += layout.BLOCK_BYTES;
     }
   }
-  return { module, memory, scratchBytes, rows, cellsAt };
+  return { module, memory, scratchBytes, rows, segmentsAt };
 }
 
 /** Strides through the items by the golden ratio, which visits each once and leaves no wide gap at any time. */

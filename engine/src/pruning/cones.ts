@@ -20,8 +20,8 @@ const WIDEST_ANGLE = 1.5;
 const FLOAT_MARGIN = 1e-5;
 
 /**
- * The cone in which a window's cells must lie for it to score `threshold`. The best fit of a window leaves
- * a residual of √(1 − r²), of which the cells' part alone is |target| × the sine of their angle.
+ * The cone in which a window's segments must lie for it to score `threshold`. The best fit of a window leaves
+ * a residual of √(1 − r²), of which the segments' part alone is |target| × the sine of their angle.
  */
 export function coneAround(target: Vector, threshold: number): Cone {
   const sine = Math.sqrt(1 - threshold ** 2) / norm(target);

@@ -30,13 +30,13 @@ export function toTotals(steps: usize, count: i32): void {
   }
 }
 
-/** Rounds the mean of each whole cell. Cells of width 1 are the closes. */
-export function writeCells(totals: usize, count: i32, width: i32, cells: usize): void {
+/** Rounds the mean of each whole segment. Segments of width 1 are the closes. */
+export function writeSegments(totals: usize, count: i32, width: i32, segments: usize): void {
   const share = 1 / <f64>width;
   let before: f64 = 0;
-  for (let end = width; end <= count; end += width, cells += 2) {
+  for (let end = width; end <= count; end += width, segments += 2) {
     const total = load<f64>(totals + 8 * (end - 1));
-    store<i16>(cells, <i16>reinterpret<i64>((total - before) * share + ROUNDER));
+    store<i16>(segments, <i16>reinterpret<i64>((total - before) * share + ROUNDER));
     before = total;
   }
 }

@@ -1,4 +1,5 @@
-// The coarse test. Cells lie on a fixed grid, so the `width` starts that lead up to a cell (its phases) share
+// The segment test, on a piecewise aggregate approximation (PAA) of the closes.
+// Segments lie on a fixed grid, so the `width` starts that lead up to a segment (its phases) share
 // its position, and one norm. No loop branches on the prices: each pass packs what it keeps into a list.
 // Loops test last, or V8 would remake their constant vectors at every turn.
 import {
@@ -12,11 +13,10 @@ import {
   TESTED_POSITIONS,
 } from './layout';
 import { measureNorms, normAddress } from './norms';
-import { tally } from './tally';
 
-let allCells: usize = 0;
+let allSegments: usize = 0;
 let width: u32 = 0;
-let cells = 0;
+let segments = 0;
 let roundingError: f32 = 0;
 let errorPerRoughness: f32 = 0;
 let outerGain: f32 = 0;
@@ -34,13 +34,13 @@ export function listClearBits(scratch: usize): void {
 }
 
 /**
- * With cells that are off by a vector of norm `error`, a cone rules out those whose weighted sum is under
+ * With segments that are off by a vector of norm `error`, a cone rules out those whose weighted sum is under
  * gain × √(norm² − error²) − slack × error.
  */
-export function aimCells(
+export function configureSegments(
   address: usize,
-  cellWidth: u32,
-  cellCount: i32,
+  segmentWidth: u32,
+  segmentCount: i32,
   fixedError: f32,
   roughError: f32,
   gainOfOuter: f32,
@@ -48,52 +48,52 @@ export function aimCells(
   gainOfPhases: f32,
   slackOfPhases: f32,
 ): void {
-  allCells = address;
-  width = cellWidth;
-  cells = cellCount;
+  allSegments = address;
+  width = segmentWidth;
+  segments = segmentCount;
   roundingError = fixedError;
   errorPerRoughness = roughError;
-  // Norms are compared as squares, which are left multiplied by the number of cells.
-  outerGain = (gainOfOuter * gainOfOuter) / <f32>cells;
-  phaseGain = (gainOfPhases * gainOfPhases) / <f32>cells;
+  // Norms are compared as squares, which are left multiplied by the number of segments.
+  outerGain = (gainOfOuter * gainOfOuter) / <f32>segments;
+  phaseGain = (gainOfPhases * gainOfPhases) / <f32>segments;
   outerSlack = slackOfOuter;
   phaseSlack = slackOfPhases;
 }
 
 /** Lets every start pass. */
-export function skipCells(): void {
-  cells = 0;
+export function skipSegments(): void {
+  segments = 0;
 }
 
 /** Lists at STARTS a block's starts that pass, and returns their number. Some may lie outside `first` to `last`. */
-export function siftCells(scratch: usize, slot: u32, first: i32, last: i32, roughness: f32): i32 {
-  if (cells == 0) {
+export function filterBySegments(scratch: usize, slot: u32, first: i32, last: i32, roughness: f32): i32 {
+  if (segments == 0) {
     let starts = i16x8.add(i16x8.splat(<i16>first), v128.load(scratch, CLEAR_BITS));
     for (let i = 0; i <= last - first; i += 8, starts = i16x8.add(starts, i16x8.splat(8))) {
       v128.store(scratch + 2 * i, starts, STARTS);
     }
     return last - first + 1;
   }
-  const means = allCells + 2 * (slot / width);
+  const means = allSegments + 2 * (slot / width);
   const end = means + 2 * ((last + width - 1) / width);
   const error = roundingError + errorPerRoughness * roughness;
-  measureNorms(scratch, means, end, cells, error);
+  measureNorms(scratch, means, end, segments, error);
   // Each pass is compiled twice, so that it does half the work where its early cones are all there are.
   const listEnd =
     width > 1
       ? inline.always(passOuterCones(scratch, means, end, error, true))
       : inline.always(passOuterCones(scratch, means, end, error, false));
-  tally(scratch + TESTED_POSITIONS, (<i32>(listEnd - scratch)) >> 1);
+  addToCounter(scratch + TESTED_POSITIONS, (<i32>(listEnd - scratch)) >> 1);
   if (listEnd == scratch) return 0;
   if (width > 4) return inline.always(passPhaseCones(scratch, means, listEnd, error, true));
   return inline.always(passPhaseCones(scratch, means, listEnd, error, false));
 }
 
-/** Takes eight positions at a time: a vector holds a pair of cells for each even one, or for each odd one. */
+/** Takes eight positions at a time: a vector holds a pair of segments for each even one, or for each odd one. */
 function passOuterCones(scratch: usize, means: usize, end: usize, error: f32, hasLate: bool): usize {
   const gain = f32x4.splat(outerGain);
   const slack = inline.always(allowance(outerSlack, error));
-  const weightsEnd = scratch + 16 * ((cells + 1) >> 1);
+  const weightsEnd = scratch + 16 * ((segments + 1) >> 1);
   let at = means;
   let norms = scratch;
   let list = scratch;
@@ -140,7 +140,7 @@ function passPhaseCones(scratch: usize, means: usize, listEnd: usize, error: f32
   const noPhases = 255 & (255 << phases);
   const gain = f32x4.splat(phaseGain);
   const slack = inline.always(allowance(phaseSlack, error));
-  const weightsEnd = scratch + 16 * ((cells + 1) >> 1);
+  const weightsEnd = scratch + 16 * ((segments + 1) >> 1);
   let list = scratch;
   let starts = scratch;
   do {
@@ -161,8 +161,8 @@ function passPhaseCones(scratch: usize, means: usize, listEnd: usize, error: f32
     const least = f32x4.mul(norm, gain);
     let outside = noPhases | i32x4.bitmask(inline.always(isUnder(early, least)));
     if (hasLate) outside |= i32x4.bitmask(inline.always(isUnder(late, least))) << 4;
-    const cellStart = i16x8.splat(<i16>(position * phases));
-    v128.store(starts, i16x8.sub(cellStart, v128.load(scratch + 16 * outside, CLEAR_BITS)), STARTS);
+    const segmentStart = i16x8.splat(<i16>(position * phases));
+    v128.store(starts, i16x8.sub(segmentStart, v128.load(scratch + 16 * outside, CLEAR_BITS)), STARTS);
     starts += 16 - 2 * popcnt(outside);
     list += 2;
   } while (list < listEnd);
@@ -174,8 +174,12 @@ function allowance(slack: f32, error: f32): v128 {
   return i32x4.splat(<i32>min<f32>(ceil(slack * error), 1e9));
 }
 
-/** Never true of cells that move less than their error, whose least square is negative. */
+/** Never true of segments that move less than their error, whose least square is negative. */
 function isUnder(weighted: v128, leastSquare: v128): v128 {
   const positive = f32x4.convert_i32x4_s(i32x4.max_s(weighted, i32x4.splat(0)));
   return f32x4.lt(f32x4.mul(positive, positive), leastSquare);
+}
+
+export function addToCounter(counter: usize, amount: i32): void {
+  store<i32>(counter, load<i32>(counter) + amount);
 }

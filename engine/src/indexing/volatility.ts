@@ -7,10 +7,10 @@ export const ATR_CANDLES = 14;
 const LOW_BELOW_PCT = 33;
 const HIGH_ABOVE_PCT = 66;
 
-export const VOLATILITY_BY_GRADE: readonly Volatility[] = ['low', 'normal', 'high'];
+export const VOLATILITY_LEVELS: readonly Volatility[] = ['low', 'normal', 'high'];
 
-/** Writes the grade of each candle from ATR_CANDLES on. */
-export function gradeVolatility(prices: PriceColumns, grades: Uint8Array): void {
+/** Writes the level of each candle from ATR_CANDLES on. */
+export function rankVolatility(prices: PriceColumns, levels: Uint8Array): void {
   if (prices.c.length <= ATR_CANDLES) return;
   const shares = atrShares(prices);
   const pool = shares.slice();
@@ -20,7 +20,7 @@ export function gradeVolatility(prices: PriceColumns, grades: Uint8Array): void 
     const share = shares[i];
     const isLow = share === low.value ? low.percentile < LOW_BELOW_PCT : share < low.value;
     const isHigh = share === high.value ? high.percentile > HIGH_ABOVE_PCT : share > high.value;
-    grades[ATR_CANDLES + i] = 1 - Number(isLow) + Number(isHigh);
+    levels[ATR_CANDLES + i] = 1 - Number(isLow) + Number(isHigh);
   }
 }
 

@@ -36,7 +36,7 @@ export function ontoCloses({ points, diagonal }: Resampling, weights: Vector): n
 }
 
 /** A lower bound on R's smallest singular value, by Gershgorin's circles. 0 where closes outnumber points. */
-export function leastStretch({ diagonal, beside }: Resampling): number {
+export function smallestSingularValue({ diagonal, beside }: Resampling): number {
   const reaches = diagonal.map((value, i) => value - beside[i] - (beside[i - 1] ?? 0));
   return Math.sqrt(Math.max(0, Math.min(...reaches)));
 }

@@ -1,10 +1,17 @@
-import { isUnbroken, candlesNeeded, isFlat, Refusal, tickerOf, type PatternWindow } from '@echoes/core';
+import {
+  indexAtOrBefore,
+  isUnbroken,
+  candlesNeeded,
+  isFlat,
+  Refusal,
+  tickerOf,
+  type PatternWindow,
+} from '@echoes/core';
 import type { OpenIndex } from '../indexing/types';
-import { indexOfTime } from '../series/times';
 import { closesOf, lastIndexOf, spanOf, type Span } from './span';
 
 /** Finds the framed candles, or refuses with the reason that they cannot be searched for. */
-export function locateSource(index: OpenIndex, window: PatternWindow): Span {
+export function locateWindow(index: OpenIndex, window: PatternWindow): Span {
   const { symbolId, timeframe, startT, endT, length, horizon } = window;
   const ticker = tickerOf(symbolId);
   const series = index.byTimeframe[timeframe].get(symbolId);
@@ -23,8 +30,8 @@ export function locateSource(index: OpenIndex, window: PatternWindow): Span {
       `Not enough history: this search needs ${needed} candles, and ${ticker} has ${series.count}.`,
     );
   }
-  const start = indexOfTime(series.t, startT);
-  if (start < 0 || series.t[start + length - 1] !== endT) {
+  const start = indexAtOrBefore(series.t, startT);
+  if (series.t[start] !== startT || series.t[start + length - 1] !== endT) {
     throw new Refusal(
       'window_mismatch',
       `The window’s start and end are not the first and last of ${length} ${timeframe} candles of ${ticker}.`,

@@ -1,23 +1,23 @@
 import { Refusal } from '@echoes/core';
 
-const WAITING_PER_LANE = 128;
+const WAITING_PER_THREAD = 128;
 
 /**
- * Lets one search at a time into each lane, and queues the rest. The pool's own queue will not do:
+ * Lets one search at a time into each thread, and queues the rest. The pool's own queue will not do:
  * aborting a task there kills the thread that has begun it.
  */
-export class Lanes {
+export class ThreadQueue {
   private readonly free: number[];
-  private readonly waiting = new Set<(lane: number) => void>();
+  private readonly waiting = new Set<(thread: number) => void>();
   private readonly accepted = new Set<Promise<unknown>>();
 
   constructor(private readonly count: number) {
-    this.free = Array.from({ length: count }, (_, lane) => lane);
+    this.free = Array.from({ length: count }, (_, thread) => thread);
   }
 
-  run<Result>(work: (lane: number) => Promise<Result>, signal?: AbortSignal): Promise<Result> {
+  run<Result>(work: (thread: number) => Promise<Result>, signal?: AbortSignal): Promise<Result> {
     const result = this.enter(signal)
-      .then((lane) => work(lane).finally(() => this.leave(lane)))
+      .then((thread) => work(thread).finally(() => this.leave(thread)))
       .finally(() => this.accepted.delete(result));
     this.accepted.add(result);
     return result;
@@ -30,9 +30,9 @@ export class Lanes {
 
   private async enter(signal?: AbortSignal): Promise<number> {
     signal?.throwIfAborted();
-    const lane = this.free.pop();
-    if (lane !== undefined) return lane;
-    if (this.waiting.size >= this.count * WAITING_PER_LANE) {
+    const thread = this.free.pop();
+    if (thread !== undefined) return thread;
+    if (this.waiting.size >= this.count * WAITING_PER_THREAD) {
       throw new Refusal('busy', 'Too many searches are waiting. Try again in a moment.');
     }
     return new Promise((resolve, reject) => {
@@ -49,9 +49,9 @@ export class Lanes {
     });
   }
 
-  private leave(lane: number): void {
+  private leave(thread: number): void {
     const [admit] = this.waiting;
-    if (this.waiting.delete(admit)) admit(lane);
-    else this.free.push(lane);
+    if (this.waiting.delete(admit)) admit(thread);
+    else this.free.push(thread);
   }
 }

@@ -1,0 +1,116 @@
+// Writes a query's weights and limits where the kernel's tests read them.
+import * as layout from '../../kernel/layout';
+import { enclosingCone, weighCones, type WeightedCones } from './cones';
+import type { WorkerContext } from './context';
+import { segmentCount, type Query } from './query';
+import { resamplingOf } from './resampling';
+import { angleBetween, norm, WEIGHTS_NORM, wholeWeights, type Vector } from './vectors';
+
+/** The most that a stored value is off, in steps: half a step, and the rounding of float64 arithmetic. */
+const STORED_ERROR = 0.51;
+
+const OPEN_CONES: WeightedCones = { weights: [[]], gain: 0, slack: 0 };
+
+/** Sets the coarse test. Where segments of this width can rule out nothing, it turns it off and returns false. */
+export function configureSegmentTest(
+  context: WorkerContext,
+  query: Query,
+  width: number,
+  threshold: number,
+): boolean {
+  const view = query.viewAt(width);
+  const cones = view.conesAt(threshold);
+  const phases = weighCones(cones);
+  if (phases === undefined) {
+    context.kernel.skipSegments();
+    return false;
+  }
+  const halves = [cones.slice(0, (width + 1) >> 1), cones.slice(width >> 1)];
+  const outer = weighCones(halves.map(enclosingCone)) ?? OPEN_CONES;
+  const segments = segmentCount(query.length, width);
+  writeCones(context, layout.OUTER_CONES, segments, (column) => outer.weights.at(column < 4 ? 0 : -1));
+  writeCones(context, layout.PHASE_CONES, segments, (column) => phases.weights.at(column));
+  context.kernel.configureSegments(
+    context.quantised.segmentsAt[width],
+    width,
+    segments,
+    STORED_ERROR * Math.sqrt(segments),
+    view.errorPerRoughness,
+    outer.gain,
+    outer.slack,
+    phases.gain,
+    phases.slack,
+  );
+  return true;
+}
+
+/** Each pair of segments has two vectors, and so eight columns, of weights. */
+function writeCones(
+  { shorts }: WorkerContext,
+  offset: number,
+  segments: number,
+  weightsOf: (column: number) => Vector | undefined,
+): void {
+  for (let column = 0; column < 8; column++) {
+    const weights = weightsOf(column) ?? [];
+    const at = (offset + (column >> 2) * layout.CONE_BYTES) / 2 + 2 * (column & 3);
+    for (let segment = 0; segment < segments + (segments & 1); segment++) {
+      shorts[at + 8 * (segment >> 1) + (segment & 1)] = segment < weights.length ? weights[segment] : 0;
+    }
+  }
+}
+
+/** Resampling adds a rounded share and a floor, whose even half step no correlation sees. */
+const RESAMPLED_ERROR = STORED_ERROR + 0.125 + 0.5;
+
+/** Limits on a span's deviation ÷ mean. */
+export interface Sizes {
+  min: number;
+  max: number;
+}
+
+/** Sets the correlation test, and the bounds on what passes it. */
+export function configureCorrelationTest(
+  context: WorkerContext,
+  query: Query,
+  threshold: number,
+  sizes: Sizes,
+): void {
+  const { pattern, resampled, length } = query;
+  const count = pattern.length;
+  const weights = wholeWeights(pattern, WEIGHTS_NORM);
+  const weightsNorm = norm(weights);
+  const weightsAngle = angleBetween(weights, pattern);
+  const valueError = resampled ? RESAMPLED_ERROR : STORED_ERROR;
+  context.shorts
+    .fill(0, layout.PATTERN_WEIGHTS / 2, layout.RESAMPLING / 2)
+    .set(weights, layout.PATTERN_WEIGHTS / 2);
+  if (resampled) writeResampling(context, length);
+  // An error of norm e moves the product with a unit vector by at most e, and the norm by at most e.
+  const slack = weightsNorm * 2 * valueError * Math.sqrt(count);
+  const gain = weightsNorm * (threshold - weightsAngle);
+  context.kernel.configureCorrelation(context.quantised.segmentsAt[1], count, resampled, gain, slack);
+  context.kernel.configureCandidates(
+    length,
+    count,
+    threshold,
+    valueError,
+    weightsNorm,
+    weightsAngle,
+    sizes.min,
+    sizes.max,
+  );
+}
+
+function writeResampling({ ints }: WorkerContext, length: number): void {
+  const { points } = resamplingOf(length);
+  for (const [i, { below, share }] of points.entries()) {
+    const step = (layout.RESAMPLING + (i >> 2) * layout.RESAMPLING_STEP_BYTES) / 4;
+    const firstBelow = points[i & ~3].below;
+    const wholeShare = Math.round(share * 2 ** layout.SHARE_BITS);
+    // The four bytes of two neighbouring closes, and their two shares.
+    ints[step + (i & 3)] = 0x03020100 + 0x02020202 * (below - firstBelow);
+    ints[step + 4 + (i & 3)] = (2 ** layout.SHARE_BITS - wholeShare) | (wholeShare << 16);
+    ints[step + 8] = 2 * firstBelow;
+  }
+}

@@ -1,0 +1,66 @@
+import { WIDEST_SEGMENT } from '../../kernel/layout';
+import { coneAround, type Cone } from './cones';
+import { centred, scaled, type Vector } from './vectors';
+
+/** A pattern as seen through segments of one width. */
+export interface SegmentView {
+  /** For each phase, the cone in which a span's segments must lie for it to score `threshold`. */
+  conesAt(threshold: number): Cone[];
+  /** How far a span's segments may lie from those that it is compared by, for each unit of its roughness. */
+  errorPerRoughness: number;
+}
+
+/** What the kernel needs to look for a pattern among the spans of one length. */
+export interface Query {
+  length: number;
+  /** Centred and of unit norm. */
+  pattern: Vector;
+  /** Whether a span is resampled to the pattern's length before it is compared. */
+  resampled: boolean;
+  /** The segment widths worth trying, widest first. Narrower segments cost more and rule out more. */
+  widths: number[];
+  /** The width that served best so far. */
+  width: number;
+  viewAt(width: number): SegmentView;
+}
+
+/** Every span holds this many whole segments of the grid, after 0 to width − 1 candles: its phase. */
+export function segmentCount(length: number, width: number): number {
+  return Math.floor((length + 1) / width) - 1;
+}
+
+/** Each phase's target is the pattern's centred segments, scaled so that their residual is part of the whole one. */
+export function viewOf(targets: Vector[], errorPerRoughness: number): SegmentView {
+  return {
+    conesAt: (threshold) => targets.map((target) => coneAround(target, threshold)),
+    errorPerRoughness,
+  };
+}
+
+export function queryOf(
+  { length, pattern, resampled }: Pick<Query, 'length' | 'pattern' | 'resampled'>,
+  makeView: (width: number) => SegmentView,
+): Query {
+  const widths: number[] = [];
+  const widest = Math.min(WIDEST_SEGMENT, Math.round(0.7 * Math.sqrt(length)));
+  for (let width = widest; width >= 1; width = Math.floor(0.8 * width)) widths.push(width);
+  const views: SegmentView[] = [];
+  const viewAt = (width: number): SegmentView => (views[width] ??= makeView(width));
+  return { length, pattern, resampled, widths, width: widths[1], viewAt };
+}
+
+export function windowQuery(pattern: Vector): Query {
+  const { length } = pattern;
+  return queryOf({ length, pattern, resampled: false }, (width) => {
+    const targets = Array.from({ length: width }, (_, phase) => {
+      const sums: number[] = [];
+      for (let segment = 0; segment < segmentCount(length, width); segment++) {
+        let sum = 0;
+        for (let i = 0; i < width; i++) sum += pattern[phase + segment * width + i];
+        sums.push(sum);
+      }
+      return scaled(centred(sums), 1 / Math.sqrt(width));
+    });
+    return viewOf(targets, 0);
+  });
+}
