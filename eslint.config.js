@@ -1,4 +1,3 @@
-import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
@@ -29,9 +28,20 @@ const APP_LAYERS = [
   'src/screens',
   'app',
 ];
-const FEATURES = readdirSync(new URL('mobile/src/features', import.meta.url));
-/** The features that others build on, lowest first. */
-const BASE_FEATURES = ['matches', 'echo'];
+/** The app's features, lowest first. Each builds only on those before it. */
+const FEATURES = [
+  'premium',
+  'matches',
+  'market',
+  'echo',
+  'export',
+  'record',
+  'frame',
+  'shapes',
+  'workspaces',
+  'alerts',
+  'settings',
+];
 
 /** A later block replaces a rule's options, so each block names all that its folder may not import. */
 function appImports(folder, layer, ...more) {
@@ -42,24 +52,24 @@ function appImports(folder, layer, ...more) {
       regex: `^(@/|(\\.\\./)+)(${APP_LAYERS.slice(rank + 1).join('|')})/`,
       message: `Imports point down: ${APP_LAYERS.toReversed().join(' → ')}.`,
     },
+    {
+      regex: `(^|/)features/[^/]+/|^(\\.\\./)+(${FEATURES.join('|')})(/|$)`,
+      message: 'Import a feature through its index, as @/src/features/NAME.',
+    },
     ...more,
   ];
-  if (rank > APP_LAYERS.indexOf('hooks'))
+  if (['components', 'src/screens', 'app'].includes(layer))
     patterns.push({
       regex: '^axios$|services/api/(?!failure$)',
-      message: 'Screens reach the server through hooks/queries.',
+      message: 'Screens reach the server through query hooks.',
     });
   return { files: [`mobile/${folder}/**`], rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
-function featureImports(feature) {
-  const below = BASE_FEATURES.includes(feature)
-    ? BASE_FEATURES.slice(0, BASE_FEATURES.indexOf(feature))
-    : BASE_FEATURES;
-  const others = FEATURES.filter((other) => other !== feature && !below.includes(other));
+function featureImports(feature, rank) {
   return appImports(`src/features/${feature}`, 'src/features', {
-    regex: `^(@/src/features/|(\\.\\./)+)(${others.join('|')})/`,
-    message: 'A feature builds only on echo, and echo on matches. Join features in src/screens.',
+    regex: `^@/src/features/(${FEATURES.slice(rank).join('|')})$`,
+    message: `A feature builds only on those before it (${FEATURES.join(', ')}). Join others in src/screens.`,
   });
 }
 

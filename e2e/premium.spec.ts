@@ -9,7 +9,10 @@ const button = (page, name) => page.getByRole('button', { name, exact: true });
 function changeBilling(page, change) {
   return page.evaluate((change) => {
     const record = JSON.parse(localStorage.getItem('echoes.billing'));
-    localStorage.setItem('echoes.billing', JSON.stringify({ ...record, ...change }));
+    localStorage.setItem(
+      'echoes.billing',
+      JSON.stringify({ ...record, state: { ...record.state, ...change } }),
+    );
   }, change);
 }
 

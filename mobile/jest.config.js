@@ -1,3 +1,6 @@
+// West of UTC, a trading date that is read in the phone's zone shows as the day before.
+process.env.TZ ??= 'America/Los_Angeles';
+
 const UNCOMPILED = [
   '(jest-)?react-native',
   '@react-native',

@@ -31,7 +31,7 @@ export async function seedVisitor(
   };
   const stored = {
     'echoes.preferences': { version: 1, state },
-    'echoes.billing': { version: 1, entitlement, refusing: false },
+    'echoes.billing': { version: 2, state: { entitlement, refusing: false } },
   };
   await page.addInitScript((entries) => {
     if (location.protocol === 'about:') return;

@@ -1,29 +1,39 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import type { StackRoutes, TabRoutes } from '@/constants/routes';
 import { useIsWide } from '@/hooks/useIsWide';
 import { AlertsTab } from '@/src/screens/AlertsTab';
 import { AlertWatch, NewAlertScreen } from '@/src/features/alerts';
 import { FrameScreen } from '@/src/features/frame';
 import { MatchesScreen } from '@/src/features/matches';
-import { PaywallScreen } from '@/src/features/premium';
 import { SavedTab } from '@/src/screens/SavedTab';
 import { SettingsTab } from '@/src/screens/SettingsTab';
-import { ShapeResultsScreen, ShapesTab } from '@/src/features/shapes';
 import { EchoScreen } from '@/src/screens/EchoScreen';
 import { MarketTab } from '@/src/screens/MarketTab';
 import { ShapeEchoScreen } from '@/src/screens/ShapeEchoScreen';
+import { PaywallScreen } from '@/src/screens/PaywallScreen';
+import { ShapeResultsScreen } from '@/src/screens/ShapeResultsScreen';
+import { ShapesTab } from '@/src/screens/ShapesTab';
 import { WorkspaceScreen } from '@/src/screens/WorkspaceScreen';
-import { OnceShown } from './OnceShown';
+import { CrashBoundary } from './CrashBoundary';
 import { MainTabBar } from './MainTabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-const onceShown = ({ children }: { children: ReactElement }): ReactElement => (
-  <OnceShown>{children}</OnceShown>
-);
+/** For a screen that an address puts under another: it loads nothing unless the user goes back to it. */
+function OnceShown({ children }: { children: ReactNode }): ReactNode {
+  const focused = useIsFocused();
+  const [shown, setShown] = useState(focused);
+  if (focused && !shown) setShown(true);
+  return shown && <CrashBoundary>{children}</CrashBoundary>;
+}
+
+type ScreenLayout = (screen: { children: ReactElement }) => ReactElement;
+const guarded: ScreenLayout = ({ children }) => <CrashBoundary>{children}</CrashBoundary>;
+const onceShown: ScreenLayout = ({ children }) => <OnceShown>{children}</OnceShown>;
 
 function MainTabs(): ReactElement {
   const tabBarPosition = useIsWide() ? 'left' : 'bottom';
@@ -31,6 +41,7 @@ function MainTabs(): ReactElement {
     <>
       <Tabs.Navigator
         tabBar={(props) => <MainTabBar {...props} />}
+        screenLayout={guarded}
         screenOptions={{ headerShown: false, tabBarPosition }}
       >
         <Tabs.Screen name="Market" component={MarketTab} />
@@ -47,7 +58,10 @@ function MainTabs(): ReactElement {
 export function MainStack(): ReactElement {
   return (
     // From iOS 26 a swipe anywhere goes back, which would take the drags meant for a chart.
-    <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+    <Stack.Navigator
+      screenLayout={guarded}
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+    >
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Frame" component={FrameScreen} layout={onceShown} />
       <Stack.Screen name="Matches" component={MatchesScreen} layout={onceShown} />

@@ -1,19 +1,17 @@
-import type { MarketSymbol } from '@echoes/core';
-import type { ColourScheme } from '@/constants/palette';
+import { marketSymbolSchema, type MarketSymbol } from '@echoes/core';
+import { z } from 'zod';
 import { createStoredState } from './storedState';
 
 const MAX_RECENTS = 8;
 
-interface Preferences {
-  scheme: ColourScheme;
-  disclaimerAcceptedAt: string | null;
-  recents: MarketSymbol[];
-}
-
-export const usePreferences = createStoredState<Preferences>('preferences', {
-  scheme: 'dark',
-  disclaimerAcceptedAt: null,
-  recents: [],
+export const usePreferences = createStoredState('preferences', {
+  version: 1,
+  schema: z.object({
+    scheme: z.enum(['dark', 'light']),
+    disclaimerAcceptedAt: z.string().nullable(),
+    recents: z.array(marketSymbolSchema),
+  }),
+  initial: { scheme: 'dark', disclaimerAcceptedAt: null, recents: [] },
 });
 
 export function rememberSymbol(symbol: MarketSymbol): void {

@@ -9,3 +9,9 @@ export { paywall } from './paywall';
 export { saved } from './saved';
 export { settings } from './settings';
 export { shapes } from './shapes';
+
+export const crash = {
+  page: 'Echoes',
+  title: "This screen couldn't be shown",
+  hint: 'Nothing that you saved is lost.',
+} as const;

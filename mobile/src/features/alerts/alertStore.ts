@@ -1,29 +1,35 @@
-import type { Alert, AlertEvent } from '@echoes/core';
+import { alertEventSchema, alertSchema, type Alert } from '@echoes/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { z } from 'zod';
 import { oneAtATime } from '@/lib/oneAtATime';
 import { createStoredState } from '@/services/storedState';
 
 /** What the device knows of its alerts. */
-interface AlertStore {
+const storeSchema = z.object({
   /** As the server last confirmed them. */
-  alerts: Alert[];
+  alerts: z.array(alertSchema),
   /** The latest that arrived, newest first. */
-  events: AlertEvent[];
+  events: z.array(alertEventSchema),
   /** Events whose notification must never be shown again. */
-  notifiedIds: string[];
+  notifiedIds: z.array(z.string()),
   /** A request went unanswered, so the server may hold an alert that is not listed here. */
-  inDoubt: boolean;
-  permissionAsked: boolean;
-  registeredToken: string | null;
-}
+  inDoubt: z.boolean(),
+  permissionAsked: z.boolean(),
+  registeredToken: z.string().nullable(),
+});
+type AlertStore = z.infer<typeof storeSchema>;
 
-export const useAlertStore = createStoredState<AlertStore>('alerts', {
-  alerts: [],
-  events: [],
-  notifiedIds: [],
-  inDoubt: false,
-  permissionAsked: false,
-  registeredToken: null,
+export const useAlertStore = createStoredState('alerts', {
+  version: 1,
+  schema: storeSchema,
+  initial: {
+    alerts: [],
+    events: [],
+    notifiedIds: [],
+    inDoubt: false,
+    permissionAsked: false,
+    registeredToken: null,
+  },
 });
 
 /** While this is false, the server is asked nothing about alerts. */

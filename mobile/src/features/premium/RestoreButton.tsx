@@ -1,12 +1,14 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRestore } from './queries';
 import { showToast } from '@/services/toast';
 import { MainButton } from '@/components/ui/MainButton';
+import { billing } from './billing';
+import { adoptEntitlement } from './subscription';
 
 export function RestoreButton({ onRestored }: { onRestored?: () => void }): ReactElement {
   const { t } = useTranslation();
-  const restore = useRestore();
+  const restore = useMutation({ mutationFn: async () => adoptEntitlement(await billing.restore()) });
   const onPress = (): void =>
     restore.mutate(undefined, {
       onSuccess(tier) {

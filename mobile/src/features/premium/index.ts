@@ -1,5 +1,6 @@
-export { PaywallScreen } from './PaywallScreen';
+export { billing } from './billing';
+export { PremiumOffer } from './PremiumOffer';
 export { RestoreButton } from './RestoreButton';
-export { billing, currentAccess, refreshSubscription, useAccess, useSubscription } from './subscription';
+export { currentAccess, refreshSubscription, useAccess, useSubscription } from './subscription';
 export { TimeframeSwitch } from './TimeframeSwitch';
 export { useGate } from './useGate';

@@ -1,9 +1,6 @@
 import { ACCESS, DAY_MS, tierOf, type Access, type Entitlement, type Tier } from '@echoes/core';
 import { create } from 'zustand';
-import { localBilling, NO_ENTITLEMENT } from './billing';
-import type { Billing } from './types';
-
-export const billing: Billing = localBilling;
+import { billing, NO_ENTITLEMENT } from './billing';
 
 export const useSubscription = create<{ entitlement: Entitlement; tier: Tier }>(() => ({
   entitlement: NO_ENTITLEMENT,

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -5,13 +6,12 @@ import { Group } from '@/components/ui/Group';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
-import { useErasure } from './queries';
 import { describeFailure } from '@/services/api/failure';
-import { PartialErasure } from './erasure';
+import { eraseEverything, PartialErasure } from './erasure';
 
 export function ErasureGroup(): ReactElement {
   const { t } = useTranslation();
-  const erasure = useErasure();
+  const erasure = useMutation({ mutationFn: eraseEverything });
   const [confirming, setConfirming] = useState(false);
   const close = (): void => setConfirming(false);
   const failure = erasure.isError && <ErasureFailure error={erasure.error} />;

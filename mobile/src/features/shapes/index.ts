@@ -1,3 +1,3 @@
 export { LastSearch, NoSearch } from './LastSearch';
-export { ShapeResultsScreen } from './ShapeResultsScreen';
-export { ShapesTab } from './ShapesTab';
+export { ShapeResults } from './ShapeResults';
+export { ShapeSearchForm } from './ShapeSearchForm';

@@ -1,6 +1,13 @@
 import type { ShapeQuery, ShapeResponse } from '@echoes/core';
-import type { UseQueryOptions } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { fetchShapeMatches } from '@/services/api/search';
+import { spendSearch } from './usage';
 
 export function shapeMatchesQuery({ id, points, mode }: ShapeQuery): UseQueryOptions<ShapeResponse> {
   return {
@@ -10,4 +17,19 @@ export function shapeMatchesQuery({ id, points, mode }: ShapeQuery): UseQueryOpt
     staleTime: Infinity,
     meta: { keepNewest: 2 },
   };
+}
+
+type ShapeDraft = Pick<ShapeQuery, 'points' | 'presetId' | 'mode'>;
+
+/** Runs a search, and spends one of the day's only if it returns results. */
+export function useShapeSearch(): UseMutationResult<ShapeResponse, Error, ShapeDraft> {
+  const cache = useQueryClient();
+  return useMutation({
+    async mutationFn(draft: ShapeDraft) {
+      const query = { ...draft, id: randomUUID(), createdAt: new Date().toISOString() };
+      const response = await cache.fetchQuery(shapeMatchesQuery(query));
+      if (response.matches.length > 0) spendSearch(query);
+      return response;
+    },
+  });
 }

@@ -1,28 +1,28 @@
-import type { ShapeQuery } from '@echoes/core';
+import { shapeRequestSchema, type ShapeQuery } from '@echoes/core';
 import { focusManager } from '@tanstack/react-query';
 import { formatISO } from 'date-fns/formatISO';
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { useSyncExternalStore } from 'react';
+import { z } from 'zod';
 import { useAccess } from '@/src/features/premium';
 import { createStoredState } from '@/services/storedState';
 
-interface UsageCounter {
-  date: string;
-  shapeSearches: number;
-}
+const usageCounterSchema = z.object({ date: z.iso.date(), shapeSearches: z.number().int() });
+type UsageCounter = z.infer<typeof usageCounterSchema>;
 
-interface ShapeHistory {
-  usage: UsageCounter | null;
-  /** The search that was last paid for, kept so that its results outlive a restart. */
-  lastQuery: ShapeQuery | null;
-}
-
-export const useShapeHistory = createStoredState<ShapeHistory>(
-  'shapes',
-  { usage: null, lastQuery: null },
+export const useShapeHistory = createStoredState('shapes', {
+  version: 1,
+  schema: z.object({
+    usage: usageCounterSchema.nullable(),
+    /** The search that was last paid for, kept so that its results outlive a restart. */
+    lastQuery: shapeRequestSchema
+      .extend({ id: z.string(), presetId: z.string().nullable(), createdAt: z.string() })
+      .nullable(),
+  }),
+  initial: { usage: null, lastQuery: null },
   // Or deleting one's data would give another free search.
-  ({ usage }) => ({ usage }),
-);
+  kept: ({ usage }) => ({ usage }),
+});
 
 function localDay(): string {
   return formatISO(Date.now(), { representation: 'date' });

@@ -16,13 +16,14 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatCandleDate } from '@/lib/format';
 import { sharesOf } from '@/src/features/echo';
 import { MatchList, OutcomeSummary } from '@/src/features/matches';
-import { LastSearch } from './LastSearch';
 
-export function ShapeResultsScreen(): ReactElement {
-  return <LastSearch>{(query, response) => <ShapeResults query={query} response={response} />}</LastSearch>;
-}
-
-function ShapeResults({ query, response }: { query: ShapeQuery; response: ShapeResponse }): ReactElement {
+export function ShapeResults({
+  query,
+  response,
+}: {
+  query: ShapeQuery;
+  response: ShapeResponse;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const presetId = PRESET_IDS.find((id) => id === query.presetId);

@@ -10,13 +10,12 @@ import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/tokens';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useGate } from '@/src/features/premium';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { DrawingCanvas } from './DrawingCanvas';
 import { readStroke, type StrokeFault, type StrokePoint } from './stroke';
 import { useSearchesLeft, useShapeHistory } from './usage';
-import { useShapeSearch } from './useShapeSearch';
+import { useShapeSearch } from './queries';
 
 interface Sketch {
   points?: number[];
@@ -24,9 +23,8 @@ interface Sketch {
   fault?: StrokeFault;
 }
 
-export function ShapesTab(): ReactElement {
+export function ShapeSearchForm({ showResults }: { showResults: () => void }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const gate = useGate();
   const online = useIsOnline();
   const left = useSearchesLeft();
@@ -36,7 +34,6 @@ export function ShapesTab(): ReactElement {
   const search = useShapeSearch();
 
   const onStroke = useCallback((stroke: StrokePoint[]) => setSketch(readStroke(stroke)), []);
-  const showResults = (): void => navigation.navigate('ShapeResults');
   const submit = (): void => {
     if (!points) return;
     gate(left > 0, 'shapes', () =>

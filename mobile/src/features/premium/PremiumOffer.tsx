@@ -1,23 +1,23 @@
 import { MAX_ALERTS } from '@echoes/core';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { QueryBoundary } from '@/components/screens/QueryBoundary';
-import { Page } from '@/components/screens/Page';
 import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import { AppIcon, type AppIconName } from '@/components/ui/AppIcon';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
-import { RestoreButton } from './RestoreButton';
-import type { PaywallReason, StackRoutes } from '@/constants/routes';
+import type { PaywallReason } from '@/constants/routes';
 import { SIZE, SPACE } from '@/constants/tokens';
-import { usePlans, usePurchase } from './queries';
-import { takeBlockedAction } from './useGate';
-import { useSubscription } from './subscription';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { showToast } from '@/services/toast';
+import { billing } from './billing';
+import { RestoreButton } from './RestoreButton';
+import { adoptEntitlement, useSubscription } from './subscription';
+import { takeBlockedAction } from './useGate';
 
 const BENEFITS: [PaywallReason, AppIconName][] = [
   ['timeframes', 'clock-o'],
@@ -27,16 +27,16 @@ const BENEFITS: [PaywallReason, AppIconName][] = [
   ['shapes', 'pencil'],
 ];
 
-export function PaywallScreen({
-  navigation,
-  route,
-}: NativeStackScreenProps<StackRoutes, 'Paywall'>): ReactElement {
+export function PremiumOffer(asked: { reason?: PaywallReason }): ReactElement {
+  const navigation = useAppNavigation();
   const { t } = useTranslation();
-  const plans = usePlans();
-  const purchase = usePurchase();
+  const plans = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans() });
+  const purchase = useMutation({
+    mutationFn: async (productId: string) => adoptEntitlement(await billing.purchase(productId)),
+  });
   // No gate leads here with Premium, but an address or the browser's history can.
   const [cameWithPremium] = useState(useSubscription.getState().tier === 'premium');
-  const reason = BENEFITS.find(([benefit]) => benefit === route.params?.reason)?.[0];
+  const reason = BENEFITS.find(([benefit]) => benefit === asked.reason)?.[0];
 
   // Leaving without Premium abandons what the user was doing.
   useEffect(() => () => void takeBlockedAction(), []);
@@ -55,7 +55,7 @@ export function PaywallScreen({
     });
 
   return (
-    <Page title={t('paywall.title')}>
+    <>
       {reason && <Label variant="title">{t(`paywall.reason.${reason}`)}</Label>}
       <Panel>
         {BENEFITS.map(([benefit, icon]) => (
@@ -91,7 +91,7 @@ export function PaywallScreen({
           <RestoreButton onRestored={resume} />
         </>
       )}
-    </Page>
+    </>
   );
 }
 
