@@ -5,7 +5,7 @@ import { Text } from 'react-native-svg';
 import NativeSvgView from 'react-native-svg/lib/commonjs/fabric/NativeSvgViewModule';
 import { PALETTES } from '@/constants/palette';
 import { shareTargets } from '@/src/features/export/shareTargets';
-import { baseNameOf } from '@/src/features/export/fileName';
+import { baseNameOf } from '@/src/features/export/usePictureMaker';
 import { decodeGif, decodePng, loadRenderer, spellsInAmber, spotsOf } from '../../testing/pictures';
 import { launchApp, press } from './support/app';
 import { files } from './support/memoryFiles';

@@ -115,12 +115,12 @@ describe('the overlay', () => {
 
   it('keeps every line in the plot and every label clear of the others, at any price', () => {
     const property = fc.property(searches, (findings) => {
-      const { lines, labels, tags, tagHeight, left, right, floor } = layOutOverlay(
+      const { lines, labels, tags, tagHeight, left, right, bottom } = layOutOverlay(
         findings,
         findings.matches[0],
         BOX,
       );
-      const inside = ([x, y]) => x >= left && x <= right && y >= 0 && y <= floor;
+      const inside = ([x, y]) => x >= left && x <= right && y >= 0 && y <= bottom;
       expect(
         Object.values(lines)
           .flat()

@@ -16,6 +16,7 @@ export function paperTheme(scheme: ColourScheme): MD3Theme {
       background: palette.page,
       surface: palette.card,
       surfaceVariant: palette.mutedFill,
+      outline: palette.mutedFill,
       onSurface: palette.mainText,
       onSurfaceVariant: palette.mutedText,
       inverseSurface: palette.mainText,

@@ -1,15 +1,17 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppIconButton } from '@/components/ui/AppIconButton';
 import { Label } from '@/components/ui/Label';
-import { SIZE, SPACE } from '@/constants/tokens';
+import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsWide } from '@/hooks/useIsWide';
 import { themedStyles } from '@/hooks/usePalette';
-import { Toast } from './Toast';
+import { dismissToast, useToastMessage } from '@/services/toast';
 
 interface PageProps {
   title: string;
@@ -77,6 +79,25 @@ export function Page({ title, subtitle, aside, footer, fixed, broad, children }:
   );
 }
 
+/** Each page has its own, above its footer, so that a message never hides a button. */
+function Toast(): ReactElement | null {
+  const styles = useStyles();
+  const message = useToastMessage((toast) => toast.message);
+  if (!useIsFocused() || message === null) return null;
+  return (
+    <Snackbar
+      key={message}
+      visible
+      duration={Infinity}
+      onDismiss={dismissToast}
+      wrapperStyle={styles.toastPlace}
+      style={styles.toast}
+    >
+      <Label tone="page">{message}</Label>
+    </Snackbar>
+  );
+}
+
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
     page: { flex: 1, backgroundColor: palette.page },
@@ -90,6 +111,8 @@ const useStyles = themedStyles((palette) =>
     content: { flexGrow: 1, gap: SPACE.md, padding: SPACE.md },
     // Content that lays itself out may end in a main button of its own.
     overOwnButton: { bottom: SIZE.button + SPACE.sm },
+    toastPlace: { maxWidth: SIZE.sheet, alignSelf: 'center', paddingBottom: 0, pointerEvents: 'none' },
+    toast: { borderRadius: RADIUS.card },
     footer: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   }),
 );

@@ -1,21 +1,32 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { IconButton } from 'react-native-paper';
 import type { Palette } from '@/constants/palette';
+import { SIZE } from '@/constants/tokens';
 import { AppIcon, type AppIconName } from './AppIcon';
-import { Tappable, type TappableProps } from './Tappable';
 
-interface AppIconButtonProps extends TappableProps {
+interface AppIconButtonProps {
   icon: AppIconName;
   label: string;
   tone?: keyof Palette;
+  disabled?: boolean;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function AppIconButton({ icon, label, tone, style, ...tappable }: AppIconButtonProps): ReactElement {
+export function AppIconButton({ icon, label, tone, style, ...button }: AppIconButtonProps): ReactElement {
   return (
-    <Tappable aria-label={label} {...tappable} style={[styles.button, style]}>
-      <AppIcon name={icon} tone={tone} />
-    </Tappable>
+    <IconButton
+      accessibilityLabel={label}
+      icon={() => <AppIcon name={icon} tone={tone} />}
+      hitSlop={0}
+      {...button}
+      style={[styles.button, button.disabled && styles.disabled, style]}
+    />
   );
 }
 
-const styles = StyleSheet.create({ button: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  button: { width: SIZE.touch, height: SIZE.touch, margin: 0 },
+  disabled: { opacity: 0.4 },
+});

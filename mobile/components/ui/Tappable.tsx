@@ -1,7 +1,14 @@
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactElement, KeyboardEvent } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { SIZE } from '@/constants/tokens';
-import { pressOnSpace } from './pressOnSpace';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -22,6 +29,18 @@ export function Tappable({ style, ...pressable }: TappableProps): ReactElement {
       ]}
     />
   );
+}
+
+/** react-native-web presses only buttons on Space, where a keyboard user expects radios and switches too. */
+function pressOnSpace({ role = 'button', onPress, disabled }: PressableProps): object | undefined {
+  if (Platform.OS !== 'web' || role === 'button' || disabled) return undefined;
+  return {
+    onKeyDown(event: KeyboardEvent & GestureResponderEvent) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      onPress?.(event);
+    },
+  };
 }
 
 const styles = StyleSheet.create({

@@ -1,46 +1,47 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Button, type ButtonProps } from 'react-native-paper';
 import { AppIcon, type AppIconName } from '@/components/ui/AppIcon';
-import { Label } from '@/components/ui/Label';
 import { LockBadge } from '@/components/ui/LockBadge';
-import { Tappable, type TappableProps } from '@/components/ui/Tappable';
-import { RADIUS, SPACE } from '@/constants/tokens';
+import { FONT, RADIUS, SIZE, TYPE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 
-interface EchoActionProps extends Omit<TappableProps, 'style'> {
+interface EchoActionProps extends Pick<ButtonProps, 'disabled' | 'onPress' | 'aria-label'> {
   label: string;
   icon: AppIconName;
   locked?: boolean;
 }
 
 /** A button for Echo's row of actions. Three fit a phone 320 wide, because a lock takes the icon's place. */
-export function EchoAction({ label, icon, locked, ...tappable }: EchoActionProps): ReactElement {
+export function EchoAction({
+  label,
+  icon,
+  locked,
+  'aria-label': spoken = label,
+  ...button
+}: EchoActionProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Tappable
-      aria-label={locked ? t('common.locked', { label }) : label}
-      {...tappable}
-      style={useStyles().action}
+    <Button
+      compact
+      mode="outlined"
+      accessibilityLabel={locked ? t('common.locked', { label }) : spoken}
+      icon={() => (locked ? <LockBadge /> : <AppIcon name={icon} size={14} tone="accentText" />)}
+      maxFontSizeMultiplier={2}
+      {...useStyles()}
+      {...button}
     >
-      {locked ? <LockBadge /> : <AppIcon name={icon} size={14} tone="accentText" />}
-      <Label strong>{label}</Label>
-    </Tappable>
+      {label}
+    </Button>
   );
 }
 
-const useStyles = themedStyles((palette) =>
-  StyleSheet.create({
-    action: {
-      flexGrow: 1,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACE.xs + SPACE.hair,
-      paddingHorizontal: SPACE.xs,
-      borderRadius: RADIUS.card,
-      borderWidth: 1,
-      borderColor: palette.mutedFill,
-      backgroundColor: palette.card,
-    },
+const useStyles = themedStyles((palette) => ({
+  textColor: palette.mainText,
+  ...StyleSheet.create({
+    style: { flexGrow: 1, borderRadius: RADIUS.card, backgroundColor: palette.card },
+    contentStyle: { minHeight: SIZE.touch },
+    labelStyle: { ...TYPE.body, fontFamily: FONT.strong, fontWeight: 'normal' },
   }),
-);
+}));

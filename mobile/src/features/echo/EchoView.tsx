@@ -14,8 +14,7 @@ import { formatCandleDate } from '@/lib/format';
 import { inOrder, type Sort } from '@/src/features/matches';
 import { ChartCard } from './ChartCard';
 import { ContextTable } from './ContextTable';
-import { OwnFigures } from './OwnFigures';
-import { TopFigures } from './TopFigures';
+import { OwnFigures, TopFigures } from './OutcomeFigures';
 
 const SIDE_COLUMN = 380;
 const MIN_CHART_COLUMN = 480;

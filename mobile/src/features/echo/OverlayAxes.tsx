@@ -31,15 +31,15 @@ export function OverlayAxes({
   const { width, fontSize } = box;
   const { startT, endT } = findings.subject.kind === 'window' ? findings.subject.window : match;
   const [start, end] = [startT, endT].map((time) => formatCandleDate(time, timeframeOf(findings)));
-  const { left, right, floor, split, labels, tags, tagHeight } = layout;
+  const { left, right, bottom, windowEnd, labels, tags, tagHeight } = layout;
   const tagLeft = right + fontSize * 0.3;
   const tagWidth = width - tagLeft - fontSize * 0.3;
   const column = tagLeft + tagWidth / 2;
   const toBaseline = fontSize * 0.36;
-  const dateY = floor + fontSize + toBaseline;
-  const bothDatesFit = (start.length + end.length) * FIGURE_WIDTH * fontSize < split - left;
+  const dateY = bottom + fontSize + toBaseline;
+  const bothDatesFit = (start.length + end.length) * FIGURE_WIDTH * fontSize < windowEnd - left;
   const endWidth = end.length * FIGURE_WIDTH * fontSize;
-  const endDateFits = endWidth < split - left;
+  const endDateFits = endWidth < windowEnd - left;
   return (
     // A rasterised SVG cannot reach the page's fonts, and takes the fallback.
     <G fontFamily={`${FONT.regular}, sans-serif`} fontSize={fontSize} fill={palette.mutedText}>
@@ -76,10 +76,14 @@ export function OverlayAxes({
           {start}
         </Text>
       )}
-      <Text x={Math.max(split, left + endWidth / 2)} y={dateY} textAnchor={endDateFits ? 'end' : 'middle'}>
+      <Text
+        x={Math.max(windowEnd, left + endWidth / 2)}
+        y={dateY}
+        textAnchor={endDateFits ? 'end' : 'middle'}
+      >
         {end}
       </Text>
-      <Text x={right} y={dateY} textAnchor={right - split > fontSize * 3 ? 'end' : 'start'}>
+      <Text x={right} y={dateY} textAnchor={right - windowEnd > fontSize * 3 ? 'end' : 'start'}>
         {t('echo.horizon', { horizon: horizonOf(match) })}
       </Text>
     </G>

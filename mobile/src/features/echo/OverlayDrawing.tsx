@@ -34,7 +34,7 @@ export function OverlayDrawing({
   ...box
 }: OverlayDrawingProps): ReactElement {
   const layout = layOutOverlay(findings, match, box);
-  const { overlay, scale, left, right, floor, split, barSpacing, lines, grid } = layout;
+  const { overlay, scale, left, right, bottom, windowEnd, barSpacing, lines, grid } = layout;
   const { candles } = overlay;
   const strokes = strokesOf(palette);
   const row = { from: 0, to: candles.length - 1, origin: left, barSpacing, density: CANDLE_DENSITY };
@@ -54,13 +54,13 @@ export function OverlayDrawing({
 
   return (
     <G fill="none" strokeLinejoin="round">
-      <Rect width={split} height={floor} fill={palette.accent} fillOpacity={0.07} />
+      <Rect width={windowEnd} height={bottom} fill={palette.accent} fillOpacity={0.07} />
       <Path
-        d={[...grid, floor].map((y) => `M0 ${Math.round(y)}H${right}`).join('')}
+        d={[...grid, bottom].map((y) => `M0 ${Math.round(y)}H${right}`).join('')}
         stroke={palette.hairline}
       />
       <Path
-        d={`M${split} 0V${floor}M${split} ${priceToY(scale, overlay.origin)}H${right}`}
+        d={`M${windowEnd} 0V${bottom}M${windowEnd} ${priceToY(scale, overlay.origin)}H${right}`}
         stroke={palette.mutedText}
         strokeOpacity={0.45}
       />

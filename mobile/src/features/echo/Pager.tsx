@@ -1,7 +1,18 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import PagerView from 'react-native-pager-view';
-import type { PagerProps } from './pagerProps';
+
+export interface PagerProps {
+  count: number;
+  index: number;
+  width: number;
+  height: number;
+  label: string;
+  /** Called when the user has swiped to another page. */
+  onChange: (index: number) => void;
+  /** Called only for the page shown and its neighbours. */
+  renderPage: (index: number) => ReactElement;
+}
 
 export function Pager(props: PagerProps): ReactElement {
   const { count, index, width, height, label, onChange, renderPage } = props;

@@ -6,7 +6,7 @@ import {
   type KeyboardEvent,
   type ReactElement,
 } from 'react';
-import type { PagerProps } from './pagerProps';
+import type { PagerProps } from './Pager';
 import { useMouseSwipe } from './useMouseSwipe';
 
 const ARROW_STEPS: Partial<Record<string, number>> = { ArrowLeft: -1, ArrowRight: 1 };

@@ -3,3 +3,4 @@ export { EchoView } from './EchoView';
 export { legendOf, strokesOf } from './marks';
 export { OverlayDrawing } from './OverlayDrawing';
 export { sharesOf } from './readings';
+export { SearchedEcho, ShapeEcho } from './SearchedEcho';

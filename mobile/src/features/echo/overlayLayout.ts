@@ -29,8 +29,8 @@ export interface OverlayLayout {
   /** The plot's edges, and the x of the window's last close. */
   left: number;
   right: number;
-  floor: number;
-  split: number;
+  bottom: number;
+  windowEnd: number;
   barSpacing: number;
   lines: Record<'shape' | 'echo' | 'forward' | 'p25' | 'median' | 'p75' | 'realised', Point[]>;
   grid: number[];
@@ -46,7 +46,7 @@ export function layOutOverlay(findings: Findings, match: Match, box: ChartBox): 
   const { candles, shape, echo, forward, fan, realised } = overlay;
 
   const tagHeight = fontSize * 1.5;
-  const floor = height - fontSize * 2;
+  const bottom = height - fontSize * 2;
   const values = [
     candles.flatMap(({ h, l }) => [h, l]),
     shape,
@@ -56,7 +56,12 @@ export function layOutOverlay(findings: Findings, match: Match, box: ChartBox): 
     fan.p75,
     realised,
   ].flat();
-  const scale = fitPrices(Math.min(...values), Math.max(...values), tagHeight * 0.7, floor - tagHeight * 0.7);
+  const scale = fitPrices(
+    Math.min(...values),
+    Math.max(...values),
+    tagHeight * 0.7,
+    bottom - tagHeight * 0.7,
+  );
 
   const ticks = priceTicks(scale, fontSize * 2.6);
   const framed = subject.kind === 'window';
@@ -82,7 +87,7 @@ export function layOutOverlay(findings: Findings, match: Match, box: ChartBox): 
       text: formatSignedPct(own.movePct),
       y: priceToY(scale, realised[realised.length - 1]),
     });
-    keepApart(tags, tagHeight + 3, tagHeight / 2, floor - tagHeight / 2);
+    keepApart(tags, tagHeight + 3, tagHeight / 2, bottom - tagHeight / 2);
   }
 
   // Sized for a usual tag at least, so that the candles stand still from one match to the next.
@@ -91,18 +96,18 @@ export function layOutOverlay(findings: Findings, match: Match, box: ChartBox): 
   const left = fontSize / 2;
   const barSpacing = (right - left) / match.path.length;
   const first = left + barSpacing / 2;
-  const split = first + (match.length - 1) * barSpacing;
-  const within = (run: number[]): Point[] => pointsOf({ values: run, from: first, to: split }, scale);
+  const windowEnd = first + (match.length - 1) * barSpacing;
+  const within = (run: number[]): Point[] => pointsOf({ values: run, from: first, to: windowEnd }, scale);
   const after = (run: number[]): Point[] =>
-    pointsOf({ values: run, from: split, to: split + (run.length - 1) * barSpacing }, scale);
+    pointsOf({ values: run, from: windowEnd, to: windowEnd + (run.length - 1) * barSpacing }, scale);
 
   return {
     overlay,
     scale,
     left,
     right,
-    floor,
-    split,
+    bottom,
+    windowEnd,
     barSpacing,
     lines: {
       shape: within(shape),

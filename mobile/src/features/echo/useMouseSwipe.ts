@@ -10,7 +10,7 @@ export function useMouseSwipe(strip: RefObject<HTMLElement | null>): void {
   useEffect(() => {
     const element = strip.current!;
     const snapping = element.style.scrollSnapType;
-    let grip: { x: number; left: number } | null = null;
+    let dragStart: { x: number; left: number } | null = null;
     const listening = new AbortController();
     const resumeSnapping = (): void => void (element.style.scrollSnapType = snapping);
     const on = <Type extends keyof HTMLElementEventMap>(
@@ -20,22 +20,23 @@ export function useMouseSwipe(strip: RefObject<HTMLElement | null>): void {
 
     on('pointerdown', ({ pointerType, pointerId, button, clientX }) => {
       if (pointerType !== 'mouse' || button !== 0) return;
-      grip = { x: clientX, left: element.scrollLeft };
+      dragStart = { x: clientX, left: element.scrollLeft };
       element.setPointerCapture(pointerId);
     });
     on('pointermove', ({ clientX }) => {
-      if (!grip) return;
+      if (!dragStart) return;
       // Snapping would undo each step of the drag, so it waits for the next finger or wheel.
       element.style.scrollSnapType = 'none';
-      element.scrollLeft = grip.left + clamp(grip.x - clientX, -element.clientWidth, element.clientWidth);
+      element.scrollLeft =
+        dragStart.left + clamp(dragStart.x - clientX, -element.clientWidth, element.clientWidth);
     });
     on('lostpointercapture', () => {
-      if (!grip) return;
+      if (!dragStart) return;
       const { scrollLeft, clientWidth } = element;
-      const dragged = scrollLeft - grip.left;
+      const dragged = scrollLeft - dragStart.left;
       const turn = Math.abs(dragged) < TURNING_DRAG ? 0 : Math.sign(dragged);
-      element.scrollTo({ left: (Math.round(grip.left / clientWidth) + turn) * clientWidth, behavior });
-      grip = null;
+      element.scrollTo({ left: (Math.round(dragStart.left / clientWidth) + turn) * clientWidth, behavior });
+      dragStart = null;
     });
     on('wheel', resumeSnapping);
     on('touchstart', resumeSnapping);

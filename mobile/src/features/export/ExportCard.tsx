@@ -48,8 +48,8 @@ export function ExportCard({ findings, match, progress }: ExportCardProps): Reac
   return (
     <G>
       <Rect width={CARD_SIDE} height={CARD_SIDE} fill={palette.page} />
-      <Words y={30} size={16} room={WIDTH - 84} font="strong" tone="accentText" text={own} />
-      <Words
+      <CardText y={30} size={16} room={WIDTH - 84} font="strong" tone="accentText" text={own} />
+      <CardText
         y={52}
         size={16}
         room={WIDTH - 84}
@@ -57,7 +57,7 @@ export function ExportCard({ findings, match, progress }: ExportCardProps): Reac
         tone="echoText"
         text={named(match.ticker, match)}
       />
-      <Words
+      <CardText
         atRight
         y={33}
         size={22}
@@ -65,7 +65,7 @@ export function ExportCard({ findings, match, progress }: ExportCardProps): Reac
         tone="mainText"
         text={formatSimilarity(match.similarity)}
       />
-      <Words atRight y={52} size={12} text={t('exporting.similar')} />
+      <CardText atRight y={52} size={12} text={t('exporting.similar')} />
 
       <Rect
         x={LEFT}
@@ -85,10 +85,10 @@ export function ExportCard({ findings, match, progress }: ExportCardProps): Reac
       </G>
       <Legend findings={findings} />
 
-      <Words y={375} size={13} font="strong" tone="mainText" text={t('exporting.closest', { outcome })} />
-      <Words y={393} size={13} text={median} />
-      <Words y={418} size={14} font="strong" tone="cautionText" text={t('common.notAdvice')} />
-      <Words atRight y={418} size={12} text={t('exporting.credit', { length: match.length, timeframe })} />
+      <CardText y={375} size={13} font="strong" tone="mainText" text={t('exporting.closest', { outcome })} />
+      <CardText y={393} size={13} text={median} />
+      <CardText y={418} size={14} font="strong" tone="cautionText" text={t('common.notAdvice')} />
+      <CardText atRight y={418} size={12} text={t('exporting.credit', { length: match.length, timeframe })} />
     </G>
   );
 }
@@ -104,13 +104,13 @@ function Legend({ findings }: { findings: Findings }): ReactElement[] {
     return (
       <G key={mark}>
         <Path d={`M${x} ${y - SPACE.xs}h${swatch}`} fill="none" {...strokes[mark]} />
-        <Words x={x + indent} y={y} size={11} room={WIDTH / columns - indent} text={label} />
+        <CardText x={x + indent} y={y} size={11} room={WIDTH / columns - indent} text={label} />
       </G>
     );
   });
 }
 
-interface WordsProps {
+interface CardTextProps {
   text: string;
   x?: number;
   y: number;
@@ -122,7 +122,7 @@ interface WordsProps {
   tone?: keyof Palette;
 }
 
-function Words({
+function CardText({
   text,
   x = LEFT,
   y,
@@ -131,7 +131,7 @@ function Words({
   atRight,
   font = 'regular',
   tone = 'mutedText',
-}: WordsProps): ReactElement {
+}: CardTextProps): ReactElement {
   return (
     <Text
       x={atRight ? RIGHT : x}

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import type Svg from 'react-native-svg';
 import UPNG from 'upng-js';
 
-const PATIENCE_MS = 10_000;
+const TIMEOUT_MS = 10_000;
 
 /** The Svg must be square, in view and newly mounted: Android would give an updated one as it last drew it. */
 export async function rasterisePng(svg: Svg, side: number): Promise<Uint8Array<ArrayBuffer>> {
@@ -31,7 +31,7 @@ async function snapshot(svg: Svg, side: number): Promise<string> {
   const asked = Platform.OS === 'android' ? side : Number(svg.props.width);
   return new Promise((resolve, reject) => {
     // Neither platform calls back for a view that is gone or is never drawn.
-    const timer = setTimeout(() => reject(new Error('The picture was not drawn.')), PATIENCE_MS);
+    const timer = setTimeout(() => reject(new Error('The picture was not drawn.')), TIMEOUT_MS);
     svg.toDataURL(
       (base64?: string) => {
         clearTimeout(timer);

@@ -1,28 +1,30 @@
+import { tickerOf, type Match } from '@echoes/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRef, useState, type RefObject } from 'react';
 import type Svg from 'react-native-svg';
+import type { Findings } from '@/lib/findings';
 import { encodeGif } from './gif';
 import { rasterisePng, rasteriseRgba } from './raster';
+import type { PreviewHandle } from './Preview';
 import type { ExportFormat, Picture } from './types';
-import type { StageHandle } from './Stage';
 
 const PNG_SIDE = 1080;
 const GIF_SIDE = 540;
 
 interface PictureMaker {
-  stage: RefObject<StageHandle | null>;
+  preview: RefObject<PreviewHandle | null>;
   making: UseMutationResult<Picture, Error, ExportFormat>;
   /** How much of the picture being made is done, from 0 to 1. */
   done: number;
 }
 
-/** Makes a file of what the stage shows. It stops when the stage is unmounted. */
+/** Makes a file of what the preview shows. It stops when the preview is unmounted. */
 export function usePictureMaker(baseName: string): PictureMaker {
-  const stage = useRef<StageHandle>(null);
+  const preview = useRef<PreviewHandle>(null);
   const [done, setDone] = useState(0);
 
   const show = (progress: number): Promise<Svg> =>
-    stage.current?.show(progress) ?? Promise.reject(new Error('The export was closed.'));
+    preview.current?.show(progress) ?? Promise.reject(new Error('The export was closed.'));
   const makeBytes = async (format: ExportFormat): Promise<Picture['bytes']> =>
     format === 'png'
       ? rasterisePng(await show(1), PNG_SIDE)
@@ -36,9 +38,16 @@ export function usePictureMaker(baseName: string): PictureMaker {
     }),
     onSettled() {
       setDone(0);
-      void stage.current?.show(1);
+      void preview.current?.show(1);
     },
     gcTime: 0,
   });
-  return { stage, making, done };
+  return { preview, making, done };
+}
+
+/** "echo-BTC-TSLA-2013-05-30". A ticker may hold characters that a path must not. */
+export function baseNameOf(subject: Findings['subject'], match: Match): string {
+  const source = subject.kind === 'window' ? tickerOf(subject.window.symbolId) : 'shape';
+  const day = new Date(match.endT).toISOString().slice(0, 10);
+  return `echo-${source}-${match.ticker}-${day}`.replace(/[^\w-]/g, '_');
 }

@@ -1,4 +1,4 @@
-import { TOP_MATCHES } from '@echoes/core';
+import { TOP_MATCHES, type Match } from '@echoes/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { Label } from '@/components/ui/Label';
 import { SPACE } from '@/constants/tokens';
 import type { Findings } from '@/lib/findings';
 import { formatSignedPct, formatYears } from '@/lib/format';
+import { horizonOf } from '@/src/features/matches';
 import { BaselineGauge } from './BaselineGauge';
 import { Explained, QuestionMark } from './Explained';
 import { FigureTile, MoveTile, Tiles } from './FigureTile';
@@ -58,6 +59,20 @@ function Caveat({ figure, text }: { figure: 'later' | 'survivors'; text: string 
     </Explained>
   );
 }
+
+/** What followed the echo in view. */
+export const OwnFigures = memo(function OwnFigures({ match }: { match: Match }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Group title={t('echo.thisEcho', { horizon: horizonOf(match) })}>
+      <Tiles>
+        <MoveTile figure="move" movePct={match.forwardReturnPct} />
+        <MoveTile figure="best" movePct={match.maxUpPct} />
+        <MoveTile figure="worst" movePct={match.maxDownPct} />
+      </Tiles>
+    </Group>
+  );
+});
 
 const styles = StyleSheet.create({
   caveat: {

@@ -10,34 +10,34 @@ import { CARD_SIDE } from './ExportCard';
 const SVG_SIDE = 540;
 const MAX_SHOWN_SIDE = 360;
 
-export interface StageHandle {
+export interface PreviewHandle {
   /** Mounts the card afresh at this progress. */
   show(progress: number): Promise<Svg>;
 }
 
-interface StageProps {
-  ref: Ref<StageHandle>;
+interface PreviewProps {
+  ref: Ref<PreviewHandle>;
   children: (progress: number) => ReactNode;
 }
 
-interface Take {
+interface Mount {
   key: number;
   progress: number;
   onMount?: (svg: Svg | null) => void;
 }
 
 /** The preview, which is also what gets captured: Android only captures a view that it has drawn. */
-export function Stage({ ref, children }: StageProps): ReactElement {
+export function Preview({ ref, children }: PreviewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [shownSide, setShownSide] = useState(0);
-  const [take, setTake] = useState<Take>({ key: 0, progress: 1 });
+  const [mount, setMount] = useState<Mount>({ key: 0, progress: 1 });
   useImperativeHandle(
     ref,
     () => ({
       show: (progress) =>
         new Promise((resolve) =>
-          setTake(({ key }) => ({ key: key + 1, progress, onMount: (svg) => void (svg && resolve(svg)) })),
+          setMount(({ key }) => ({ key: key + 1, progress, onMount: (svg) => void (svg && resolve(svg)) })),
         ),
     }),
     [],
@@ -51,13 +51,13 @@ export function Stage({ ref, children }: StageProps): ReactElement {
     >
       <View style={[styles.picture, { transform: [{ scale: (shownSide || MAX_SHOWN_SIDE) / SVG_SIDE }] }]}>
         <Svg
-          key={take.key}
-          ref={take.onMount}
+          key={mount.key}
+          ref={mount.onMount}
           width={SVG_SIDE}
           height={SVG_SIDE}
           viewBox={`0 0 ${CARD_SIDE} ${CARD_SIDE}`}
         >
-          {children(take.progress)}
+          {children(mount.progress)}
         </Svg>
       </View>
     </View>
