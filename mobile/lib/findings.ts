@@ -1,11 +1,13 @@
-import type {
-  Baseline,
-  Candle,
-  Match,
-  OutcomeStats,
-  PatternWindow,
-  SourceWindow,
-  Timeframe,
+import {
+  matchFiltersSchema,
+  type Baseline,
+  type Candle,
+  type Match,
+  type MatchFilters,
+  type OutcomeStats,
+  type PatternWindow,
+  type SourceWindow,
+  type Timeframe,
 } from '@echoes/core';
 
 export interface FramedSubject {
@@ -45,4 +47,12 @@ export function windowOf({
   horizon,
 }: PatternWindow): PatternWindow {
   return { symbolId, timeframe, startT, endT, length, horizon };
+}
+
+export const FILTER_KEYS = matchFiltersSchema.keyof().options;
+
+/** The filters that are on, out of anything that holds some. */
+export function filtersOf(search: MatchFilters): MatchFilters {
+  const isOn = (value: unknown): boolean => value !== undefined && value !== false && value !== 'all';
+  return Object.fromEntries(FILTER_KEYS.filter((key) => isOn(search[key])).map((key) => [key, search[key]]));
 }

@@ -1,22 +1,45 @@
 // Keeps the newest answers across launches.
-import { DAY_MS } from '@echoes/core';
+import {
+  candleSchema,
+  candlesResponseSchema,
+  DAY_MS,
+  matchResponseSchema,
+  overviewResponseSchema,
+  shapeResponseSchema,
+  type MatchRequest,
+} from '@echoes/core';
 import { createSyncStoragePersister } from '@tanstack/query-sync-storage-persister';
+import { hashKey } from '@tanstack/react-query';
 import {
   removeOldestQuery,
   type PersistedClient,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
+import { z } from 'zod';
+import { filtersOf } from '@/lib/findings';
 import { cacheStorage } from './cacheStorage';
 
-const FORMAT_VERSION = '1';
+const FORMAT_VERSION = '2';
 const STILL_MS = 1000;
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** `keepNewest` stores that many queries of this kind (the key's first part) across launches. */
+    /** `keepNewest` stores that many queries of this kind (the key's first part) across launches. See `SCHEMAS`. */
     queryMeta: { keepNewest?: number };
   }
 }
+
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+/** What each kind of query must hold to be loaded again. */
+const SCHEMAS: Partial<Record<string, z.ZodType>> = {
+  series: candlesResponseSchema.loose(),
+  candles: candlesResponseSchema,
+  overview: overviewResponseSchema,
+  windowCandles: z.array(candleSchema),
+  matches: matchResponseSchema,
+  shapes: shapeResponseSchema,
+};
 
 /** Bounds what is stored, because it is written on the JavaScript thread. */
 function serializeNewest(client: PersistedClient): string {
@@ -36,11 +59,36 @@ function serializeNewest(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+/** Version 1 keyed a search on the filters that were off too. */
+function fromVersion1(query: StoredQuery): StoredQuery {
+  if (query.queryKey[0] !== 'matches') return query;
+  const request = query.queryKey[1] as Required<MatchRequest>;
+  const queryKey = ['matches', { ...request, filters: filtersOf(request.filters) }];
+  return { ...query, queryKey, queryHash: hashKey(queryKey) };
+}
+
+/** Drops each answer that its schema refuses, which would crash its screen at every launch. */
+function deserializeValid(text: string): PersistedClient {
+  const client = JSON.parse(text) as PersistedClient;
+  const isVersion1 = client.buster === '1';
+  const queries = client.clientState.queries.flatMap((stored) => {
+    const query = isVersion1 ? fromVersion1(stored) : stored;
+    const data = SCHEMAS[query.queryKey[0] as string]?.safeParse(query.state.data).data;
+    return data === undefined ? [] : { ...query, state: { ...query.state, data } };
+  });
+  return {
+    ...client,
+    buster: isVersion1 ? FORMAT_VERSION : client.buster,
+    clientState: { mutations: [], queries },
+  };
+}
+
 const storing = createSyncStoragePersister({
   storage: cacheStorage,
   key: 'echoes.cache',
   throttleTime: 0,
   serialize: serializeNewest,
+  deserialize: deserializeValid,
   retry: removeOldestQuery,
 });
 

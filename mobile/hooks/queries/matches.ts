@@ -7,7 +7,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { windowOf } from '@/lib/findings';
+import { filtersOf, windowOf } from '@/lib/findings';
 import { failureCode } from '@/services/api/failure';
 import { fetchMatches } from '@/services/api/search';
 import { queryCache } from '@/services/queryCache';
@@ -17,8 +17,7 @@ type Search = PatternWindow & MatchFilters;
 
 /** One key for one search, so that Frame's background search is the one that Matches and Echo show. */
 function matchesQuery(search: Search): UseQueryOptions<MatchResponse> {
-  const { scope = 'all', earlierOnly = false, similarSize = false } = search;
-  const request = { ...windowOf(search), filters: { scope, earlierOnly, similarSize } };
+  const request = { ...windowOf(search), filters: filtersOf(search) };
   return {
     queryKey: ['matches', request],
     queryFn: ({ signal }) => fetchMatches(request, signal),
