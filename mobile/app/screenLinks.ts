@@ -1,17 +1,7 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import type { StackRoutes } from '@/constants/routes';
-import { frameOf, readSearch } from '@/src/features/matches';
-
-const isTrue = (text: string): boolean => text === 'true';
-const parse = {
-  startT: Number,
-  endT: Number,
-  length: Number,
-  horizon: Number,
-  earlierOnly: isTrue,
-  similarSize: isTrue,
-};
+import { frameOf, readSearch, searchParamParsers as parse } from '@/src/features/matches';
 
 /** Puts Frame under Matches, and both under Echo, so that Back retraces a search that an address opened. */
 const stackFromAddress: typeof getStateFromPath = (path, config) => {

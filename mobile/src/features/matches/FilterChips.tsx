@@ -1,4 +1,4 @@
-import type { MatchFilters } from '@echoes/core';
+import { FLAG_FILTERS, SCOPES, type MatchFilters } from '@echoes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -22,7 +22,7 @@ export function FilterChips({ ticker, filters, onChange }: FilterChipsProps): Re
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.chips}
     >
-      {(['earlierOnly', 'similarSize'] as const).map((name) => (
+      {FLAG_FILTERS.map((name) => (
         <ToggleChip
           key={name}
           label={t(`matches.filters.${name}`)}
@@ -30,7 +30,7 @@ export function FilterChips({ ticker, filters, onChange }: FilterChipsProps): Re
           onPress={() => onChange({ [name]: filters[name] ? undefined : true })}
         />
       ))}
-      {(['stock', 'crypto', 'symbol'] as const).map((scope) => (
+      {SCOPES.filter((scope) => scope !== 'all').map((scope) => (
         <ToggleChip
           key={scope}
           label={t(`matches.filters.${scope}`, { ticker })}

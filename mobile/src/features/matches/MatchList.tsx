@@ -1,5 +1,5 @@
 import { TOP_MATCHES, type Match, type Timeframe, type TodayMatch } from '@echoes/core';
-import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { startTransition, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Label } from '@/components/ui/Label';
@@ -7,11 +7,37 @@ import { SIZE, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 import { useTextScale } from '@/hooks/useTextScale';
 import { MatchRow, ROW_HEIGHT, rowLayout } from './MatchRow';
-import { inOrder, type Sort } from './order';
-import { useGrowingCount } from './useGrowingCount';
+import type { Sort } from './searchParams';
 
 /** At least this much of the window goes to the title and to whatever stands above the rows. */
 const HEADER_ROOM = 290;
+const ROWS_PER_STEP = 6;
+/** Long enough for the last step to have been painted. */
+const STEP_PAUSE_MS = 40;
+
+/** How many rows to render: `first`, then more in steps up to `total`. It starts over once emptied. */
+function useGrowingCount(total: number, first: number): number {
+  const [count, setCount] = useState(first);
+  if (total === 0 && count > first) setCount(first);
+  useEffect(() => {
+    if (count >= total) return;
+    const timer = setTimeout(() => startTransition(() => setCount(count + ROWS_PER_STEP)), STEP_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [count, total]);
+  return count;
+}
+
+export interface Ranked<Item> {
+  match: Item;
+  /** Its place by similarity, from 1, whatever the order shown. */
+  rank: number;
+}
+
+/** By date, the newest comes first. */
+export function inOrder<Item extends { endT: number }>(ranked: readonly Item[], sort: Sort): Ranked<Item>[] {
+  const entries = ranked.map((match, index) => ({ match, rank: index + 1 }));
+  return sort === 'date' ? entries.sort((a, b) => b.match.endT - a.match.endT || a.rank - b.rank) : entries;
+}
 
 interface MatchListProps<Item> {
   /** Ranked by similarity. */

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { EmptyView } from '@/components/ui/EmptyView';
 import type { SearchParams } from '@/constants/routes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { frameOf } from './address';
+import { FILTER_KEYS, filtersOf } from '@/lib/findings';
+import { frameOf } from './searchParams';
 
-const NO_FILTERS: MatchFilters = { scope: undefined, earlierOnly: undefined, similarSize: undefined };
+const NO_FILTERS: MatchFilters = Object.fromEntries(FILTER_KEYS.map((key) => [key, undefined]));
 
 export function NoEchoes({ search }: { search: SearchParams }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { scope = 'all', earlierOnly, similarSize } = search;
-  const filtered = scope !== 'all' || earlierOnly || similarSize;
+  const filtered = Object.keys(filtersOf(search)).length > 0;
   const clear = { label: t('matches.filters.clear'), onPress: () => navigation.setParams(NO_FILTERS) };
   const reframe = {
     label: t('matches.reframe'),

@@ -5,7 +5,7 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import type { SearchParams } from '@/constants/routes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAccess } from '@/src/features/premium';
-import { readSearch } from './address';
+import { readSearch } from './searchParams';
 
 interface SearchGateProps {
   title: string;

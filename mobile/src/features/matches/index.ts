@@ -1,10 +1,9 @@
-export { frameOf, readSearch } from './address';
-export { MatchesScreen } from './MatchesScreen';
-export { MatchList } from './MatchList';
+export { frameOf, readSearch, searchParamParsers, type Sort } from './searchParams';
+export { MatchesView } from './MatchesView';
+export { inOrder, MatchList, type Ranked } from './MatchList';
 export { NoEchoes } from './NoEchoes';
-export { inOrder, type Ranked, type Sort } from './order';
-export { OutcomeSummary } from './OutcomeSummary';
+export { OutcomeSummary, RiseCount, riseCountText } from './OutcomeSummary';
 export { fanOf, fitOnto, forwardMoves, horizonOf, pricesFrom, windowCloses, type Fan } from './paths';
-export { RiseCount, riseCountText } from './RiseCount';
 export { SearchGate } from './SearchGate';
 export { TickerAndName } from './TickerAndName';
+export { MatchesScreen } from './MatchesScreen';

@@ -1,12 +1,28 @@
 import { matchFiltersSchema, patternWindowSchema } from '@echoes/core';
 import { z } from 'zod';
 import type { SearchParams, StackRoutes } from '@/constants/routes';
-import { SORTS } from './order';
+
+export const SORTS = ['similarity', 'date'] as const;
+export type Sort = (typeof SORTS)[number];
 
 const searchParamsSchema = patternWindowSchema.safeExtend({
   ...matchFiltersSchema.shape,
   sort: z.enum(SORTS).optional(),
 });
+
+const PARSERS: Partial<Record<string, (text: string) => unknown>> = {
+  number: Number,
+  literal: Number,
+  boolean: (text) => text === 'true',
+};
+
+/** How to read each parameter of a search from the text of an address. */
+export const searchParamParsers = Object.fromEntries(
+  Object.entries(searchParamsSchema.shape).map(([name, schema]) => {
+    const { type } = schema instanceof z.ZodOptional ? schema.unwrap() : schema;
+    return [name, PARSERS[type] ?? String];
+  }),
+);
 
 /** The search in the address of Matches or Echo, if it holds a valid one. */
 export function readSearch(params: unknown): SearchParams | undefined {
