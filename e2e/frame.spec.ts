@@ -18,7 +18,7 @@ async function openFrame(page: Page, address: string, visitor = {}) {
 }
 
 /** The points between two candles, from the handles of a window of this length. */
-async function pitchOf(page: Page, length: number) {
+async function barSpacingOf(page: Page, length: number) {
   const screen = frameScreen(page);
   return ((await screen.handlePoint('end')).x - (await screen.handlePoint('start')).x) / length;
 }
@@ -60,11 +60,11 @@ test('a purchase returns to the timeframe that was tapped', async ({ page }) => 
 
 test('check 3: a handle dragged to 15 candles stops at 20', async ({ page }) => {
   const screen = await openFrame(page, BTC);
-  const pitch = await pitchOf(page, 40);
-  await dragByTouch(page, sideways(await screen.handlePoint('start'), 25 * pitch));
+  const barSpacing = await barSpacingOf(page, 40);
+  await dragByTouch(page, sideways(await screen.handlePoint('start'), 25 * barSpacing));
   await expect(text(page, '20 candles')).toBeVisible();
   await expect(text(page, '1 Sep – 20 Sep 2025')).toBeVisible();
-  expect(await pitchOf(page, 20)).toBeCloseTo(pitch, 0);
+  expect(await barSpacingOf(page, 20)).toBeCloseTo(barSpacing, 0);
 });
 
 test('check 12: a 429 shows the cached candles as stale, with Find echoes disabled', async ({ page }) => {
@@ -113,14 +113,14 @@ for (const { name, drag, press, use } of DEVICES)
 
       await drag(page, straightLine(await screen.historyPoint(0.98), await screen.historyPoint(0.433)));
       await expect(screen.handle('start')).toHaveAttribute('aria-valuetext', /Sep 2008/);
-      const pitch = await pitchOf(page, 40);
+      const barSpacing = await barSpacingOf(page, 40);
       for (const [part, date] of [
         ['end', /^31 Oct 2008/],
         ['start', /^1 Oct 2008/],
       ] as const) {
         await drag(
           page,
-          sideways(await screen.handlePoint(part), (october[part] - (await indexOf(part))) * pitch),
+          sideways(await screen.handlePoint(part), (october[part] - (await indexOf(part))) * barSpacing),
         );
         await expect(screen.handle(part)).toHaveAttribute('aria-valuetext', date);
       }
@@ -168,9 +168,9 @@ test('a handle held at the edge scrolls the chart, and stops at 120', async ({ p
 test('hovering or holding reads a candle, and the wheel or a pinch zooms', async ({ page }) => {
   const screen = await openFrame(page, `${SPX}&endT=${Date.UTC(2008, 9, 31)}&length=23`);
   await expect(screen.readout).toContainText('31 Oct 2008');
-  const pitch = await pitchOf(page, 23);
+  const barSpacing = await barSpacingOf(page, 23);
   const start = await screen.handlePoint('start');
-  const tenth = { x: start.x + 7.5 * pitch, y: start.y };
+  const tenth = { x: start.x + 7.5 * barSpacing, y: start.y };
   await page.mouse.move(tenth.x, tenth.y);
   await expect(screen.readout).toContainText(/10 Oct 2008.*O902\.31H936\.36L839\.80C899\.22/);
   await page.mouse.move(0, 0);
@@ -180,7 +180,7 @@ test('hovering or holding reads a candle, and the wheel or a pinch zooms', async
   const touch = (type, touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
   await touch('touchStart', [tenth]);
   await expect(screen.readout).toContainText('10 Oct 2008');
-  for (const point of sideways(tenth, pitch)) await touch('touchMove', [point]);
+  for (const point of sideways(tenth, barSpacing)) await touch('touchMove', [point]);
   await expect(screen.readout).toContainText('13 Oct 2008');
   await touch('touchEnd', []);
   await expect(screen.readout).toContainText('31 Oct 2008');
@@ -190,12 +190,12 @@ test('hovering or holding reads a candle, and the wheel or a pinch zooms', async
   await touch('touchStart', fingers(240));
   for (let apart = 230; apart >= 100; apart -= 10) await touch('touchMove', fingers(apart));
   await touch('touchEnd', []);
-  await expect.poll(() => pitchOf(page, 23)).toBeLessThan(0.6 * pitch);
+  await expect.poll(() => barSpacingOf(page, 23)).toBeLessThan(0.6 * barSpacing);
   await expect(text(page, '1 Oct – 31 Oct 2008')).toBeVisible();
 
   await page.mouse.move(170, start.y);
   await page.mouse.wheel(0, -400);
-  await expect.poll(() => pitchOf(page, 23)).toBeGreaterThan(0.7 * pitch);
+  await expect.poll(() => barSpacingOf(page, 23)).toBeGreaterThan(0.7 * barSpacing);
 });
 
 test('a typed date and the keyboard place the window', async ({ page }) => {

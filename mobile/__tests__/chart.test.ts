@@ -2,11 +2,11 @@ import { DAY_MS } from '@echoes/core';
 import fc from 'fast-check';
 import { candlePaths, emptyColumns, writeCandles } from '@/components/charts/candlePaths';
 import { fitPrices, priceTicks, priceToY, yToPrice } from '@/components/charts/scale';
-import { cutPages } from '@/lib/candlePages';
+import { cutPages } from '@/hooks/queries/candles';
 import { formatDecimal } from '@/lib/format';
-import { dateTicks, wordDateTick } from '@/src/features/frame/chart/dateTicks';
+import { timeTicks, timeTickText } from '@/src/features/frame/chart/timeTicks';
 import { edgesOf, lengthOf, partAt, revealing, shiftPart } from '@/src/features/frame/chart/geometry';
-import { layOutScene } from '@/src/features/frame/chart/scene';
+import { layOutPlot } from '@/src/features/frame/chart/plotLayout';
 import { readPeriod } from '@/src/features/frame/typedDate';
 import { FAKE_CANDLES } from '../../testing/fake-server';
 
@@ -56,7 +56,7 @@ it('draws a wick and a body for each loaded candle', () => {
 it('scales to the candles in view, without a jump as one enters', () =>
   holds(between(70, 598), (right) => {
     const scaleAt = (position) =>
-      layOutScene(
+      layOutPlot(
         columns,
         { right: position, barSpacing: 5, width: 300 },
         { height: 300, headroom: 16, log: false, hasVolume: true },
@@ -101,8 +101,8 @@ describe('the window', () => {
 
 it('labels dates by the roundest that fit', () => {
   const labels = (from, to, gap) =>
-    dateTicks(columns.t, from, to, gap, '1d')
-      .map(({ t, weight }) => wordDateTick(t, weight, '1d').text)
+    timeTicks(columns.t, from, to, gap, '1d')
+      .map(({ t, weight }) => timeTickText(t, weight, '1d').text)
       .join(' ');
   expect(labels(330, 400, 10)).toBe('Dec 15 2024 15 Feb');
   expect(labels(80, 599, 80)).toBe('Apr Jul Oct 2024 Apr Jul');

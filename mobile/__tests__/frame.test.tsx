@@ -28,9 +28,9 @@ async function wait(ms) {
   for (let left = ms; left > 0; left -= step) await act(() => jest.advanceTimersByTimeAsync(step));
 }
 
-function expectFramed(start, end) {
+function expectFramed(start, end, timeframe = '1d') {
   expect(
-    screen.getByText(formatDateRange(FAKE_CANDLES[start].t, FAKE_CANDLES[end].t, '1d')),
+    screen.getByText(formatDateRange(FAKE_CANDLES[start].t, FAKE_CANDLES[end].t, timeframe)),
   ).toBeOnTheScreen();
   expect(screen.getByText(`${end - start + 1} candles`)).toBeOnTheScreen();
 }
@@ -370,7 +370,7 @@ describe('timeframes', () => {
       await press(timeframe, 'radio');
       await layOut();
       await wait(500);
-      expectFramed(start, start + 39);
+      expectFramed(start, start + 39, timeframe);
     }
   });
 });

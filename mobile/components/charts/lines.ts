@@ -1,7 +1,7 @@
 import { priceToY, type PriceScale } from './scale';
 
 /** Values spread evenly from one x to another. */
-interface Run {
+interface LineValues {
   values: readonly number[];
   from: number;
   to: number;
@@ -9,7 +9,7 @@ interface Run {
 
 export type Point = readonly [x: number, y: number];
 
-export function pointsOf({ values, from, to }: Run, scale: PriceScale): Point[] {
+export function pointsOf({ values, from, to }: LineValues, scale: PriceScale): Point[] {
   const barSpacing = (to - from) / Math.max(1, values.length - 1);
   return values.map((value, index) => [from + index * barSpacing, priceToY(scale, value)]);
 }
@@ -38,19 +38,4 @@ export function drawnSoFar(points: readonly Point[], share: number): Point[] {
   return drawn;
 }
 
-/** The attributes of one SVG path. */
-export interface Trace {
-  d: string;
-  fill?: string;
-  fillOpacity?: number;
-  stroke?: string;
-  strokeWidth?: number;
-  strokeOpacity?: number;
-  strokeDasharray?: string;
-}
-
-export interface TracesProps {
-  width: number;
-  height: number;
-  traces: Trace[];
-}
+export type { SvgPath as Trace } from './SvgPaths';

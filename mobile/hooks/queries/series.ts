@@ -8,11 +8,14 @@ import { queryCache } from '@/services/queryCache';
 const NEWEST_CANDLES = 300;
 const STALE_RETRY_MS = 30_000;
 
-/** A series as its newest candles found it. Older ones are asked for, and cached, under its `edition`. */
+/** A series as its newest candles found it. Older ones are asked for, and cached, under its version. */
 export interface Series extends SeriesQuery, CandlesResponse {
   count: number;
-  /** Changes when an import extends or rescales the series, which shifts indexes or prices. */
-  edition: string;
+}
+
+/** Changes when an import extends or rescales the series, which shifts indexes or prices. */
+export function versionOf({ symbolId, timeframe, count, candles: [{ t, c }] }: Series): string {
+  return [symbolId, timeframe, count, t, c].join(' ');
 }
 
 const keyOf = ({ symbolId, timeframe }: SeriesQuery): string[] => ['series', symbolId, timeframe];
@@ -24,9 +27,8 @@ export function useSeries({ symbolId, timeframe }: SeriesQuery): UseQueryResult<
     queryFn: async ({ signal }): Promise<Series> => {
       const answer = await fetchCandles({ symbolId, timeframe, limit: NEWEST_CANDLES }, signal);
       const count = answer.firstIndex + answer.candles.length;
-      const edition = [symbolId, timeframe, count, answer.candles[0].t, answer.candles[0].c].join(' ');
       queryCache.setQueryData(['symbol', symbolId], answer.symbol);
-      return { ...answer, symbolId, timeframe, count, edition };
+      return { ...answer, symbolId, timeframe, count };
     },
     refetchOnMount: 'always',
     refetchInterval: ({ state }) => (state.error && isTransient(state.error) ? STALE_RETRY_MS : false),

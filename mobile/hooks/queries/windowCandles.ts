@@ -9,7 +9,7 @@ function candlesLoadedByFrame(window: PatternWindow): Candle[] | undefined {
   const series = cachedSeries(window)?.data;
   if (!series) return undefined;
   const candles = [series, ...cachedPages(series)]
-    .flatMap((stretch) => stretch.candles.filter(({ t }) => t >= window.startT && t <= window.endT))
+    .flatMap((page) => page.candles.filter(({ t }) => t >= window.startT && t <= window.endT))
     .sort((a, b) => a.t - b.t);
   const whole =
     candles.length === window.length && candles[0].t === window.startT && candles.at(-1)?.t === window.endT;

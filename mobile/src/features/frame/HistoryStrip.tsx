@@ -4,18 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
+import { adjustable } from '@/components/charts/adjustable';
 import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/tokens';
 import { useOverview } from '@/hooks/queries/candles';
 import type { Series } from '@/hooks/queries/series';
 import { useClaimedSwipes } from '@/hooks/useClaimedSwipes';
 import { themedStyles } from '@/hooks/usePalette';
 import { formatDateRange } from '@/lib/format';
-import { adjustable } from './chart/adjustable';
+import { centreWindowOn, releaseWindow } from './chart/actions';
 import { BROWSER_STYLES } from './chart/browser';
 import { middleOf, middleOfView, sideBeyondView } from './chart/geometry';
-import { centreWindowOn, releaseWindow } from './chart/moves';
-import { viewOf, type Chart } from './chart/useChart';
-import { useRestingWindow } from './chart/useRestingWindow';
+import { useRestingWindow, type Chart } from './chart/useChart';
 import { HistoryOutline, OUTLINE_HEIGHT } from './HistoryOutline';
 
 const NARROWEST_MARKER = 8;
@@ -38,7 +37,7 @@ export const HistoryStrip = memo(function HistoryStrip({ chart, series }: Histor
   const { timeframe } = series;
   const points = useOverview(series).data?.points;
   const [width, setWidth] = useState(0);
-  const { framed, right, barSpacing, width: plotWidth, count } = chart;
+  const { framed, view, count } = chart;
   const window = useRestingWindow(chart);
   const surface = useRef<View>(null);
   useClaimedSwipes(surface);
@@ -49,9 +48,9 @@ export const HistoryStrip = memo(function HistoryStrip({ chart, series }: Histor
   });
   // Where a pan has taken the view, once that is away from the window.
   const viewPlace = useAnimatedStyle(() => {
-    const view = viewOf({ right, barSpacing, width: plotWidth });
-    if (!sideBeyondView(view, framed.get())) return { opacity: 0 };
-    return { opacity: 1, transform: [{ translateX: Math.round((middleOfView(view) / count) * width) }] };
+    if (!sideBeyondView(view.get(), framed.get())) return { opacity: 0 };
+    const translateX = Math.round((middleOfView(view.get()) / count) * width);
+    return { opacity: 1, transform: [{ translateX }] };
   });
   const scrub = useMemo(
     () =>

@@ -11,7 +11,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTextScale } from '@/hooks/useTextScale';
 import { formatDateRange, formatSimilarity } from '@/lib/format';
 import { failureCode, isTransient } from '@/services/api/failure';
-import { useLineHeight } from './chart/useLineHeight';
+import { useLineHeight } from './chart/LiveLabel';
 
 /** A screen shorter than this, at standard text size, needs the room. It only fetches ahead for Matches. */
 const LEAST_SCREEN_HEIGHT = 600;

@@ -1,24 +1,66 @@
-import { HORIZONS, type Horizon } from '@echoes/core';
+import { HORIZONS, WINDOW_LENGTH, type Horizon } from '@echoes/core';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
 import { PillSwitch } from '@/components/form/PillSwitch';
+import type { AppIconName } from '@/components/ui/AppIcon';
 import { AppIconButton } from '@/components/ui/AppIconButton';
 import { Label } from '@/components/ui/Label';
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import type { Series } from '@/hooks/queries/series';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { themedStyles } from '@/hooks/usePalette';
-import { endWindowOn } from './chart/moves';
+import { endWindowOn, stepWindow } from './chart/actions';
+import { lengthOf } from './chart/geometry';
+import { useLineHeight } from './chart/LiveLabel';
 import type { Chart } from './chart/useChart';
-import { useLineHeight } from './chart/useLineHeight';
+import { useWorkletState } from './chart/useWorkletState';
 import { DateJumpSheet } from './DateJumpSheet';
-import { StepButton } from './StepButton';
 import { WindowDates, WindowLength, WindowMove } from './WindowFigures';
 
 /** The width of "28 May 2008 – 28 Mar 2009", in heights of its line. */
 const LONGEST_DATES = 9.6;
+
+type WindowStep = 'earlier' | 'later' | 'shorter' | 'longer';
+
+const ICONS: Record<WindowStep, AppIconName> = {
+  earlier: 'chevron-left',
+  later: 'chevron-right',
+  shorter: 'minus',
+  longer: 'plus',
+};
+
+function takeStep(chart: Chart, step: WindowStep): void {
+  'worklet';
+  if (step === 'earlier' || step === 'later') stepWindow(chart, 'whole', step === 'later' ? 1 : -1);
+  else if (step === 'shorter') stepWindow(chart, 'start', 1);
+  else if (chart.framed.get().start > 0) stepWindow(chart, 'start', -1);
+  else stepWindow(chart, 'end', 1);
+}
+
+/** Moves or resizes the window by one candle. */
+function StepButton({ chart, step }: { chart: Chart; step: WindowStep }): ReactElement {
+  const { t } = useTranslation();
+  const { throttled, held, count } = chart;
+  const atLimit = useWorkletState(() => {
+    'worklet';
+    if (held.get()) return undefined;
+    const now = throttled.get();
+    if (step === 'earlier') return now.start === 0;
+    if (step === 'later') return now.end === count - 1;
+    return lengthOf(now) === (step === 'shorter' ? WINDOW_LENGTH.min : Math.min(count, WINDOW_LENGTH.max));
+  });
+  return (
+    <AppIconButton
+      icon={ICONS[step]}
+      tone="accentText"
+      label={t(`frame.${step}`)}
+      disabled={atLimit}
+      onPress={() => scheduleOnUI(takeStep, chart, step)}
+    />
+  );
+}
 
 interface WindowControlsProps {
   chart: Chart;

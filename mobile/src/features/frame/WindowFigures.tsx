@@ -5,19 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDateRange, onTwoLines } from '@/lib/format';
 import { lengthOf } from './chart/geometry';
-import { LiveLabel } from './chart/live/LiveLabel';
-import { Sealed } from './chart/live/Sealed';
+import { Contained, LiveLabel, moveText, useLineHeight } from './chart/LiveLabel';
 import type { Chart } from './chart/useChart';
-import { useLineHeight } from './chart/useLineHeight';
-import { wordMove } from './chart/wordMove';
 
 /** The width of "120 candles", in heights of its line. */
 const LONGEST_LENGTH = 4.1;
 
-function readEnds({ columns, worded }: Chart, name: 't' | 'c'): () => number[] {
+function readEnds({ columns, throttled }: Chart, name: 't' | 'c'): () => number[] {
   return () => {
     'worklet';
-    const { start, end } = worded.get();
+    const { start, end } = throttled.get();
     return [columns.get()[name][start], columns.get()[name][end]];
   };
 }
@@ -32,19 +29,19 @@ export function WindowDates({ chart, timeframe, lines }: WindowDatesProps): Reac
   const { t } = useTranslation();
   return (
     <View style={{ height: lines * useLineHeight('body') }}>
-      <Sealed>
+      <Contained>
         <LiveLabel
           strong
           figures
           style={styles.centred}
           read={readEnds(chart, 't')}
-          word={([from, to]) => {
+          format={([from, to]) => {
             if (Number.isNaN(from + to)) return { text: t('common.loading') };
             const dates = formatDateRange(from, to, timeframe);
             return { text: lines === 1 ? dates : onTwoLines(dates) };
           }}
         />
-      </Sealed>
+      </Contained>
     </View>
   );
 }
@@ -52,26 +49,26 @@ export function WindowDates({ chart, timeframe, lines }: WindowDatesProps): Reac
 export function WindowMove({ chart }: { chart: Chart }): ReactElement {
   return (
     <View style={{ height: useLineHeight('caption') }}>
-      <Sealed>
+      <Contained>
         <LiveLabel
           variant="caption"
           strong
           figures
           style={styles.centred}
           read={readEnds(chart, 'c')}
-          word={wordMove}
+          format={moveText}
         />
-      </Sealed>
+      </Contained>
     </View>
   );
 }
 
-export function WindowLength({ chart: { worded } }: { chart: Chart }): ReactElement {
+export function WindowLength({ chart: { throttled } }: { chart: Chart }): ReactElement {
   const { t } = useTranslation();
   const height = useLineHeight('body');
   return (
     <View style={{ flex: 1, height, minWidth: LONGEST_LENGTH * height }}>
-      <Sealed>
+      <Contained>
         <LiveLabel
           strong
           figures
@@ -79,11 +76,11 @@ export function WindowLength({ chart: { worded } }: { chart: Chart }): ReactElem
           style={styles.centred}
           read={() => {
             'worklet';
-            return lengthOf(worded.get());
+            return lengthOf(throttled.get());
           }}
-          word={(length) => ({ text: t('frame.length', { length }) })}
+          format={(length) => ({ text: t('frame.length', { length }) })}
         />
-      </Sealed>
+      </Contained>
     </View>
   );
 }

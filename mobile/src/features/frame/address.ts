@@ -23,9 +23,9 @@ export const frameParamsSchema = z.object({
 type Placement = Pick<z.infer<typeof frameParamsSchema>, 'endT' | 'length'>;
 
 /** Where the address puts the window. The chart reads it as it opens, and from then on writes it. */
-export interface Bookmark {
+export interface WindowAddress {
   /** Counts the placements that came from elsewhere. Each opens the chart anew. */
-  visit: number;
+  revision: number;
   read: () => Placement;
   write: (placement: Placement) => void;
 }
@@ -34,10 +34,10 @@ const same = (one: Placement, other: Placement): boolean =>
   one.endT === other.endT && one.length === other.length;
 
 /** It stays the same object through the chart's own writes, so that they render nothing. */
-export function useBookmark({ endT, length }: Placement): Bookmark {
+export function useWindowAddress({ endT, length }: Placement): WindowAddress {
   const navigation = useAppNavigation();
   const current = useRef<Placement>({ endT, length });
-  const [visit, setVisit] = useState(0);
+  const [revision, setVisit] = useState(0);
   useEffect(() => {
     if (same(current.current, { endT, length })) return;
     current.current = { endT, length };
@@ -45,7 +45,7 @@ export function useBookmark({ endT, length }: Placement): Bookmark {
   }, [endT, length]);
   return useMemo(
     () => ({
-      visit,
+      revision,
       read: () => current.current,
       write(placement) {
         if (same(current.current, placement)) return;
@@ -53,6 +53,6 @@ export function useBookmark({ endT, length }: Placement): Bookmark {
         navigation.setParams(placement);
       },
     }),
-    [navigation, visit],
+    [navigation, revision],
   );
 }

@@ -1,1 +1,2 @@
-export { FrameScreen } from './FrameScreen';
+export { frameParamsSchema, useWindowAddress } from './address';
+export { FrameView } from './FrameView';

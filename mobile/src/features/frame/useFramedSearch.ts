@@ -3,13 +3,19 @@ import { useCallback, useEffect, useMemo, useRef } from 'react';
 import type { Series } from '@/hooks/queries/series';
 import { useDebounce } from '@/hooks/useDebounce';
 import { windowOf } from '@/lib/findings';
-import type { Bookmark } from './address';
-import { useMirror } from './chart/live/useMirror';
-import type { Chart } from './chart/useChart';
-import { useRestingWindow } from './chart/useRestingWindow';
+import type { WindowAddress } from './address';
+import { useRestingWindow, type Chart } from './chart/useChart';
+import { useWorkletState } from './chart/useWorkletState';
 
 /** Long enough that a run of key presses or taps makes one search. */
 const REST_MS = 200;
+
+export interface FramedSearchInput {
+  chart: Chart;
+  series: Series;
+  horizon: Horizon;
+  address: WindowAddress;
+}
 
 interface FramedSearch {
   /** Where the window last stood. Null while its candles load. */
@@ -23,16 +29,11 @@ interface FramedSearch {
 }
 
 /** The search that the chart's window stands for. It keeps the address on that window. */
-export function useFramedSearch(
-  chart: Chart,
-  series: Series,
-  horizon: Horizon,
-  bookmark: Bookmark,
-): FramedSearch {
+export function useFramedSearch({ chart, series, horizon, address }: FramedSearchInput): FramedSearch {
   const { held } = chart;
   const { symbolId, timeframe } = series;
   const window = useRestingWindow(chart);
-  const moving = useMirror(() => {
+  const moving = useWorkletState(() => {
     'worklet';
     return held.get();
   });
@@ -49,8 +50,8 @@ export function useFramedSearch(
   useEffect(() => void (opening.current ??= window), [window]);
   const remember = useCallback(() => {
     if (!window || window === opening.current) return;
-    bookmark.write({ endT: window.endT === newestT ? undefined : window.endT, length: window.length });
-  }, [bookmark, window, newestT]);
+    address.write({ endT: window.endT === newestT ? undefined : window.endT, length: window.length });
+  }, [address, window, newestT]);
   useEffect(() => {
     if (rested) remember();
   }, [rested, remember]);

@@ -2,17 +2,16 @@ import type { CandlesResponse } from '@echoes/core';
 import { useEffect, useMemo } from 'react';
 import { scheduleOnUI } from 'react-native-worklets';
 import { emptyColumns, writeCandles, type CandleColumns } from '@/components/charts/candlePaths';
-import { useCandlePages, useOverview } from '@/hooks/queries/candles';
+import { cutPages, useCandlePages, useOverview } from '@/hooks/queries/candles';
 import type { Series } from '@/hooks/queries/series';
-import { cutPages } from '@/lib/candlePages';
-import { useMirror } from './chart/live/useMirror';
 import type { Chart } from './chart/useChart';
+import { useWorkletState } from './chart/useWorkletState';
 
 /** Pages are fetched once the view is within this many points of them, so a pan seldom meets a blank. */
 const LOOK_AHEAD = 600;
 
 /** In place, so that a page costs the same however long the series is. */
-function pastePage(chart: Chart, page: CandleColumns, at: number): void {
+function writePage(chart: Chart, page: CandleColumns, at: number): void {
   'worklet';
   chart.columns.modify((columns) => {
     for (const name of ['t', 'o', 'h', 'l', 'c', 'v'] as const) columns[name].set(page[name], at);
@@ -20,8 +19,8 @@ function pastePage(chart: Chart, page: CandleColumns, at: number): void {
   });
 }
 
-function supply(chart: Chart, { candles, firstIndex }: CandlesResponse): void {
-  scheduleOnUI(pastePage, chart, writeCandles(emptyColumns(candles.length), candles), firstIndex);
+function sendPage(chart: Chart, { candles, firstIndex }: CandlesResponse): void {
+  scheduleOnUI(writePage, chart, writeCandles(emptyColumns(candles.length), candles), firstIndex);
 }
 
 /** Keeps the chart supplied with the candles around its view and its window. Returns why it cannot, if so. */
@@ -29,7 +28,7 @@ export function useLoadedCandles(series: Series, chart: Chart): Error | null {
   const { data: overview, error: overviewError } = useOverview(series);
   const pages = useMemo(() => (overview ? cutPages(overview.points, series) : []), [overview, series]);
   const { columns, right, barSpacing, width, framed } = chart;
-  const lacking = useMirror(() => {
+  const missing = useWorkletState(() => {
     'worklet';
     const { start, end } = framed.get();
     const { c } = columns.get();
@@ -41,9 +40,9 @@ export function useLoadedCandles(series: Series, chart: Chart): Error | null {
         Number.isNaN(c[first]) && ((first <= to && last >= from) || (first <= end && last >= start)),
     );
   });
-  const { loaded, error } = useCandlePages(series, lacking ?? []);
-  useEffect(() => loaded().forEach((page) => supply(chart, page)), [chart, loaded]);
-  // A refresh within one edition can still correct the newest candles.
-  useEffect(() => supply(chart, series), [chart, series]);
+  const { loaded, error } = useCandlePages(series, missing ?? []);
+  useEffect(() => loaded().forEach((page) => sendPage(chart, page)), [chart, loaded]);
+  // A refresh within one version can still correct the newest candles.
+  useEffect(() => sendPage(chart, series), [chart, series]);
   return error ?? overviewError;
 }

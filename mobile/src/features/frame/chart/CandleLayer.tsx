@@ -1,45 +1,58 @@
 import type { ReactElement } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
-import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import Svg, { G } from 'react-native-svg';
+import Animated, { useAnimatedProps, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import Svg, { G, Path } from 'react-native-svg';
 import { candlePaths, volumePaths } from '@/components/charts/candlePaths';
 import { priceToY, type PriceTicks } from '@/components/charts/scale';
+import type { SvgPath } from '@/components/charts/SvgPaths';
 import { usePalette } from '@/hooks/usePalette';
-import { LivePath } from './live/LivePath';
-import type { Scene } from './scene';
+import type { PlotLayout } from './plotLayout';
 import type { Chart } from './useChart';
 
 const NOTHING = { rising: '', falling: '' };
 const VOLUME_OPACITY = 0.35;
 
+interface LivePathProps<Part extends string> extends Omit<SvgPath, 'd'> {
+  paths: { get(): Record<Part, string> };
+  part: Part;
+}
+
+const AnimatedSvgPath = Animated.createAnimatedComponent(Path);
+
+function LivePath<Part extends string>({ paths, part, ...paint }: LivePathProps<Part>): ReactElement {
+  const animatedProps = useAnimatedProps(() => ({ d: paths.get()[part] }));
+  return <AnimatedSvgPath {...paint} animatedProps={animatedProps} />;
+}
+
 interface CandleLayerProps {
   chart: Chart;
-  scene: DerivedValue<Scene>;
+  layout: DerivedValue<PlotLayout>;
   ticks: DerivedValue<PriceTicks>;
   width: number;
   height: number;
 }
 
 /** Six paths, whatever the zoom or the length of history, in whole device pixels so that they stay sharp. */
-export function CandleLayer({
-  chart: { columns },
-  scene,
-  ticks,
-  width,
-  height,
-}: CandleLayerProps): ReactElement {
+export function CandleLayer(props: CandleLayerProps): ReactElement {
+  const {
+    chart: { columns },
+    layout,
+    ticks,
+    width,
+    height,
+  } = props;
   const palette = usePalette();
   const density = PixelRatio.get();
   const candles = useDerivedValue(() => {
-    const now = scene.get();
+    const now = layout.get();
     return now.scale ? candlePaths(columns.get(), { ...now, density }, now.scale) : NOTHING;
   });
   const volumes = useDerivedValue(() =>
-    volumePaths(columns.get(), { ...scene.get(), density }, scene.get().volume),
+    volumePaths(columns.get(), { ...layout.get(), density }, layout.get().volume),
   );
   const hairline = Math.round(density);
   const rules = useDerivedValue(() => {
-    const { scale, lastPriceY } = scene.get();
+    const { scale, lastPriceY } = layout.get();
     const across = (y: number): string =>
       `M0 ${Math.round(y * density) + (hairline % 2) / 2}h${Math.ceil(width * density)}`;
     return {

@@ -6,12 +6,9 @@ import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { Label } from '@/components/ui/Label';
 import { SPACE } from '@/constants/tokens';
 import { abbreviateVolume, formatCandleDate, formatPrice, isIntraday } from '@/lib/format';
-import { LiveLabel } from './live/LiveLabel';
-import type { Wording } from './live/props';
-import { Sealed } from './live/Sealed';
-import type { Sighting } from './scene';
+import { Contained, LiveLabel, moveText, type LabelText } from './LiveLabel';
+import type { CrosshairPoint } from './plotLayout';
 import type { Chart } from './useChart';
-import { wordMove } from './wordMove';
 
 const PRICE_PAIRS = [
   ['o', 'h'],
@@ -19,9 +16,9 @@ const PRICE_PAIRS = [
 ] as const;
 const FIGURE = { variant: 'caption', figures: true, numberOfLines: 1 } as const;
 
-const wordPrice = (price: number): Wording => ({ text: price > 0 ? formatPrice(price) : '–' });
+const priceText = (price: number): LabelText => ({ text: price > 0 ? formatPrice(price) : '–' });
 
-interface CellProps {
+interface ReadoutCellProps {
   width: number;
   height: number;
   flexGrow?: number;
@@ -29,33 +26,28 @@ interface CellProps {
 }
 
 /** Has a set size, so that changing figures never rewrap the rows. */
-function Cell({ children, ...size }: CellProps): ReactElement {
+function ReadoutCell({ children, ...size }: ReadoutCellProps): ReactElement {
   return (
     <View style={size}>
-      <Sealed style={styles.cell}>{children}</Sealed>
+      <Contained style={styles.cell}>{children}</Contained>
     </View>
   );
 }
 
 interface CandleReadoutProps {
   chart: Chart;
-  sighting: DerivedValue<Sighting | null>;
+  crosshairPoint: DerivedValue<CrosshairPoint | null>;
   timeframe: Timeframe;
   priceWidth: number;
   lineHeight: number;
 }
 
 /** The figures of the candle under the crosshair, or else of the window's last. */
-export function CandleReadout({
-  chart,
-  sighting,
-  timeframe,
-  priceWidth,
-  lineHeight,
-}: CandleReadoutProps): ReactElement {
+export function CandleReadout(props: CandleReadoutProps): ReactElement {
+  const { chart, crosshairPoint, timeframe, priceWidth, lineHeight } = props;
   const { t } = useTranslation();
-  const { worded, columns } = chart;
-  const index = useDerivedValue(() => sighting.get()?.index ?? worded.get().end);
+  const { throttled, columns } = chart;
+  const index = useDerivedValue(() => crosshairPoint.get()?.index ?? throttled.get().end);
   const reading = (name: keyof Candle) => (): number => {
     'worklet';
     return columns.get()[name][index.get()];
@@ -65,46 +57,46 @@ export function CandleReadout({
   return (
     <View testID="candle-readout" style={styles.readout}>
       <View style={styles.row}>
-        <Cell width={(isIntraday(timeframe) ? 7.9 : 5.5) * lineHeight} height={lineHeight}>
+        <ReadoutCell width={(isIntraday(timeframe) ? 7.9 : 5.5) * lineHeight} height={lineHeight}>
           <LiveLabel
             {...FIGURE}
             strong
             read={reading('t')}
-            word={(time) => ({
+            format={(time) => ({
               text: Number.isNaN(time) ? t('common.loading') : formatCandleDate(time, timeframe),
             })}
           />
-        </Cell>
-        <Cell width={3.8 * lineHeight} height={lineHeight}>
+        </ReadoutCell>
+        <ReadoutCell width={3.8 * lineHeight} height={lineHeight}>
           <LiveLabel
             {...FIGURE}
             read={() => {
               'worklet';
               return [columns.get().c[index.get() - 1], columns.get().c[index.get()]];
             }}
-            word={wordMove}
+            format={moveText}
           />
-        </Cell>
-        <Cell width={4.4 * lineHeight} height={lineHeight}>
+        </ReadoutCell>
+        <ReadoutCell width={4.4 * lineHeight} height={lineHeight}>
           <LiveLabel
             {...FIGURE}
             tone="mutedText"
             read={reading('v')}
-            word={(volume) => ({ text: volume > 0 ? `${volumeName} ${abbreviateVolume(volume)}` : '' })}
+            format={(volume) => ({ text: volume > 0 ? `${volumeName} ${abbreviateVolume(volume)}` : '' })}
           />
-        </Cell>
+        </ReadoutCell>
       </View>
       <View style={styles.row}>
         {PRICE_PAIRS.map((pair) => (
           // Spare room goes to the cells, for old prices that are longer than today's.
           <View key={pair[0]} style={[styles.row, styles.grown, { maxWidth: 2.6 * priceCell }]}>
             {pair.map((name) => (
-              <Cell key={name} width={priceCell} height={lineHeight} flexGrow={1}>
+              <ReadoutCell key={name} width={priceCell} height={lineHeight} flexGrow={1}>
                 <Label {...FIGURE} tone="mutedText">
                   {t(`frame.figure.${name}`)}
                 </Label>
-                <LiveLabel {...FIGURE} read={reading(name)} word={wordPrice} />
-              </Cell>
+                <LiveLabel {...FIGURE} read={reading(name)} format={priceText} />
+              </ReadoutCell>
             ))}
           </View>
         ))}

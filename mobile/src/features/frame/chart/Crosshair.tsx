@@ -1,56 +1,82 @@
 import type { Timeframe } from '@echoes/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
-import { SPACE } from '@/constants/tokens';
+import Animated, { clamp, useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import type { LabelProps } from '@/components/ui/Label';
+import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
-import { formatCandleDate, formatPrice } from '@/lib/format';
-import { dateTagLeft, dateTagWidth, TAG_TEXT, useTagStyle } from './axisTag';
+import { formatCandleDate, formatPrice, isIntraday } from '@/lib/format';
 import { BROWSER_STYLES } from './browser';
-import { LiveLabel } from './live/LiveLabel';
-import type { Sighting } from './scene';
+import { LiveLabel } from './LiveLabel';
+import type { CrosshairPoint } from './plotLayout';
 import type { Chart } from './useChart';
+
+/** A tag is a price or date that stands out on its axis. */
+export const TAG_TEXT: LabelProps = {
+  variant: 'caption',
+  tone: 'page',
+  strong: true,
+  figures: true,
+  numberOfLines: 1,
+};
+
+export function dateTagWidth(timeframe: Timeframe, lineHeight: number): number {
+  return lineHeight * (isIntraday(timeframe) ? 8.2 : 5.8);
+}
+
+/** Centred on `x` where it fits. On the right, it may run a little way under the price axis. */
+export function dateTagLeft(x: number, tagWidth: number, plotWidth: number): number {
+  'worklet';
+  return clamp(x - tagWidth / 2, 0, plotWidth - 0.7 * tagWidth);
+}
+
+export const useTagStyle = themedStyles((palette) => ({
+  paddingHorizontal: SPACE.xs,
+  borderRadius: RADIUS.small / 2,
+  backgroundColor: palette.mainText,
+}));
 
 interface CrosshairProps {
   chart: Chart;
-  sighting: DerivedValue<Sighting | null>;
+  crosshairPoint: DerivedValue<CrosshairPoint | null>;
   timeframe: Timeframe;
   width: number;
   height: number;
   lineHeight: number;
 }
 
-export function Crosshair({
-  chart: { columns },
-  sighting,
-  timeframe,
-  width,
-  height,
-  lineHeight,
-}: CrosshairProps): ReactElement {
+export function Crosshair(props: CrosshairProps): ReactElement {
+  const {
+    chart: { columns },
+    crosshairPoint,
+    timeframe,
+    width,
+    height,
+    lineHeight,
+  } = props;
   const styles = useStyles();
   const tag = useTagStyle();
   const tagWidth = dateTagWidth(timeframe, lineHeight);
-  const shown = useAnimatedStyle(() => ({ opacity: sighting.get() ? 1 : 0 }));
-  const upright = useAnimatedStyle(() => ({ transform: [{ translateX: sighting.get()?.x ?? 0 }] }));
-  const level = useAnimatedStyle(() => ({
-    transform: [{ translateY: (sighting.get()?.y ?? 0) - lineHeight / 2 }],
+  const shown = useAnimatedStyle(() => ({ opacity: crosshairPoint.get() ? 1 : 0 }));
+  const vertical = useAnimatedStyle(() => ({ transform: [{ translateX: crosshairPoint.get()?.x ?? 0 }] }));
+  const horizontal = useAnimatedStyle(() => ({
+    transform: [{ translateY: (crosshairPoint.get()?.y ?? 0) - lineHeight / 2 }],
   }));
   const dated = useAnimatedStyle(() => ({
-    transform: [{ translateX: dateTagLeft(sighting.get()?.x ?? 0, tagWidth, width) }],
+    transform: [{ translateX: dateTagLeft(crosshairPoint.get()?.x ?? 0, tagWidth, width) }],
   }));
   return (
     <Animated.View style={[styles.layer, shown]} aria-hidden>
-      <Animated.View style={[styles.upright, { height }, upright]} />
-      <Animated.View style={[styles.level, { height: lineHeight }, level]}>
+      <Animated.View style={[styles.vertical, { height }, vertical]} />
+      <Animated.View style={[styles.horizontal, { height: lineHeight }, horizontal]}>
         <View style={styles.rule} />
         <LiveLabel
           {...TAG_TEXT}
           style={tag}
-          word={(price) => ({ text: price > 0 ? formatPrice(price) : '' })}
+          format={(price) => ({ text: price > 0 ? formatPrice(price) : '' })}
           read={() => {
             'worklet';
-            return sighting.get()?.price ?? NaN;
+            return crosshairPoint.get()?.price ?? NaN;
           }}
         />
       </Animated.View>
@@ -58,10 +84,10 @@ export function Crosshair({
         <LiveLabel
           {...TAG_TEXT}
           style={tag}
-          word={(t) => ({ text: Number.isNaN(t) ? '' : formatCandleDate(t, timeframe) })}
+          format={(t) => ({ text: Number.isNaN(t) ? '' : formatCandleDate(t, timeframe) })}
           read={() => {
             'worklet';
-            return columns.get().t[sighting.get()?.index ?? -1] ?? NaN;
+            return columns.get().t[crosshairPoint.get()?.index ?? -1] ?? NaN;
           }}
         />
       </Animated.View>
@@ -72,9 +98,9 @@ export function Crosshair({
 const useStyles = themedStyles((palette) => {
   const moving = { position: 'absolute' } as const;
   return StyleSheet.create({
-    layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none', ...BROWSER_STYLES.sealed },
-    upright: { ...moving, width: 1, backgroundColor: palette.mutedText },
-    level: { ...moving, left: 0, right: SPACE.xs, flexDirection: 'row', alignItems: 'center' },
+    layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none', ...BROWSER_STYLES.contained },
+    vertical: { ...moving, width: 1, backgroundColor: palette.mutedText },
+    horizontal: { ...moving, left: 0, right: SPACE.xs, flexDirection: 'row', alignItems: 'center' },
     rule: { flex: 1, height: 1, backgroundColor: palette.mutedText },
     date: { ...moving, alignItems: 'center' },
   });

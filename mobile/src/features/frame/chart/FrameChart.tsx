@@ -9,22 +9,20 @@ import { priceTicks } from '@/components/charts/scale';
 import { SPACE } from '@/constants/tokens';
 import { useClaimedSwipes } from '@/hooks/useClaimedSwipes';
 import { formatPrice } from '@/lib/format';
+import { fitToWidth } from './actions';
+import { MOST_AXIS_GAPS } from './AxisLabels';
 import { BROWSER_STYLES, useMouse } from './browser';
 import { CandleLayer } from './CandleLayer';
 import { CandleReadout } from './CandleReadout';
 import { Crosshair } from './Crosshair';
-import { DateAxis } from './DateAxis';
 import { useChartGestures } from './gestures';
-import { LiveLabel } from './live/LiveLabel';
-import { MOST_AXIS_GAPS } from './live/props';
-import { Sealed } from './live/Sealed';
-import { fitToWidth } from './moves';
+import { Contained, LiveLabel, useLineHeight } from './LiveLabel';
+import { OffscreenButtons } from './OffscreenButtons';
+import { layOutPlot, snapCrosshair } from './plotLayout';
 import { PriceAxis } from './PriceAxis';
-import { layOutScene, sight } from './scene';
-import { StrayWindow } from './StrayWindow';
-import { viewOf, type Chart } from './useChart';
-import { useLineHeight } from './useLineHeight';
-import { WindowCount, WindowHandle, WindowWash } from './WindowLayer';
+import { TimeAxis } from './TimeAxis';
+import type { Chart } from './useChart';
+import { WindowCount, WindowHandle, WindowHighlight } from './WindowLayer';
 
 /** The width of one of Inter's tabular digits, as a share of its line's height. */
 const DIGIT_WIDTH = 0.48;
@@ -38,12 +36,8 @@ interface FrameChartProps {
   log: boolean;
 }
 
-export const FrameChart = memo(function FrameChart({
-  chart,
-  newest,
-  timeframe,
-  log,
-}: FrameChartProps): ReactElement {
+export const FrameChart = memo(function FrameChart(props: FrameChartProps): ReactElement {
+  const { chart, newest, timeframe, log } = props;
   const { t } = useTranslation();
   const lineHeight = useLineHeight('caption');
   const { digits, hasVolume, lastClose } = useMemo(() => {
@@ -69,9 +63,9 @@ export const FrameChart = memo(function FrameChart({
     setPlot(plot);
   };
 
-  const { right, barSpacing, width: plotWidth, columns, crosshair } = chart;
-  const scene = useDerivedValue(() =>
-    layOutScene(columns.get(), viewOf({ right, barSpacing, width: plotWidth }), {
+  const { view, columns, crosshair } = chart;
+  const layout = useDerivedValue(() =>
+    layOutPlot(columns.get(), view.get(), {
       height,
       headroom: lineHeight,
       log,
@@ -79,51 +73,51 @@ export const FrameChart = memo(function FrameChart({
     }),
   );
   const ticks = useDerivedValue(() => {
-    const { scale } = scene.get();
+    const { scale } = layout.get();
     return scale && height > 0
       ? priceTicks(scale, Math.max(1.5 * lineHeight, height / MOST_AXIS_GAPS))
       : NO_TICKS;
   });
-  const sighting = useDerivedValue(() => sight(scene.get(), crosshair.get()));
+  const crosshairPoint = useDerivedValue(() => snapCrosshair(layout.get(), crosshair.get()));
   const surface = useRef<View>(null);
   useMouse(surface, chart);
   useClaimedSwipes(surface);
   const gestures = useChartGestures(chart, height);
 
-  const axes = { chart, scene, sighting, timeframe, lineHeight };
+  const axes = { chart, layout, crosshairPoint, timeframe, lineHeight };
   return (
     <View style={styles.chart}>
       <CandleReadout {...axes} priceWidth={priceWidth} />
-      <View style={[styles.stage, { minHeight: 120 + 5 * lineHeight }]}>
+      <View style={[styles.body, { minHeight: 120 + 5 * lineHeight }]}>
         <GestureDetector gesture={gestures}>
           <View ref={surface} testID="chart" collapsable={false} onLayout={onLayout} style={styles.surface}>
             {width > 0 && (
               <>
-                <DateAxis {...axes} top={height} width={width} />
-                <Sealed style={[styles.plot, { width, height }]}>
+                <TimeAxis {...axes} top={height} width={width} />
+                <Contained style={[styles.plot, { width, height }]}>
                   <LiveLabel
                     variant="caption"
                     tone="mutedText"
                     style={[styles.waiting, { top: height / 4 }]}
                     read={() => {
                       'worklet';
-                      return scene.get().scale === null;
+                      return layout.get().scale === null;
                     }}
-                    word={(blank) => ({ text: blank ? t('frame.waiting') : '' })}
+                    format={(blank) => ({ text: blank ? t('frame.waiting') : '' })}
                   />
-                  <WindowWash chart={chart} plotWidth={width} />
-                  <CandleLayer chart={chart} scene={scene} ticks={ticks} width={width} height={height} />
+                  <WindowHighlight chart={chart} plotWidth={width} />
+                  <CandleLayer chart={chart} layout={layout} ticks={ticks} width={width} height={height} />
                   <WindowHandle chart={chart} part="start" timeframe={timeframe} />
                   <WindowHandle chart={chart} part="end" timeframe={timeframe} />
                   <WindowCount chart={chart} lineHeight={lineHeight} />
-                </Sealed>
+                </Contained>
                 <PriceAxis {...axes} ticks={ticks} lastClose={lastClose} />
                 <Crosshair {...axes} width={width} height={height} />
               </>
             )}
           </View>
         </GestureDetector>
-        {width > 0 && <StrayWindow chart={chart} plotWidth={width} />}
+        {width > 0 && <OffscreenButtons chart={chart} plotWidth={width} />}
       </View>
     </View>
   );
@@ -131,7 +125,7 @@ export const FrameChart = memo(function FrameChart({
 
 const styles = StyleSheet.create({
   chart: { flexGrow: 1, gap: SPACE.sm },
-  stage: { flexGrow: 1 },
+  body: { flexGrow: 1 },
   surface: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
   waiting: { position: 'absolute', width: '100%', textAlign: 'center' },
   plot: { overflow: 'hidden', ...BROWSER_STYLES.plot },

@@ -4,24 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
+import { adjustable } from '@/components/charts/adjustable';
 import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 import { formatCandleDate } from '@/lib/format';
-import { adjustable } from './adjustable';
+import { revealWindow, stepWindow } from './actions';
 import { BROWSER_STYLES } from './browser';
 import { edgesOf, lengthOf } from './geometry';
-import { LiveLabel } from './live/LiveLabel';
-import { nudge, revealWindow } from './moves';
-import { viewOf, type Chart } from './useChart';
-import { useRestingWindow } from './useRestingWindow';
+import { LiveLabel } from './LiveLabel';
+import { useRestingWindow, viewOf, type Chart } from './useChart';
 
 const KNOB = { width: 14, height: 40 };
 
-/** The wash is stretched, not resized, so that moving it lays nothing out. */
-export function WindowWash({ chart, plotWidth }: { chart: Chart; plotWidth: number }): ReactElement {
-  const { right, barSpacing, width, framed } = chart;
+/** The highlight is stretched, not resized, so that moving it lays nothing out. */
+export function WindowHighlight({ chart, plotWidth }: { chart: Chart; plotWidth: number }): ReactElement {
+  const { view, framed } = chart;
   const place = useAnimatedStyle(() => {
-    const edges = edgesOf(viewOf({ right, barSpacing, width }), framed.get());
+    const edges = edgesOf(view.get(), framed.get());
     const from = clamp(Math.round(edges.left), 0, plotWidth);
     const to = clamp(Math.round(edges.right), 0, plotWidth);
     return {
@@ -32,17 +31,17 @@ export function WindowWash({ chart, plotWidth }: { chart: Chart; plotWidth: numb
       ],
     };
   });
-  return <Animated.View style={[useStyles().wash, place]} />;
+  return <Animated.View style={[useStyles().highlight, place]} />;
 }
 
 /** The length, on the window itself. On a small screen the one under the chart may be out of view. */
 export function WindowCount({ chart, lineHeight }: { chart: Chart; lineHeight: number }): ReactElement {
-  const { right, barSpacing, width, framed } = chart;
+  const { view, framed } = chart;
   const size = 2.2 * lineHeight;
   const place = useAnimatedStyle(() => {
-    const edges = edgesOf(viewOf({ right, barSpacing, width }), framed.get());
-    const middle = (Math.max(0, edges.left) + Math.min(width.get(), edges.right)) / 2;
-    return { transform: [{ translateX: Math.round(clamp(middle - size / 2, -size, width.get())) }] };
+    const edges = edgesOf(view.get(), framed.get());
+    const middle = (Math.max(0, edges.left) + Math.min(view.get().width, edges.right)) / 2;
+    return { transform: [{ translateX: Math.round(clamp(middle - size / 2, -size, view.get().width)) }] };
   });
   return (
     <Animated.View aria-hidden style={[useStyles().count, { width: size, height: lineHeight }, place]}>
@@ -55,7 +54,7 @@ export function WindowCount({ chart, lineHeight }: { chart: Chart; lineHeight: n
           'worklet';
           return lengthOf(framed.get());
         }}
-        word={(length) => ({ text: `${length}` })}
+        format={(length) => ({ text: `${length}` })}
       />
     </Animated.View>
   );
@@ -78,11 +77,11 @@ interface HandleProps {
 export function WindowHandle({ chart, part, timeframe }: HandleProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { right, barSpacing, width, framed, count } = chart;
+  const { view, framed, count } = chart;
   const window = useRestingWindow(chart);
   const place = useAnimatedStyle(() => {
-    const edges = edgesOf(viewOf({ right, barSpacing, width }), framed.get());
-    const x = clamp(part === 'start' ? edges.left : edges.right, -SIZE.touch, width.get() + SIZE.touch);
+    const edges = edgesOf(view.get(), framed.get());
+    const x = clamp(part === 'start' ? edges.left : edges.right, -SIZE.touch, view.get().width + SIZE.touch);
     return { transform: [{ translateX: Math.round(x) - SIZE.touch / 2 }] };
   });
   const text = window
@@ -91,7 +90,7 @@ export function WindowHandle({ chart, part, timeframe }: HandleProps): ReactElem
   return (
     <Animated.View
       {...adjustable(t(`frame.handle.${part}`), { now: window?.[part] ?? 0, max: count - 1, text }, (steps) =>
-        scheduleOnUI(nudge, chart, part, steps),
+        scheduleOnUI(stepWindow, chart, part, steps),
       )}
       onFocus={() => scheduleOnUI(revealIfHidden, chart, part)}
       style={[styles.handle, place]}
@@ -106,7 +105,7 @@ export function WindowHandle({ chart, part, timeframe }: HandleProps): ReactElem
 
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
-    wash: {
+    highlight: {
       ...StyleSheet.absoluteFill,
       backgroundColor: palette.accentTint,
       ...BROWSER_STYLES.window,
@@ -122,7 +121,7 @@ const useStyles = themedStyles((palette) =>
       backgroundColor: palette.accentFill,
       pointerEvents: 'none',
       ...BROWSER_STYLES.moving,
-      ...BROWSER_STYLES.sealed,
+      ...BROWSER_STYLES.contained,
     },
     handle: {
       position: 'absolute',

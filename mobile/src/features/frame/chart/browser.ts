@@ -1,16 +1,47 @@
-// What a browser adds and needs: mouse, keys and CSS. Phones need none of it; see browser.web.ts.
-import type { RefObject } from 'react';
-import type { View, ViewProps, ViewStyle } from 'react-native';
-import type { Chart } from './useChart';
+// What a browser adds to the chart: the mouse and some CSS.
+import { useEffect, type RefObject } from 'react';
+import { Platform, type View, type ViewStyle } from 'react-native';
+import { showView } from './actions';
+import { panTo, xToPosition, zoomTo } from './geometry';
+import { viewOf, type Chart } from './useChart';
 
-export const BROWSER_STYLES: Record<'plot' | 'window' | 'handle' | 'moving' | 'sealed', ViewStyle> = {
-  plot: {},
-  window: {},
-  handle: {},
-  moving: {},
-  sealed: {},
+const css = (style: object): ViewStyle => (Platform.OS === 'web' ? style : {});
+
+export const BROWSER_STYLES = {
+  // Unlike `hidden`, `clip` is never scrolled by focusing a handle that is out of view.
+  plot: css({ cursor: 'crosshair', overflow: 'clip' }),
+  window: css({ cursor: 'grab' }),
+  handle: css({ cursor: 'ew-resize' }),
+  moving: css({ willChange: 'transform' }),
+  contained: css({ contain: 'strict' }),
 };
 
-export const useMouse: (plot: RefObject<View | null>, chart: Chart) => void = () => {};
-
-export const arrowKeys: (onStep: (steps: number) => void) => ViewProps = () => ({});
+/** Hovering shows the crosshair, the wheel zooms about the pointer, and a sideways scroll pans. */
+export function useMouse(plot: RefObject<View | null>, chart: Chart): void {
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const element = plot.current as unknown as HTMLElement;
+    const onWheel = (event: WheelEvent): void => {
+      event.preventDefault();
+      const view = viewOf(chart);
+      if (Math.abs(event.deltaX) > Math.abs(event.deltaY))
+        return showView(chart, panTo(view, view.right + event.deltaX / view.barSpacing, chart.count));
+      const x = Math.min(view.width, event.clientX - element.getBoundingClientRect().left);
+      // A trackpad's pinch arrives as small turns of the wheel with Ctrl held.
+      const barSpacing = view.barSpacing * Math.exp(-event.deltaY / (event.ctrlKey ? 100 : 600));
+      showView(chart, zoomTo(view, barSpacing, xToPosition(view, x), x, chart.count));
+    };
+    const onPointer = (event: PointerEvent): void => {
+      if (event.pointerType === 'touch') return;
+      const { left, top } = element.getBoundingClientRect();
+      const hovers = event.type === 'pointermove' && event.buttons === 0;
+      chart.crosshair.set(hovers ? { x: event.clientX - left, y: event.clientY - top } : null);
+    };
+    const listening = new AbortController();
+    const { signal } = listening;
+    element.addEventListener('wheel', onWheel, { passive: false, signal });
+    element.addEventListener('pointermove', onPointer, { signal });
+    element.addEventListener('pointerleave', onPointer, { signal });
+    return () => listening.abort();
+  }, [plot, chart]);
+}

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { Gesture, PointerType, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 import { cancelAnimation, clamp, useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { releaseWindow, revealWindow, setFramed, showView } from './actions';
 import {
   distanceMoved,
   panLimits,
@@ -12,11 +13,10 @@ import {
   travelRoom,
   xToPosition,
   zoomTo,
-  type Framed,
+  type IndexRange,
   type Viewport,
   type WindowPart,
 } from './geometry';
-import { releaseWindow, revealWindow, setFramed, showView } from './moves';
 import { viewOf, type Chart } from './useChart';
 
 const LONG_PRESS_MS = 350;
@@ -26,22 +26,22 @@ const EDGE_SCROLL_GAIN = 10;
 const DEEPEST_EDGE_PUSH = 80;
 
 /** One finger's stay on the plot, and the chart as it found it. */
-interface Touch {
+interface TouchState {
   does: WindowPart | 'pan' | 'inspect';
   x: number;
   view: Viewport;
-  framed: Framed;
+  framed: IndexRange;
   /** How far it has gone since, in points. */
   travel: number;
   atLimit: boolean;
 }
 
-function tick(): void {
+function hapticTick(): void {
   void impactAsync(ImpactFeedbackStyle.Light);
 }
 
 /** Puts the dragged part under the finger. Returns how far past the plot's edge the finger still pulls. */
-function followFinger(chart: Chart, touch: SharedValue<Touch | null>): number {
+function followFinger(chart: Chart, touch: SharedValue<TouchState | null>): number {
   'worklet';
   const now = touch.get();
   if (now === null || now.does === 'pan' || now.does === 'inspect') return 0;
@@ -53,13 +53,13 @@ function followFinger(chart: Chart, touch: SharedValue<Touch | null>): number {
   const atLimit = refused !== 0;
   setFramed(chart, framed);
   if (atLimit !== now.atLimit) touch.set({ ...now, atLimit });
-  if (atLimit && !now.atLimit) scheduleOnRN(tick);
+  if (atLimit && !now.atLimit) scheduleOnRN(hapticTick);
   const pull = now.travel - travel;
   return pull * refused > 0 ? 0 : clamp(pull, -DEEPEST_EDGE_PUSH, DEEPEST_EDGE_PUSH);
 }
 
 /** Runs each frame of a drag, because a finger that rests at the edge sends no events. */
-function scrollAtEdge(chart: Chart, touch: SharedValue<Touch | null>): void {
+function scrollAtEdge(chart: Chart, touch: SharedValue<TouchState | null>): void {
   'worklet';
   const began = touch.get()?.view;
   let before = 0;
@@ -78,7 +78,7 @@ function scrollAtEdge(chart: Chart, touch: SharedValue<Touch | null>): void {
   requestAnimationFrame(step);
 }
 
-function inspectIfHeldStill(chart: Chart, touch: SharedValue<Touch | null>, y: number): void {
+function inspectIfHeldStill(chart: Chart, touch: SharedValue<TouchState | null>, y: number): void {
   'worklet';
   const began = touch.get();
   setTimeout(() => {
@@ -86,11 +86,11 @@ function inspectIfHeldStill(chart: Chart, touch: SharedValue<Touch | null>, y: n
     if (began === null || touch.get() !== began) return;
     touch.set({ ...began, does: 'inspect' });
     chart.crosshair.set({ x: began.x, y });
-    scheduleOnRN(tick);
+    scheduleOnRN(hapticTick);
   }, LONG_PRESS_MS);
 }
 
-function dragGesture(chart: Chart, touch: SharedValue<Touch | null>, plotHeight: number): PanGesture {
+function dragGesture(chart: Chart, touch: SharedValue<TouchState | null>, plotHeight: number): PanGesture {
   return Gesture.Pan()
     .withTestId('chart-drag')
     .minDistance(4)
@@ -148,7 +148,7 @@ function dragGesture(chart: Chart, touch: SharedValue<Touch | null>, plotHeight:
 
 /** Dragging, panning, pinching and the crosshair. Below `plotHeight` lies the date axis, which only pans. */
 export function useChartGestures(chart: Chart, plotHeight: number): ComposedGesture {
-  const touch = useSharedValue<Touch | null>(null);
+  const touch = useSharedValue<TouchState | null>(null);
   const pinched = useSharedValue({ barSpacing: 1, position: 0 });
   return useMemo(() => {
     const pinch = Gesture.Pinch()

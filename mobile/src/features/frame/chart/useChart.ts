@@ -1,7 +1,13 @@
-import { useMemo, useState } from 'react';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useState } from 'react';
+import {
+  useDerivedValue,
+  useSharedValue,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import type { CandleColumns } from '@/components/charts/candlePaths';
-import type { Framed, Viewport } from './geometry';
+import { lengthOf, type IndexRange, type Viewport } from './geometry';
+import { useWorkletState } from './useWorkletState';
 
 /**
  * The chart's state. It lives on the UI thread, so that no gesture waits for React. A worklet that draws
@@ -14,36 +20,55 @@ export interface Chart {
   barSpacing: SharedValue<number>;
   /** 0 until the plot has been measured. */
   width: SharedValue<number>;
-  framed: SharedValue<Framed>;
+  view: DerivedValue<Viewport>;
+  framed: SharedValue<IndexRange>;
   /** The window that text describes. Under a finger it follows `framed` only as fast as can be read. */
-  worded: SharedValue<Framed>;
+  throttled: SharedValue<IndexRange>;
   /** True while a finger is moving the window. */
   held: SharedValue<boolean>;
   crosshair: SharedValue<{ x: number; y: number } | null>;
 }
 
-export function useChart(opening: () => { columns: CandleColumns; framed: Framed }): Chart {
+export function useChart(opening: () => { columns: CandleColumns; framed: IndexRange }): Chart {
   const [first] = useState(opening);
   const count = first.columns.c.length;
   const columns = useSharedValue(first.columns);
   const right = useSharedValue(count);
   const barSpacing = useSharedValue(1);
   const width = useSharedValue(0);
+  const view = useDerivedValue(() => ({
+    right: right.get(),
+    barSpacing: barSpacing.get(),
+    width: width.get(),
+  }));
   const framed = useSharedValue(first.framed);
-  const worded = useSharedValue(first.framed);
+  const throttled = useSharedValue(first.framed);
   const held = useSharedValue(false);
   const crosshair = useSharedValue<{ x: number; y: number } | null>(null);
-  return useMemo(
-    () => ({ count, columns, right, barSpacing, width, framed, worded, held, crosshair }),
-    [count, columns, right, barSpacing, width, framed, worded, held, crosshair],
-  );
+  return useState({ count, columns, right, barSpacing, width, view, framed, throttled, held, crosshair })[0];
 }
 
-export function viewOf({
-  right,
-  barSpacing,
-  width,
-}: Pick<Chart, 'right' | 'barSpacing' | 'width'>): Viewport {
+/** The view at this instant. `chart.view` catches up only once a frame. */
+export function viewOf({ right, barSpacing, width }: Chart): Viewport {
   'worklet';
   return { right: right.get(), barSpacing: barSpacing.get(), width: width.get() };
+}
+
+interface RestingWindow extends IndexRange {
+  startT: number;
+  endT: number;
+  length: number;
+}
+
+/** The window where it last came to rest, or null while its candles load. It stays put during a drag. */
+export function useRestingWindow({ columns, throttled, held }: Chart): RestingWindow | null {
+  const window = useWorkletState(() => {
+    'worklet';
+    if (held.get()) return undefined;
+    const { start, end } = throttled.get();
+    const { t } = columns.get();
+    if (Number.isNaN(t[start] + t[end])) return null;
+    return { start, end, startT: t[start], endT: t[end], length: lengthOf({ start, end }) };
+  });
+  return window ?? null;
 }

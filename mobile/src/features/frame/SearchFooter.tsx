@@ -1,4 +1,4 @@
-import { candlesNeeded, type Horizon } from '@echoes/core';
+import { candlesNeeded } from '@echoes/core';
 import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,30 +8,26 @@ import { Notice } from '@/components/ui/Notice';
 import { DURATION_MS, SPACE } from '@/constants/tokens';
 import { retryCandles } from '@/hooks/queries/candles';
 import { useFindEchoes } from '@/hooks/queries/matches';
-import type { Series } from '@/hooks/queries/series';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useDebounce } from '@/hooks/useDebounce';
-import type { Bookmark } from './address';
-import type { Chart } from './chart/useChart';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { LiveEcho } from './LiveEcho';
-import { useFramedSearch } from './useFramedSearch';
+import { useFramedSearch, type FramedSearchInput } from './useFramedSearch';
+import { useLoadedCandles } from './useLoadedCandles';
 
-export interface SearchDockProps {
-  chart: Chart;
-  series: Series;
-  horizon: Horizon;
-  bookmark: Bookmark;
-  candlesError: Error | null;
+interface SearchFooterProps extends FramedSearchInput {
+  seriesError: Error | null;
 }
 
 /** Find echoes, under the best echo so far or the reason that there can be none. */
-export const SearchDock = memo(function SearchDock(props: SearchDockProps): ReactElement {
-  const { chart, series, horizon, bookmark, candlesError } = props;
+export const SearchFooter = memo(function SearchFooter(props: SearchFooterProps): ReactElement {
+  const { chart, series, horizon, seriesError } = props;
+  // Pages arrive mid-pan, so they are loaded here, where their arrival renders little.
+  const candlesError = useLoadedCandles(series, chart) ?? seriesError;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const online = useIsOnline();
-  const { latest, still, rested, remember } = useFramedSearch(chart, series, horizon, bookmark);
+  const { latest, still, rested, remember } = useFramedSearch(props);
 
   const { mutate: search, reset: forget, isPending, error } = useFindEchoes();
   useEffect(() => forget, [forget, still]);
@@ -44,7 +40,7 @@ export const SearchDock = memo(function SearchDock(props: SearchDockProps): Reac
   };
 
   const needed = candlesNeeded(latest?.length ?? 0, horizon);
-  const obstacle = !online ? (
+  const notice = !online ? (
     <Notice title={t('common.offline')} hint={t('frame.offlineHint')} />
   ) : candlesError ? (
     <Notice
@@ -59,12 +55,12 @@ export const SearchDock = memo(function SearchDock(props: SearchDockProps): Reac
     />
   ) : null;
   return (
-    <View style={styles.dock}>
-      {obstacle ??
+    <View style={styles.footer}>
+      {notice ??
         (error ? <FailureNotice error={error} onRetry={findEchoes} /> : <LiveEcho search={rested} />)}
       <MainButton
         label={t('frame.find')}
-        disabled={obstacle !== null || latest === null}
+        disabled={notice !== null || latest === null}
         busy={slow}
         onPress={findEchoes}
       />
@@ -73,5 +69,5 @@ export const SearchDock = memo(function SearchDock(props: SearchDockProps): Reac
 });
 
 const styles = StyleSheet.create({
-  dock: { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
+  footer: { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
 });

@@ -12,14 +12,14 @@ import {
   shiftPart,
   windowAround,
   zoomTo,
-  type Framed,
+  type IndexRange,
   type Viewport,
   type WindowPart,
 } from './geometry';
 import { viewOf, type Chart } from './useChart';
 
 /** Nobody reads faster, and setting a dozen labels costs a frame more than drawing its candles does. */
-const WORDING_PAUSE_MS = 100;
+const THROTTLE_MS = 100;
 
 export function showView(chart: Chart, view: Viewport): void {
   'worklet';
@@ -28,7 +28,7 @@ export function showView(chart: Chart, view: Viewport): void {
   chart.width.set(view.width);
 }
 
-function glideTo(chart: Chart, view: Viewport): void {
+function animateTo(chart: Chart, view: Viewport): void {
   'worklet';
   chart.right.set(withTiming(view.right, { duration: DURATION_MS.normal }));
   chart.barSpacing.set(withTiming(view.barSpacing, { duration: DURATION_MS.normal }));
@@ -46,44 +46,44 @@ export function fitToWidth(chart: Chart, width: number): void {
 
 export function revealWindow(chart: Chart): void {
   'worklet';
-  glideTo(chart, revealing(viewOf(chart), chart.framed.get(), chart.count));
+  animateTo(chart, revealing(viewOf(chart), chart.framed.get(), chart.count));
 }
 
 export function returnToWindow(chart: Chart): void {
   'worklet';
-  glideTo(chart, centredOn(viewOf(chart), chart.framed.get(), chart.count));
+  animateTo(chart, centredOn(viewOf(chart), chart.framed.get(), chart.count));
 }
 
-function wordWindow({ framed, worded }: Chart): void {
+function flushThrottled({ framed, throttled }: Chart): void {
   'worklet';
-  if (!sameCandles(framed.get(), worded.get())) worded.set(framed.get());
+  if (!sameCandles(framed.get(), throttled.get())) throttled.set(framed.get());
 }
 
-export function setFramed(chart: Chart, framed: Framed): void {
+export function setFramed(chart: Chart, framed: IndexRange): void {
   'worklet';
   const before = chart.framed.get();
   if (sameCandles(before, framed)) return;
   chart.framed.set(framed);
-  if (!chart.held.get()) wordWindow(chart);
+  if (!chart.held.get()) flushThrottled(chart);
   // Text that is already behind has its turn coming.
-  else if (sameCandles(before, chart.worded.get())) setTimeout(() => wordWindow(chart), WORDING_PAUSE_MS);
+  else if (sameCandles(before, chart.throttled.get())) setTimeout(() => flushThrottled(chart), THROTTLE_MS);
 }
 
 export function releaseWindow(chart: Chart): void {
   'worklet';
-  wordWindow(chart);
+  flushThrottled(chart);
   chart.held.set(false);
 }
 
 /** One step from a button, a key or a screen reader. */
-export function nudge(chart: Chart, part: WindowPart, candles: number): void {
+export function stepWindow(chart: Chart, part: WindowPart, candles: number): void {
   'worklet';
   setFramed(chart, shiftPart(chart.framed.get(), part, candles, chart.count));
   showView(chart, revealing(viewOf(chart), chart.framed.get(), chart.count));
 }
 
 /** Puts the window somewhere else in history, and the view with it. */
-function leapTo(chart: Chart, framed: Framed): void {
+function jumpTo(chart: Chart, framed: IndexRange): void {
   'worklet';
   setFramed(chart, framed);
   showView(chart, centredOn(viewOf(chart), framed, chart.count));
@@ -91,12 +91,12 @@ function leapTo(chart: Chart, framed: Framed): void {
 
 export function endWindowOn(chart: Chart, index: number): void {
   'worklet';
-  leapTo(chart, endingAt(index, lengthOf(chart.framed.get()), chart.count));
+  jumpTo(chart, endingAt(index, lengthOf(chart.framed.get()), chart.count));
 }
 
 export function centreWindowOn(chart: Chart, position: number): void {
   'worklet';
-  leapTo(chart, windowAround(position, lengthOf(chart.framed.get()), chart.count));
+  jumpTo(chart, windowAround(position, lengthOf(chart.framed.get()), chart.count));
 }
 
 export function bringWindowHere(chart: Chart): void {

@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
  * Brings what the worklet `read` returns into React. The caller renders again only when that changes, so
  * keep both small. A reading of undefined keeps the last one, and is the value until there has been one.
  */
-export function useMirror<Value>(read: () => Value | undefined): Value | undefined {
+export function useWorkletState<Value>(read: () => Value | undefined): Value | undefined {
   const [value, setValue] = useState<Value>();
   const sent = useSharedValue('');
   useAnimatedReaction(read, (now) => {

@@ -3,12 +3,11 @@ import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { themedStyles } from '@/hooks/usePalette';
-import { dateTagLeft, dateTagWidth } from './axisTag';
-import { dateTicks, wordDateTick } from './dateTicks';
-import { AxisLabels } from './live/AxisLabels';
-import { MOST_AXIS_GAPS } from './live/props';
-import { Sealed } from './live/Sealed';
-import type { Scene, Sighting } from './scene';
+import { AxisLabels, MOST_AXIS_GAPS } from './AxisLabels';
+import { dateTagLeft, dateTagWidth } from './Crosshair';
+import { Contained } from './LiveLabel';
+import type { CrosshairPoint, PlotLayout } from './plotLayout';
+import { timeTicks, timeTickText } from './timeTicks';
 import type { Chart } from './useChart';
 
 /** Ticks crowd each other out, so those in view are chosen with this many neighbours on each side in sight. */
@@ -16,40 +15,41 @@ const NEIGHBOURS = 4;
 /** A pan chooses them anew once it has passed this many. */
 const TICKS_PER_BLOCK = 4;
 
-interface DateAxisProps {
+interface TimeAxisProps {
   chart: Chart;
-  scene: DerivedValue<Scene>;
-  sighting: DerivedValue<Sighting | null>;
+  layout: DerivedValue<PlotLayout>;
+  crosshairPoint: DerivedValue<CrosshairPoint | null>;
   timeframe: Timeframe;
   top: number;
   width: number;
   lineHeight: number;
 }
 
-export function DateAxis({
-  chart: { columns, barSpacing },
-  scene,
-  sighting,
-  timeframe,
-  top,
-  width,
-  lineHeight,
-}: DateAxisProps): ReactElement {
+export function TimeAxis(props: TimeAxisProps): ReactElement {
+  const {
+    chart: { columns, barSpacing },
+    layout,
+    crosshairPoint,
+    timeframe,
+    top,
+    width,
+    lineHeight,
+  } = props;
   const size = Math.max(2.5 * lineHeight, width / MOST_AXIS_GAPS);
   // Whole numbers that seldom change, so that the ticks are not chosen anew each frame.
   const gap = useDerivedValue(() => Math.ceil(size / barSpacing.get()));
-  const block = useDerivedValue(() => Math.floor(scene.get().from / gap.get() / TICKS_PER_BLOCK));
+  const block = useDerivedValue(() => Math.floor(layout.get().from / gap.get() / TICKS_PER_BLOCK));
   const ticks = useDerivedValue(() => {
     const first = block.get() * TICKS_PER_BLOCK;
     const from = (first - NEIGHBOURS) * gap.get();
     const to = (first + TICKS_PER_BLOCK + Math.ceil(width / size) + NEIGHBOURS) * gap.get();
-    return dateTicks(columns.get().t, from, to, gap.get(), timeframe);
+    return timeTicks(columns.get().t, from, to, gap.get(), timeframe);
   });
   const tagWidth = dateTagWidth(timeframe, lineHeight);
   const marks = useDerivedValue(() => {
-    const sighted = sighting.get();
-    const tagX = sighted ? dateTagLeft(sighted.x, tagWidth, width) + tagWidth / 2 : Infinity;
-    const now = scene.get();
+    const point = crosshairPoint.get();
+    const tagX = point ? dateTagLeft(point.x, tagWidth, width) + tagWidth / 2 : Infinity;
+    const now = layout.get();
     return ticks
       .get()
       .map(({ index, t, weight }) => ({
@@ -61,11 +61,11 @@ export function DateAxis({
         ({ at }) => at >= 1.2 * lineHeight && at <= width && Math.abs(at - tagX) > tagWidth / 2 + lineHeight,
       );
   });
-  const word = useCallback((t: number, weight: number) => wordDateTick(t, weight, timeframe), [timeframe]);
+  const format = useCallback((t: number, weight: number) => timeTickText(t, weight, timeframe), [timeframe]);
   return (
-    <Sealed aria-hidden style={[useStyles().axis, { top }]}>
-      <AxisLabels marks={marks} word={word} along="x" size={size} />
-    </Sealed>
+    <Contained aria-hidden style={[useStyles().axis, { top }]}>
+      <AxisLabels marks={marks} format={format} along="x" size={size} />
+    </Contained>
   );
 }
 

@@ -1,58 +1,46 @@
 import {
   candlesNeeded,
   HORIZONS,
+  percentChange,
   tickerOf,
   TIMEFRAMES,
   WINDOW_LENGTH,
+  type Candle,
   type Horizon,
   type MarketSymbol,
   type SeriesQuery,
   type Timeframe,
 } from '@echoes/core';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { TimeframeSwitch, useAccess } from '@/src/features/premium';
-import { QueryBoundary } from '@/components/screens/QueryBoundary';
 import { Page } from '@/components/screens/Page';
-import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
+import { QueryBoundary } from '@/components/screens/QueryBoundary';
 import { EmptyView } from '@/components/ui/EmptyView';
-import type { StackRoutes } from '@/constants/routes';
+import { Label } from '@/components/ui/Label';
+import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
+import { toneOfMove } from '@/constants/palette';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useCandleIndex } from '@/hooks/queries/candles';
-import { useKnownSymbol, useSeries } from '@/hooks/queries/series';
+import { useKnownSymbol, useSeries, versionOf } from '@/hooks/queries/series';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTextScale } from '@/hooks/useTextScale';
-import { formatCandleDate } from '@/lib/format';
+import { formatCandleDate, formatMove, formatPrice } from '@/lib/format';
 import { failureCode, isTransient } from '@/services/api/failure';
-import { frameParamsSchema, useBookmark, type Bookmark } from './address';
-import { LastPrice } from './LastPrice';
-import { Workbench, type WorkbenchProps } from './Workbench';
+import { TimeframeSwitch } from '@/src/features/premium';
+import type { WindowAddress } from './address';
+import { WindowEditor } from './WindowEditor';
 
 const FEWEST_CANDLES = candlesNeeded(WINDOW_LENGTH.min, HORIZONS[0]);
 const ROOM_FOR_PRICE = 350;
 
-export function FrameScreen({ route }: NativeStackScreenProps<StackRoutes, 'Frame'>): ReactElement {
-  const { timeframes } = useAccess();
-  const { symbolId, timeframe, horizon, ...placement } = frameParamsSchema.parse(route.params ?? {});
-  return (
-    <FramePage
-      symbolId={symbolId}
-      timeframe={timeframes.includes(timeframe) ? timeframe : '1d'}
-      horizon={horizon}
-      bookmark={useBookmark(placement)}
-    />
-  );
-}
-
-interface FramePageProps extends SeriesQuery {
+interface FrameViewProps extends SeriesQuery {
   horizon: Horizon;
-  bookmark: Bookmark;
+  address: WindowAddress;
 }
 
-const FramePage = memo(function FramePage(props: FramePageProps): ReactElement {
-  const { symbolId, timeframe, horizon, bookmark } = props;
+export const FrameView = memo(function FrameView(props: FrameViewProps): ReactElement {
+  const { symbolId, timeframe, horizon, address } = props;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [log, setLog] = useState(false);
@@ -62,9 +50,13 @@ const FramePage = memo(function FramePage(props: FramePageProps): ReactElement {
   const noPrices = failureCode(error) === 'no_prices';
   const known = useKnownSymbol(symbolId, noPrices);
   const symbol = series?.symbol ?? known;
+  const version = series && versionOf(series);
+  // Each version of the series opens on the dates that the address holds by then.
+  const { endT, length } = useMemo(() => ({ version, ...address.read() }), [version, address]);
+  const end = useCandleIndex(series, endT ?? Number.MAX_SAFE_INTEGER);
 
   // The date that prices run through matters more, and the chart has the last price too.
-  const roomy = useWindowDimensions().width / useTextScale() >= ROOM_FOR_PRICE;
+  const showsPrice = useWindowDimensions().width / useTextScale() >= ROOM_FOR_PRICE;
   const ticker = tickerOf(symbolId);
   const newest = series?.candles.at(-1);
   return (
@@ -78,7 +70,7 @@ const FramePage = memo(function FramePage(props: FramePageProps): ReactElement {
           date: formatCandleDate(newest.t, timeframe),
         })
       }
-      aside={series && roomy && <LastPrice candles={series.candles} />}
+      aside={series && showsPrice && <LastPrice candles={series.candles} />}
     >
       <View style={styles.switches}>
         <TimeframeSwitch
@@ -96,32 +88,43 @@ const FramePage = memo(function FramePage(props: FramePageProps): ReactElement {
           hint={t('frame.tooShort', { needed: FEWEST_CANDLES, candles: series.count })}
         />
       ) : (
-        <QueryBoundary query={{ data: series, error, isFetching, refetch }} skeleton={<ChartBones />}>
-          {(loaded) => (
-            <Opening
-              key={`${loaded.edition} ${bookmark.visit}`}
-              series={loaded}
-              seriesError={error}
-              horizon={horizon}
-              bookmark={bookmark}
-              log={log}
-              onLog={setLog}
-            />
-          )}
+        <QueryBoundary
+          query={series ? end : { data: undefined, error, isFetching, refetch }}
+          skeleton={<ChartPlaceholder />}
+        >
+          {(index) =>
+            series && (
+              <WindowEditor
+                key={`${version} ${address.revision}`}
+                series={series}
+                seriesError={error}
+                end={index}
+                length={length}
+                horizon={horizon}
+                address={address}
+                log={log}
+                onLog={setLog}
+              />
+            )
+          }
         </QueryBoundary>
       )}
     </Page>
   );
 });
 
-/** Finds the candle that the window ends on, then opens the chart there. */
-function Opening(bench: Omit<WorkbenchProps, 'end' | 'length'>): ReactElement {
-  const [{ endT, length }] = useState(bench.bookmark.read);
-  const end = useCandleIndex(bench.series, endT ?? Number.MAX_SAFE_INTEGER);
+function LastPrice({ candles }: { candles: readonly Candle[] }): ReactElement {
+  const last = candles[candles.length - 1];
+  const move = percentChange(candles.at(-2)?.c ?? last.o, last.c);
   return (
-    <QueryBoundary query={end} skeleton={<ChartBones />}>
-      {(index) => <Workbench {...bench} end={index} length={length} />}
-    </QueryBoundary>
+    <View style={styles.price}>
+      <Label variant="heading" figures>
+        {formatPrice(last.c)}
+      </Label>
+      <Label variant="caption" tone={toneOfMove(move)} figures>
+        {formatMove(move)}
+      </Label>
+    </View>
   );
 }
 
@@ -137,7 +140,7 @@ function NoPrices({ timeframe, symbol }: { timeframe: Timeframe; symbol?: Market
   );
 }
 
-function ChartBones(): ReactElement {
+function ChartPlaceholder(): ReactElement {
   return (
     <View style={styles.skeleton}>
       <LoadingPlaceholder heights={[320, SIZE.touch, SIZE.touch, SIZE.touch]} />
@@ -146,6 +149,7 @@ function ChartBones(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  price: { alignItems: 'flex-end', paddingHorizontal: SPACE.sm },
   switches: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   timeframes: { maxWidth: SIZE.sheet },
   skeleton: { flex: 1, overflow: 'hidden', paddingHorizontal: SPACE.md },

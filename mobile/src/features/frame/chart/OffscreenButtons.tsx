@@ -7,22 +7,22 @@ import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
+import { bringWindowHere, returnToWindow } from './actions';
 import { sideBeyondView } from './geometry';
-import { useMirror } from './live/useMirror';
-import { bringWindowHere, returnToWindow } from './moves';
-import { viewOf, type Chart } from './useChart';
+import type { Chart } from './useChart';
+import { useWorkletState } from './useWorkletState';
 
-interface OfferProps {
+interface ChartButtonProps {
   label: string;
   icon: AppIconName;
   onPress: () => void;
 }
 
-function Offer({ label, icon, onPress }: OfferProps): ReactElement {
+function ChartButton({ label, icon, onPress }: ChartButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Tappable aria-label={label} onPress={onPress}>
-      <View style={styles.offer}>
+      <View style={styles.button}>
         <AppIcon name={icon} size={12} tone="accentText" />
         <Label variant="caption" tone="accentText" strong>
           {label}
@@ -33,19 +33,29 @@ function Offer({ label, icon, onPress }: OfferProps): ReactElement {
 }
 
 /** A pan leaves the window on its candles. Once it is out of view, this offers to fetch it or go back to it. */
-export function StrayWindow({ chart, plotWidth }: { chart: Chart; plotWidth: number }): ReactElement | null {
+export function OffscreenButtons({
+  chart,
+  plotWidth,
+}: {
+  chart: Chart;
+  plotWidth: number;
+}): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { right, barSpacing, width, framed } = chart;
-  const side = useMirror(() => {
+  const { view, framed } = chart;
+  const side = useWorkletState(() => {
     'worklet';
-    return sideBeyondView(viewOf({ right, barSpacing, width }), framed.get());
+    return sideBeyondView(view.get(), framed.get());
   });
   if (!side) return null;
   return (
-    <View style={[styles.offers, { width: plotWidth }]}>
-      <Offer label={t('frame.frameHere')} icon="crop" onPress={() => scheduleOnUI(bringWindowHere, chart)} />
-      <Offer
+    <View style={[styles.buttons, { width: plotWidth }]}>
+      <ChartButton
+        label={t('frame.frameHere')}
+        icon="crop"
+        onPress={() => scheduleOnUI(bringWindowHere, chart)}
+      />
+      <ChartButton
         label={t('frame.backToWindow')}
         icon={`arrow-${side}`}
         onPress={() => scheduleOnUI(returnToWindow, chart)}
@@ -56,7 +66,7 @@ export function StrayWindow({ chart, plotWidth }: { chart: Chart; plotWidth: num
 
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
-    offers: {
+    buttons: {
       position: 'absolute',
       flexDirection: 'row',
       flexWrap: 'wrap',
@@ -64,7 +74,7 @@ const useStyles = themedStyles((palette) =>
       columnGap: SPACE.sm,
       pointerEvents: 'box-none',
     },
-    offer: {
+    button: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACE.xs,

@@ -1,6 +1,6 @@
 import type { Timeframe } from '@echoes/core';
 import { candleClock, candleDateParts } from '@/lib/format';
-import type { Wording } from './live/props';
+import type { LabelText } from './LiveLabel';
 
 const WEIGHT = { hour: 1, day: 4, month: 7, year: 10 };
 
@@ -19,22 +19,22 @@ function weightOf(before: Date, now: Date): number {
   return WEIGHT.hour + Number(hour % 6 === 0) + Number(hour === 12);
 }
 
-interface DateTick {
+interface TimeTick {
   index: number;
   t: number;
   weight: number;
 }
 
 /** The roundest dates among the loaded candles `from`..`to` that lie at least `gap` candles apart. */
-export function dateTicks(
+export function timeTicks(
   times: Float64Array,
   from: number,
   to: number,
   gap: number,
   timeframe: Timeframe,
-): DateTick[] {
+): TimeTick[] {
   'worklet';
-  const candidates: DateTick[] = [];
+  const candidates: TimeTick[] = [];
   let before: Date | null = null;
   for (let index = Math.max(0, from - 1); index <= Math.min(to, times.length - 1); index++) {
     const t = times[index];
@@ -42,13 +42,13 @@ export function dateTicks(
     if (before && now) candidates.push({ index, t, weight: weightOf(before, now) });
     before = now;
   }
-  const kept: DateTick[] = [];
+  const kept: TimeTick[] = [];
   for (const candidate of candidates.sort((a, b) => b.weight - a.weight || a.index - b.index))
     if (kept.every(({ index }) => Math.abs(index - candidate.index) >= gap)) kept.push(candidate);
   return kept.sort((a, b) => a.index - b.index);
 }
 
-export function wordDateTick(t: number, weight: number, timeframe: Timeframe): Wording {
+export function timeTickText(t: number, weight: number, timeframe: Timeframe): LabelText {
   const { year, month, day, time } = candleDateParts(t, timeframe);
   if (weight >= WEIGHT.month) return { text: weight >= WEIGHT.year ? String(year) : month, tone: 'mainText' };
   return { text: weight >= WEIGHT.day ? String(day) : time, tone: 'mutedText' };

@@ -7,7 +7,7 @@ import { positionToX, xToPosition, type Viewport } from './geometry';
 const VOLUME_SHARE = 0.16;
 
 /** Where everything in view is drawn. */
-export interface Scene {
+export interface PlotLayout {
   /** The first and last candle in view. */
   from: number;
   to: number;
@@ -45,11 +45,11 @@ interface Plot {
   hasVolume: boolean;
 }
 
-export function layOutScene(
+export function layOutPlot(
   columns: CandleColumns,
   view: Viewport,
   { height, headroom, log, hasVolume }: Plot,
-): Scene {
+): PlotLayout {
   'worklet';
   const left = xToPosition(view, 0);
   const last = columns.c.length - 1;
@@ -71,17 +71,17 @@ export function layOutScene(
 }
 
 /** The crosshair: on the candle nearest to the pointer, at the pointer's height. */
-export interface Sighting {
+export interface CrosshairPoint {
   index: number;
   x: number;
   y: number;
   price: number;
 }
 
-export function sight(
-  { from, to, origin, barSpacing, scale }: Scene,
+export function snapCrosshair(
+  { from, to, origin, barSpacing, scale }: PlotLayout,
   pointer: { x: number; y: number } | null,
-): Sighting | null {
+): CrosshairPoint | null {
   'worklet';
   if (!pointer || !scale) return null;
   const index = clamp(Math.floor((pointer.x - origin) / barSpacing), from, to);

@@ -11,24 +11,17 @@ import type { Series } from '@/hooks/queries/series';
 import { useIsWide } from '@/hooks/useIsWide';
 import { themedStyles } from '@/hooks/usePalette';
 import { postponeCacheWrite } from '@/services/cachePersistence';
-import type { Bookmark } from './address';
+import type { WindowAddress } from './address';
 import { FrameChart } from './chart/FrameChart';
 import { endingAt } from './chart/geometry';
 import { useChart } from './chart/useChart';
 import { HistoryStrip } from './HistoryStrip';
-import { SearchDock, type SearchDockProps } from './SearchDock';
-import { useLoadedCandles } from './useLoadedCandles';
+import { SearchFooter } from './SearchFooter';
 import { WindowControls } from './WindowControls';
 
 const SIDE_WIDTH = 370;
 
-/** Pages arrive mid-pan, so they are loaded down here, where their arrival renders next to nothing. */
-function Supplied({ candlesError, ...dock }: SearchDockProps): ReactElement {
-  const error = useLoadedCandles(dock.series, dock.chart);
-  return <SearchDock {...dock} candlesError={candlesError ?? error} />;
-}
-
-export interface WorkbenchProps {
+interface WindowEditorProps {
   series: Series;
   /** Why `series` could not be refreshed, if it could not. */
   seriesError: Error | null;
@@ -36,14 +29,14 @@ export interface WorkbenchProps {
   end: number;
   length: number;
   horizon: Horizon;
-  bookmark: Bookmark;
+  address: WindowAddress;
   log: boolean;
   onLog: (log: boolean) => void;
 }
 
 /** The chart and all that works on it. No gesture renders it. */
-export const Workbench = memo(function Workbench(props: WorkbenchProps): ReactElement {
-  const { series, seriesError, end, length, horizon, bookmark, log, onLog } = props;
+export const WindowEditor = memo(function WindowEditor(props: WindowEditorProps): ReactElement {
+  const { series, seriesError, end, length, horizon, address, log, onLog } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useIsWide();
@@ -52,16 +45,16 @@ export const Workbench = memo(function Workbench(props: WorkbenchProps): ReactEl
     columns: writeCandles(emptyColumns(series.count), series.candles, series.firstIndex),
     framed: endingAt(end, length, series.count),
   }));
-  const { right, barSpacing, framed, held, crosshair } = chart;
+  const { view, framed, held, crosshair } = chart;
   useAnimatedReaction(
-    () => [right.get(), barSpacing.get(), framed.get(), held.get(), crosshair.get()],
+    () => [view.get(), framed.get(), held.get(), crosshair.get()],
     () => scheduleOnRN(postponeCacheWrite),
   );
 
   const controls = (
     <WindowControls {...{ chart, series, horizon }} width={wide ? SIDE_WIDTH : screen.width} />
   );
-  const dock = <Supplied {...{ chart, series, horizon, bookmark }} candlesError={seriesError} />;
+  const footer = <SearchFooter {...{ chart, series, seriesError, horizon, address }} />;
   return (
     <View style={[styles.fill, wide && styles.wide]}>
       <ScrollView
@@ -86,10 +79,10 @@ export const Workbench = memo(function Workbench(props: WorkbenchProps): ReactEl
           keyboardShouldPersistTaps="handled"
         >
           {controls}
-          {dock}
+          {footer}
         </ScrollView>
       ) : (
-        <View style={styles.pinned}>{dock}</View>
+        <View style={styles.pinned}>{footer}</View>
       )}
     </View>
   );
