@@ -6,4 +6,3 @@ export { OutcomeSummary, RiseCount, riseCountText } from './OutcomeSummary';
 export { fanOf, fitOnto, forwardMoves, horizonOf, pricesFrom, windowCloses, type Fan } from './paths';
 export { SearchGate } from './SearchGate';
 export { TickerAndName } from './TickerAndName';
-export { MatchesScreen } from './MatchesScreen';
