@@ -1,10 +1,11 @@
-import type { Baseline, OutcomeStats } from '@echoes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/ui/Label';
+import { Panel } from '@/components/ui/Panel';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
+import type { Findings } from '@/lib/findings';
 import { formatDecimal } from '@/lib/format';
 import { RiseCount, riseCountText } from '@/src/features/matches';
 import { Explained, QuestionMark } from './Explained';
@@ -13,13 +14,7 @@ import { compareWithBaseline } from './readings';
 const DOT = 10;
 
 /** The share that rose as a dot, its 95% interval as a bar, and the usual share as a tick, from 0 to 100%. */
-export function BaselineGauge({
-  stats,
-  baseline,
-}: {
-  stats: OutcomeStats;
-  baseline: Baseline;
-}): ReactElement {
+export function BaselineGauge({ stats, baseline }: Pick<Findings, 'stats' | 'baseline'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { lowPct, highPct, verdict, decimals } = compareWithBaseline(stats, baseline);
@@ -28,48 +23,38 @@ export function BaselineGauge({
   );
   const reading = t(`echo.interval.${verdict ?? 'alone'}`, { low, high, baseline: usual });
   return (
-    <Explained
-      figure="baseline"
-      spoken={`${riseCountText(t, stats, baseline).join('')}. ${reading}`}
-      style={styles.card}
-    >
-      <View style={styles.heading}>
-        <View style={styles.words}>
-          <RiseCount stats={stats} baseline={baseline} />
+    <Explained figure="baseline" spoken={`${riseCountText(t, stats, baseline).join('')}. ${reading}`}>
+      <Panel>
+        <View style={styles.heading}>
+          <View style={styles.words}>
+            <RiseCount stats={stats} baseline={baseline} />
+          </View>
+          <QuestionMark />
         </View>
-        <QuestionMark />
-      </View>
-      <View style={styles.heading}>
-        <Label variant="caption" tone="mutedText">
-          0%
-        </Label>
-        <View style={styles.gauge}>
-          <View style={styles.track} />
-          <View style={[styles.interval, { left: `${lowPct}%`, width: `${highPct - lowPct}%` }]} />
-          <View style={[styles.dot, { left: `${stats.upPct}%` }]} />
-          {baseline.upPct !== null && <View style={[styles.usual, { left: `${baseline.upPct}%` }]} />}
+        <View style={styles.heading}>
+          <Label variant="caption" tone="mutedText">
+            0%
+          </Label>
+          <View style={styles.gauge}>
+            <View style={styles.track} />
+            <View style={[styles.interval, { left: `${lowPct}%`, width: `${highPct - lowPct}%` }]} />
+            <View style={[styles.dot, { left: `${stats.upPct}%` }]} />
+            {baseline.upPct !== null && <View style={[styles.usual, { left: `${baseline.upPct}%` }]} />}
+          </View>
+          <Label variant="caption" tone="mutedText">
+            100%
+          </Label>
         </View>
         <Label variant="caption" tone="mutedText">
-          100%
+          {reading}
         </Label>
-      </View>
-      <Label variant="caption" tone="mutedText">
-        {reading}
-      </Label>
+      </Panel>
     </Explained>
   );
 }
 
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
-    card: {
-      gap: SPACE.sm,
-      padding: SPACE.md,
-      borderRadius: RADIUS.card,
-      borderWidth: 1,
-      borderColor: palette.hairline,
-      backgroundColor: palette.card,
-    },
     heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
     words: { flex: 1 },
     gauge: { flex: 1, height: 18, justifyContent: 'center' },

@@ -1,16 +1,19 @@
-import type { Match } from '@echoes/core';
+import { TOP_MATCHES, type Match, type Trend, type Volatility } from '@echoes/core';
+import type { TFunction } from 'i18next';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Group } from '@/components/ui/Group';
 import { Label } from '@/components/ui/Label';
 import { Panel } from '@/components/ui/Panel';
+import type { Palette } from '@/constants/palette';
 import { SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 import { useTextScale } from '@/hooks/useTextScale';
 import type { Findings } from '@/lib/findings';
-import { columnsBesideEcho, echoColumn, ROWS, type Column } from './contextColumns';
+import { formatSignedPct } from '@/lib/format';
 import { Explained, QuestionMark } from './Explained';
+import { medianWindowMove, mostCommon, windowMove } from './readings';
 
 const CELL_WIDTH = 74;
 /** The column of names is as wide as this many cells. */
@@ -92,6 +95,71 @@ export const ContextTable = memo(function ContextTable({
     </Group>
   );
 });
+
+const ROWS = ['size', 'trend', 'volatility'] as const;
+type ContextMeasure = (typeof ROWS)[number];
+
+interface Column {
+  title: string;
+  tone: keyof Palette;
+  values: Record<ContextMeasure, string>;
+  notes?: Record<ContextMeasure, string>;
+}
+
+interface Context {
+  trend: Trend | null;
+  volatility: Volatility | null;
+}
+
+function describe(
+  t: TFunction,
+  movePct: number,
+  { trend, volatility }: Context,
+  absent: string,
+): Column['values'] {
+  return {
+    size: formatSignedPct(movePct),
+    trend: trend ? t(`echo.trend.${trend}`) : absent,
+    volatility: volatility ? t(`echo.volatility.${volatility}`) : absent,
+  };
+}
+
+function echoColumn(t: TFunction, match: Match): Column {
+  return {
+    title: t('echo.columns.echo'),
+    tone: 'echoText',
+    values: describe(t, windowMove(match), match, ''),
+  };
+}
+
+/** The user's own window, if there is one, and the top matches. */
+function columnsBesideEcho(t: TFunction, { subject, matches }: Findings): Column[] {
+  const top = matches.slice(0, TOP_MATCHES);
+  const trend = mostCommon(top.map((match) => match.trend));
+  const volatility = mostCommon(top.map((match) => match.volatility));
+  const share = ({ value, count }: { value: unknown; count: number }): string =>
+    value === null ? '' : t('echo.share', { part: count, total: top.length });
+  const topColumn: Column = {
+    title: t('echo.columns.top', { top: top.length }),
+    tone: 'mutedText',
+    values: describe(
+      t,
+      medianWindowMove(top),
+      { trend: trend.value, volatility: volatility.value },
+      t('echo.mixed'),
+    ),
+    notes: { size: t('echo.medianNote'), trend: share(trend), volatility: share(volatility) },
+  };
+  if (subject.kind === 'shape') return [topColumn];
+  const { source, window } = subject;
+  const values = describe(
+    t,
+    windowMove({ path: source.path, length: window.length }),
+    source,
+    t('echo.unknown'),
+  );
+  return [{ title: t('echo.columns.own'), tone: 'accentText', values }, topColumn];
+}
 
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({

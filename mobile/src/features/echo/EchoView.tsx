@@ -8,6 +8,7 @@ import { AppIconButton } from '@/components/ui/AppIconButton';
 import { Label } from '@/components/ui/Label';
 import { Notice } from '@/components/ui/Notice';
 import { SIZE, SPACE } from '@/constants/tokens';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTextScale } from '@/hooks/useTextScale';
 import type { Findings } from '@/lib/findings';
 import { formatCandleDate } from '@/lib/format';
@@ -27,8 +28,8 @@ interface EchoViewProps {
   initialMatchId?: string;
   /** The order that swiping follows. */
   sort?: Sort;
-  /** Called once swiping has stopped, because rewriting an address renders the navigator. */
-  onMatchChange?: (match: Match) => void;
+  /** Keeps the echo in view in the screen's address, as `matchId`. */
+  addressed?: boolean;
   /** Takes the place of "Echo 1 of 50", which moves to the line below. */
   title?: string;
   /** Shown above the chart. */
@@ -42,7 +43,7 @@ export function EchoView({
   findings,
   initialMatchId,
   sort = 'similarity',
-  onMatchChange,
+  addressed,
   title,
   notice,
   actions,
@@ -55,7 +56,11 @@ export function EchoView({
   const match = named ?? findings.matches[0];
   const index = entries.findIndex((entry) => entry.match === match);
   const show = (page: number): void => setMatchId(entries[page].match.id);
-  const report = useEffectEvent(() => matchId !== initialMatchId && onMatchChange?.(match));
+  const navigation = useAppNavigation();
+  // Rewriting an address renders the navigator, so it waits until swiping has stopped.
+  const report = useEffectEvent(
+    () => addressed && matchId !== initialMatchId && navigation.setParams({ matchId }),
+  );
   useEffect(() => {
     const timer = setTimeout(() => report(), SWIPING_PAUSE_MS);
     return () => clearTimeout(timer);

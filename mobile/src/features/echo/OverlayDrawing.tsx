@@ -1,14 +1,17 @@
 import type { Match } from '@echoes/core';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { candlePaths, emptyColumns, writeCandles } from '@/components/charts/candlePaths';
 import { areaBetween, drawnSoFar, lineThrough, type Point } from '@/components/charts/lines';
 import { priceToY } from '@/components/charts/scale';
 import type { Palette } from '@/constants/palette';
-import type { Findings } from '@/lib/findings';
-import { strokesOf, type Mark } from './marks';
-import { OverlayAxes } from './OverlayAxes';
-import { layOutOverlay, type ChartBox } from './overlayLayout';
+import { FONT } from '@/constants/tokens';
+import { timeframeOf, type Findings } from '@/lib/findings';
+import { formatCandleDate } from '@/lib/format';
+import { horizonOf } from '@/src/features/matches';
+import { strokesOf, type Mark } from './Legend';
+import { FIGURE_WIDTH, layOutOverlay, type ChartBox, type OverlayLayout } from './overlayLayout';
 
 /** The share of `progress` spent on the echo. The rest draws what followed it. */
 const ECHO_SHARE = 0.6;
@@ -78,7 +81,74 @@ export function OverlayDrawing({
       {line('forward', forward)}
       {tip('realised', realised.at(-1))}
       {tip('forward', forward.at(-1) ?? echo.at(-1))}
-      <OverlayAxes {...{ findings, match, layout, box, palette }} ended={progress >= 1} />
+      <Axes {...{ findings, match, layout, palette, progress }} {...box} />
+    </G>
+  );
+}
+
+interface AxesProps extends OverlayDrawingProps {
+  layout: OverlayLayout;
+}
+
+/** The overlay's text. Its dates are the user's window's, or the match's own under a drawn shape. */
+function Axes({ findings, match, layout, palette, progress = 1, width, fontSize }: AxesProps): ReactElement {
+  const { startT, endT } = findings.subject.kind === 'window' ? findings.subject.window : match;
+  const [start, end] = [startT, endT].map((time) => formatCandleDate(time, timeframeOf(findings)));
+  const { left, right, bottom, windowEnd, labels, tags, tagHeight } = layout;
+  const tagLeft = right + fontSize * 0.3;
+  const tagWidth = width - tagLeft - fontSize * 0.3;
+  const column = tagLeft + tagWidth / 2;
+  const toBaseline = fontSize * 0.36;
+  const dateY = bottom + fontSize + toBaseline;
+  const bothDatesFit = (start.length + end.length) * FIGURE_WIDTH * fontSize < windowEnd - left;
+  const endWidth = end.length * FIGURE_WIDTH * fontSize;
+  const endDateFits = endWidth < windowEnd - left;
+  return (
+    // A rasterised SVG cannot reach the page's fonts, and takes the fallback.
+    <G fontFamily={`${FONT.regular}, sans-serif`} fontSize={fontSize} fill={palette.mutedText}>
+      {labels.map(({ text, y }) => (
+        <Text key={text} x={column} y={y + toBaseline} textAnchor="middle">
+          {text}
+        </Text>
+      ))}
+      {progress >= 1 &&
+        tags.map(({ of, text, y }) => (
+          <G key={of}>
+            <Rect
+              x={tagLeft}
+              y={y - tagHeight / 2}
+              width={tagWidth}
+              height={tagHeight}
+              rx={tagHeight / 4}
+              fill={of === 'forward' ? palette.echoText : palette.card}
+              stroke={of === 'forward' ? palette.echoText : palette.accentText}
+            />
+            <Text
+              x={column}
+              y={y + toBaseline}
+              textAnchor="middle"
+              fill={of === 'forward' ? palette.card : palette.accentText}
+              fontFamily={`${FONT.strong}, sans-serif`}
+            >
+              {text}
+            </Text>
+          </G>
+        ))}
+      {bothDatesFit && (
+        <Text x={left} y={dateY}>
+          {start}
+        </Text>
+      )}
+      <Text
+        x={Math.max(windowEnd, left + endWidth / 2)}
+        y={dateY}
+        textAnchor={endDateFits ? 'end' : 'middle'}
+      >
+        {end}
+      </Text>
+      <Text x={right} y={dateY} textAnchor={right - windowEnd > fontSize * 3 ? 'end' : 'start'}>
+        {t('echo.horizon', { horizon: horizonOf(match) })}
+      </Text>
     </G>
   );
 }

@@ -7,7 +7,6 @@ import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import type { SearchParams } from '@/constants/routes';
 import { useMatches } from '@/hooks/queries/matches';
 import { useWindowCandles } from '@/hooks/queries/windowCandles';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { windowOf, type Findings, type FramedSubject } from '@/lib/findings';
 import { NoEchoes } from '@/src/features/matches';
 import { EchoView } from './EchoView';
@@ -23,7 +22,6 @@ interface SearchedEchoProps {
 /** Runs a search and shows its echoes. Give it a key for each search. */
 export function SearchedEcho({ search, matchId, actions }: SearchedEchoProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const matches = useMatches(search);
   const candles = useWindowCandles(search);
   const [window] = useState(() => windowOf(search));
@@ -57,7 +55,7 @@ export function SearchedEcho({ search, matchId, actions }: SearchedEchoProps): R
       findings={findings}
       initialMatchId={matchId}
       sort={search.sort}
-      onMatchChange={({ id }) => navigation.setParams({ matchId: id })}
+      addressed
       actions={(match) => actions(findings, match)}
     />
   );
@@ -74,7 +72,6 @@ interface ShapeEchoProps {
 
 /** Shows the echoes that a shape search found in history. */
 export function ShapeEcho({ query, response, matchId, empty, actions }: ShapeEchoProps): ReactElement {
-  const navigation = useAppNavigation();
   const findings = useMemo((): Findings | null => {
     if (response.mode !== 'history' || !response.stats) return null;
     const { matches, stats, baseline } = response;
@@ -85,7 +82,7 @@ export function ShapeEcho({ query, response, matchId, empty, actions }: ShapeEch
     <EchoView
       findings={findings}
       initialMatchId={matchId}
-      onMatchChange={({ id }) => navigation.setParams({ matchId: id })}
+      addressed
       actions={(match) => actions(findings, match)}
     />
   );

@@ -122,16 +122,8 @@ interface CardTextProps {
   tone?: keyof Palette;
 }
 
-function CardText({
-  text,
-  x = LEFT,
-  y,
-  size,
-  room = WIDTH,
-  atRight,
-  font = 'regular',
-  tone = 'mutedText',
-}: CardTextProps): ReactElement {
+function CardText({ text, y, size, atRight, ...rest }: CardTextProps): ReactElement {
+  const { x = LEFT, room = WIDTH, font = 'regular', tone = 'mutedText' } = rest;
   return (
     <Text
       x={atRight ? RIGHT : x}
