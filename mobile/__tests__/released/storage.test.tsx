@@ -3,9 +3,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
-import * as SecureStore from 'expo-secure-store';
 import SqliteStorage from 'expo-sqlite/kv-store';
 import { currentInstallId } from '@/services/installId';
+import { writeSecret } from '@/services/secrets';
 import { emitAlertEvent } from '@/src/features/alerts/push';
 import { listWorkspaces, readFindings } from '@/src/features/workspaces/workspaceStore';
 import { launchApp, press } from '../support/app';
@@ -33,7 +33,7 @@ describe.each([
 
   beforeEach(async () => {
     jest.setSystemTime(new Date(2027, 0, 6, 12));
-    SecureStore.setItem('echoes.installId', installId);
+    writeSecret('echoes.installId', installId);
     SqliteStorage.setItemSync('echoes.cache', cache);
     await AsyncStorage.multiSet(Object.entries(asyncStorage));
   });
