@@ -16,15 +16,8 @@ interface ConfirmSheetProps {
 }
 
 /** Asks before something that cannot be undone. */
-export function ConfirmSheet({
-  title,
-  consequence,
-  confirmLabel,
-  busy,
-  onConfirm,
-  onClose,
-  children,
-}: ConfirmSheetProps): ReactElement {
+export function ConfirmSheet(props: ConfirmSheetProps): ReactElement {
+  const { title, consequence, confirmLabel, busy, onConfirm, onClose, children } = props;
   const { t } = useTranslation();
   return (
     <Sheet title={title} onClose={onClose}>

@@ -1,4 +1,4 @@
-import { TOP_MATCHES, type Match, type Trend, type Volatility } from '@echoes/core';
+import { TOP_MATCHES, type Match, type SourceWindow } from '@echoes/core';
 import type { TFunction } from 'i18next';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -106,15 +106,10 @@ interface Column {
   notes?: Record<ContextMeasure, string>;
 }
 
-interface Context {
-  trend: Trend | null;
-  volatility: Volatility | null;
-}
-
 function describe(
   t: TFunction,
   movePct: number,
-  { trend, volatility }: Context,
+  { trend, volatility }: Pick<SourceWindow, 'trend' | 'volatility'>,
   absent: string,
 ): Column['values'] {
   return {

@@ -9,6 +9,7 @@ import {
   type RefObject,
 } from 'react';
 import { clamp, useReducedMotion } from 'react-native-reanimated';
+import type { PagerProps } from './Pager';
 
 const ARROW_STEPS: Partial<Record<string, number>> = { ArrowLeft: -1, ArrowRight: 1 };
 
