@@ -11,7 +11,7 @@ import { readZipEntry } from './zip';
 const OTHER_FORMAT = /\.(xls[xmb]?|ods|numbers|json|parquet|pdf)(\.gz)?$/i;
 
 /** UTF-8, or whatever its byte-order mark says. */
-export async function readText({
+export async function readFileText({
   label,
   path,
   entry,
@@ -25,6 +25,8 @@ export async function readText({
     throw unreadable(error as Error);
   }
 }
+
+export { readFileText as readText };
 
 async function readBytes(path: string): Promise<Buffer> {
   const info = await stat(path);

@@ -1,7 +1,6 @@
 import { BadFile } from '../badFile';
 import { MAX_ROWS, MAX_TICKERS } from '../files/limits';
 import type { Layout } from './layout';
-import type { RowSink } from './plainLines';
 import type { WrittenTime } from './times';
 
 const FIELDS = ['wall', 'offset', 'line', 'open', 'high', 'low', 'close', 'adjusted', 'volume'] as const;
@@ -25,7 +24,8 @@ interface RowBuffer {
 }
 
 /** Sorts a file's rows by instrument. */
-export class RowCollector implements RowSink {
+export class RowCollector {
+  /** The row's values by column, filled in before `accept`. */
   readonly numbers: Float64Array;
   private readonly lists = new Map<string, RowBuffer>();
   private count = 0;

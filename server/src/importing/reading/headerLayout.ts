@@ -3,12 +3,12 @@ import { BadFile, notUnicode, quoted } from '../badFile';
 import { findColumn, isKnownName, plainName } from './columnNames';
 import type { Layout, InstrumentColumns } from './layout';
 import { looksNumeric } from './numbers';
-import type { Row } from './rows';
+import type { CsvRow } from './rows';
 import { looksLikeClock, looksLikeTime } from './times';
 
 const TICKER_LIKE = /^\^?(?=.*[A-Z])[A-Z\d][A-Z\d./=-]*$/;
 
-export function noLayout(row: Row | undefined): BadFile {
+export function noLayout(row: CsvRow | undefined): BadFile {
   if (!row) return new BadFile('it is empty, or begins with nothing but blank lines.');
   const text = row.cells.join(', ');
   if (/[\0\uFFFD]/.test(text)) return notUnicode(row.line);
@@ -19,7 +19,11 @@ export function noLayout(row: Row | undefined): BadFile {
   );
 }
 
-export function headerLayout(rows: Row[], delimiter: string, fault: BadFile | undefined): Layout | undefined {
+export function headerLayout(
+  rows: CsvRow[],
+  delimiter: string,
+  fault: BadFile | undefined,
+): Layout | undefined {
   const at = findHeader(rows);
   if (at < 0) return undefined;
   const header = rows[at];
@@ -65,7 +69,7 @@ function namesClose(names: string[]): boolean {
 }
 
 /** The row with the most known names, among those that name a close. */
-function findHeader(rows: Row[]): number {
+function findHeader(rows: CsvRow[]): number {
   const scores = rows.map(({ cells }) => {
     if (cells.some(looksNumeric)) return 0;
     const { names } = splitHeader(cells);
@@ -123,13 +127,9 @@ function instrumentColumns(names: string[], tickers: string[]): InstrumentColumn
       volume: findColumn(own, 'volume'),
     };
   };
+  const namesOf = (ticker: string): string[] => names.map((name, i) => (tickers[i] === ticker ? name : ''));
   const sets = [...new Set(tickers.filter(Boolean))]
-    .map((ticker) =>
-      columnsOf(
-        names.map((name, i) => (tickers[i] === ticker ? name : '')),
-        ticker,
-      ),
-    )
+    .map((ticker) => columnsOf(namesOf(ticker), ticker))
     .filter(({ close }) => close >= 0);
   if (sets.length > 0) return sets;
   const only = columnsOf(names);

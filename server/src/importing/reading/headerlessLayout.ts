@@ -1,11 +1,11 @@
 import { isFlat } from '@echoes/core';
 import type { Layout } from './layout';
 import { looksNumeric } from './numbers';
-import type { Row } from './rows';
+import type { CsvRow } from './rows';
 import { looksLikeTime } from './times';
 
 /** With no header, the columns are a time, perhaps a clock, then open, high, low, close and volume, or a close. */
-export function headerlessLayout(rows: Row[], delimiter: string): Layout | undefined {
+export function headerlessLayout(rows: CsvRow[], delimiter: string): Layout | undefined {
   const at = rows.findIndex(({ cells }) => cells.length > 1 && looksLikeTime(cells[0]));
   if (at < 0) return undefined;
   const { cells, line } = rows[at];
@@ -16,7 +16,7 @@ export function headerlessLayout(rows: Row[], delimiter: string): Layout | undef
   const clock = cells[1].includes(':') || compactClock ? 1 : -1;
   const start = clock < 0 ? 1 : 2;
   const count = filled(cells) - start;
-  const numeric = (row: Row): boolean =>
+  const numeric = (row: CsvRow): boolean =>
     row.cells.slice(start, start + Math.min(count, 4)).every(looksNumeric);
   if ((count !== 1 && count < 4) || !rows.slice(at).some((row) => row.cells.length > start && numeric(row)))
     return undefined;
@@ -38,7 +38,7 @@ export function headerlessLayout(rows: Row[], delimiter: string): Layout | undef
 }
 
 /** Yahoo puts the adjusted close before the volume. Unlike a volume, it keeps in step with the close. */
-function adjustedCloseFollows(rows: Row[], close: number): boolean {
+function adjustedCloseFollows(rows: CsvRow[], close: number): boolean {
   const next = rows.map(({ cells }) => parseFloat(cells[close + 1]));
   const ratios = rows.map(({ cells }, i) => next[i] / parseFloat(cells[close])).filter((ratio) => ratio > 0);
   return (

@@ -22,7 +22,7 @@ function unwrap(cell: string): string {
 }
 
 /** NaN for a cell that says it has no value, and undefined for one that is no number. */
-export function readNumber(cell: string, mark: DecimalMark): number | undefined {
+export function readNumberCell(cell: string, mark: DecimalMark): number | undefined {
   if (cell.length > MAX_LENGTH) return undefined;
   if (mark === 'point' && /^\d+(\.\d+)?$/.test(cell)) return Number(cell);
   const text = unwrap(cell);
@@ -36,12 +36,12 @@ export function readNumber(cell: string, mark: DecimalMark): number | undefined 
 }
 
 export function looksNumeric(cell: string): boolean {
-  return /\d/.test(cell) && (readNumber(cell, 'point') ?? readNumber(cell, 'comma')) !== undefined;
+  return /\d/.test(cell) && (readNumberCell(cell, 'point') ?? readNumberCell(cell, 'comma')) !== undefined;
 }
 
 /** The decimal mark that a cell proves, or `either` for one like 1,234 whose value depends on it. */
 export function markShownBy(cell: string): DecimalMark | 'either' | undefined {
-  const [point, comma] = [readNumber(cell, 'point'), readNumber(cell, 'comma')];
+  const [point, comma] = [readNumberCell(cell, 'point'), readNumberCell(cell, 'comma')];
   if (Object.is(point, comma)) return undefined;
   return comma === undefined ? 'point' : point === undefined ? 'comma' : 'either';
 }

@@ -2,19 +2,13 @@
 // stops at the first line with anything else, which the CSV parser then takes.
 import { MAX_LINE_LENGTH } from '../files/limits';
 import type { DecimalMark } from '../options';
+import type { RowCollector } from './collector';
 import { numberColumns, type Layout } from './layout';
 import type { Cursor, FastPath } from './rows';
 import type { TimeReader } from './timeReader';
-import type { WrittenTime } from './times';
 
 /** A safe integer divided by one of these rounds exactly as parsing would. */
 const POWERS_OF_TEN = Float64Array.from({ length: 23 }, (_, power) => Number(`1e${power}`));
-
-export interface RowSink {
-  /** The row's values by column, filled in before `accept`. */
-  numbers: Float64Array;
-  accept(time: WrittenTime, label: string, line: number): void;
-}
 
 export class PlainLines implements FastPath {
   private readonly mark: string;
@@ -29,7 +23,7 @@ export class PlainLines implements FastPath {
     private readonly layout: Layout,
     decimal: DecimalMark,
     private readonly times: TimeReader,
-    private readonly sink: RowSink,
+    private readonly collector: RowCollector,
   ) {
     this.mark = decimal === 'point' ? '.' : ',';
     this.isNumber = new Uint8Array(layout.width);
@@ -49,11 +43,8 @@ export class PlainLines implements FastPath {
       let time = times.date(text, starts[date], starts[date + 1] - 1);
       if (time && clock >= 0) time = times.withClock(time, text.slice(starts[clock], starts[clock + 1] - 1));
       if (!time) return;
-      this.sink.accept(
-        time,
-        ticker < 0 ? '' : text.slice(starts[ticker], starts[ticker + 1] - 1),
-        cursor.line++,
-      );
+      const label = ticker < 0 ? '' : text.slice(starts[ticker], starts[ticker + 1] - 1);
+      this.collector.accept(time, label, cursor.line++);
       cursor.start = starts[width];
     }
   }
@@ -61,7 +52,7 @@ export class PlainLines implements FastPath {
   private scan(text: string, start: number, end: number): boolean {
     const { starts, isNumber, mark } = this;
     const { width, delimiter } = this.layout;
-    const { numbers } = this.sink;
+    const { numbers } = this.collector;
     const delimiterCode = delimiter.charCodeAt(0);
     const markCode = mark === delimiter ? -1 : mark.charCodeAt(0);
     let at = start;

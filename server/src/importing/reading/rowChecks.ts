@@ -3,25 +3,25 @@ import { BadFile, quoted } from '../badFile';
 import type { DecimalMark } from '../options';
 import type { Rows } from './collector';
 import { NUMBER_ROLES, numberColumns, type Layout } from './layout';
-import { looksNumeric, readNumber } from './numbers';
-import { isBlank, type Row } from './rows';
+import { looksNumeric, readNumberCell } from './numbers';
+import { isBlank, type CsvRow } from './rows';
 import { looksLikeTime, type TimeNotation } from './times';
 
 const SUMMARY = /^\s?(grand )?(totals?|sum|summe|average|avg|mean|count|minimum|maximum|highest|lowest)\b/i;
 /** A date and four numbers, all in one cell. */
 const UNSPLIT_PRICES = /^"?\d[^;,\t|]{5,30}([;,\t|]"?[\d.]+(,\d+)?"?){4}/;
 
-function hasClose({ cells }: Row, { prices }: Layout): boolean {
+function hasClose({ cells }: CsvRow, { prices }: Layout): boolean {
   return prices.some(({ close }) => looksNumeric(cells[close] ?? ''));
 }
 
 /** Some sources list dividends and splits among the prices. */
-export function isEventRow(row: Row, layout: Layout): boolean {
+export function isEventRow(row: CsvRow, layout: Layout): boolean {
   return !hasClose(row, layout) && row.cells.some((cell) => /dividend|split/i.test(cell));
 }
 
 export function notANumber(
-  { cells, line }: Row,
+  { cells, line }: CsvRow,
   column: number,
   { prices }: Layout,
   decimal: DecimalMark,
@@ -35,14 +35,14 @@ export function notANumber(
 }
 
 /** For a dated row of another width than the header: false if it has no prices, a fault if they may have slipped. */
-export function hasPricesInPlace({ cells, line }: Row, layout: Layout, decimal: DecimalMark): boolean {
+export function hasPricesInPlace({ cells, line }: CsvRow, layout: Layout, decimal: DecimalMark): boolean {
   const { width, prices } = layout;
   if (cells.length > width && isBlank(cells.slice(width))) return true;
   if (cells.length < width) {
     if (!cells.some((cell, column) => column !== layout.date && looksNumeric(cell))) return false;
     const inPlace = prices.every((columns) => {
       const [low, close, high] = [columns.low, columns.close, columns.high].map(
-        (column) => readNumber(cells[column < 0 ? columns.close : column] ?? '', decimal) ?? NaN,
+        (column) => readNumberCell(cells[column < 0 ? columns.close : column] ?? '', decimal) ?? NaN,
       );
       return low <= close && close <= high;
     });
@@ -54,7 +54,7 @@ export function hasPricesInPlace({ cells, line }: Row, layout: Layout, decimal: 
 }
 
 /** Notes, totals and repeated headers are passed over. Prices without a readable date are not. */
-export function checkUndated(row: Row, layout: Layout, { dateOrder }: TimeNotation): void {
+export function checkUndated(row: CsvRow, layout: Layout, { dateOrder }: TimeNotation): void {
   const { cells, line } = row;
   const cell = cells[layout.date] ?? '';
   if (!hasClose(row, layout)) {
@@ -78,7 +78,7 @@ export function checkUndated(row: Row, layout: Layout, { dateOrder }: TimeNotati
 }
 
 /** A download that broke off leaves a short last row, whose last number may have lost digits. */
-export function checkEnding({ cells, line }: Row, layout: Layout): void {
+export function checkEnding({ cells, line }: CsvRow, layout: Layout): void {
   const lastRead = numberColumns(layout).at(-1) ?? 0;
   if (cells.length < layout.width && cells.length - 1 <= lastRead) {
     throw new BadFile('the file ends in the middle of this row; download it again.', line);

@@ -58,7 +58,7 @@ export function eachRow(text: string, delimiter: string, visit: RowVisitor, fast
   }
 }
 
-export interface Row {
+export interface CsvRow {
   cells: string[];
   line: number;
 }
@@ -68,8 +68,12 @@ export function isBlank(cells: readonly string[]): boolean {
 }
 
 /** The first rows that are not blank, with trimmed cells, and the fault that cut them short, if any. */
-export function firstRows(text: string, delimiter: string, count: number): { rows: Row[]; fault?: BadFile } {
-  const rows: Row[] = [];
+export function firstRows(
+  text: string,
+  delimiter: string,
+  count: number,
+): { rows: CsvRow[]; fault?: BadFile } {
+  const rows: CsvRow[] = [];
   try {
     eachRow(text, delimiter, (cells, line) => {
       if (!isBlank(cells)) rows.push({ cells: cells.map((cell) => cell.trim()), line });

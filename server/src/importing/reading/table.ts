@@ -7,7 +7,7 @@ import { headerLayout, noLayout } from './headerLayout';
 import { headerlessLayout } from './headerlessLayout';
 import { numberColumns, type Layout } from './layout';
 import { detectNotation } from './notation';
-import { readNumber } from './numbers';
+import { readNumberCell } from './numbers';
 import {
   checkColumnOrder,
   checkEnding,
@@ -17,7 +17,7 @@ import {
   notANumber,
 } from './rowChecks';
 import { PlainLines } from './plainLines';
-import { countLines, DELIMITERS, eachRow, firstRows, isBlank, withPlainLineEnds, type Row } from './rows';
+import { countLines, DELIMITERS, eachRow, firstRows, isBlank, withPlainLineEnds, type CsvRow } from './rows';
 import { TimeReader } from './timeReader';
 
 const HEAD_ROWS = 60;
@@ -33,7 +33,7 @@ export function readTable(fileText: string, options: ImportOptions, tally: Tally
   const collector = new RowCollector(layout, countLines(text));
 
   /** False for a row that holds no prices. */
-  const readRow = (row: Row): boolean => {
+  const readRow = (row: CsvRow): boolean => {
     const { cells, line } = row;
     const dateCell = cells[layout.date] ?? '';
     const date = times.date(dateCell, 0, dateCell.length);
@@ -45,7 +45,7 @@ export function readTable(fileText: string, options: ImportOptions, tally: Tally
     const time = layout.clock < 0 ? date : times.withClock(date, cells[layout.clock] ?? '');
     if (!time) throw new BadFile(`${quoted(cells[layout.clock])} is not a time of day.`, line);
     for (const column of columnsToRead) {
-      const value = readNumber(cells[column] ?? '', decimal);
+      const value = readNumberCell(cells[column] ?? '', decimal);
       if (value !== undefined) collector.numbers[column] = value;
       else if (isEventRow(row, layout)) return false;
       else throw notANumber(row, column, layout, decimal);
@@ -54,7 +54,7 @@ export function readTable(fileText: string, options: ImportOptions, tally: Tally
     return true;
   };
 
-  let lastPrices: Row | undefined;
+  let lastPrices: CsvRow | undefined;
   eachRow(
     text,
     layout.delimiter,
@@ -84,7 +84,7 @@ function findLayout(text: string): Layout {
   // Decimal commas split a row too, so a comma is the last separator to believe.
   const layout = heads.map(({ rows, delimiter }) => headerlessLayout(rows, delimiter)).findLast(Boolean);
   if (layout) return layout;
-  const widthOf = (rows: Row[]): number => Math.max(0, ...rows.map(({ cells }) => cells.length));
+  const widthOf = (rows: CsvRow[]): number => Math.max(0, ...rows.map(({ cells }) => cells.length));
   const { rows, fault } = heads.reduce((best, head) =>
     widthOf(head.rows) > widthOf(best.rows) ? head : best,
   );
