@@ -41,21 +41,21 @@ const settingsSchema = z
   .refine((env) => !env.TLS_CERT === !env.TLS_KEY, {
     path: ['TLS_CERT'],
     message: 'and TLS_KEY must be set together',
-  });
-
-export interface Settings {
-  port: number;
-  host: string;
-  dataDir: string;
-  searchThreads: number;
-  /** Requests a minute per device; 0 turns all rate limits off. */
-  rateLimit: number;
-  databaseUrl: string | undefined;
-  /** Paths of PEM files. */
-  tls: { cert: string; key: string } | undefined;
-  /** The addresses and ranges whose forwarding headers are believed. */
-  proxies: string[];
-}
+  })
+  .transform((env) => ({
+    port: env.PORT,
+    host: env.HOST,
+    dataDir: resolve(env.DATA_DIR),
+    searchThreads: env.SEARCH_THREADS,
+    /** Requests a minute per device; 0 turns all rate limits off. */
+    rateLimit: env.RATE_LIMIT,
+    databaseUrl: env.DATABASE_URL,
+    /** Paths of PEM files. */
+    tls: env.TLS_CERT && env.TLS_KEY ? { cert: env.TLS_CERT, key: env.TLS_KEY } : undefined,
+    /** The addresses and ranges whose forwarding headers are believed. */
+    proxies: env.TRUST_PROXY,
+  }));
+export type Settings = z.infer<typeof settingsSchema>;
 
 /** An empty variable counts as unset. The error for a bad one names it but not its value, which may be secret. */
 export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
@@ -63,14 +63,5 @@ export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
     Object.fromEntries(Object.entries(env).filter(([, value]) => value !== '')),
   );
   if (error) throw new Error(`${String(error.issues[0].path[0])} ${error.issues[0].message}.`);
-  return {
-    port: data.PORT,
-    host: data.HOST,
-    dataDir: resolve(data.DATA_DIR),
-    searchThreads: data.SEARCH_THREADS,
-    rateLimit: data.RATE_LIMIT,
-    databaseUrl: data.DATABASE_URL,
-    tls: data.TLS_CERT && data.TLS_KEY ? { cert: data.TLS_CERT, key: data.TLS_KEY } : undefined,
-    proxies: data.TRUST_PROXY,
-  };
+  return data;
 }

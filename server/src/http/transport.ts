@@ -37,12 +37,8 @@ export function readCredentials(paths: NonNullable<Settings['tls']>): Credential
     createSecureContext(credentials);
     return credentials;
   } catch (cause) {
-    throw new Error(
-      `TLS_CERT and TLS_KEY must name a PEM certificate and its key: ${(cause as Error).message}`,
-      {
-        cause,
-      },
-    );
+    const { message } = cause as Error;
+    throw new Error(`TLS_CERT and TLS_KEY must name a PEM certificate and its key: ${message}`, { cause });
   }
 }
 
