@@ -6,14 +6,7 @@ import { distPath } from '../paths';
 import { COLUMN_NAMES, makeColumns, type CandleColumns } from './columns';
 import { summarise, type SeriesSummary, type SeriesTable } from './summary';
 
-const SERIES = [
-  ['crypto:BTC', '1d'],
-  ['stock:AAPL', '1d'],
-  ['stock:AMZN', '1d'],
-  ['stock:NDX', '1d'],
-  ['stock:SPX', '1d'],
-  ['stock:URTH', '1h'],
-] as const;
+const SYMBOL_IDS = ['crypto:BTC', 'stock:AAPL', 'stock:AMZN', 'stock:NDX', 'stock:SPX', 'stock:URTH'];
 
 export const STARTER_LISTINGS = {
   'stock:NDX': { name: 'Nasdaq-100', rank: null },
@@ -26,7 +19,8 @@ type StarterSeries = SeriesSummary & { candles: CandleColumns };
 /** The few real series that ship with Echoes. They are small enough to stay in memory. */
 export async function readStarter(): Promise<SeriesTable<StarterSeries>> {
   const table: SeriesTable<StarterSeries> = {};
-  for (const [id, timeframe] of SERIES) {
+  for (const id of SYMBOL_IDS) {
+    const timeframe = id === 'stock:URTH' ? '1h' : '1d';
     const packed = await readFile(distPath(`server/assets/starter/${tickerOf(id)}.csv.gz`));
     const rows = Papa.parse<string[]>(gunzipSync(packed).toString().trimEnd()).data.slice(1);
     const candles = makeColumns((name) => {

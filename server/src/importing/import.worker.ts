@@ -67,14 +67,8 @@ export async function stage(file: PriceFile): Promise<Staged> {
     const pieces: Piece[] = [];
     for (const { symbolId, timeframe, candles, partialStart } of series) {
       const jumps = kindOf(symbolId) === 'stock' ? findSplitLikeJumps(candles) : [];
-      pieces.push({
-        label,
-        symbolId,
-        timeframe,
-        partialStart,
-        jumps,
-        series: await store(candles, symbolId, timeframe),
-      });
+      const written = await store(candles, symbolId, timeframe);
+      pieces.push({ label, symbolId, timeframe, partialStart, jumps, series: written });
     }
     return { pieces, tally };
   } catch (error) {
@@ -87,6 +81,8 @@ export async function join({ stored, pieces }: JoinTask): Promise<Joined> {
   const { symbolId, timeframe } = pieces[0];
   const name = `${symbolId} ${timeframe}`;
   const joined: Joined = { series: stored, accepted: [], refused: [], scales: [] };
+  // A new series from one file is already in its final form.
+  if (!stored && pieces.length === 1) return { ...joined, series: pieces[0].series, accepted: pieces };
   let before: CandleColumns | undefined;
   try {
     before = stored && (await readSeriesFile(dataDir, stored, name));

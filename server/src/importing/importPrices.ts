@@ -6,15 +6,13 @@ import { readText } from './files/text';
 import type { Joined, JoinTask, Piece, Staged } from './import.worker';
 import { isListings, readListings } from './listings';
 import type { ImportOptions } from './options';
-import { emptyReport, type ImportReport } from './report';
-import { addTally } from './tally';
-import { ImportThreads } from './threads';
-
-type Step = 'Reading' | 'Merging';
+import type { ImportReport } from './report';
+import { addTally, emptyTally } from './tally';
+import { startImportThreads } from './threads';
 
 interface ImportProgress {
   waiting(): void;
-  step(name: Step, done: number, total: number): void;
+  step(name: string, done: number, total: number): void;
 }
 
 /** Adds all the good files as one new generation. It rejects, changing nothing, only when the archive cannot be written. */
@@ -25,30 +23,22 @@ export async function importPrices(
   progress: ImportProgress,
 ): Promise<ImportReport> {
   const { files, refused, passedOver } = await findPriceFiles(paths);
-  const report: ImportReport = { ...emptyReport(), refused, passedOver };
+  const report: ImportReport = { series: [], tally: emptyTally(), listings: 0, refused, passedOver };
   if (files.length === 0) return report;
   const change = async (contents: Contents): Promise<void> => {
     await addListings(files.filter(isListings), contents, report);
     const prices = files.filter((file) => !isListings(file));
-    const threads = new ImportThreads(
-      { dataDir, options, listings: contents.listings, now: Date.now() },
-      prices,
-    );
+    const setup = { dataDir, options, listings: contents.listings, now: Date.now() };
+    const pool = startImportThreads(setup, prices);
     try {
-      const staged = await withProgress(
-        'Reading',
-        prices.map((file) => threads.stage(file)),
-        progress,
-      );
+      const reads = prices.map((file) => pool.run(file, { name: 'stage' }) as Promise<Staged>);
+      const staged = await withProgress('Reading', reads, progress);
       const tasks = piecesBySeries(staged, report).map((pieces) => joinTask(pieces, contents));
-      const joined = await withProgress(
-        'Merging',
-        tasks.map((task) => threads.join(task)),
-        progress,
-      );
+      const joins = tasks.map((task) => pool.run(task, { name: 'join' }) as Promise<Joined>);
+      const joined = await withProgress('Merging', joins, progress);
       tasks.forEach((task, i) => recordJoined(task, joined[i], contents, report));
     } finally {
-      await threads.close();
+      await pool.destroy();
     }
   };
   report.published = await updateArchive(dataDir, change, () => progress.waiting());
@@ -56,7 +46,7 @@ export async function importPrices(
 }
 
 function withProgress<Result>(
-  step: Step,
+  step: string,
   work: Promise<Result>[],
   progress: ImportProgress,
 ): Promise<Result[]> {

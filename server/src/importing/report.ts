@@ -25,11 +25,7 @@ export interface ImportReport {
   listings: number;
   refused: Refused[];
   passedOver: number;
-  published: boolean;
-}
-
-export function emptyReport(): ImportReport {
-  return { series: [], tally: emptyTally(), listings: 0, refused: [], passedOver: 0, published: false };
+  published?: boolean;
 }
 
 function section(title: string, lines: string[]): string[] {
