@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { isFlat, isUnbroken, resample, SHAPE_SPANS } from '@echoes/core';
 import { clearRivals, setStartRange } from '../src/pruning/context';
 import { windowQuery } from '../src/pruning/query';
-import { rowsOf, scanBlocks } from '../src/pruning/scan';
+import { scanBlocks } from '../src/pruning/scan';
 import { shapeQuery } from '../src/pruning/shapeQuery';
 import { scorerFor, unitPattern } from '../src/search/score';
 import { awkwardCloses, searcherOf, seriesOf, walk } from './fixtures';
@@ -16,7 +16,7 @@ function reported(context, query, threshold) {
   clearRivals(context);
   setStartRange(context, 0, { from: 0, to: COUNT });
   const job = { query, threshold, sizes: { min: 0, max: Infinity }, sparse: false, reach: query.length };
-  scanBlocks(context, { ...job, rows: rowsOf(context, '1d', 0, 1) }, (_, start, score) =>
+  scanBlocks(context, { ...job, rows: context.quantised.rows['1d'] }, (_, start, score) =>
     highestScores.set(start, score),
   );
   return highestScores;

@@ -2,12 +2,7 @@ import type { Columns, OpenIndex, Series, SeriesEntry, SharedIndex } from './typ
 
 export function openIndex({ entries, columns }: SharedIndex): OpenIndex {
   const series = entries.map((entry, number) => openSeries(entry, number, columns));
-  const byTimeframe: OpenIndex['byTimeframe'] = {
-    '1h': new Map(),
-    '4h': new Map(),
-    '1d': new Map(),
-    '1w': new Map(),
-  };
+  const byTimeframe = { '1h': new Map(), '4h': new Map(), '1d': new Map(), '1w': new Map() };
   for (const one of series) byTimeframe[one.timeframe].set(one.symbolId, one);
   return { series, byTimeframe };
 }

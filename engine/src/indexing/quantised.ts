@@ -40,10 +40,8 @@ export async function quantiseBlocks(
   const rows = Object.fromEntries(
     TIMEFRAMES.map((timeframe) => [timeframe, allocate(blocks[timeframe].length * layout.BLOCK_BYTES)]),
   ) as QuantisedIndex['rows'];
-  const slots = Object.values(blocks).reduce(
-    (all, some) => some.reduce((sum, { block }) => sum + block.count, all),
-    0,
-  );
+  let slots = 0;
+  for (const { block } of Object.values(blocks).flat()) slots += block.count;
   const segmentsAt = [0];
   for (let width = 1; width <= layout.WIDEST_SEGMENT; width++) {
     segmentsAt.push(allocate(2 * Math.floor(slots / width)).from);
@@ -83,13 +81,8 @@ export async function quantiseBlocks(
   return { module, memory, scratchBytes, rows, segmentsAt };
 }
 
-/** Strides through the items by the golden ratio, which visits each once and leaves no wide gap at any time. */
-function* spreadEvenly<Item>(items: readonly Item[]): Generator<Item> {
-  let stride = Math.ceil(items.length * GOLDEN_SHARE);
-  while (greatestDivisor(stride, items.length) > 1) stride++;
-  for (let i = 0; i < items.length; i++) yield items[(i * stride) % items.length];
-}
-
-function greatestDivisor(a: number, b: number): number {
-  return b === 0 ? a : greatestDivisor(b, a % b);
+/** Orders the items by a golden-ratio sequence, so that any first few leave no wide gap. */
+function spreadEvenly<Item>(items: readonly Item[]): Item[] {
+  const place = (i: number): number => (i * GOLDEN_SHARE) % 1;
+  return [...items.keys()].sort((a, b) => place(a) - place(b)).map((i) => items[i]);
 }

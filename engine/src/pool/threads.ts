@@ -30,50 +30,31 @@ function startThread(setup: Setup): Piscina {
   return thread.on('error', (error: Error) => process.emitWarning(error));
 }
 
-/** The search threads over one index. */
-class Threads {
-  private readonly queue: ThreadQueue;
-
-  private constructor(private readonly threads: readonly Piscina[]) {
-    this.queue = new ThreadQueue(threads.length);
-  }
-
-  static async start(index: SharedIndex): Promise<Threads> {
-    const threads: Piscina[] = [];
-    for (let thread = 0; thread < index.threads; thread++) {
-      threads.push(startThread({ index, thread }));
-      // Starting one holds the event loop for about ten milliseconds.
-      await setImmediate();
-    }
-    await Promise.all(threads.map((thread) => thread.run(undefined)));
-    return new Threads(threads);
-  }
-
-  async search<Answer>(task: Task<keyof Searches>, signal?: AbortSignal): Promise<Answer> {
-    const reply = await this.queue.run(
-      (thread) => this.threads[thread].run(task, { name: 'search' }) as Promise<Reply<Answer>>,
-      signal,
-    );
-    if ('refusal' in reply) throw new Refusal(reply.refusal.code, reply.refusal.message);
-    return reply.answer;
-  }
-
-  async stop(): Promise<void> {
-    await this.queue.drain();
-    await Promise.all(this.threads.map((thread) => thread.destroy()));
-    // Timers and handles can keep a stopped pool reachable for a while, and the index must not stay with it.
-    for (const thread of this.threads) thread.options.workerData = undefined;
-  }
-}
-
 /** Starts the threads that search an index. */
 export async function startEngine(index: SharedIndex): Promise<SearchEngine> {
-  const threads = await Threads.start(index);
+  const threads: Piscina[] = [];
+  for (let thread = 0; thread < index.threads; thread++) {
+    threads.push(startThread({ index, thread }));
+    // Starting one holds the event loop for about ten milliseconds.
+    await setImmediate();
+  }
+  await Promise.all(threads.map((thread) => thread.run(undefined)));
+  const queue = new ThreadQueue(threads.length);
+
+  const search = async <Answer>(task: Task<keyof Searches>, signal?: AbortSignal): Promise<Answer> => {
+    const run = (thread: number): Promise<Reply<Answer>> => threads[thread].run(task, { name: 'search' });
+    const reply = await queue.run(run, signal);
+    if ('refusal' in reply) throw new Refusal(reply.refusal.code, reply.refusal.message);
+    return reply.answer;
+  };
   return {
-    match: (request) => threads.search({ name: 'match', request, asJson: false }),
-    searchAsJson: (name, request, signal) => threads.search({ name, request, asJson: true }, signal),
+    match: (request) => search({ name: 'match', request, asJson: false }),
+    searchAsJson: (name, request, signal) => search({ name, request, asJson: true }, signal),
     async close() {
-      await threads.stop();
+      await queue.drain();
+      await Promise.all(threads.map((thread) => thread.destroy()));
+      // Timers and handles can keep a stopped pool reachable for a while, and the index must not stay with it.
+      for (const thread of threads) thread.options.workerData = undefined;
       collectGarbage();
     },
   };

@@ -1,4 +1,4 @@
-import type { IndexRange, Timeframe } from '@echoes/core';
+import type { IndexRange } from '@echoes/core';
 import * as layout from '../../kernel/layout';
 import { configureCorrelationTest, configureSegmentTest, type Sizes } from './configure';
 import type { WorkerContext } from './context';
@@ -22,13 +22,7 @@ const SCORE_MARGIN = 1e-8;
 const TRIAL_BYTES = 24 * layout.BLOCK_BYTES;
 const FEWEST_BYTES_FOR_TRIALS = 8 * TRIAL_BYTES;
 
-export function rowsOf(
-  { quantised }: WorkerContext,
-  timeframe: Timeframe,
-  fromShare: number,
-  toShare: number,
-): IndexRange {
-  const { from, to } = quantised.rows[timeframe];
+export function rowsOf({ from, to }: IndexRange, fromShare: number, toShare: number): IndexRange {
   const rowAt = (share: number): number =>
     from + Math.ceil(((to - from) / layout.BLOCK_BYTES) * share) * layout.BLOCK_BYTES;
   return { from: rowAt(fromShare), to: rowAt(toShare) };

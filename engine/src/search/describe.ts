@@ -5,6 +5,7 @@ import {
   type Baseline,
   type Horizon,
   type Match,
+  type Outcome,
   type Searched,
   type SourceWindow,
   type TodayMatch,
@@ -16,10 +17,7 @@ import type { Candidate } from './ranking';
 import { toSimilarity } from './score';
 import { lastIndexOf, type Span } from './span';
 
-type Identity = Pick<
-  Match,
-  'id' | 'symbolId' | 'ticker' | 'name' | 'startT' | 'endT' | 'length' | 'similarity'
->;
+type Identity = Omit<Match, keyof Outcome | keyof SourceWindow>;
 
 export function describeMatch(candidate: Candidate, horizon: Horizon): Match {
   const { series } = candidate;
@@ -83,8 +81,5 @@ function contextOf(span: Span): Pick<SourceWindow, 'trend' | 'volatility'> {
 }
 
 function pathOf({ series, start, length }: Span, horizon: number): number[] {
-  const end = Math.min(series.count, start + length + horizon);
-  const path: number[] = [];
-  for (let i = start; i < end; i++) path.push(series.c[i]);
-  return path;
+  return [...series.c.subarray(start, start + length + horizon)];
 }

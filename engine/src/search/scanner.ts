@@ -75,7 +75,7 @@ export function createScanner(index: OpenIndex, context: WorkerContext, criteria
   return {
     scan({ fromShare, toShare }, threshold) {
       const found: Candidate[] = [];
-      const rows = rowsOf(context, timeframe, fromShare, toShare);
+      const rows = rowsOf(context.quantised.rows[timeframe], fromShare, toShare);
       if (rows.from === rows.to) return found;
       for (const query of queries) {
         series.forEach(({ number }, i) => setStartRange(context, number, startsOf(i, query)));
@@ -96,7 +96,7 @@ export function createScanner(index: OpenIndex, context: WorkerContext, criteria
       }
 
       const found: Candidate[] = [];
-      const rows = rowsOf(context, timeframe, 0, 1);
+      const rows = context.quantised.rows[timeframe];
       for (const [p, query] of queries.entries()) {
         // A scan takes one range of each series.
         for (let turn = 0; gapsByQuery[p].some((gaps) => turn < gaps.length); turn++) {

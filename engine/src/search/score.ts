@@ -1,5 +1,5 @@
 import { deviation, isFlat, mean } from '@echoes/core';
-import { centred, norm, scaled, type Vector } from '../pruning/vectors';
+import { centred, dot, norm, scaled, type Vector } from '../pruning/vectors';
 
 /** Scores are rounded to this many parts, so that rounding noise never decides an order. */
 const SCORE_PARTS = 1e9;
@@ -7,13 +7,13 @@ const SCORE_PARTS = 1e9;
 /** Returns the exact score against `pattern`: Pearson's r in two float64 passes, capped and rounded. */
 export function scorerFor(pattern: Float64Array): (values: Float64Array) => number {
   const patternOffsets = offsetsOf(pattern, new Float64Array(pattern.length));
-  const patternNorm = Math.sqrt(productOf(patternOffsets, patternOffsets));
+  const patternNorm = norm(patternOffsets);
   const offsets = new Float64Array(pattern.length);
 
   return (values) => {
     if (isFlat(values)) return 0;
     offsetsOf(values, offsets);
-    const r = productOf(patternOffsets, offsets) / (patternNorm * Math.sqrt(productOf(offsets, offsets)));
+    const r = dot(patternOffsets, offsets) / (patternNorm * norm(offsets));
     return Math.round(Math.min(1, r) * SCORE_PARTS) / SCORE_PARTS;
   };
 }
@@ -46,12 +46,6 @@ function unitOf(values: Float64Array): number {
   let largest = 0;
   for (let i = 0; i < values.length; i++) if (Math.abs(values[i]) > largest) largest = Math.abs(values[i]);
   return 2 ** Math.min(1023, Math.ceil(Math.log2(largest)));
-}
-
-function productOf(a: Float64Array, b: Float64Array): number {
-  let sum = 0;
-  for (let i = 0; i < a.length; i++) sum += a[i] * b[i];
-  return sum;
 }
 
 /** Out of 100, with no digits beyond the score's own. */
