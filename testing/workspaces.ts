@@ -44,15 +44,15 @@ export async function multiplyWorkspace(page: Page, total: number, symbolIds: st
       const [findings, workspace] = reading.result as string[];
       for (let copy = 1; copy < total; copy++) {
         const record = JSON.parse(workspace) as {
-          value: { id: string; name: string; savedAt: string; window: { symbolId: string } };
+          state: { id: string; name: string; savedAt: string; window: { symbolId: string } };
         };
-        const { value } = record;
-        value.id = crypto.randomUUID();
-        value.name = `Copy ${copy}`;
-        value.savedAt = new Date(Date.parse(value.savedAt) - copy * 60_000).toISOString();
-        value.window.symbolId = symbolIds[copy % symbolIds.length];
-        store.put(findings, `echoes.findings.${value.id}`);
-        store.put(JSON.stringify(record), `echoes.workspace.${value.id}`);
+        const { state } = record;
+        state.id = crypto.randomUUID();
+        state.name = `Copy ${copy}`;
+        state.savedAt = new Date(Date.parse(state.savedAt) - copy * 60_000).toISOString();
+        state.window.symbolId = symbolIds[copy % symbolIds.length];
+        store.put(findings, `echoes.findings.${state.id}`);
+        store.put(JSON.stringify(record), `echoes.workspace.${state.id}`);
       }
       await new Promise((resolve) => (transaction.oncomplete = resolve));
     },

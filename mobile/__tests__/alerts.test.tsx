@@ -235,3 +235,14 @@ it('offers no alert for a window whose horizon has passed', async () => {
   await screen.findByRole('heading', { name: /^Echo 1/ });
   expect(screen.queryByRole('button', { name: 'Add alert' })).toBeNull();
 });
+
+it.each(['GET /alerts', 'GET /events'])(
+  'keeps its alerts when a proxy answers %s with a web page',
+  async (route) => {
+    const server = await serverWith({});
+    server.routes[route] = () => '<html>Sign in</html>';
+    await launchApp({ server, at });
+    await screen.findByText("Can't reach the server");
+    expect(screen.getByText('Watching')).toBeOnTheScreen();
+  },
+);

@@ -4,6 +4,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { formatMove } from '@/lib/format';
 import { eraseEverything } from '@/src/features/settings/erasure';
+import { transport } from '@/services/api/client';
 import { queryCache } from '@/services/queryCache';
 import { settleFromEvent, settleFromPrices } from '@/src/features/workspaces/settling';
 import {
@@ -13,7 +14,7 @@ import {
   listWorkspaces,
 } from '@/src/features/workspaces/workspaceStore';
 import { createFakeServer, FAKE_CANDLES, fakeMatches } from '../../testing/fake-server';
-import { launchApp, press } from './support/app';
+import { launchApp, press, setOnline } from './support/app';
 import { ECHO_ADDRESS, saveEndingAt, windowTo } from './support/workspaces';
 
 const SAVED = { at: 'app/saved', tier: 'premium' };
@@ -49,14 +50,18 @@ describe('saving', () => {
     screen.unmount();
     queryCache.clear();
     onlineManager.setOnline(false);
-    const server = await launchApp(SAVED);
+    // Offline, a request fails before the fake server could record it.
+    const request = jest.spyOn(transport, 'request');
+    await launchApp(SAVED);
     expect(await screen.findByText("You're offline")).toBeOnTheScreen();
     await press(/^My <b>idea/);
     const { upPct, medianMovePct } = outcomeStats(fakeMatches(40, 20));
     expect(await screen.findByText(/^Echo 2 of 8/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: new RegExp(`^Up.*${Math.round(upPct)}%`) })).toBeOnTheScreen();
     expect(screen.getByText(formatMove(medianMovePct))).toBeOnTheScreen();
-    expect(server.requests).toEqual([]);
+    expect(request).not.toHaveBeenCalled();
+    await setOnline(true);
+    await waitFor(() => expect(request).toHaveBeenCalled());
   });
 
   it('asks a free user to upgrade, and carries on after the purchase', async () => {
@@ -140,7 +145,7 @@ describe('the list', () => {
 
   it.each([
     ['cut short', (record) => record.slice(0, 80)],
-    ['of a newer version', (record) => record.replace('"version":1', '"version":2')],
+    ['of a newer version', (record) => record.replace('"version":2', '"version":3')],
     ['missing a field', (record) => record.replace('"window"', '"door"')],
   ])('leaves a record that is %s as it is, and shows the others', async (_, damage) => {
     await saveEndingAt(300, 'Damaged');

@@ -7,6 +7,7 @@ import { loadAsync } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { loadTranslations } from '@/lib/i18n';
+import { startAlerts } from '@/src/features/alerts';
 import { refreshSubscription } from '@/src/features/premium';
 import { followConnectivity } from '@/services/connectivity';
 import { loadStoredState } from '@/services/storedState';
@@ -14,6 +15,7 @@ import { loadStoredState } from '@/services/storedState';
 void preventAutoHideAsync();
 loadTranslations();
 followConnectivity();
+startAlerts();
 
 /** True once the fonts and what the device has stored are loaded. One that fails does not hold up the rest. */
 export function useLaunch(): boolean {

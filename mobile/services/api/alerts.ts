@@ -1,37 +1,39 @@
 import {
+  alertSchema,
+  alertsResponseSchema,
   deletionResponseSchema,
+  eventsResponseSchema,
   type Alert,
   type AlertsResponse,
   type DeviceBody,
   type EventsResponse,
 } from '@echoes/core';
-import { callServer } from './client';
+import { callServer, noContentSchema } from './client';
 
 export function fetchAlerts(): Promise<AlertsResponse> {
-  return callServer({ url: '/alerts' });
+  return callServer({ url: '/alerts' }, alertsResponseSchema);
 }
 
 export function putAlert(data: Alert): Promise<Alert> {
-  return callServer({ method: 'PUT', url: `/alerts/${data.id}`, data });
+  return callServer({ method: 'PUT', url: `/alerts/${data.id}`, data }, alertSchema);
 }
 
 export function deleteAlert(id: string): Promise<void> {
-  return callServer({ method: 'DELETE', url: `/alerts/${id}` });
+  return callServer({ method: 'DELETE', url: `/alerts/${id}` }, noContentSchema);
 }
 
 export function fetchEvents(): Promise<EventsResponse> {
-  return callServer({ url: '/events' });
+  return callServer({ url: '/events' }, eventsResponseSchema);
 }
 
 export function acknowledgeEvent(id: string): Promise<void> {
-  return callServer({ method: 'DELETE', url: `/events/${id}` });
+  return callServer({ method: 'DELETE', url: `/events/${id}` }, noContentSchema);
 }
 
 export function registerDevice(data: DeviceBody): Promise<void> {
-  return callServer({ method: 'POST', url: '/device', data });
+  return callServer({ method: 'POST', url: '/device', data }, noContentSchema);
 }
 
-/** Resolves only on the server's own word: a Wi-Fi sign-in page answers 200 too. */
 export async function requestDeletion(): Promise<void> {
-  deletionResponseSchema.parse(await callServer({ method: 'POST', url: '/deletion', data: {} }));
+  await callServer({ method: 'POST', url: '/deletion', data: {} }, deletionResponseSchema);
 }

@@ -1,25 +1,21 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/screens/Page';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { FailureNotice } from '@/components/ui/FailureNotice';
-import { Group } from '@/components/ui/Group';
 import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
-import { RuledPanel } from '@/components/ui/RuledPanel';
-import { EmptyView } from '@/components/ui/EmptyView';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import {
-  AlertLine,
-  oldestFirst,
+  AlertList,
   PermissionNotice,
   RecentEvents,
-  RemoveAlertSheet,
   useAlertGate,
   useAlertStore,
   useAlertSync,
 } from '@/src/features/alerts';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSubscription } from '@/src/features/premium';
 
 export function AlertsTab(): ReactElement {
@@ -29,8 +25,6 @@ export function AlertsTab(): ReactElement {
   const lapsed = useSubscription(({ tier }) => tier === 'lapsed');
   const alerts = useAlertStore((store) => store.alerts);
   const gate = useAlertGate();
-  const [removingId, setRemovingId] = useState<string>();
-  const removing = alerts.find(({ id }) => id === removingId);
 
   const { error, refetch } = useAlertSync();
   const check = useCallback(() => void refetch({ cancelRefetch: false }), [refetch]);
@@ -49,19 +43,10 @@ export function AlertsTab(): ReactElement {
       {lapsed && any && <Notice calm title={t('alerts.lapsed')} hint={t('alerts.lapsedHint')} />}
       <RecentEvents />
       {any ? (
-        <Group title={t('alerts.yours')}>
-          <RuledPanel role="list">
-            {oldestFirst(alerts)
-              .reverse()
-              .map((alert) => (
-                <AlertLine key={alert.id} alert={alert} onRemove={setRemovingId} />
-              ))}
-          </RuledPanel>
-        </Group>
+        <AlertList alerts={alerts} />
       ) : (
         <EmptyView icon="bell-o" title={t('alerts.none')} hint={t('alerts.noneHint')} action={create} />
       )}
-      {removing && <RemoveAlertSheet alert={removing} onClose={() => setRemovingId(undefined)} />}
     </Page>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryBoundary } from '@/components/screens/QueryBoundary';
 import { Page } from '@/components/screens/Page';
+import { QueryBoundary } from '@/components/screens/QueryBoundary';
 import { EmptyView } from '@/components/ui/EmptyView';
-import { SavedList, useWorkspaces } from '@/src/features/workspaces';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAccess } from '@/src/features/premium';
+import { SavedList, useWorkspaces } from '@/src/features/workspaces';
 
 export function SavedTab(): ReactElement {
   const { t } = useTranslation();

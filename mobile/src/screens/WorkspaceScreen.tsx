@@ -1,19 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryBoundary } from '@/components/screens/QueryBoundary';
 import { Page } from '@/components/screens/Page';
-import { Notice } from '@/components/ui/Notice';
+import { QueryBoundary } from '@/components/screens/QueryBoundary';
 import { EmptyView } from '@/components/ui/EmptyView';
+import { Notice } from '@/components/ui/Notice';
 import type { StackRoutes } from '@/constants/routes';
-import {
-  describeStanding,
-  useOpenSettling,
-  useSavedFindings,
-  useWorkspaces,
-  withRealPath,
-  type Workspace,
-} from '@/src/features/workspaces';
 import type { Findings, FramedSubject } from '@/lib/findings';
 import { formatLocalDay } from '@/lib/format';
 import { formatHorizonDay } from '@/lib/horizonDate';
@@ -21,6 +13,14 @@ import { ApiFailure, describeFailure } from '@/services/api/failure';
 import { OutcomeAlertButton } from '@/src/features/alerts';
 import { EchoView } from '@/src/features/echo';
 import { ExportButton } from '@/src/features/export';
+import {
+  describeStatus,
+  useOpenSettling,
+  useSavedFindings,
+  useWorkspaces,
+  withRealPath,
+  type Workspace,
+} from '@/src/features/workspaces';
 
 export function WorkspaceScreen({ route }: NativeStackScreenProps<StackRoutes, 'Workspace'>): ReactElement {
   const { t } = useTranslation();
@@ -75,7 +75,7 @@ function OpenWorkspace({
         <>
           <Notice
             calm
-            title={describeStanding(t, workspace)}
+            title={describeStatus(t, workspace)}
             hint={pending ? t('saved.due', { day: formatHorizonDay(workspace.window), asSaved }) : asSaved}
           />
           {error && (

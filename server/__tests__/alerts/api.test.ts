@@ -7,7 +7,6 @@ import { latestCheck, openArchive } from '../../src/archive';
 import { Database } from '../../src/db/database';
 import {
   dayT,
-  eventually,
   freshSettings,
   importDays,
   locationOf,

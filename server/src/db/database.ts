@@ -66,6 +66,7 @@ export class Database {
       if (!(error instanceof DrizzleQueryError)) throw error;
       // Drizzle's error quotes the query's values, and PostgreSQL's the row; neither may reach a log.
       const { code = '', message } = error.cause as pg.DatabaseError;
+      // eslint-disable-next-line preserve-caught-error
       if (OWN_FAULT.test(code)) throw new Error(`PostgreSQL refused with error ${code}: ${error.query}`);
       this.opening = undefined;
       throw this.unavailable(new Error(message));

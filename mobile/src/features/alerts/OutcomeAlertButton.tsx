@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAddAlert } from './queries';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { findDuplicate, type AlertDraft } from './allowance';
 import type { FramedSubject } from '@/lib/findings';
-import { useAlertStore } from './alertStore';
 import { describeFailure } from '@/services/api/failure';
 import { showToast } from '@/services/toast';
 import { EchoAction } from '@/src/features/echo';
-import { useAlertGate } from './useAlertGate';
+import { useAlertStore } from './alertStore';
+import { findDuplicate, type AlertDraft } from './allowance';
+import { useAddAlert, useAlertGate } from './hooks';
 
 interface OutcomeAlertButtonProps {
   subject: FramedSubject;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Label } from '@/components/ui/Label';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { useNotificationsOff } from './queries';
+import { useNotificationsOff } from './hooks';
 import { systemNotifications } from './systemNotifications';
 
 export function PermissionNotice(): ReactElement | null {

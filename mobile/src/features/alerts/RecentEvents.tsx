@@ -9,9 +9,9 @@ import { RuledPanel } from '@/components/ui/RuledPanel';
 import { Tappable } from '@/components/ui/Tappable';
 import { SPACE } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { describeEvent } from './descriptions';
 import { formatLocalDay } from '@/lib/format';
 import { useAlertStore } from './alertStore';
+import { describeEvent } from './descriptions';
 
 const SHOWN_AT_FIRST = 3;
 

@@ -6,13 +6,15 @@ const TASK = 'echoes.alerts';
 /** The least that Android allows. Both systems may wait much longer. */
 const INTERVAL_MINUTES = 15;
 
-// Defined as the bundle loads, because the system may start the task with no screen mounted.
-defineTask(TASK, () =>
-  syncAlerts().then(
-    () => BackgroundTask.BackgroundTaskResult.Success,
-    () => BackgroundTask.BackgroundTaskResult.Failed,
-  ),
-);
+export function defineBackgroundSync(): void {
+  const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
+  defineTask(TASK, () =>
+    syncAlerts().then(
+      () => Success,
+      () => Failed,
+    ),
+  );
+}
 
 export async function syncInBackground(wanted: boolean): Promise<void> {
   // Expo Go and simulators run no background tasks.

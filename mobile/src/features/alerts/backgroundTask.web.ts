@@ -1,2 +1,3 @@
-/** A closed page runs nothing, and an open one goes on polling while it is hidden. */
-export const syncInBackground: (wanted: boolean) => Promise<void> = () => Promise.resolve();
+// A closed page runs nothing, and an open one goes on polling while it is hidden.
+export function defineBackgroundSync(): void {}
+export async function syncInBackground(): Promise<void> {}

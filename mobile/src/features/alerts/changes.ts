@@ -2,11 +2,11 @@
 import { ALERT_STRENGTH, type Alert } from '@echoes/core';
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { findDuplicate, upgradeNeeded, type AlertDraft } from './allowance';
 import { deleteAlert, putAlert } from '@/services/api/alerts';
 import { ApiFailure } from '@/services/api/failure';
 import { currentAccess } from '@/src/features/premium';
 import { useAlertStore, withAlertStore, writeAlert, writeAlertStore } from './alertStore';
+import { findDuplicate, upgradeNeeded, type AlertDraft } from './allowance';
 import { askPermissionOnce } from './permission';
 import { reconcileAlerts } from './sync';
 

@@ -1,12 +1,9 @@
-export { AlertLine } from './AlertLine';
+export { AlertList } from './AlertList';
 export { useAlertStore, withAlertStore, writeAlertStore } from './alertStore';
-export { AlertWatch } from './AlertWatch';
-export { oldestFirst } from './allowance';
-export { NewAlertScreen } from './NewAlertScreen';
+export { AlertWatch, startAlerts } from './delivery';
+export { useAlertGate, useAlertSync } from './hooks';
+export { NewAlertForm } from './NewAlertForm';
 export { OutcomeAlertButton } from './OutcomeAlertButton';
 export { PermissionNotice } from './PermissionNotice';
-export { useAlertSync } from './queries';
 export { RecentEvents } from './RecentEvents';
-export { RemoveAlertSheet } from './RemoveAlertSheet';
 export { systemNotifications } from './systemNotifications';
-export { useAlertGate } from './useAlertGate';

@@ -1,8 +1,8 @@
 import { queryOptions } from '@tanstack/react-query';
-import { push } from './push';
-import { systemNotifications } from './systemNotifications';
 import { queryCache } from '@/services/queryCache';
 import { useAlertStore, writeAlertStore } from './alertStore';
+import { push } from './push';
+import { systemNotifications } from './systemNotifications';
 
 /** True when only the system's settings can turn notifications on, since the app asks just once. */
 export const notificationsOffQuery = queryOptions({

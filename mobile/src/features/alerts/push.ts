@@ -1,7 +1,17 @@
 import type { AlertEvent } from '@echoes/core';
 import { acknowledgeEvent, fetchEvents } from '@/services/api/alerts';
 import { systemNotifications } from './systemNotifications';
-import type { EventHandler, Push } from './types';
+
+/** An event whose handler rejects is delivered again, and any event may be. */
+type EventHandler = (event: AlertEvent) => Promise<void>;
+
+/** How alert events reach the device. A push vendor would implement this. */
+interface Push {
+  requestPermission(): Promise<void>;
+  getToken(): Promise<string>;
+  /** Returns a function that unsubscribes. */
+  onReceive(handler: EventHandler): () => void;
+}
 
 const handlers = new Set<EventHandler>();
 

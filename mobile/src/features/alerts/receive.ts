@@ -1,9 +1,9 @@
 import type { Alert, AlertEvent } from '@echoes/core';
-import { describeEvent } from './descriptions';
-import { systemNotifications } from './systemNotifications';
 import { queryCache } from '@/services/queryCache';
 import { settleFromEvent } from '@/src/features/workspaces';
 import { hasAlerts, useAlertStore, withAlertStore, writeAlertStore } from './alertStore';
+import { describeEvent } from './descriptions';
+import { systemNotifications } from './systemNotifications';
 
 const EVENTS_KEPT = 50;
 /** Twice as many as the server's inbox hands over at once. */

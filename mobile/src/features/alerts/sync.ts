@@ -1,14 +1,10 @@
 import type { Alert } from '@echoes/core';
-import { beyondAllowance } from './allowance';
 import { fetchAlerts, putAlert, registerDevice } from '@/services/api/alerts';
 import { isTransient } from '@/services/api/failure';
 import { currentAccess } from '@/src/features/premium';
-import { push } from './push';
-import { drainInbox } from './push';
 import { hasAlerts, useAlertStore, withAlertStore, writeAlert, writeAlertStore } from './alertStore';
-import { receiveEvent } from './receive';
-
-push.onReceive(receiveEvent);
+import { beyondAllowance } from './allowance';
+import { drainInbox, push } from './push';
 
 /** Collects what has fired, and brings the device's alerts and the server's into agreement. */
 export async function syncAlerts(): Promise<void> {

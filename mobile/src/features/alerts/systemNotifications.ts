@@ -1,22 +1,31 @@
-import { patternWindowSchema } from '@echoes/core';
+import { patternWindowSchema, type PatternWindow } from '@echoes/core';
 import { openSettings } from 'expo-linking';
-import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
-import type { SystemNotifications } from './types';
+import * as Notifications from 'expo-notifications';
+
+interface NotificationMessage {
+  id: string;
+  title: string;
+  body: string;
+  /** What a tap opens. */
+  window: PatternWindow;
+}
+
+/** The platform's own notifications. */
+export interface SystemNotifications {
+  /** `askable`: not granted, but a request would still prompt the user. */
+  permission(): Promise<'granted' | 'askable' | 'denied'>;
+  requestPermission(): Promise<void>;
+  /** Null where the platform lets no app open them. */
+  openSettings: (() => Promise<void>) | null;
+  show(message: NotificationMessage): Promise<void>;
+  clear(): Promise<void>;
+  /** Also reports the tap that launched the app. Returns a function that unsubscribes. */
+  onTap(handler: (window: PatternWindow) => void): () => void;
+}
 
 const CHANNEL_ID = 'alerts';
-
-// Without a handler, a notification that arrives while the app is in front is dropped.
-Notifications.setNotificationHandler({
-  handleNotification: () =>
-    Promise.resolve({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
-});
 
 /** Android shows neither a notification nor the permission prompt until the app has a channel. */
 async function openChannel(): Promise<void> {
@@ -43,6 +52,16 @@ export const systemNotifications: SystemNotifications = {
   openSettings,
 
   async show({ id, title, body, window }) {
+    // Without a handler, a notification that arrives while the app is in front is dropped.
+    Notifications.setNotificationHandler({
+      handleNotification: () =>
+        Promise.resolve({
+          shouldShowBanner: true,
+          shouldShowList: true,
+          shouldPlaySound: true,
+          shouldSetBadge: false,
+        }),
+    });
     await openChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: id,

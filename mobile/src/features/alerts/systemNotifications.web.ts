@@ -1,6 +1,6 @@
 import type { PatternWindow } from '@echoes/core';
 import { showToast } from '@/services/toast';
-import type { SystemNotifications } from './types';
+import type { SystemNotifications } from './systemNotifications';
 
 // Safari on an iPhone has no notifications in a tab.
 const supported = 'Notification' in globalThis;

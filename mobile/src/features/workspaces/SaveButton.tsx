@@ -1,14 +1,14 @@
 import { tickerOf } from '@echoes/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSaveWorkspace } from './queries';
-import { useAccess, useGate } from '@/src/features/premium';
 import type { Findings, FramedSubject } from '@/lib/findings';
 import { formatCandleDate } from '@/lib/format';
-import { MAX_NAME_LENGTH } from './workspace';
 import { showToast } from '@/services/toast';
 import { EchoAction } from '@/src/features/echo';
-import { NameSheet } from './NameSheet';
+import { useAccess, useGate } from '@/src/features/premium';
+import { useSaveWorkspace } from './queries';
+import { MAX_NAME_LENGTH } from './workspace';
+import { NameSheet } from './WorkspaceSheets';
 
 interface SaveProps {
   findings: Findings<FramedSubject>;

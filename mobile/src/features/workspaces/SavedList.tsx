@@ -6,12 +6,12 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useAccess, useGate } from '@/src/features/premium';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useAccess, useGate } from '@/src/features/premium';
 import type { Workspace } from './workspace';
-import type { WorkspaceList } from './workspaceStore';
 import { UnreadableRow, WorkspaceRow } from './WorkspaceRows';
 import { DeleteSheet, RenameSheet } from './WorkspaceSheets';
+import type { WorkspaceList } from './workspaceStore';
 
 export function SavedList({ workspaces, unreadableIds }: WorkspaceList): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ export function SavedList({ workspaces, unreadableIds }: WorkspaceList): ReactEl
           // Left on, it would hold the old first row in place and hide a new workspace above it.
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
-          ListHeaderComponent={<Caveats readOnly={!writable} />}
+          ListHeaderComponent={<ListNotices readOnly={!writable} />}
           renderItem={({ item }) =>
             typeof item === 'string' ? (
               <UnreadableRow onDelete={() => setDeleting({ id: item, name: t('saved.unreadable') })} />
@@ -65,12 +65,12 @@ export function SavedList({ workspaces, unreadableIds }: WorkspaceList): ReactEl
   );
 }
 
-function Caveats({ readOnly }: { readOnly: boolean }): ReactElement {
+function ListNotices({ readOnly }: { readOnly: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const online = useIsOnline();
   return (
-    <View style={(!online || readOnly) && styles.caveats}>
+    <View style={(!online || readOnly) && styles.notices}>
       {!online && <Notice title={t('common.offline')} hint={t('saved.offlineHint')} />}
       {readOnly && (
         <Notice
@@ -89,5 +89,5 @@ function Caveats({ readOnly }: { readOnly: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
   list: { padding: SPACE.md },
-  caveats: { gap: SPACE.sm, paddingBottom: SPACE.md },
+  notices: { gap: SPACE.sm, paddingBottom: SPACE.md },
 });

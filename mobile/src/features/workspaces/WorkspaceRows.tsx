@@ -9,10 +9,9 @@ import { Panel } from '@/components/ui/Panel';
 import { Tappable } from '@/components/ui/Tappable';
 import { toneOfMove } from '@/constants/palette';
 import { SPACE } from '@/constants/tokens';
-import { useRowSettling } from './queries';
 import { formatLocalDay } from '@/lib/format';
-import type { Workspace } from './workspace';
-import { describeStanding } from './standing';
+import { useRowSettling } from './queries';
+import { describeStatus, type Workspace } from './workspace';
 
 interface WorkspaceRowProps {
   workspace: Workspace;
@@ -45,7 +44,7 @@ export function WorkspaceRow({
             date: formatLocalDay(savedAt),
           })}
         </Label>
-        <Standing workspace={workspace} />
+        <WorkspaceStatus workspace={workspace} />
       </Tappable>
       <View>
         <AppIconButton
@@ -65,13 +64,13 @@ export function WorkspaceRow({
   );
 }
 
-function Standing({ workspace }: { workspace: Workspace }): ReactElement {
+function WorkspaceStatus({ workspace }: { workspace: Workspace }): ReactElement {
   const { t } = useTranslation();
   const { status, realisedMovePct: move } = workspace;
   const unchecked = useRowSettling(workspace).isError && status === 'pending';
   return (
     <Label strong={move !== null} tone={toneOfMove(move ?? 0)}>
-      {unchecked ? t('saved.unchecked') : describeStanding(t, workspace)}
+      {unchecked ? t('saved.unchecked') : describeStatus(t, workspace)}
     </Label>
   );
 }

@@ -2,6 +2,6 @@ export { useOpenSettling, useSavedFindings, useWorkspaces } from './queries';
 export { SaveButton } from './SaveButton';
 export { SavedList } from './SavedList';
 export { settleFromEvent } from './settling';
-export { describeStanding } from './standing';
+export { describeStatus } from './workspace';
 export { withRealPath, type Workspace } from './workspace';
 export { eraseWorkspaces } from './workspaceStore';

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useDebounce } from '@/hooks/useDebounce';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Findings, FramedSubject } from '@/lib/findings';
-import type { Workspace } from './workspace';
 import { settleFromPrices } from './settling';
+import type { Workspace } from './workspace';
 import {
   changeWorkspaces,
   deleteWorkspace,
@@ -37,33 +37,33 @@ export function useSavedFindings(id: string): UseQueryResult<Findings<FramedSubj
 export function useRowSettling(workspace: Workspace): UseQueryResult<null> {
   const { symbolId, timeframe } = workspace.window;
   const atRest = useDebounce(workspace.id, SCROLL_PAUSE_MS) === workspace.id;
-  const watched = useIsWatched();
+  const shownOnline = useIsShownOnline();
   return useQuery({
     queryKey: ['settling', symbolId, timeframe],
     async queryFn() {
       await settleFromPrices({ symbolId, timeframe }, ({ status }) => status === 'pending');
       return null;
     },
-    enabled: watched && atRest && workspace.status === 'pending',
+    enabled: shownOnline && atRest && workspace.status === 'pending',
   });
 }
 
 /** Also tries a horizon that held a break, which a later import may have mended. */
 export function useOpenSettling({ id, window, outcome }: Workspace): UseQueryResult<null> {
   const { symbolId, timeframe } = window;
-  const watched = useIsWatched();
+  const shownOnline = useIsShownOnline();
   return useQuery({
     queryKey: ['settling', symbolId, timeframe, id],
     async queryFn() {
       await settleFromPrices({ symbolId, timeframe }, (workspace) => workspace.id === id);
       return null;
     },
-    enabled: watched && outcome === null,
+    enabled: shownOnline && outcome === null,
     gcTime: 0,
   });
 }
 
-function useIsWatched(): boolean {
+function useIsShownOnline(): boolean {
   const online = useIsOnline();
   return useIsFocused() && online;
 }

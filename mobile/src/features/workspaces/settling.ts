@@ -1,6 +1,6 @@
 import type { PatternWindow, SeriesQuery } from '@echoes/core';
-import { settlementsFrom, type Settlement, type Workspace } from './workspace';
 import { fetchCandles } from '@/services/api/market';
+import { settlementsFrom, type Settlement, type Workspace } from './workspace';
 import { changeWorkspaces, listWorkspaces } from './workspaceStore';
 
 async function workspacesOf({ symbolId, timeframe }: SeriesQuery): Promise<Workspace[]> {
@@ -17,14 +17,14 @@ export async function settleFromPrices(
   if (chosen.length === 0) return;
   const from = Math.min(...chosen.map(({ window }) => window.startT));
   const settlementOf = settlementsFrom((await fetchCandles({ ...series, from })).candles);
-  const news = new Map<string, Settlement>();
+  const updates = new Map<string, Settlement>();
   for (const workspace of chosen) {
     const settlement = settlementOf(workspace.window);
-    if (settlement && addsTo(workspace, settlement)) news.set(workspace.id, settlement);
+    if (settlement && addsTo(workspace, settlement)) updates.set(workspace.id, settlement);
   }
-  if (news.size === 0) return;
-  await changeWorkspaces([...news.keys()], (stored) => {
-    const settlement = news.get(stored.id);
+  if (updates.size === 0) return;
+  await changeWorkspaces([...updates.keys()], (stored) => {
+    const settlement = updates.get(stored.id);
     return settlement && addsTo(stored, settlement) ? { ...stored, ...settlement } : stored;
   });
 }

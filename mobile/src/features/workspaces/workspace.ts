@@ -11,8 +11,10 @@ import {
   type PatternWindow,
   type SourceWindow,
 } from '@echoes/core';
+import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import type { Findings, FramedSubject } from '@/lib/findings';
+import { formatMove } from '@/lib/format';
 
 export const MAX_NAME_LENGTH = 40;
 export const workspaceNameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
@@ -84,4 +86,13 @@ export function withRealPath(
   const closes = subject.candles.map(({ c }) => c);
   const path = [...closes, ...followed.map((multiple) => multiple * closes[closes.length - 1])];
   return { ...findings, subject: { ...subject, source: { ...subject.source, outcome, path } } };
+}
+
+export function describeStatus(
+  t: TFunction,
+  { status, realisedMovePct, followed, window }: Workspace,
+): string {
+  if (realisedMovePct !== null) return t('saved.playedOut', { move: formatMove(realisedMovePct) });
+  if (status === 'played_out') return t('saved.noOutcome');
+  return t('saved.pending', { passed: followed.length, horizon: window.horizon });
 }

@@ -1,36 +1,27 @@
 // A workspace is two records: a small one that the list reads and that changes, and its findings, which never do.
 import { queryOptions } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Findings, FramedSubject } from '@/lib/findings';
 import { oneAtATime } from '@/lib/oneAtATime';
-import { savedFindingsSchema, settlementAtSaving, workspaceSchema, type Workspace } from './workspace';
 import { queryCache } from '@/services/queryCache';
+import { decodeStored, encodeStored, type StoredFormat } from '@/services/storedState';
+import { savedFindingsSchema, settlementAtSaving, workspaceSchema, type Workspace } from './workspace';
 import { workspaceStorage } from './workspaceStorage';
 
-const FORMAT_VERSION = 1;
 const WORKSPACE_KEY = 'echoes.workspace.';
 const FINDINGS_KEY = 'echoes.findings.';
 
-const recordSchema = z.object({ version: z.literal(FORMAT_VERSION), value: z.unknown() });
-
-function encode(value: Workspace | Findings): string {
-  return JSON.stringify({ version: FORMAT_VERSION, value });
+function formatOf<State>(schema: z.ZodType<State>): StoredFormat<State> {
+  return { schema, version: 2, migrations: { 1: ({ value }) => value } };
 }
-
-/** Null for a record that is missing, damaged or of another version. */
-function decode<Value>(stored: string | null, schema: z.ZodType<Value>): Value | null {
-  try {
-    return schema.parse(recordSchema.parse(JSON.parse(stored ?? '')).value);
-  } catch {
-    return null;
-  }
-}
+const WORKSPACE = formatOf(workspaceSchema);
+const FINDINGS = formatOf(savedFindingsSchema);
 
 async function readWorkspaces(ids: string[]): Promise<(Workspace | null)[]> {
   const records = await workspaceStorage.read(ids.map((id) => WORKSPACE_KEY + id));
   return records.map((record, index) => {
-    const workspace = decode(record, workspaceSchema);
+    const workspace = decodeStored(WORKSPACE, record);
     return workspace?.id === ids[index] ? workspace : null;
   });
 }
@@ -63,13 +54,13 @@ export const workspacesQuery = queryOptions({
 
 export async function readFindings(id: string): Promise<Findings<FramedSubject> | null> {
   const [record] = await workspaceStorage.read([FINDINGS_KEY + id]);
-  return decode(record, savedFindingsSchema);
+  return decodeStored(FINDINGS, record);
 }
 
 const queued = oneAtATime();
 
 /** Writes run one at a time, so that settling can neither undo a rename nor bring back a deleted workspace. */
-function inTurn(write: () => Promise<void>): Promise<void> {
+function queueWrite(write: () => Promise<void>): Promise<void> {
   return queued(write).finally(async () => {
     // A first read that is under way would otherwise be kept, though it began before this write.
     await queryCache.cancelQueries(workspacesQuery);
@@ -84,7 +75,7 @@ export function saveWorkspace(
 ): Promise<void> {
   const { subject } = findings;
   const id = randomUUID();
-  return inTurn(async () => {
+  return queueWrite(async () => {
     const workspace = workspaceSchema.parse({
       id,
       name,
@@ -94,9 +85,9 @@ export function saveWorkspace(
       ...settlementAtSaving(subject),
     });
     // The findings go first, so that the list never names a workspace that has none.
-    await workspaceStorage.write([[FINDINGS_KEY + id, encode(findings)]]);
+    await workspaceStorage.write([[FINDINGS_KEY + id, encodeStored(FINDINGS, findings)]]);
     try {
-      await workspaceStorage.write([[WORKSPACE_KEY + id, encode(workspace)]]);
+      await workspaceStorage.write([[WORKSPACE_KEY + id, encodeStored(WORKSPACE, workspace)]]);
     } catch (error) {
       await workspaceStorage.remove([FINDINGS_KEY + id]);
       throw error;
@@ -106,24 +97,24 @@ export function saveWorkspace(
 
 /** Changes each record as it is stored now. One that is gone or unreadable is left alone. */
 export function changeWorkspaces(ids: string[], change: (stored: Workspace) => Workspace): Promise<void> {
-  return inTurn(async () => {
+  return queueWrite(async () => {
     const changed = (await readWorkspaces(ids))
       .filter((stored) => stored !== null)
       .map((stored): [string, string] => [
         WORKSPACE_KEY + stored.id,
-        encode(workspaceSchema.parse(change(stored))),
+        encodeStored(WORKSPACE, workspaceSchema.parse(change(stored))),
       ]);
     if (changed.length > 0) await workspaceStorage.write(changed);
   });
 }
 
 export function deleteWorkspace(id: string): Promise<void> {
-  return inTurn(() => workspaceStorage.remove([WORKSPACE_KEY + id, FINDINGS_KEY + id]));
+  return queueWrite(() => workspaceStorage.remove([WORKSPACE_KEY + id, FINDINGS_KEY + id]));
 }
 
 /** Erases every workspace, the unreadable ones too. */
 export function eraseWorkspaces(): Promise<void> {
-  return inTurn(async () => {
+  return queueWrite(async () => {
     const keys = (await workspaceStorage.keys()).filter(
       (key) => key.startsWith(WORKSPACE_KEY) || key.startsWith(FINDINGS_KEY),
     );

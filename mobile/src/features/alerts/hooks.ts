@@ -1,10 +1,11 @@
+import { ACCESS, type Alert } from '@echoes/core';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import type { AlertDraft } from './allowance';
-import { addAlert, removeAlert, switchAlert } from './changes';
+import { useGate, useSubscription } from '@/src/features/premium';
 import { hasAlerts, useAlertStore } from './alertStore';
+import { upgradeNeeded, type AlertDraft } from './allowance';
+import { addAlert, removeAlert, switchAlert } from './changes';
 import { notificationsOffQuery } from './permission';
 import { syncAlerts } from './sync';
-import { useSubscription } from '@/src/features/premium';
 
 const POLL_MS = 30_000;
 
@@ -35,4 +36,16 @@ export function useSwitchAlert(id: string): UseMutationResult<void, Error, boole
 
 export function useRemoveAlert(): UseMutationResult<void, Error, string> {
   return useMutation({ mutationFn: removeAlert });
+}
+
+type AlertGate = (alert: Pick<Alert, 'timeframe'> & { id?: string }, turnOn: () => void) => void;
+
+/** Turns an alert on if the user's tier has room for it, and otherwise opens the Paywall. */
+export function useAlertGate(): AlertGate {
+  const gate = useGate();
+  return (alert, turnOn) => {
+    const access = ACCESS[useSubscription.getState().tier];
+    const reason = upgradeNeeded(alert, useAlertStore.getState().alerts, access);
+    gate(reason === null, reason ?? 'alerts', turnOn);
+  };
 }

@@ -1,24 +1,28 @@
 import type { Alert } from '@echoes/core';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { AppIconButton } from '@/components/ui/AppIconButton';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { Group } from '@/components/ui/Group';
 import { Label } from '@/components/ui/Label';
+import { RuledPanel } from '@/components/ui/RuledPanel';
 import { Tappable } from '@/components/ui/Tappable';
 import type { Palette } from '@/constants/palette';
 import { SPACE } from '@/constants/tokens';
-import { useSwitchAlert } from './queries';
-import { describeAlert } from './descriptions';
 import { formatLocalDay } from '@/lib/format';
 import { formatHorizonDay } from '@/lib/horizonDate';
 import { describeFailure } from '@/services/api/failure';
 import { showToast } from '@/services/toast';
-import { useAlertGate } from './useAlertGate';
+import { oldestFirst } from './allowance';
+import { describeAlert } from './descriptions';
+import { useAlertGate, useRemoveAlert, useSwitchAlert } from './hooks';
 
-type Standing = Alert['state'] | 'paused';
+type Status = Alert['state'] | 'paused';
 
-const TONES: Record<Standing, keyof Palette> = {
+const TONES: Record<Status, keyof Palette> = {
   watching: 'accentText',
   triggered: 'mainText',
   paused: 'mutedText',
@@ -28,17 +32,35 @@ const TONES: Record<Standing, keyof Palette> = {
 /** In a browser the switch is an input, which would otherwise take the keyboard's focus. */
 const INERT = { inert: true };
 
+export function AlertList({ alerts }: { alerts: Alert[] }): ReactElement {
+  const { t } = useTranslation();
+  const [removingId, setRemovingId] = useState<string>();
+  const removing = alerts.find(({ id }) => id === removingId);
+  return (
+    <Group title={t('alerts.yours')}>
+      <RuledPanel role="list">
+        {oldestFirst(alerts)
+          .reverse()
+          .map((alert) => (
+            <AlertLine key={alert.id} alert={alert} onRemove={setRemovingId} />
+          ))}
+      </RuledPanel>
+      {removing && <RemoveAlertSheet alert={removing} onClose={() => setRemovingId(undefined)} />}
+    </Group>
+  );
+}
+
 interface AlertLineProps {
   alert: Alert;
   onRemove: (id: string) => void;
 }
 
-export const AlertLine = memo(function AlertLine({ alert, onRemove }: AlertLineProps): ReactElement {
+const AlertLine = memo(function AlertLine({ alert, onRemove }: AlertLineProps): ReactElement {
   const { t } = useTranslation();
   const { title, body } = describeAlert(alert);
   const name = `${title}, ${body}`;
   const finished = alert.type === 'outcome' && alert.state === 'triggered';
-  const standing = alert.active || finished || alert.state === 'expired' ? alert.state : 'paused';
+  const status = alert.active || finished || alert.state === 'expired' ? alert.state : 'paused';
   return (
     <View role="listitem" style={styles.row}>
       <View style={styles.words}>
@@ -46,9 +68,9 @@ export const AlertLine = memo(function AlertLine({ alert, onRemove }: AlertLineP
         <Label variant="caption" tone="mutedText">
           {body}
         </Label>
-        <Label variant="caption" strong tone={TONES[standing]}>
-          {t(`alerts.state.${standing}`, { day: alert.lastFiredAt ? formatLocalDay(alert.lastFiredAt) : '' })}
-          {standing === 'watching' && alert.window && (
+        <Label variant="caption" strong tone={TONES[status]}>
+          {t(`alerts.state.${status}`, { day: alert.lastFiredAt ? formatLocalDay(alert.lastFiredAt) : '' })}
+          {status === 'watching' && alert.window && (
             <Label variant="caption" tone="mutedText">
               {t('alerts.due', { day: formatHorizonDay(alert.window) })}
             </Label>
@@ -92,3 +114,21 @@ const styles = StyleSheet.create({
   drawn: { pointerEvents: 'none' },
   words: { flex: 1, gap: SPACE.hair, paddingVertical: SPACE.sm },
 });
+
+function RemoveAlertSheet({ alert, onClose }: { alert: Alert; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const removal = useRemoveAlert();
+  const { title, body } = describeAlert(alert);
+  return (
+    <ConfirmSheet
+      title={t('alerts.removeTitle')}
+      consequence={`${title}\n${body}`}
+      confirmLabel={t('alerts.remove')}
+      busy={removal.isPending}
+      onConfirm={() => removal.mutate(alert.id)}
+      onClose={onClose}
+    >
+      {removal.isError && <FailureNotice error={removal.error} />}
+    </ConfirmSheet>
+  );
+}

@@ -18,18 +18,16 @@ import { z } from 'zod';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { LabelledInput } from '@/components/form/LabelledInput';
 import { PillSwitch } from '@/components/form/PillSwitch';
-import { TimeframeSwitch } from '@/src/features/premium';
 import { Page } from '@/components/screens/Page';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
 import { RADIUS } from '@/constants/tokens';
-import { useAddAlert } from './queries';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { showToast } from '@/services/toast';
+import { TimeframeSwitch } from '@/src/features/premium';
+import { useAddAlert, useAlertGate } from './hooks';
 import { SymbolField } from './SymbolField';
-import { useAlertGate } from './useAlertGate';
 
 const projectionFormSchema = z
   .object({
@@ -44,9 +42,8 @@ const RULE = { top: TOP_MATCHES, length: WINDOW_LENGTH.default, agreement: PROJE
 const RANGE = { min: ALERT_STRENGTH.min, max: ALERT_STRENGTH.max };
 
 /** The form for a projection alert. */
-export function NewAlertScreen(): ReactElement {
+export function NewAlertForm({ onAdded }: { onAdded: () => void }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const alertGate = useAlertGate();
   const adding = useAddAlert();
   const { control, handleSubmit, formState, subscribe } = useForm({
@@ -67,7 +64,7 @@ export function NewAlertScreen(): ReactElement {
 
   const onSuccess = (): void => {
     showToast(t('alerts.added'));
-    navigation.popTo('Tabs', { screen: 'Alerts' });
+    onAdded();
   };
   const submit = handleSubmit(({ symbol, ...rule }) =>
     alertGate(rule, () => adding.mutate({ type: 'projection', symbolId: symbol.id, ...rule }, { onSuccess })),
