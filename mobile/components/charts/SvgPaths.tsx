@@ -1,16 +1,7 @@
 import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, type PathProps } from 'react-native-svg';
 
-/** The attributes of one SVG path. */
-export interface SvgPath {
-  d: string;
-  fill?: string;
-  fillOpacity?: number;
-  stroke?: string;
-  strokeWidth?: number;
-  strokeOpacity?: number;
-  strokeDasharray?: string;
-}
+export type SvgPath = PathProps;
 
 interface SvgPathsProps {
   width: number;

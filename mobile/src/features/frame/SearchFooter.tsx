@@ -15,7 +15,8 @@ import { LiveEcho } from './LiveEcho';
 import { useFramedSearch, type FramedSearchInput } from './useFramedSearch';
 import { useLoadedCandles } from './useLoadedCandles';
 
-interface SearchFooterProps extends FramedSearchInput {
+export interface SearchFooterProps extends FramedSearchInput {
+  /** Why `series` could not be refreshed, if it could not. */
   seriesError: Error | null;
 }
 

@@ -1,4 +1,3 @@
-import type { Horizon } from '@echoes/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -7,29 +6,22 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { emptyColumns, writeCandles } from '@/components/charts/candlePaths';
 import { ToggleChip } from '@/components/form/ToggleChip';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import type { Series } from '@/hooks/queries/series';
 import { useIsWide } from '@/hooks/useIsWide';
 import { themedStyles } from '@/hooks/usePalette';
 import { postponeCacheWrite } from '@/services/cachePersistence';
-import type { WindowAddress } from './address';
 import { FrameChart } from './chart/FrameChart';
 import { endingAt } from './chart/geometry';
 import { useChart } from './chart/useChart';
 import { HistoryStrip } from './HistoryStrip';
-import { SearchFooter } from './SearchFooter';
+import { SearchFooter, type SearchFooterProps } from './SearchFooter';
 import { WindowControls } from './WindowControls';
 
 const SIDE_WIDTH = 370;
 
-interface WindowEditorProps {
-  series: Series;
-  /** Why `series` could not be refreshed, if it could not. */
-  seriesError: Error | null;
+interface WindowEditorProps extends Omit<SearchFooterProps, 'chart'> {
   /** The window to open with. */
   end: number;
   length: number;
-  horizon: Horizon;
-  address: WindowAddress;
   log: boolean;
   onLog: (log: boolean) => void;
 }

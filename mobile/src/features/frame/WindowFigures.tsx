@@ -2,14 +2,24 @@
 import type { Timeframe } from '@echoes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { formatDateRange, onTwoLines } from '@/lib/format';
 import { lengthOf } from './chart/geometry';
-import { Contained, LiveLabel, moveText, useLineHeight } from './chart/LiveLabel';
+import { Contained, LiveLabel, moveText, useLineHeight, type LiveLabelProps } from './chart/LiveLabel';
 import type { Chart } from './chart/useChart';
 
 /** The width of "120 candles", in heights of its line. */
 const LONGEST_LENGTH = 4.1;
+
+function WindowFigure<Value>({ box, ...label }: LiveLabelProps<Value> & { box: ViewStyle }): ReactElement {
+  return (
+    <View style={box}>
+      <Contained>
+        <LiveLabel strong figures style={styles.centred} {...label} />
+      </Contained>
+    </View>
+  );
+}
 
 function readEnds({ columns, throttled }: Chart, name: 't' | 'c'): () => number[] {
   return () => {
@@ -28,38 +38,28 @@ interface WindowDatesProps {
 export function WindowDates({ chart, timeframe, lines }: WindowDatesProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={{ height: lines * useLineHeight('body') }}>
-      <Contained>
-        <LiveLabel
-          strong
-          figures
-          style={styles.centred}
-          read={readEnds(chart, 't')}
-          format={([from, to]) => {
-            if (Number.isNaN(from + to)) return { text: t('common.loading') };
-            const dates = formatDateRange(from, to, timeframe);
-            return { text: lines === 1 ? dates : onTwoLines(dates) };
-          }}
-        />
-      </Contained>
-    </View>
+    <WindowFigure
+      box={{ height: lines * useLineHeight('body') }}
+
+      read={readEnds(chart, 't')}
+      format={([from, to]) => {
+        if (Number.isNaN(from + to)) return { text: t('common.loading') };
+        const dates = formatDateRange(from, to, timeframe);
+        return { text: lines === 1 ? dates : onTwoLines(dates) };
+      }}
+    />
   );
 }
 
 export function WindowMove({ chart }: { chart: Chart }): ReactElement {
   return (
-    <View style={{ height: useLineHeight('caption') }}>
-      <Contained>
-        <LiveLabel
-          variant="caption"
-          strong
-          figures
-          style={styles.centred}
-          read={readEnds(chart, 'c')}
-          format={moveText}
-        />
-      </Contained>
-    </View>
+    <WindowFigure
+      box={{ height: useLineHeight('caption') }}
+      variant="caption"
+
+      read={readEnds(chart, 'c')}
+      format={moveText}
+    />
   );
 }
 
@@ -67,21 +67,17 @@ export function WindowLength({ chart: { throttled } }: { chart: Chart }): ReactE
   const { t } = useTranslation();
   const height = useLineHeight('body');
   return (
-    <View style={{ flex: 1, height, minWidth: LONGEST_LENGTH * height }}>
-      <Contained>
-        <LiveLabel
-          strong
-          figures
-          numberOfLines={1}
-          style={styles.centred}
-          read={() => {
-            'worklet';
-            return lengthOf(throttled.get());
-          }}
-          format={(length) => ({ text: t('frame.length', { length }) })}
-        />
-      </Contained>
-    </View>
+    <WindowFigure
+      box={{ flex: 1, height, minWidth: LONGEST_LENGTH * height }}
+
+      numberOfLines={1}
+
+      read={() => {
+        'worklet';
+        return lengthOf(throttled.get());
+      }}
+      format={(length) => ({ text: t('frame.length', { length }) })}
+    />
   );
 }
 

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
-import Animated, { useAnimatedProps, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedProps, useDerivedValue } from 'react-native-reanimated';
 import Svg, { G, Path } from 'react-native-svg';
 import { candlePaths, volumePaths } from '@/components/charts/candlePaths';
-import { priceToY, type PriceTicks } from '@/components/charts/scale';
+import { priceToY } from '@/components/charts/scale';
 import type { SvgPath } from '@/components/charts/SvgPaths';
 import { usePalette } from '@/hooks/usePalette';
-import type { PlotLayout } from './plotLayout';
-import type { Chart } from './useChart';
+import type { PlotProps } from './plotLayout';
 
 const NOTHING = { rising: '', falling: '' };
 const VOLUME_OPACITY = 0.35;
@@ -24,23 +23,10 @@ function LivePath<Part extends string>({ paths, part, ...paint }: LivePathProps<
   return <AnimatedSvgPath {...paint} animatedProps={animatedProps} />;
 }
 
-interface CandleLayerProps {
-  chart: Chart;
-  layout: DerivedValue<PlotLayout>;
-  ticks: DerivedValue<PriceTicks>;
-  width: number;
-  height: number;
-}
-
 /** Six paths, whatever the zoom or the length of history, in whole device pixels so that they stay sharp. */
-export function CandleLayer(props: CandleLayerProps): ReactElement {
-  const {
-    chart: { columns },
-    layout,
-    ticks,
-    width,
-    height,
-  } = props;
+export function CandleLayer(props: PlotProps): ReactElement {
+  const { chart, layout, ticks, width, height } = props;
+  const { columns } = chart;
   const palette = usePalette();
   const density = PixelRatio.get();
   const candles = useDerivedValue(() => {

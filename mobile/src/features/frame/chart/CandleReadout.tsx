@@ -1,14 +1,13 @@
-import type { Candle, Timeframe } from '@echoes/core';
+import type { Candle } from '@echoes/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { useDerivedValue } from 'react-native-reanimated';
 import { Label } from '@/components/ui/Label';
 import { SPACE } from '@/constants/tokens';
 import { abbreviateVolume, formatCandleDate, formatPrice, isIntraday } from '@/lib/format';
 import { Contained, LiveLabel, moveText, type LabelText } from './LiveLabel';
-import type { CrosshairPoint } from './plotLayout';
-import type { Chart } from './useChart';
+import type { PlotProps } from './plotLayout';
 
 const PRICE_PAIRS = [
   ['o', 'h'],
@@ -34,16 +33,8 @@ function ReadoutCell({ children, ...size }: ReadoutCellProps): ReactElement {
   );
 }
 
-interface CandleReadoutProps {
-  chart: Chart;
-  crosshairPoint: DerivedValue<CrosshairPoint | null>;
-  timeframe: Timeframe;
-  priceWidth: number;
-  lineHeight: number;
-}
-
 /** The figures of the candle under the crosshair, or else of the window's last. */
-export function CandleReadout(props: CandleReadoutProps): ReactElement {
+export function CandleReadout(props: PlotProps & { priceWidth: number }): ReactElement {
   const { chart, crosshairPoint, timeframe, priceWidth, lineHeight } = props;
   const { t } = useTranslation();
   const { throttled, columns } = chart;

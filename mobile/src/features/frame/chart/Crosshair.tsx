@@ -1,15 +1,14 @@
 import type { Timeframe } from '@echoes/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { clamp, useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import type { LabelProps } from '@/components/ui/Label';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 import { formatCandleDate, formatPrice, isIntraday } from '@/lib/format';
 import { BROWSER_STYLES } from './browser';
 import { LiveLabel } from './LiveLabel';
-import type { CrosshairPoint } from './plotLayout';
-import type { Chart } from './useChart';
+import type { PlotProps } from './plotLayout';
 
 /** A tag is a price or date that stands out on its axis. */
 export const TAG_TEXT: LabelProps = {
@@ -36,24 +35,9 @@ export const useTagStyle = themedStyles((palette) => ({
   backgroundColor: palette.mainText,
 }));
 
-interface CrosshairProps {
-  chart: Chart;
-  crosshairPoint: DerivedValue<CrosshairPoint | null>;
-  timeframe: Timeframe;
-  width: number;
-  height: number;
-  lineHeight: number;
-}
-
-export function Crosshair(props: CrosshairProps): ReactElement {
-  const {
-    chart: { columns },
-    crosshairPoint,
-    timeframe,
-    width,
-    height,
-    lineHeight,
-  } = props;
+export function Crosshair(props: PlotProps): ReactElement {
+  const { chart, crosshairPoint, timeframe, width, height, lineHeight } = props;
+  const { columns } = chart;
   const styles = useStyles();
   const tag = useTagStyle();
   const tagWidth = dateTagWidth(timeframe, lineHeight);

@@ -65,12 +65,7 @@ export const FrameChart = memo(function FrameChart(props: FrameChartProps): Reac
 
   const { view, columns, crosshair } = chart;
   const layout = useDerivedValue(() =>
-    layOutPlot(columns.get(), view.get(), {
-      height,
-      headroom: lineHeight,
-      log,
-      hasVolume,
-    }),
+    layOutPlot(columns.get(), view.get(), { height, headroom: lineHeight, log, hasVolume }),
   );
   const ticks = useDerivedValue(() => {
     const { scale } = layout.get();
@@ -84,16 +79,16 @@ export const FrameChart = memo(function FrameChart(props: FrameChartProps): Reac
   useClaimedSwipes(surface);
   const gestures = useChartGestures(chart, height);
 
-  const axes = { chart, layout, crosshairPoint, timeframe, lineHeight };
+  const layers = { chart, layout, ticks, width, height, crosshairPoint, timeframe, lineHeight };
   return (
     <View style={styles.chart}>
-      <CandleReadout {...axes} priceWidth={priceWidth} />
+      <CandleReadout {...layers} priceWidth={priceWidth} />
       <View style={[styles.body, { minHeight: 120 + 5 * lineHeight }]}>
         <GestureDetector gesture={gestures}>
           <View ref={surface} testID="chart" collapsable={false} onLayout={onLayout} style={styles.surface}>
             {width > 0 && (
               <>
-                <TimeAxis {...axes} top={height} width={width} />
+                <TimeAxis {...layers} />
                 <Contained style={[styles.plot, { width, height }]}>
                   <LiveLabel
                     variant="caption"
@@ -106,13 +101,13 @@ export const FrameChart = memo(function FrameChart(props: FrameChartProps): Reac
                     format={(blank) => ({ text: blank ? t('frame.waiting') : '' })}
                   />
                   <WindowHighlight chart={chart} plotWidth={width} />
-                  <CandleLayer chart={chart} layout={layout} ticks={ticks} width={width} height={height} />
+                  <CandleLayer {...layers} />
                   <WindowHandle chart={chart} part="start" timeframe={timeframe} />
                   <WindowHandle chart={chart} part="end" timeframe={timeframe} />
                   <WindowCount chart={chart} lineHeight={lineHeight} />
                 </Contained>
-                <PriceAxis {...axes} ticks={ticks} lastClose={lastClose} />
-                <Crosshair {...axes} width={width} height={height} />
+                <PriceAxis {...layers} lastClose={lastClose} />
+                <Crosshair {...layers} />
               </>
             )}
           </View>

@@ -15,7 +15,7 @@ export interface LabelText {
   tone?: keyof Palette;
 }
 
-interface LiveLabelProps<Value> extends Omit<LabelProps, 'children'> {
+export interface LiveLabelProps<Value> extends Omit<LabelProps, 'children'> {
   /** A worklet. */
   read: () => Value;
   format: (value: Value) => LabelText;

@@ -1,30 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { priceToY, type PriceTicks } from '@/components/charts/scale';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import { priceToY } from '@/components/charts/scale';
 import { Label } from '@/components/ui/Label';
 import { SPACE } from '@/constants/tokens';
 import { formatDecimal, formatPrice } from '@/lib/format';
 import { AxisLabels } from './AxisLabels';
 import { TAG_TEXT, useTagStyle } from './Crosshair';
 import { Contained, type LabelText } from './LiveLabel';
-import type { CrosshairPoint, PlotLayout } from './plotLayout';
+import type { PlotProps } from './plotLayout';
 
 const priceText = (price: number, decimals: number): LabelText => ({
   text: formatDecimal(price, decimals),
   tone: 'mutedText',
 });
 
-interface PriceAxisProps {
-  layout: DerivedValue<PlotLayout>;
-  crosshairPoint: DerivedValue<CrosshairPoint | null>;
-  ticks: DerivedValue<PriceTicks>;
-  lastClose: number;
-  lineHeight: number;
-}
-
 /** Round prices down the right side, and the last price while its candle is in view. */
-export function PriceAxis(props: PriceAxisProps): ReactElement {
+export function PriceAxis(props: PlotProps & { lastClose: number }): ReactElement {
   const { layout, crosshairPoint, ticks, lastClose, lineHeight } = props;
   const marks = useDerivedValue(() => {
     const { scale, lastPriceY } = layout.get();

@@ -1,40 +1,21 @@
-import type { Timeframe } from '@echoes/core';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { useDerivedValue } from 'react-native-reanimated';
 import { themedStyles } from '@/hooks/usePalette';
 import { AxisLabels, MOST_AXIS_GAPS } from './AxisLabels';
 import { dateTagLeft, dateTagWidth } from './Crosshair';
 import { Contained } from './LiveLabel';
-import type { CrosshairPoint, PlotLayout } from './plotLayout';
+import type { PlotProps } from './plotLayout';
 import { timeTicks, timeTickText } from './timeTicks';
-import type { Chart } from './useChart';
 
 /** Ticks crowd each other out, so those in view are chosen with this many neighbours on each side in sight. */
 const NEIGHBOURS = 4;
 /** A pan chooses them anew once it has passed this many. */
 const TICKS_PER_BLOCK = 4;
 
-interface TimeAxisProps {
-  chart: Chart;
-  layout: DerivedValue<PlotLayout>;
-  crosshairPoint: DerivedValue<CrosshairPoint | null>;
-  timeframe: Timeframe;
-  top: number;
-  width: number;
-  lineHeight: number;
-}
-
-export function TimeAxis(props: TimeAxisProps): ReactElement {
-  const {
-    chart: { columns, barSpacing },
-    layout,
-    crosshairPoint,
-    timeframe,
-    top,
-    width,
-    lineHeight,
-  } = props;
+export function TimeAxis(props: PlotProps): ReactElement {
+  const { chart, layout, crosshairPoint, timeframe, height, width, lineHeight } = props;
+  const { columns, barSpacing } = chart;
   const size = Math.max(2.5 * lineHeight, width / MOST_AXIS_GAPS);
   // Whole numbers that seldom change, so that the ticks are not chosen anew each frame.
   const gap = useDerivedValue(() => Math.ceil(size / barSpacing.get()));
@@ -63,7 +44,7 @@ export function TimeAxis(props: TimeAxisProps): ReactElement {
   });
   const format = useCallback((t: number, weight: number) => timeTickText(t, weight, timeframe), [timeframe]);
   return (
-    <Contained aria-hidden style={[useStyles().axis, { top }]}>
+    <Contained aria-hidden style={[useStyles().axis, { top: height }]}>
       <AxisLabels marks={marks} format={format} along="x" size={size} />
     </Contained>
   );

@@ -1,8 +1,10 @@
-import { clamp } from 'react-native-reanimated';
+import type { Timeframe } from '@echoes/core';
+import { clamp, type DerivedValue } from 'react-native-reanimated';
 import type { CandleColumns } from '@/components/charts/candlePaths';
-import { fitPrices, priceToY, yToPrice, type PriceScale } from '@/components/charts/scale';
+import { fitPrices, priceToY, yToPrice, type PriceScale, type PriceTicks } from '@/components/charts/scale';
 import { SPACE } from '@/constants/tokens';
 import { positionToX, xToPosition, type Viewport } from './geometry';
+import type { Chart } from './useChart';
 
 const VOLUME_SHARE = 0.16;
 
@@ -87,4 +89,16 @@ export function snapCrosshair(
   const index = clamp(Math.floor((pointer.x - origin) / barSpacing), from, to);
   const y = Math.round(clamp(pointer.y, scale.top, scale.bottom));
   return { index, x: Math.floor(origin + (index + 0.5) * barSpacing), y, price: yToPrice(scale, y) };
+}
+
+/** What every layer of the chart is given. `width` and `height` leave the axes out. */
+export interface PlotProps {
+  chart: Chart;
+  layout: DerivedValue<PlotLayout>;
+  ticks: DerivedValue<PriceTicks>;
+  crosshairPoint: DerivedValue<CrosshairPoint | null>;
+  timeframe: Timeframe;
+  width: number;
+  height: number;
+  lineHeight: number;
 }
