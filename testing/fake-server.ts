@@ -3,12 +3,21 @@
 import {
   DAY_MS,
   ERROR_STATUS,
+  matchRequestSchema,
   outcomeStats,
   percentChange,
+  rangeOf,
+  recordRequestSchema,
   Refusal,
+  resolveWindow,
+  summariseTrials,
+  withScale,
   type Candle,
   type MarketSymbol,
   type Match,
+  type MatchResponse,
+  type RecordResponse,
+  type SymbolSummary,
 } from '@echoes/core';
 import { createFakeAlerts } from './fake-alerts';
 
@@ -41,9 +50,9 @@ function outcomeOf(path, length) {
   return { forwardReturnPct: moves.at(-1), maxUpPct: Math.max(...moves), maxDownPct: Math.min(...moves) };
 }
 
-export function fakeMatches(length: number, horizon: number): Match[] {
-  return Array.from({ length: 8 }, (_, rank) => {
-    const start = 60 + ((rank * 3) % 8) * 45;
+export function fakeMatches(length: number, horizon: number, count = 8): Match[] {
+  return Array.from({ length: count }, (_, rank) => {
+    const start = 60 + ((rank * 3) % 8) * 45 + Math.floor(rank / 8) * 7;
     const path = closes(start, length + horizon);
     const [startT, endT] = [FAKE_CANDLES[start].t, FAKE_CANDLES[start + length - 1].t];
     return {
@@ -54,7 +63,7 @@ export function fakeMatches(length: number, horizon: number): Match[] {
       startT,
       endT,
       length,
-      similarity: 97 - rank * 2,
+      similarity: Math.max(97 - rank * 2, 75 - rank / 4),
       ...outcomeOf(path, length),
       trend: 'up',
       volatility: 'normal',
@@ -78,6 +87,58 @@ function symbolOf({ symbolId, timeframe }) {
   return symbol;
 }
 
+function fakeSearch(body, count: number): MatchResponse {
+  const request = matchRequestSchema.parse(body);
+  symbolOf(request);
+  const { window, start } = resolveWindow(
+    FAKE_CANDLES.map(({ t }) => t),
+    request,
+  );
+  const { length, horizon } = window;
+  const matches = withScale(fakeMatches(length, horizon, count), closes(start, length));
+  const path = closes(start, length + horizon);
+  const outcome = path.length === length + horizon ? outcomeOf(path, length) : null;
+  return {
+    window,
+    matches,
+    stats: outcomeStats(matches),
+    range: rangeOf(matches),
+    frequency: { sharePct: 100 / 340 },
+    baseline: { upPct: 57 },
+    source: { trend: 'up', volatility: 'low', outcome, outcomeBreak: null, path },
+    searched: FAKE_SEARCHED,
+  };
+}
+
+function fakeSummary(symbolId: string): SymbolSummary {
+  const symbol = FAKE_SYMBOLS.find(({ id }) => id === symbolId);
+  if (!symbol)
+    return {
+      symbolId,
+      symbol: null,
+      error: { code: 'unknown_symbol', message: `There is no symbol ${symbolId}.` },
+    };
+  const { window, matches, stats, range, baseline, source } = fakeSearch({ symbolId }, 20);
+  return { symbolId, symbol, window, closes: source.path, best: matches[0], stats, range, baseline };
+}
+
+/** Twelve trials, with one range throughout and the moves that the fixed candles made. */
+function fakeRecord(body): RecordResponse {
+  const { length, horizon, ...series } = recordRequestSchema.parse(body);
+  symbolOf(series);
+  const trials = Array.from({ length: 12 }, (_, i) => {
+    const start = FAKE_CANDLES.length - length - (12 - i) * horizon;
+    return {
+      startT: FAKE_CANDLES[start].t,
+      endT: FAKE_CANDLES[start + length - 1].t,
+      upPct: [70, 55, 30][i % 3],
+      range: { p10: -8, p25: -3, median: 1, p75: 5, p90: 10 },
+      realisedPct: outcomeOf(closes(start, length + horizon), length).forwardReturnPct,
+    };
+  });
+  return { trials, summary: summariseTrials(trials) };
+}
+
 interface FakeRequest {
   method: string;
   path: string;
@@ -90,6 +151,8 @@ export function createFakeServer() {
   const server = {
     alerts,
     rateLimited: false,
+    /** How many matches a framed search finds. A range needs nine. */
+    matchCount: 8,
     requests: [] as FakeRequest[],
     /** Keyed by method and first path segment. A test may add or replace one; a thrown Refusal becomes its error. */
     routes: {
@@ -98,6 +161,7 @@ export function createFakeServer() {
         symbols: FAKE_SYMBOLS.filter(({ ticker, name }) =>
           `${ticker} ${name}`.toLowerCase().includes(q.toLowerCase()),
         ),
+        missing: [],
         starter: false,
       }),
       'GET /candles': ({ query }) => {
@@ -107,23 +171,20 @@ export function createFakeServer() {
           candles,
           symbol: symbolOf(query),
           firstIndex: Math.max(0, FAKE_CANDLES.indexOf(candles[0])),
+          splitTimes: [],
         };
       },
       'GET /overview': () => ({ points: FAKE_CANDLES.map(({ t, c }, index) => ({ index, t, c })) }),
-      'POST /match': ({ body }) => {
-        symbolOf(body);
-        const matches = fakeMatches(body.length, body.horizon);
-        const path = closes((body.startT - FIRST_T) / DAY_MS, body.length + body.horizon);
-        const outcome = path.length === body.length + body.horizon ? outcomeOf(path, body.length) : null;
-        const source = { trend: 'up', volatility: 'low', outcome, path };
-        return {
-          matches,
-          stats: outcomeStats(matches),
-          baseline: { upPct: 57 },
-          source,
-          searched: FAKE_SEARCHED,
-        };
-      },
+      'GET /archive': () => ({
+        starter: false,
+        symbols: FAKE_SEARCHED.symbols,
+        candles: FAKE_SEARCHED.candles,
+        newestT: { stock: FAKE_SEARCHED.lastT, crypto: FAKE_SEARCHED.lastT },
+        updatedAt: new Date(FAKE_SEARCHED.lastT + DAY_MS).toISOString(),
+      }),
+      'GET /summaries': ({ query }) => ({ summaries: query.symbolIds.split(',').map(fakeSummary) }),
+      'POST /match': ({ body }) => fakeSearch(body, server.matchCount),
+      'POST /record': ({ body }) => fakeRecord(body),
       'POST /shape': () => {
         const matches = fakeMatches(30, 20);
         return {

@@ -1,25 +1,38 @@
 // The matching rules, written plainly in float64. It shares no code with the engine, which must equal it.
 import type {
+  BreakKind,
+  CloseSeries,
   Match,
   MatchRequest,
   MatchResponse,
+  MoveRange,
   Outcome,
   OutcomeStats,
+  RecordRequest,
+  ScaledMatch,
   Searched,
   ShapeRequest,
   ShapeResponse,
   Trend,
+  Trial,
   Volatility,
 } from '@echoes/core';
-import type { PriceColumns, SeriesInput } from '@echoes/engine';
+import type { SeriesInput } from '@echoes/engine';
 
 const DAY = 86_400_000;
 const SPANS = [20, 30, 40, 60, 90, 120];
 
-export interface ReferenceSeries extends Omit<SeriesInput, 'read'>, PriceColumns {
+export interface ReferenceSeries
+  extends Omit<SeriesInput, 'read'>, Record<'t' | 'h' | 'l' | 'c', Float64Array> {
+  /** The kind of break just before each candle. */
+  breakKinds: (BreakKind | undefined)[];
   /** How many breaks lie before each candle. */
   breaks: Int32Array;
 }
+
+/** The first and last time searched. */
+type Dates = [number, number];
+const ALL_DATES: Dates = [-Infinity, Infinity];
 
 interface Scored {
   series: ReferenceSeries;
@@ -31,8 +44,17 @@ interface Scored {
 export async function loadReference(inputs: readonly SeriesInput[]): Promise<ReferenceSeries[]> {
   const all: ReferenceSeries[] = [];
   for (const input of inputs) {
-    const { t, h, l, c } = await input.read();
-    all.push({ ...input, t, h, l, c, breaks: countBreaks(t, c, input.timeframe === '1w' ? 21 : 14) });
+    const {
+      t,
+      h,
+      l,
+      c,
+      splitTimes = [],
+    } = (await input.read()) as CloseSeries & Record<'h' | 'l', Float64Array>;
+    const breakKinds = kindsOfBreak(t, c, splitTimes, input.timeframe === '1w' ? 21 : 14);
+    let total = 0;
+    const breaks = Int32Array.from(t, (_, i) => (total += breakKinds[i] ? 1 : 0));
+    all.push({ ...input, t, h, l, c, breakKinds, breaks });
   }
   return all;
 }
@@ -42,47 +64,108 @@ export function untimed<Answer extends { searched: Searched }>(answer: Answer): 
   return { ...answer, searched: { ...answer.searched, ms: 0 } };
 }
 
+/** An untimed answer that takes the reference's exact frequency if its own estimate is within a fifth of that. */
+export function asReference(answer: MatchResponse, expected: MatchResponse): MatchResponse {
+  const [estimate, exact] = [answer.frequency.sharePct, expected.frequency.sharePct];
+  const close = estimate !== null && exact !== null && Math.abs(estimate - exact) <= exact / 5;
+  return { ...untimed(answer), frequency: close ? expected.frequency : answer.frequency };
+}
+
 /** The window must be one that can be searched for. */
 export function referenceMatch(all: readonly ReferenceSeries[], request: MatchRequest): MatchResponse {
-  const { symbolId, timeframe, startT, endT, length, horizon, filters = {} } = request;
+  const { symbolId, timeframe, horizon } = request;
+  const filters: MatchRequest['filters'] & { sameEnding?: boolean; sameContext?: boolean } =
+    request.filters ?? {};
   const source = all.find((series) => series.symbolId === symbolId && series.timeframe === timeframe)!;
-  const first = source.t.indexOf(startT);
-  const last = first + length - 1;
+  let first = source.t.findIndex((time) => time >= request.startT!);
+  let last = source.t.findLastIndex((time) => time <= (request.endT ?? Infinity));
+  if (request.startT === undefined) first = last + 1 - (request.length ?? 40);
+  else if (request.endT === undefined) last = first - 1 + (request.length ?? 40);
+  const [startT, endT, length] = [source.t[first], source.t[last], last + 1 - first];
   const window = source.c.slice(first, last + 1);
-  const scope = filters.scope ?? 'all';
+
+  const { scope = 'all', symbolIds, fromT = -Infinity, toT = Infinity } = filters;
   const searched = all.filter(
     (series) =>
       series.timeframe === timeframe &&
       !series.pegged &&
-      (scope === 'all' || scope === series.kind || (scope === 'symbol' && series === source)),
+      (scope === 'all' || scope === series.kind || (scope === 'symbol' && series === source)) &&
+      (!symbolIds || symbolIds.includes(series.symbolId)),
   );
 
-  const windowSize = size(window);
   const correlate = pearsonWith(window);
+  let candidates = 0;
   const scored = scoreEverySpan(searched, length, horizon, ({ t, c }, start, end) => {
     if (t[start] <= endT && t[end] >= startT) return 0;
+    if (t[start] < fromT || t[end] > toT) return 0;
     if (filters.earlierOnly && t[end + horizon] > endT) return 0;
-    const r = correlate(c, start);
-    if (r < 0.6 || !filters.similarSize) return r;
-    const spanSize = size(c.subarray(start, end + 1));
-    return spanSize >= windowSize / 2 && spanSize <= windowSize * 2 ? r : 0;
+    candidates++;
+    return correlate(c, start);
   });
 
-  const followed = last + horizon < source.count && source.breaks[last + horizon] === source.breaks[last];
+  const context = { trend: trend(source, last), volatility: volatility(source, last) };
+  const windowSize = size(window);
+  const correlateEnding = pearsonWith(window.slice(-5));
+  const passes = ({ series, start, end }: Scored): boolean => {
+    if (filters.sameEnding && correlateEnding(series.c, end - 4) < 0.8) return false;
+    const spanSize = filters.similarSize ? size(series.c.subarray(start, end + 1)) : windowSize;
+    if (spanSize < windowSize / 2 || spanSize > windowSize * 2) return false;
+    if (filters.sameContext && context.trend && trend(series, end) !== context.trend) return false;
+    return !(filters.sameContext && context.volatility && volatility(series, end) !== context.volatility);
+  };
+
+  const dates: Dates = [fromT, filters.earlierOnly ? Math.min(toT, endT) : toT];
+  const summary = summarise(scored, searched, horizon, dates, passes);
+  const matches = summary.matches.map((match) => ({
+    ...match,
+    scale: typicalMove([...window]) / typicalMove(match.path.slice(0, length)),
+  }));
+
+  let reached = last;
+  while (reached < last + horizon && reached + 1 < source.count && !source.breakKinds[reached + 1]) reached++;
+  const kind = reached < last + horizon && source.breakKinds[reached + 1];
   return {
-    ...summarise(scored, searched, horizon),
+    ...summary,
+    window: { symbolId, timeframe, startT, endT, length, horizon },
+    matches,
+    range: range(matches),
+    frequency: {
+      sharePct: candidates ? (100 * scored.filter(({ r }) => r >= 0.8).length) / candidates : null,
+    },
     source: {
-      trend: trend(source, last),
-      volatility: volatility(source, last),
-      outcome: followed ? outcome(source, last, horizon) : null,
-      path: [...source.c.subarray(first, last + 1 + horizon)],
+      ...context,
+      outcome: reached === last + horizon ? outcome(source, last, horizon) : null,
+      outcomeBreak: kind ? { kind, t: source.t[reached + 1] } : null,
+      path: [...source.c.subarray(first, reached + 1)],
     },
   };
 }
 
+export function referenceTrials(all: readonly ReferenceSeries[], request: RecordRequest): Trial[] {
+  const { symbolId, timeframe, length, horizon, endT = Infinity } = request;
+  const { t, breaks } = all.find((series) => series.symbolId === symbolId && series.timeframe === timeframe)!;
+  const filters = { ...request.filters, earlierOnly: true };
+  const trials: Trial[] = [];
+  for (let back = 1; back <= 200; back++) {
+    const last = t.findLastIndex((time) => time <= endT) - back * horizon;
+    const first = last + 1 - length;
+    if (first < 0 || breaks[first] !== breaks[last + horizon]) continue;
+    const ends = { startT: t[first], endT: t[last] };
+    const { matches, stats, range, source } = referenceMatch(all, { ...request, ...ends, filters });
+    if (matches.length < 20) continue;
+    trials.unshift({
+      ...ends,
+      upPct: stats!.upPct,
+      range: range!,
+      realisedPct: source.outcome!.forwardReturnPct,
+    });
+  }
+  return trials;
+}
+
 export function referenceShape(
   all: readonly ReferenceSeries[],
-  { points, mode }: ShapeRequest,
+  { points, mode, spans }: ShapeRequest,
 ): ShapeResponse {
   const correlate = pearsonWith(Float64Array.from(points));
   const resampled = new Float64Array(64);
@@ -95,11 +178,12 @@ export function referenceShape(
     }
     return correlate(resampled, 0);
   };
+  const lengths = [...new Set<number>(spans ?? SPANS)];
   const daily = all.filter((series) => series.timeframe === '1d');
 
   if (mode === 'history') {
     const searched = daily.filter((series) => !series.pegged);
-    const scored = SPANS.flatMap((length) => scoreEverySpan(searched, length, 20, score));
+    const scored = lengths.flatMap((length) => scoreEverySpan(searched, length, 20, score));
     return { mode, ...summarise(scored, searched, 20) };
   }
 
@@ -111,7 +195,8 @@ export function referenceShape(
   });
   const best = searched.flatMap((series) => {
     const end = series.count - 1;
-    return SPANS.map((length) => end + 1 - length)
+    return lengths
+      .map((length) => end + 1 - length)
       .filter((start) => start >= 0 && series.breaks[start] === series.breaks[end])
       .map((start) => ({ series, start, end, r: score(series, start, end) }))
       .sort(bestFirst)
@@ -125,17 +210,45 @@ export function referenceShape(
   return { mode, matches, stats: null, baseline: null, searched: extent(searched) };
 }
 
-function countBreaks(t: Float64Array, c: Float64Array, longestGapDays: number): Int32Array {
-  const broken = new Uint8Array(c.length);
+function kindsOfBreak(
+  t: Float64Array,
+  c: Float64Array,
+  splitTimes: readonly number[],
+  longestGapDays: number,
+) {
+  const kinds: (BreakKind | undefined)[] = [];
   let equalCloses = 1;
   for (let i = 1; i < c.length; i++) {
-    if (t[i] - t[i - 1] > longestGapDays * DAY) broken[i] = 1;
-    if (Math.max(c[i], c[i - 1]) / Math.min(c[i], c[i - 1]) >= 5) broken[i] = 1;
+    if (splitTimes.includes(t[i])) kinds[i] = 'split';
+    if (Math.max(c[i], c[i - 1]) / Math.min(c[i], c[i - 1]) >= 5) kinds[i] = 'jump';
+    if (t[i] - t[i - 1] > longestGapDays * DAY) kinds[i] = 'gap';
     equalCloses = c[i] === c[i - 1] ? equalCloses + 1 : 1;
-    if (equalCloses >= 10) broken.fill(1, i - 8, i + 1);
+    if (equalCloses >= 10) for (let j = i - 8; j <= i; j++) if (kinds[j] !== 'gap') kinds[j] = 'flat';
   }
-  let total = 0;
-  return Int32Array.from(broken, (flag) => (total += flag));
+  return kinds;
+}
+
+function typicalMove(closes: number[]): number {
+  return average(Float64Array.from(closes.slice(1), (close, i) => Math.abs(Math.log(close / closes[i]))));
+}
+
+function range(matches: readonly ScaledMatch[]): MoveRange | null {
+  if (matches.length < 9) return null;
+  const moves = matches
+    .slice(0, 20)
+    .map(({ forwardReturnPct, scale }) =>
+      Math.min(2 ** 53 - 1, ((1 + forwardReturnPct / 100) ** scale - 1) * 100),
+    )
+    .sort((a, b) => a - b);
+  const [p10, p25, median, p75, p90] = [0.1, 0.25, 0.5, 0.75, 0.9].map((share) =>
+    valueAt(moves, Math.max(1, Math.min(moves.length, share * (moves.length + 1))) - 1),
+  );
+  return { p10, p25, median, p75, p90 };
+}
+
+function valueAt(sorted: number[], position: number): number {
+  const below = sorted[Math.floor(position)];
+  return below + (sorted[Math.ceil(position)] - below) * (position % 1);
 }
 
 function average(values: Float64Array): number {
@@ -218,10 +331,13 @@ function summarise(
   scored: Scored[],
   searched: readonly ReferenceSeries[],
   horizon: number,
-): Omit<MatchResponse, 'source'> {
+  dates = ALL_DATES,
+  passes: (span: Scored) => boolean = () => true,
+) {
   const kept: Scored[] = [];
   for (const span of inOrder(scored)) {
-    if (!kept.some((other) => mostlyWithin(span, other) || mostlyWithin(other, span))) kept.push(span);
+    if (kept.some((other) => mostlyWithin(span, other) || mostlyWithin(other, span))) continue;
+    if (passes(span)) kept.push(span);
     if (kept.length === 50) break;
   }
   const matches = kept.map(
@@ -230,15 +346,15 @@ function summarise(
 
   let spans = 0;
   let risen = 0;
-  for (const { c, breaks } of searched) {
+  for (const { t, c, breaks } of searched) {
     for (let i = 0; i + horizon < c.length; i++) {
-      if (breaks[i] !== breaks[i + horizon]) continue;
+      if (breaks[i] !== breaks[i + horizon] || t[i] < dates[0] || t[i + horizon] > dates[1]) continue;
       spans++;
       if (c[i + horizon] > c[i]) risen++;
     }
   }
   const baseline = { upPct: spans === 0 ? null : (100 * risen) / spans };
-  return { matches, stats: statistics(matches), baseline, searched: extent(searched) };
+  return { matches, stats: statistics(matches), baseline, searched: extent(searched, dates) };
 }
 
 function describe({ series, start, end, r }: Scored, horizon: number) {
@@ -292,23 +408,24 @@ function statistics(matches: readonly Match[]): OutcomeStats | null {
   const moves = matches.slice(0, 20).map((match) => match.forwardReturnPct);
   if (moves.length === 0) return null;
   moves.sort((a, b) => a - b);
-  const quantile = (share: number): number => {
-    const position = share * (moves.length - 1);
-    const below = moves[Math.floor(position)];
-    return below + (moves[Math.ceil(position)] - below) * (position % 1);
-  };
+  const quantile = (share: number): number => valueAt(moves, share * (moves.length - 1));
   const upPct = (100 * moves.filter((move) => move > 0).length) / moves.length;
   const quartiles = { medianMovePct: quantile(0.5), p25: quantile(0.25), p75: quantile(0.75) };
   return { count: moves.length, upPct, downPct: 100 - upPct, ...quartiles };
 }
 
-function extent(searched: readonly ReferenceSeries[]): Searched {
-  const none = searched.length === 0;
+function extent(searched: readonly ReferenceSeries[], [from, to] = ALL_DATES): Searched {
+  const times = searched
+    .map(({ t }) =>
+      t.subarray(t.findLastIndex((time) => time < from) + 1, t.findLastIndex((time) => time <= to) + 1),
+    )
+    .filter((t) => t.length > 0);
+  const none = times.length === 0;
   return {
-    symbols: searched.length,
-    candles: searched.reduce((sum, { count }) => sum + count, 0),
-    firstT: none ? null : Math.min(...searched.map(({ t }) => t[0])),
-    lastT: none ? null : Math.max(...searched.map(({ t }) => t.at(-1)!)),
+    symbols: times.length,
+    candles: times.reduce((sum, t) => sum + t.length, 0),
+    firstT: none ? null : Math.min(...times.map((t) => t[0])),
+    lastT: none ? null : Math.max(...times.map((t) => t.at(-1)!)),
     ms: 0,
   };
 }

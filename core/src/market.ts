@@ -39,11 +39,25 @@ export type Candle = z.infer<typeof candleSchema>;
 
 export const symbolsQuerySchema = z.object({ q: z.string().max(100).default('') });
 
+const starterSchema = z.boolean().describe('True while the server holds only the starter archive.');
+
 export const symbolsResponseSchema = z.object({
   symbols: z.array(marketSymbolSchema),
-  starter: z.boolean().describe('True while the server holds only the starter archive.'),
+  missing: z
+    .array(marketSymbolSchema.pick({ id: true, kind: true, ticker: true, name: true }))
+    .describe('Symbols of the catalogue that fit the query, but have no prices on this server.'),
+  starter: starterSchema,
 });
 export type SymbolsResponse = z.infer<typeof symbolsResponseSchema>;
+
+export const archiveStateSchema = z.object({
+  starter: starterSchema,
+  symbols: z.number().int(),
+  candles: z.number().int().describe('Those stored, without the timeframes that are built from them.'),
+  newestT: z.record(symbolKindSchema, timeSchema.nullable()).describe('The newest candle of each kind.'),
+  updatedAt: z.iso.datetime({ offset: true }).nullable().describe('When prices last came in.'),
+});
+export type ArchiveState = z.infer<typeof archiveStateSchema>;
 
 export const seriesQuerySchema = z.object({ symbolId: symbolIdSchema, timeframe: timeframeSchema });
 export type SeriesQuery = z.infer<typeof seriesQuerySchema>;
@@ -59,6 +73,7 @@ export const candlesResponseSchema = z.object({
   candles: z.array(candleSchema),
   symbol: marketSymbolSchema,
   firstIndex: z.number().int().describe('How many candles of the series come before the first one sent.'),
+  splitTimes: z.array(timeSchema).describe('The candles of the whole series that follow a suspected split.'),
 });
 export type CandlesResponse = z.infer<typeof candlesResponseSchema>;
 

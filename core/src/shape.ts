@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { SHAPE_POINTS } from './limits';
+import { SHAPE_POINTS, SHAPE_SPANS } from './limits';
 import {
   baselineSchema,
   matchSchema,
@@ -17,6 +17,7 @@ const POINTS_RULE = `must be ${SHAPE_POINTS} finite numbers`;
 export const shapeRequestSchema = z.object({
   points: z.array(z.number(POINTS_RULE), POINTS_RULE).length(SHAPE_POINTS, POINTS_RULE),
   mode: z.enum(SHAPE_MODES),
+  spans: z.array(z.literal(SHAPE_SPANS)).min(1).optional().describe('The lengths to search; all by default.'),
 });
 export type ShapeRequest = z.infer<typeof shapeRequestSchema>;
 

@@ -1,3 +1,5 @@
+import type { Timeframe } from './market';
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
@@ -18,4 +20,10 @@ export function countBefore(times: ArrayLike<number>, time: number, from = 0, to
 export function indexAtOrBefore(times: ArrayLike<number>, time: number): number {
   const before = countBefore(times, time);
   return times[before] === time ? before : before - 1;
+}
+
+/** ISO 8601 in UTC: the date alone for days and weeks. */
+export function timeText(time: number, timeframe: Timeframe): string {
+  const text = new Date(time).toISOString();
+  return timeframe === '1d' || timeframe === '1w' ? text.slice(0, 10) : text.replace('.000', '');
 }

@@ -10,7 +10,7 @@ import { MARKET_DATA, PRICE_FILES, runEchoes, scratchFolder, startServer } from 
 import { seededRandom } from '../../testing/random';
 import { loadReference, referenceMatch, untimed } from '../../testing/reference';
 import { openArchive } from '../src/archive';
-import { readText } from '../src/importing/files/text';
+import { readFileText } from '../src/importing/files/text';
 import { seriesOf } from '../src/market/series';
 import { read } from './importing/support';
 
@@ -28,7 +28,7 @@ describe('real prices', () => {
     const { data } = Papa.parse<Record<string, string>>(table, { header: true, skipEmptyLines: true });
     expect(data).not.toEqual([]);
     for (const { file, kind, timeframe, candles: count, first, last, last_close } of data) {
-      const text = await readText({ label: file, path: join(PRICE_FILES, file) });
+      const text = await readFileText({ label: file, path: join(PRICE_FILES, file) });
       const { candles, timeframe: found } = read(text, { ticker: 'TEST', kind });
       expect
         .soft([found, candles.length, candles[0].t, candles.at(-1).t, candles.at(-1).c], file)

@@ -1,9 +1,9 @@
 import type { Timeframe } from '../market';
 import type { Outcome } from '../match';
-import { isUnbroken } from './breaks';
+import { isUnbroken, type CloseSeries } from './breaks';
 import { percentChange } from './series';
 
-type Prices = Record<'t' | 'h' | 'l' | 'c', Float64Array>;
+type Prices = CloseSeries & Record<'h' | 'l', Float64Array>;
 
 /** What followed candle `end`; null until a whole horizon has, or if a break lies in it. */
 export function outcomeAfter(
@@ -12,8 +12,7 @@ export function outcomeAfter(
   end: number,
   horizon: number,
 ): Outcome | null {
-  const known = end + horizon < prices.c.length && isUnbroken(prices, timeframe, end, end + horizon);
-  return known ? measureOutcome(prices, end, horizon) : null;
+  return isUnbroken(prices, timeframe, end, end + horizon) ? measureOutcome(prices, end, horizon) : null;
 }
 
 /** For a horizon that is known to be whole and unbroken. */

@@ -1,6 +1,6 @@
-import { TOP_MATCHES } from '../limits';
-import type { Outcome, OutcomeStats } from '../match';
-import { interpolateAt } from './series';
+import { CALL_PCT, TOP_MATCHES } from '../limits';
+import type { Baseline, Frequency, Outcome, OutcomeStats } from '../match';
+import { interpolateAt, mean, zScores } from './series';
 
 interface Quartiles {
   p25: number;
@@ -36,4 +36,32 @@ export function wilsonInterval(successes: number, count: number): { lowPct: numb
   const reach =
     (Z_95 * Math.sqrt((successes * (count - successes)) / count + zSquared / 4)) / (count + zSquared);
   return { lowPct: Math.max(0, centre - reach) * 100, highPct: Math.min(1, centre + reach) * 100 };
+}
+
+/** The share that rose is the same as usual while its Wilson interval holds the baseline. */
+export function compareWithBaseline(
+  stats: OutcomeStats,
+  { upPct }: Baseline,
+): 'same' | 'higher' | 'lower' | null {
+  if (upPct === null) return null;
+  const { lowPct, highPct } = wilsonInterval(risenCount(stats), stats.count);
+  return lowPct > upPct ? 'higher' : highPct < upPct ? 'lower' : 'same';
+}
+
+/** The way that enough of the echoes went to count as a call. */
+export function callOf(upPct: number): 'up' | 'down' | null {
+  return upPct >= CALL_PCT ? 'up' : 100 - upPct >= CALL_PCT ? 'down' : null;
+}
+
+/** The n of "1 chart in n", to the two digits that an estimate deserves. Null when no chart is similar. */
+export function oneIn({ sharePct }: Frequency): number | null {
+  return sharePct ? Math.round(Number((100 / sharePct).toPrecision(2))) : null;
+}
+
+const TREND_MIN_R = 0.9;
+
+/** Whether a straight line, rising or falling, is itself a close match of these closes. */
+export function isMostlyTrend(closes: readonly number[]): boolean {
+  const line = zScores(closes.map((_, i) => i));
+  return Math.abs(mean(zScores(closes).map((z, i) => z * line[i]))) >= TREND_MIN_R;
 }

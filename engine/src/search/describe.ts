@@ -1,4 +1,6 @@
 import {
+  countBefore,
+  firstBreak,
   measureOutcome,
   outcomeAfter,
   TREND_CANDLES,
@@ -35,10 +37,13 @@ export function describeTodayMatch(candidate: Candidate): TodayMatch {
 }
 
 export function describeSource(span: Span, horizon: Horizon): SourceWindow {
+  const end = lastIndexOf(span);
+  const outcomeBreak = firstBreak(span.series, span.series.timeframe, end, end + horizon);
   return {
     ...contextOf(span),
-    outcome: outcomeAfter(span.series, span.series.timeframe, lastIndexOf(span), horizon),
-    path: pathOf(span, horizon),
+    outcome: outcomeAfter(span.series, span.series.timeframe, end, horizon),
+    outcomeBreak,
+    path: pathOf(span, outcomeBreak ? countBefore(span.series.t, outcomeBreak.t) - 1 - end : horizon),
   };
 }
 

@@ -1,4 +1,4 @@
-import { outcomeStats, type MatchRequest, type MatchResponse } from '@echoes/core';
+import { outcomeStats, rangeOf, withScale, type MatchRequest, type MatchResponse } from '@echoes/core';
 import { windowQuery } from '../pruning/query';
 import type { WorkerContext } from '../pruning/context';
 import type { OpenIndex, Series } from '../indexing/types';
@@ -37,10 +37,17 @@ export function searchWindow(index: OpenIndex, context: WorkerContext, request: 
     scoreOf,
   );
 
-  const matches = episodes.map((episode) => describeMatch(episode, horizon));
+  const matches = withScale(
+    episodes.map((episode) => describeMatch(episode, horizon)),
+    closesOf(source),
+  );
+  const { startT, endT, length } = source;
   return {
+    window: { symbolId: request.symbolId, timeframe, startT, endT, length, horizon },
     matches,
     stats: outcomeStats(matches),
+    range: rangeOf(matches),
+    frequency: { sharePct: null },
     baseline: baselineOf(series, horizon),
     source: describeSource(source, horizon),
     searched: describeSearched(series, startedAt),

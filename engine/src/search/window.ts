@@ -1,18 +1,10 @@
-import {
-  indexAtOrBefore,
-  isUnbroken,
-  candlesNeeded,
-  isFlat,
-  Refusal,
-  tickerOf,
-  type PatternWindow,
-} from '@echoes/core';
+import { isFlat, isUnbroken, Refusal, resolveWindow, tickerOf, type MatchRequest } from '@echoes/core';
 import type { OpenIndex } from '../indexing/types';
 import { closesOf, lastIndexOf, spanOf, type Span } from './span';
 
 /** Finds the framed candles, or refuses with the reason that they cannot be searched for. */
-export function locateWindow(index: OpenIndex, window: PatternWindow): Span {
-  const { symbolId, timeframe, startT, endT, length, horizon } = window;
+export function locateWindow(index: OpenIndex, request: MatchRequest): Span {
+  const { symbolId, timeframe } = request;
   const ticker = tickerOf(symbolId);
   const series = index.byTimeframe[timeframe].get(symbolId);
   if (series === undefined) {
@@ -23,21 +15,8 @@ export function locateWindow(index: OpenIndex, window: PatternWindow): Span {
   if (series.pegged) {
     throw new Refusal('pegged_symbol', `${ticker} is pegged to a fixed price, so it has no shape to match.`);
   }
-  const needed = candlesNeeded(length, horizon);
-  if (series.count < needed) {
-    throw new Refusal(
-      'not_enough_history',
-      `Not enough history: this search needs ${needed} candles, and ${ticker} has ${series.count}.`,
-    );
-  }
-  const start = indexAtOrBefore(series.t, startT);
-  if (series.t[start] !== startT || series.t[start + length - 1] !== endT) {
-    throw new Refusal(
-      'window_mismatch',
-      `The window’s start and end are not the first and last of ${length} ${timeframe} candles of ${ticker}.`,
-    );
-  }
-  const source = spanOf(series, start, length);
+  const { window, start } = resolveWindow(series.t, request);
+  const source = spanOf(series, start, window.length);
   if (isFlat(closesOf(source))) {
     throw new Refusal(
       'flat_window',

@@ -48,7 +48,7 @@ export class Market extends EventEmitter<{ generation: [Archive] }> {
   }
 
   symbols(query: string): SymbolsResponse {
-    return { symbols: this.directory.search(query), starter: this.archive.starter };
+    return { symbols: this.directory.search(query), missing: [], starter: this.archive.starter };
   }
 
   async candles({ symbolId, timeframe, ...range }: CandlesQuery): Promise<CandlesResponse> {
@@ -57,7 +57,7 @@ export class Market extends EventEmitter<{ generation: [Archive] }> {
     }
     const { archive, directory } = this;
     const columns = await archive.readSeries(symbolId, timeframe);
-    return { ...selectCandles(columns, range), symbol: directory.symbolOf(symbolId) };
+    return { ...selectCandles(columns, range), symbol: directory.symbolOf(symbolId), splitTimes: [] };
   }
 
   async overview({ symbolId, timeframe }: SeriesQuery): Promise<OverviewResponse> {

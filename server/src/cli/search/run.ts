@@ -17,7 +17,7 @@ export async function runMatch(ticker: string, options: SearchOptions): Promise<
   // One search takes less time than a second thread takes to start.
   const engine = await startEngine(await buildIndex(seriesOf(archive, [timeframe]), 1));
   const answer = await engine.match({ ...window, filters }).finally(() => engine.close());
-  console.log(json ? JSON.stringify({ window, ...answer }) : formatReport(symbol, window, answer));
+  console.log(json ? JSON.stringify(answer) : formatReport(symbol, window, answer));
   if (archive.starter && !json) console.error(STARTER_NOTE);
 }
 
