@@ -22,7 +22,7 @@ export function writeCandles(columns: CandleColumns, candles: readonly Candle[],
 }
 
 /** Candles `from`..`to`, both included. Candle `i` is centred on `origin + (i + 0.5) * barSpacing`. */
-interface CandleRow {
+export interface CandleRow {
   from: number;
   to: number;
   origin: number;
@@ -32,7 +32,7 @@ interface CandleRow {
 }
 
 /** Two paths to fill, however many candles there are. */
-interface CandlePaths {
+export interface CandlePaths {
   rising: string;
   falling: string;
 }
@@ -42,6 +42,13 @@ function markWidths({ barSpacing, density }: CandleRow): { wick: number; overhan
   'worklet';
   const wick = Math.max(1, Math.min(Math.floor(density), Math.round(0.6 * barSpacing * density)));
   return { wick, overhang: Math.max(0, Math.floor((barSpacing * density * 0.8 - wick) / 2)) };
+}
+
+/** A candle that closes on its open, as all do in a file without opens, is judged by the close before. */
+function isRising(opens: Float64Array, closes: Float64Array, index: number): boolean {
+  'worklet';
+  const close = closes[index];
+  return !(close < (close === opens[index] ? closes[index - 1] : opens[index]));
 }
 
 /** A fill closes each outline by itself. */
@@ -66,11 +73,13 @@ export function candlePaths({ o, h, l, c }: CandleColumns, row: CandleRow, scale
       const top = yOf(Math.max(o[i], c[i]));
       mark += box(x - overhang, top, wick + 2 * overhang, Math.max(wick, yOf(Math.min(o[i], c[i])) - top));
     }
-    if (c[i] >= o[i]) rising += mark;
+    if (isRising(o, c, i)) rising += mark;
     else falling += mark;
   }
   return { rising, falling };
 }
+
+export const VOLUME_OPACITY = 0.35;
 
 /** Bars that stand on `floor`, and reach `height` at the volume `peak`. */
 export function volumePaths(
@@ -89,7 +98,7 @@ export function volumePaths(
     const x = Math.round((origin + (i + 0.5) * barSpacing) * density - wick / 2) - overhang;
     const tall = Math.ceil(Math.min(1, v[i] / peak) * height * density);
     const bar = box(x, base - tall, wick + 2 * overhang, tall);
-    if (c[i] >= o[i]) rising += bar;
+    if (isRising(o, c, i)) rising += bar;
     else falling += bar;
   }
   return { rising, falling };
