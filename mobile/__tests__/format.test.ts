@@ -30,6 +30,8 @@ it('shortens volumes', () =>
 it('gives moves a sign or a mark', () => {
   expect([1.84, -2.4, 0, 1234].map(formatSignedPct)).toEqual(['+1.8%', '−2.4%', '0.0%', '+1,234%']);
   expect(formatMove(-2)).toBe('▼\u00a02.0%');
+  expect([-0.049, 0.049, -0.05].map(formatMove)).toEqual(['0.0%', '0.0%', '▼\u00a00.1%']);
+  expect([-0.001, 99.96].map(formatSignedPct)).toEqual(['0.0%', '+100%']);
 });
 
 it('never rounds a similarity up', () => {
@@ -46,6 +48,7 @@ it('names the first year of a range only when it differs', () => {
 it('gives the hours of a range within one day', () => {
   const at = (hour) => new Date(2025, 7, 20, hour).getTime();
   expect(formatDateRange(at(1), at(20), '1h')).toBe('20 Aug 2025 01:00–20:00');
+  expect(formatDateRange(at(14), at(58), '1h')).toBe('20 Aug 14:00 – 22 Aug 2025 10:00');
 });
 
 it.each([

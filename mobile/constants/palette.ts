@@ -16,6 +16,8 @@ const dark = {
   accentText: '#a78bfa',
   accentTint: 'rgba(138, 43, 226, 0.16)',
   onAccent: '#ffffff',
+  /** The user's own prices as a line beside an echo's. The light accent would pass for the echo's blue. */
+  ownLine: '#c084fc',
   echo: '#4cc9f0',
   echoText: '#4cc9f0',
   echoTint: 'rgba(76, 201, 240, 0.16)',
@@ -43,6 +45,7 @@ const light: Palette = {
   accentFill: '#4f46e5',
   accentText: '#4f46e5',
   accentTint: 'rgba(99, 102, 241, 0.12)',
+  ownLine: '#86198f',
   echo: '#3b82f6',
   echoText: '#1d4ed8',
   echoTint: 'rgba(59, 130, 246, 0.14)',
@@ -54,6 +57,11 @@ const light: Palette = {
 
 export const PALETTES: Record<ColourScheme, Palette> = { dark, light };
 
+/** A move that reads "0.0%" is flat, and takes no sign, arrow or colour. */
+export function directionOf(movePct: number): 'up' | 'down' | 'flat' {
+  return Math.abs(movePct) < 0.05 ? 'flat' : movePct > 0 ? 'up' : 'down';
+}
+
 export function toneOfMove(movePct: number): keyof Palette {
-  return movePct > 0 ? 'risingText' : movePct < 0 ? 'fallingText' : 'mutedText';
+  return ({ up: 'risingText', down: 'fallingText', flat: 'mutedText' } as const)[directionOf(movePct)];
 }

@@ -1,5 +1,7 @@
 import type { Timeframe } from '@echoes/core';
 import { format } from 'date-fns/format';
+import { t } from 'i18next';
+import { directionOf } from '@/constants/palette';
 
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 const MINUS = '−';
@@ -32,17 +34,22 @@ export function abbreviateVolume(volume: number): string {
 
 function formatMoveSize(movePct: number): string {
   const size = Math.abs(movePct);
-  return `${formatDecimal(size, size >= 100 ? 0 : 1)}%`;
+  return `${formatDecimal(size, size >= 99.95 ? 0 : 1)}%`;
 }
 
 /** "+1.8%" */
 export function formatSignedPct(movePct: number): string {
-  return `${movePct > 0 ? '+' : movePct < 0 ? MINUS : ''}${formatMoveSize(movePct)}`;
+  return { up: '+', down: MINUS, flat: '' }[directionOf(movePct)] + formatMoveSize(movePct);
 }
 
 /** "▲ 1.8%" */
 export function formatMove(movePct: number): string {
-  return `${movePct > 0 ? '▲\u00a0' : movePct < 0 ? '▼\u00a0' : ''}${formatMoveSize(movePct)}`;
+  return { up: '▲\u00a0', down: '▼\u00a0', flat: '' }[directionOf(movePct)] + formatMoveSize(movePct);
+}
+
+/** "40 daily candles" */
+export function formatCandleCount(count: number, timeframe: Timeframe): string {
+  return t(`common.candles.${timeframe}`, { length: count });
 }
 
 /** Rounds down, so that only an exact copy reads 100%. */
@@ -84,14 +91,15 @@ export function formatCandleDate(t: number, timeframe: Timeframe): string {
   return `${day} ${month} ${year}${isIntraday(timeframe) ? ` ${time}` : ''}`;
 }
 
-/** "3 Apr – 30 May 2013", or within one day "3 Apr 2013 01:00–20:00" */
+/** "3 Apr – 30 May 2013", "3 Apr 14:00 – 9 Apr 2013 10:00", or within one day "3 Apr 2013 01:00–20:00" */
 export function formatDateRange(startT: number, endT: number, timeframe: Timeframe): string {
   const start = candleDateParts(startT, timeframe);
   const end = candleDateParts(endT, timeframe);
   if (start.day === end.day && start.month === end.month && start.year === end.year)
     return `${formatCandleDate(startT, timeframe)}–${end.time}`;
   const startYear = start.year === end.year ? '' : ` ${start.year}`;
-  return `${start.day} ${start.month}${startYear} – ${end.day} ${end.month} ${end.year}`;
+  const startTime = isIntraday(timeframe) ? ` ${start.time}` : '';
+  return `${start.day} ${start.month}${startYear}${startTime} – ${formatCandleDate(endT, timeframe)}`;
 }
 
 /** Breaks a range of dates after its dash. */

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppIcon } from '@/components/ui/AppIcon';
 import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
 import { RADIUS, SPACE } from '@/constants/tokens';
@@ -10,16 +12,27 @@ interface ToggleChipProps {
   on: boolean;
   onPress: () => void;
   role?: 'checkbox' | 'radio';
+  /** Shows an ×, and reads as a button named "Remove …". */
+  removable?: boolean;
 }
 
-export function ToggleChip({ label, on, onPress, role = 'checkbox' }: ToggleChipProps): ReactElement {
+export function ToggleChip({
+  label,
+  on,
+  onPress,
+  role = 'checkbox',
+  removable,
+}: ToggleChipProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const spoken = removable ? { 'aria-label': t('common.remove', { label }) } : { role, 'aria-checked': on };
   return (
-    <Tappable role={role} aria-checked={on} onPress={onPress}>
+    <Tappable {...spoken} onPress={onPress}>
       <View style={[styles.chip, on && styles.on]}>
-        <Label variant="caption" strong tone={on ? 'accentText' : 'mutedText'}>
+        <Label variant="caption" strong tone={on ? 'accentText' : 'mutedText'} style={styles.label}>
           {label}
         </Label>
+        {removable && <AppIcon name="close" size={12} tone="accentText" />}
       </View>
     </Tappable>
   );
@@ -28,7 +41,10 @@ export function ToggleChip({ label, on, onPress, role = 'checkbox' }: ToggleChip
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
     chip: {
+      flexDirection: 'row',
+      justifyContent: 'center',
       alignItems: 'center',
+      gap: SPACE.sm,
       paddingHorizontal: SPACE.md,
       paddingVertical: SPACE.sm,
       borderRadius: RADIUS.pill,
@@ -36,6 +52,7 @@ const useStyles = themedStyles((palette) =>
       borderColor: palette.mutedFill,
       backgroundColor: palette.card,
     },
+    label: { flexShrink: 1 },
     on: { borderColor: palette.accent, backgroundColor: palette.accentTint },
   }),
 );

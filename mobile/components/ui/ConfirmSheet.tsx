@@ -15,16 +15,16 @@ interface ConfirmSheetProps {
   children?: ReactNode;
 }
 
-/** Asks before something that cannot be undone. */
+/** Asks before something that cannot be undone. Once that is under way, nothing dismisses the sheet. */
 export function ConfirmSheet(props: ConfirmSheetProps): ReactElement {
   const { title, consequence, confirmLabel, busy, onConfirm, onClose, children } = props;
   const { t } = useTranslation();
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={busy ? undefined : onClose}>
       <Label tone="mutedText">{consequence}</Label>
       {children}
       <MainButton look="danger" label={confirmLabel} busy={busy} onPress={onConfirm} />
-      <MainButton look="plain" label={t('common.cancel')} onPress={onClose} />
+      <MainButton look="plain" label={t('common.cancel')} disabled={busy} onPress={onClose} />
     </Sheet>
   );
 }

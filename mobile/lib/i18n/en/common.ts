@@ -8,6 +8,13 @@ export const common = {
   offline: "You're offline",
   notAdvice: 'Not financial advice',
   timeframe: 'Timeframe',
+  candles: {
+    '1h': '{{length}} hourly candles',
+    '4h': '{{length}} four-hour candles',
+    '1d': '{{length}} daily candles',
+    '1w': '{{length}} weekly candles',
+  },
+  remove: 'Remove {{label}}',
   kind: { stock: 'Stock', crypto: 'Coin' },
 } as const;
 
