@@ -62,7 +62,7 @@ describe('echoes match', () => {
   });
 
   it('says so when nothing is close', async () => {
-    const { exitCode, stdout } = await match('SPX --end 2000-03-31 --scope symbol --earlier-only');
+    const { exitCode, stdout } = await match('SPX --end 1950-03-31 --scope symbol --earlier-only');
     expect([exitCode, stdout]).toEqual([0, expect.stringMatching(/No close echoes[^]*Not financial advice/)]);
   });
 

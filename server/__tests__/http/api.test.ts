@@ -37,7 +37,9 @@ describe('on the starter archive', () => {
   it('picks and finds symbols', async () => {
     const { symbols, starter } = await answer(symbolsResponseSchema, 'GET', '/symbols');
     expect(starter).toBe(true);
-    expect(symbols.map(({ ticker }) => ticker)).toEqual(['BTC', 'AAPL', 'AMZN', 'NDX', 'SPX', 'URTH']);
+    expect(symbols.map(({ ticker }) => ticker)).toEqual(
+      'BTC GOOG AAPL MSFT AMZN IBM SPX NDX IXIC'.split(' '),
+    );
     for (const [q, id] of Object.entries({ BTC: 'crypto:BTC', apple: 'stock:AAPL', 'S%26P': 'stock:SPX' })) {
       expect((await answer(symbolsResponseSchema, 'GET', `/symbols?q=${q}`)).symbols[0].id).toBe(id);
     }

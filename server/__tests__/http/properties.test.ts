@@ -17,7 +17,7 @@ const plausible = fc.constantFrom(
     ...TIMEFRAMES,
     ...SCOPES,
     'crypto:BTC',
-    'stock:URTH',
+    'stock:IBM',
     'stock:../x',
     '__proto__',
     'outcome',

@@ -10,7 +10,7 @@ import { scratchFolder } from '../../../testing/product';
 import type { CandleColumns } from '../../src/archive';
 import { BadFile } from '../../src/importing/badFile';
 import { findPriceFiles } from '../../src/importing/files/priceFiles';
-import { readText } from '../../src/importing/files/text';
+import { readFileText } from '../../src/importing/files/text';
 import { readListings } from '../../src/importing/listings';
 import { csvOf, read, refusalOr, seeded, walk } from './support';
 
@@ -115,7 +115,7 @@ test('a damaged gzip or zip gives the text that was packed, or a refusal', async
         const { files, refused } = await findPriceFiles([join(folder, name)]);
         expect(files.length + refused.length).toBe(1);
         for (const file of files) {
-          const result = await readText(file).catch((error) => error);
+          const result = await readFileText(file).catch((error) => error);
           if (!(result instanceof BadFile)) expect(result).toBe(text);
         }
       },

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { symbolIdSchema } from '@echoes/core';
 import { z } from 'zod';
@@ -16,6 +16,8 @@ export type StoredSeries = z.infer<typeof storedSeriesSchema>;
 const manifestSchema = z.object({
   format: z.literal(ARCHIVE_FORMAT),
   generation: z.string(),
+  /** When prices last came in. */
+  updatedAt: z.iso.datetime().nullable().default(null),
   series: z.record(symbolIdSchema, z.partialRecord(z.enum(STORED_TIMEFRAMES), storedSeriesSchema)),
   /** Rows of the `symbols.csv` files that were imported. */
   listings: z.record(symbolIdSchema, listingSchema),
@@ -45,12 +47,19 @@ export async function readManifest(dataDir: string): Promise<Manifest> {
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code !== 'ENOENT')
       throw error instanceof SyntaxError ? damaged(error) : error;
-    return { format: ARCHIVE_FORMAT, generation: 'empty', series: {}, listings: {}, retired: {} };
+    return {
+      format: ARCHIVE_FORMAT,
+      generation: 'empty',
+      updatedAt: null,
+      series: {},
+      listings: {},
+      retired: {},
+    };
   }
   if (typeof json?.format === 'number' && json.format > ARCHIVE_FORMAT) {
     throw new Error(`${path} has format ${json.format}, which needs a newer version of Echoes.`);
   }
   const { data, error } = manifestSchema.safeParse(json);
   if (error) throw damaged(error);
-  return data;
+  return { ...data, updatedAt: data.updatedAt ?? (await stat(path)).mtime.toISOString() };
 }

@@ -3,8 +3,8 @@ import { catalogueWith, type Catalogue } from './catalogue';
 import type { CandleColumns } from './columns';
 import { readManifest, type StoredSeries } from './manifest';
 import { readSeriesFile } from './seriesFile';
-import type { SeriesSummary, SeriesTable } from './summary';
-import { buildTimeframe } from './timeframes';
+import { entriesOf, type SeriesSummary, type SeriesTable } from './summary';
+import { buildTimeframe, splitTimesOf } from './timeframes';
 import type { Archive, ArchiveOrigin, ArchiveSymbol } from './types';
 
 export const STARTER_NOTE = 'Prices: the small starter archive. Add your own with "echoes import PATH".';
@@ -16,13 +16,13 @@ export async function openArchive(dataDir: string): Promise<Archive> {
 
 /** While the manifest lists no series, the starter archive stands in. */
 export async function archiveFrom(origin: ArchiveOrigin): Promise<Archive> {
-  const { generation, series, listings } = origin.manifest;
+  const { generation, series, listings, updatedAt } = origin.manifest;
   if (Object.keys(series).length === 0) {
     const { readStarter, STARTER_LISTINGS } = await import('./starter');
     const contents = symbolsAndReader(await readStarter(), catalogueWith(STARTER_LISTINGS), ({ candles }) =>
       Promise.resolve(candles),
     );
-    return { origin, generation: 'starter', starter: true, ...contents };
+    return { origin, generation: 'starter', starter: true, updatedAt: null, ...contents };
   }
 
   // A file supplies several timeframes and pages, which are asked for together.
@@ -37,6 +37,7 @@ export async function archiveFrom(origin: ArchiveOrigin): Promise<Archive> {
     origin,
     generation,
     starter: false,
+    updatedAt,
     ...symbolsAndReader(series, catalogueWith(listings), readOnce),
   };
 }
@@ -46,7 +47,7 @@ function symbolsAndReader<Series extends SeriesSummary>(
   table: SeriesTable<Series>,
   catalogue: Catalogue,
   read: (series: Series, label: string) => Promise<CandleColumns>,
-): Pick<Archive, 'symbols' | 'readSeries'> {
+): Pick<Archive, 'symbols' | 'candles' | 'readSeries'> {
   const describe = (id: string): ArchiveSymbol => {
     const { '1h': hourly, '1d': daily } = table[id];
     const { '1h': hours, '4h': fourHours } = hourly?.coverage ?? {};
@@ -70,17 +71,22 @@ function symbolsAndReader<Series extends SeriesSummary>(
   };
   return {
     symbols: Object.keys(table).sort().map(describe),
+    candles: entriesOf(table).reduce(
+      (sum, { series, timeframe }) => sum + (series.coverage[timeframe]?.count ?? 0),
+      0,
+    ),
     async readSeries(id, timeframe) {
       if (!Object.hasOwn(table, id)) throw new Refusal('unknown_symbol', `There is no symbol ${id}.`);
       const from = (timeframe === '1d' || timeframe === '1w') && table[id]['1d'] ? '1d' : '1h';
       const series = table[id][from];
       if (!series?.coverage[timeframe])
         throw new Refusal('no_prices', `There are no ${timeframe} prices for ${tickerOf(id)}.`);
-      const candles = buildTimeframe(await read(series, `${id} ${from}`), kindOf(id), from, timeframe);
+      const stored = await read(series, `${id} ${from}`);
+      const candles = buildTimeframe(stored, kindOf(id), from, timeframe);
       if (candles.t.length !== series.coverage[timeframe].count) {
         throw new Error(`The archive's manifest.json is damaged: it miscounts ${id} ${timeframe}.`);
       }
-      return candles;
+      return { ...candles, splitTimes: splitTimesOf(stored, kindOf(id), from, timeframe) };
     },
   };
 }

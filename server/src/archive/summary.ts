@@ -1,7 +1,7 @@
 import { coverageSchema, quartiles, timeframeSchema, type SymbolKind } from '@echoes/core';
 import { z } from 'zod';
 import type { CandleColumns } from './columns';
-import { BUILT_FROM, buildTimeframe, type StoredTimeframe } from './timeframes';
+import { BUILT_FROM, buildTimeframe, STORED_TIMEFRAMES, type StoredTimeframe } from './timeframes';
 
 const PEG = { minCloses: 90, share: 0.9, tolerance: 0.02 };
 
@@ -14,6 +14,24 @@ export type SeriesSummary = z.infer<typeof seriesSummarySchema>;
 
 /** By symbol id and stored timeframe. */
 export type SeriesTable<Series> = Record<string, Partial<Record<StoredTimeframe, Series>>>;
+
+export interface SeriesName {
+  symbolId: string;
+  timeframe: StoredTimeframe;
+}
+
+/** "stock:KO 1d" */
+export function nameText({ symbolId, timeframe }: SeriesName): string {
+  return `${symbolId} ${timeframe}`;
+}
+
+export function entriesOf<Series>(table: SeriesTable<Series>): (SeriesName & { series: Series })[] {
+  return Object.entries(table).flatMap(([symbolId, stored]) =>
+    STORED_TIMEFRAMES.flatMap((timeframe) =>
+      stored[timeframe] ? [{ symbolId, timeframe, series: stored[timeframe] }] : [],
+    ),
+  );
+}
 
 export function summarise(candles: CandleColumns, kind: SymbolKind, stored: StoredTimeframe): SeriesSummary {
   const summary: SeriesSummary = { coverage: {}, pegged: false };

@@ -1,5 +1,5 @@
 // Builds the longer timeframes from the stored ones. A built candle exists only once it has closed.
-import { DAY_MS, HOUR_MS, type SymbolKind, type Timeframe } from '@echoes/core';
+import { DAY_MS, HOUR_MS, suspectedSplits, type SymbolKind, type Timeframe } from '@echoes/core';
 import { rollUp, sliceColumns, type CandleColumns } from './columns';
 
 export const STORED_TIMEFRAMES = ['1h', '1d'] as const;
@@ -19,12 +19,6 @@ export function floorTo(time: number, step: number): number {
   return Math.floor(time / step) * step;
 }
 
-/** ISO 8601 in UTC: the date alone for days and weeks. */
-export function timeText(time: number, timeframe: Timeframe): string {
-  const text = new Date(time).toISOString();
-  return timeframe === '1d' || timeframe === '1w' ? text.slice(0, 10) : text.replace('.000', '');
-}
-
 export function buildTimeframe(
   source: CandleColumns,
   kind: SymbolKind,
@@ -35,6 +29,24 @@ export function buildTimeframe(
   if (to === '1w') return weeks(buildTimeframe(source, kind, from, '1d'), kind);
   if (kind === 'crypto') return clockPeriods(source, to === '4h' ? 4 * HOUR_MS : DAY_MS);
   return to === '4h' ? stockHalfDays(source) : stockDays(source);
+}
+
+/**
+ * The candles of timeframe `to` before which a suspected split lies. A built candle with a split inside it mixes
+ * both price levels, so a break lies on each side of it.
+ */
+export function splitTimesOf(
+  source: CandleColumns,
+  kind: SymbolKind,
+  from: StoredTimeframe,
+  to: Timeframe,
+): number[] {
+  const stored = kind === 'stock' ? suspectedSplits(source) : [];
+  if (to === from || stored.length === 0) return stored;
+  // Built as a volume is, the marks count a candle's splits. Built as an open is, they show one at its start.
+  const marks = source.t.map((time) => Number(stored.includes(time)));
+  const { t, o: atStart, v: count } = buildTimeframe({ ...source, o: marks, v: marks }, kind, from, to);
+  return [...t.filter((_, i) => count[i] > 0 || count[i - 1] > atStart[i - 1])];
 }
 
 /**

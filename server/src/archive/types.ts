@@ -2,6 +2,11 @@ import type { MarketSymbol, Timeframe } from '@echoes/core';
 import type { CandleColumns } from './columns';
 import type { Manifest } from './manifest';
 
+export interface Series extends CandleColumns {
+  /** The candles before which a suspected split lies, oldest first. */
+  splitTimes: number[];
+}
+
 export interface ArchiveSymbol extends MarketSymbol {
   /** By market value within its kind, 1 first. */
   rank: number | null;
@@ -22,7 +27,11 @@ export interface Archive {
   generation: string;
   starter: boolean;
   origin: ArchiveOrigin;
+  /** How many are stored; built ones are not counted. */
+  candles: number;
+  /** When prices last came in. */
+  updatedAt: string | null;
   /** Sorted by id. `coverage` lists every timeframe that `readSeries` serves, built ones included. */
   symbols: readonly ArchiveSymbol[];
-  readSeries(symbolId: string, timeframe: Timeframe): Promise<CandleColumns>;
+  readSeries(symbolId: string, timeframe: Timeframe): Promise<Series>;
 }

@@ -82,7 +82,13 @@ function nextGeneration(before: Manifest, contents: Contents): Manifest {
     ...Object.entries(before.retired).filter(([, time]) => now - time < RETIRED_FILE_MS),
     ...[...filesOf(before)].filter((file) => !kept.has(file)).map((file) => [file, now] as const),
   ]);
-  return { format: before.format, generation: randomUUID(), ...contents, retired };
+  return {
+    format: before.format,
+    generation: randomUUID(),
+    updatedAt: new Date(now).toISOString(),
+    ...contents,
+    retired,
+  };
 }
 
 /** Puts the new files and a draft of the manifest safely on disk, and returns the draft's path. */

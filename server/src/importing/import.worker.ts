@@ -9,7 +9,7 @@ import { summarise } from '../archive/summary';
 import type { StoredTimeframe } from '../archive/timeframes';
 import { BadFile } from './badFile';
 import type { Refused, PriceFile } from './files/priceFiles';
-import { readText } from './files/text';
+import { readFileText } from './files/text';
 import type { ImportOptions } from './options';
 import { readPrices } from './readPrices';
 import { merge, sameCandles } from './series/merge';
@@ -63,7 +63,7 @@ async function store(
 export async function stage(file: PriceFile): Promise<Staged> {
   const { label } = file;
   try {
-    const { series, tally } = readPrices(await readText(file), file, { options, namer, now });
+    const { series, tally } = readPrices(await readFileText(file), file, { options, namer, now });
     const pieces: Piece[] = [];
     for (const { symbolId, timeframe, candles, partialStart } of series) {
       const jumps = kindOf(symbolId) === 'stock' ? findSplitLikeJumps(candles) : [];

@@ -2,7 +2,7 @@ import type { StoredSeries } from '../archive/manifest';
 import { updateArchive, type Contents } from '../archive/update';
 import { BadFile } from './badFile';
 import { findPriceFiles, type PriceFile } from './files/priceFiles';
-import { readText } from './files/text';
+import { readFileText } from './files/text';
 import type { Joined, JoinTask, Piece, Staged } from './import.worker';
 import { isListings, readListings } from './listings';
 import type { ImportOptions } from './options';
@@ -58,7 +58,7 @@ function withProgress<Result>(
 async function addListings(files: PriceFile[], contents: Contents, report: ImportReport): Promise<void> {
   for (const file of files) {
     try {
-      const listings = readListings(await readText(file));
+      const listings = readListings(await readFileText(file));
       Object.assign(contents.listings, listings);
       report.listings += Object.keys(listings).length;
     } catch (error) {

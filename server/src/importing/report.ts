@@ -1,5 +1,5 @@
+import { timeText } from '@echoes/core';
 import type { StoredTimeframe } from '../archive/timeframes';
-import { timeText } from '../archive/timeframes';
 import { counted } from '../counted';
 import type { Refused } from './files/priceFiles';
 import type { Jump } from './series/splits';

@@ -1,6 +1,6 @@
 // The commands that only read the archive.
-import { TIMEFRAMES, type Timeframe } from '@echoes/core';
-import { openArchive, STARTER_NOTE, timeText, toCandles } from '../../archive';
+import { TIMEFRAMES, timeText, type Timeframe } from '@echoes/core';
+import { openArchive, STARTER_NOTE, toCandles } from '../../archive';
 import { readSettings } from '../../settings';
 import { asText } from '../asText';
 import { symbolNamed } from '../symbolNamed';

@@ -2,6 +2,7 @@ import {
   MIN_SIMILARITY,
   risenCount,
   wilsonInterval,
+  timeText,
   type MarketSymbol,
   type Match,
   type MatchResponse,
@@ -9,7 +10,6 @@ import {
   type PatternWindow,
   type Timeframe,
 } from '@echoes/core';
-import { timeText } from '../../archive/timeframes';
 import { counted } from '../../counted';
 import { asText } from '../asText';
 import { formatTable, type TableColumn } from '../table';

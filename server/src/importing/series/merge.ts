@@ -1,7 +1,6 @@
 // Joins a file's candles to a stored series, provided that they are the same instrument.
-import { HOUR_MS, mean, quartiles, zScores } from '@echoes/core';
+import { HOUR_MS, mean, quartiles, zScores, timeText } from '@echoes/core';
 import { COLUMN_NAMES, makeColumns, sliceColumns, type CandleColumns } from '../../archive/columns';
-import { timeText } from '../../archive/timeframes';
 import { BadFile } from '../badFile';
 
 const MIN_SHARED = 5;
