@@ -33,6 +33,8 @@ export const matchFiltersSchema = z
     scope: z.enum(SCOPES).describe('which symbols to search'),
     earlierOnly: z.boolean().describe('keep echoes whose horizon had ended by the end of the window'),
     similarSize: z.boolean().describe('keep echoes whose swings are half to twice those of the window'),
+    sameEnding: z.boolean().describe('keep echoes whose last five closes move like those of the window'),
+    sameContext: z.boolean().describe('keep echoes with the trend and volatility of the window'),
     symbolIds: z.array(symbolIdSchema).min(1).max(MAX_FILTER_SYMBOLS).describe('search only these symbols'),
     fromT: timeSchema.describe('keep echoes that begin at or after this time'),
     toT: timeSchema.describe('keep echoes that end at or before this time'),

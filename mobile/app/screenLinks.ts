@@ -1,7 +1,12 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import type { StackRoutes } from '@/constants/routes';
-import { frameOf, readSearch, searchParamParsers as parse } from '@/src/features/matches';
+import {
+  frameOf,
+  readSearch,
+  searchParamParsers as parse,
+  searchParamWriters as stringify,
+} from '@/src/features/matches';
 
 /** Puts Frame under Matches, and both under Echo, so that Back retraces a search that an address opened. */
 const stackFromAddress: typeof getStateFromPath = (path, config) => {
@@ -33,8 +38,8 @@ export function screenLinks(): LinkingOptions<StackRoutes> {
           },
         },
         Frame: { path: 'app/frame', parse },
-        Matches: { path: 'app/matches', parse },
-        Echo: { path: 'app/echo', parse },
+        Matches: { path: 'app/matches', parse, stringify },
+        Echo: { path: 'app/echo', parse, stringify },
         NewAlert: 'app/new-alert',
         Workspace: 'app/workspace',
         ShapeResults: 'app/shapes/results',

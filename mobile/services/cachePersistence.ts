@@ -1,12 +1,19 @@
 // Keeps the newest answers across launches.
 import {
+  archiveStateSchema,
   candleSchema,
   candlesResponseSchema,
   DAY_MS,
   matchResponseSchema,
+  matchSchema,
   overviewResponseSchema,
+  rangeOf,
   shapeResponseSchema,
-  type MatchRequest,
+  sourceWindowSchema,
+  summariesResponseSchema,
+  withScale,
+  type MatchFilters,
+  type PatternWindow,
 } from '@echoes/core';
 import { createSyncStoragePersister } from '@tanstack/query-sync-storage-persister';
 import { hashKey } from '@tanstack/react-query';
@@ -16,7 +23,7 @@ import {
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { z } from 'zod';
-import { filtersOf } from '@/lib/findings';
+import { filtersOf, windowOf } from '@/lib/findings';
 import { cacheStorage } from './cacheStorage';
 
 const FORMAT_VERSION = '2';
@@ -39,6 +46,8 @@ const SCHEMAS: Partial<Record<string, z.ZodType>> = {
   windowCandles: z.array(candleSchema),
   matches: matchResponseSchema,
   shapes: shapeResponseSchema,
+  latestSummaries: summariesResponseSchema.shape.summaries,
+  archive: archiveStateSchema,
 };
 
 /** Bounds what is stored, because it is written on the JavaScript thread. */
@@ -59,12 +68,30 @@ function serializeNewest(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-/** Version 1 keyed a search on the filters that were off too. */
-function fromVersion1(query: StoredQuery): StoredQuery {
-  if (query.queryKey[0] !== 'matches') return query;
-  const request = query.queryKey[1] as Required<MatchRequest>;
+const version1SearchSchema = z.looseObject({ matches: z.array(matchSchema), source: sourceWindowSchema });
+
+/** Version 1 keyed a search on the filters that were off too, and had no scale, range or frequency. */
+function searchFromVersion1(query: StoredQuery): StoredQuery {
+  const request = query.queryKey[1] as PatternWindow & { filters: MatchFilters };
   const queryKey = ['matches', { ...request, filters: filtersOf(request.filters) }];
-  return { ...query, queryKey, queryHash: hashKey(queryKey) };
+  const answer = version1SearchSchema.safeParse(query.state.data).data;
+  if (!answer) return query;
+  const matches = withScale(answer.matches, answer.source.path.slice(0, request.length));
+  const data = {
+    ...answer,
+    window: windowOf(request),
+    matches,
+    range: rangeOf(matches),
+    frequency: { sharePct: null },
+  };
+  return { ...query, queryKey, queryHash: hashKey(queryKey), state: { ...query.state, data } };
+}
+
+function fromVersion1(query: StoredQuery): StoredQuery {
+  const [kind] = query.queryKey;
+  if (kind === 'matches') return searchFromVersion1(query);
+  if (kind !== 'series' && kind !== 'candles') return query;
+  return { ...query, state: { ...query.state, data: { splitTimes: [], ...(query.state.data as object) } } };
 }
 
 /** Drops each answer that its schema refuses, which would crash its screen at every launch. */

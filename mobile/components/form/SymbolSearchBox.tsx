@@ -6,12 +6,12 @@ import { AppIconButton } from '@/components/ui/AppIconButton';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { TextBox, type TextBoxProps } from './TextBox';
 
-interface SymbolSearchBoxProps extends Pick<TextBoxProps, 'ref'> {
+interface SymbolSearchBoxProps extends Pick<TextBoxProps, 'ref' | 'placeholder'> {
   text: string;
   onChange: (text: string) => void;
 }
 
-export function SymbolSearchBox({ ref, text, onChange }: SymbolSearchBoxProps): ReactElement {
+export function SymbolSearchBox({ ref, placeholder, text, onChange }: SymbolSearchBoxProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.box}>
@@ -19,7 +19,7 @@ export function SymbolSearchBox({ ref, text, onChange }: SymbolSearchBoxProps): 
         ref={ref}
         role="searchbox"
         aria-label={t('market.search')}
-        placeholder={t('market.searchShort')}
+        placeholder={placeholder ?? t('market.searchShort')}
         value={text}
         onChangeText={onChange}
         maxLength={100}

@@ -1,8 +1,8 @@
-import type { SymbolsResponse } from '@echoes/core';
+import type { ArchiveState, SymbolsResponse } from '@echoes/core';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { DURATION_MS } from '@/constants/tokens';
 import { useDebounce } from '@/hooks/useDebounce';
-import { fetchSymbols } from '@/services/api/market';
+import { fetchArchiveState, fetchSymbols } from '@/services/api/market';
 
 const TYPING_PAUSE_MS = 300;
 
@@ -15,5 +15,13 @@ export function useSymbolSearch(text: string): UseQueryResult<SymbolsResponse & 
     queryKey: ['symbols', query],
     queryFn: async ({ signal }) => ({ ...(await fetchSymbols(query, signal)), query }),
     placeholderData: waitedLong ? undefined : keepPreviousData,
+  });
+}
+
+export function useArchiveState(): UseQueryResult<ArchiveState> {
+  return useQuery({
+    queryKey: ['archive'],
+    queryFn: ({ signal }) => fetchArchiveState(signal),
+    meta: { keepNewest: 1 },
   });
 }

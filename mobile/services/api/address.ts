@@ -6,5 +6,7 @@ export const API_URL: string =
 /** Whether what we send to this address is encrypted, or never leaves the device. */
 export function isPrivateInTransit(address: string): boolean {
   const { protocol, hostname } = new URL(address);
-  return protocol === 'https:' || /^(localhost|127(\.\d+){3}|\[::1\])$/.test(hostname);
+  if (protocol === 'https:') return true;
+  // Android's release manifest forbids all plain HTTP, to loopback too.
+  return Platform.OS !== 'android' && /^(localhost|127(\.\d+){3}|\[::1\])$/.test(hostname);
 }

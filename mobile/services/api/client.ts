@@ -1,4 +1,4 @@
-import { errorResponseSchema } from '@echoes/core';
+import { ERROR_STATUS, errorResponseSchema } from '@echoes/core';
 import { onlineManager } from '@tanstack/react-query';
 import axios, { AxiosError, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
@@ -21,7 +21,7 @@ function failureOf({ response }: AxiosError): ApiFailure {
 /** Rejects with an ApiFailure, unless the caller cancelled. */
 export async function callServer<Answer>(
   request: AxiosRequestConfig,
-  schema: z.ZodType<Answer> = z.any(),
+  schema: z.ZodType<Answer>,
 ): Promise<Answer> {
   if (!__DEV__ && !isPrivateInTransit(API_URL)) throw new ApiFailure('insecure_address');
   const { data } = await transport
@@ -31,6 +31,8 @@ export async function callServer<Answer>(
     });
   // Status 200 proves nothing: a Wi-Fi sign-in page has it too.
   const answer = schema.safeParse(data);
-  if (!answer.success) throw new ApiFailure('unreachable');
-  return answer.data;
+  if (answer.success) return answer.data;
+  // An answer that is streamed can fail after its status has been sent.
+  const code = errorResponseSchema.safeParse(data).data?.error.code;
+  throw code ? new ApiFailure(code, ERROR_STATUS[code]) : new ApiFailure('unreachable');
 }

@@ -1,7 +1,9 @@
 import {
+  archiveStateSchema,
   candlesResponseSchema,
   overviewResponseSchema,
   symbolsResponseSchema,
+  type ArchiveState,
   type CandlesQuery,
   type CandlesResponse,
   type OverviewResponse,
@@ -20,4 +22,8 @@ export function fetchCandles(params: CandlesQuery, signal?: AbortSignal): Promis
 
 export function fetchOverview(params: SeriesQuery): Promise<OverviewResponse> {
   return callServer({ url: '/overview', params }, overviewResponseSchema);
+}
+
+export function fetchArchiveState(signal?: AbortSignal): Promise<ArchiveState> {
+  return callServer({ url: '/archive', signal }, archiveStateSchema);
 }

@@ -1,60 +1,54 @@
-import type { MarketSymbol } from '@echoes/core';
-import { useState, type ReactElement } from 'react';
+import type { MarketSymbol, SymbolSummary } from '@echoes/core';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SymbolSearchBox } from '@/components/form/SymbolSearchBox';
 import { QueryBoundary } from '@/components/screens/QueryBoundary';
-import { Group } from '@/components/ui/Group';
-import { Notice } from '@/components/ui/Notice';
-import { SymbolRows } from '@/components/ui/SymbolRows';
 import { EmptyView } from '@/components/ui/EmptyView';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { noSymbolsHint, SymbolRows } from '@/components/ui/SymbolRows';
 import { useSymbolSearch } from '@/hooks/queries/symbols';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { rememberSymbol, usePreferences } from '@/services/preferences';
+import { rememberSymbol } from '@/services/preferences';
+import { frameOf } from '@/src/features/matches';
+import { MarketLists } from './MarketLists';
+import { StarButton } from './watchlist';
 
 export function MarketView(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const online = useIsOnline();
-  const recents = usePreferences((preferences) => preferences.recents);
   const [text, setText] = useState('');
   const search = useSymbolSearch(text);
+  // The lists stay until typing pauses.
+  const searching = useIsOnline() && text.trim() !== '' && search.data?.query !== '';
 
-  const open = (symbol: MarketSymbol): void => {
-    navigation.navigate('Frame', { symbolId: symbol.id });
-    rememberSymbol(symbol);
-  };
-  const group = (title: string, symbols: MarketSymbol[]): ReactElement | false =>
-    symbols.length > 0 && (
-      <Group key={title} title={title}>
-        <SymbolRows symbols={symbols} onPick={open} />
-      </Group>
-    );
+  const open = useCallback(
+    (symbol: MarketSymbol, summary?: SymbolSummary): void => {
+      navigation.navigate(
+        'Frame',
+        summary && 'window' in summary ? frameOf(summary.window) : { symbolId: symbol.id },
+      );
+      rememberSymbol(summary?.symbol ?? symbol);
+    },
+    [navigation],
+  );
 
   return (
     <>
       <SymbolSearchBox text={text} onChange={setText} />
-      {!online && <Notice title={t('common.offline')} hint={t('market.offlineHint')} />}
-      {online && search.data?.starter && (
-        <Notice calm title={t('market.starter')} hint={t('market.starterHint')} />
-      )}
-      {(!online || !search.data?.query) && group(t('market.recent'), recents)}
-      {!online && recents.length === 0 && (
-        <EmptyView icon="history" title={t('market.noRecents')} hint={t('market.noRecentsHint')} />
-      )}
-      {online && (
+      {!searching ? (
+        <MarketLists onOpen={open} />
+      ) : search.isLoadingError ? (
+        <FailureNotice error={search.error} onRetry={() => void search.refetch()} />
+      ) : (
         <QueryBoundary query={search}>
-          {({ query, symbols }) => {
-            if (symbols.length === 0)
-              return <EmptyView icon="search" title={t('market.none')} hint={t('market.noneHint')} />;
-            if (query !== '') return <SymbolRows symbols={symbols} onPick={open} />;
-            return (['crypto', 'stock'] as const).map((kind) =>
-              group(
-                t(`market.popular.${kind}`),
-                symbols.filter((symbol) => symbol.kind === kind),
-              ),
-            );
-          }}
+          {(found) =>
+            found.symbols.length > 0 ? (
+              <SymbolRows symbols={found.symbols} onPick={open} Accessory={StarButton} />
+            ) : (
+              <EmptyView icon="search" title={t('market.none')} hint={noSymbolsHint(found)} />
+            )
+          }
         </QueryBoundary>
       )}
     </>

@@ -1,1 +1,3 @@
+export { ArchiveGroup } from './ArchiveGroup';
 export { MarketView } from './MarketView';
+export { StarButton } from './watchlist';

@@ -9,8 +9,8 @@ import { useTextScale } from '@/hooks/useTextScale';
 import { MatchRow, ROW_HEIGHT, rowLayout } from './MatchRow';
 import type { Sort } from './searchParams';
 
-/** At least this much of the window goes to the title and to whatever stands above the rows. */
-const HEADER_ROOM = 290;
+/** About this much of the window goes to the title and to whatever stands above the rows. */
+const HEADER_ROOM = 350;
 const ROWS_PER_STEP = 6;
 /** Long enough for the last step to have been painted. */
 const STEP_PAUSE_MS = 40;

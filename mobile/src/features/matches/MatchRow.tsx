@@ -1,4 +1,4 @@
-import type { Match, Timeframe, TodayMatch } from '@echoes/core';
+import type { Match, ScaledMatch, Timeframe, TodayMatch } from '@echoes/core';
 import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,12 +7,16 @@ import { Tappable } from '@/components/ui/Tappable';
 import { toneOfMove } from '@/constants/palette';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
-import { formatDateRange, formatMove, formatSignedPct, formatSimilarity } from '@/lib/format';
+import { formatDateRange, formatDecimal, formatMove, formatSignedPct, formatSimilarity } from '@/lib/format';
 import { MatchThumbnail } from './MatchThumbnail';
+import { windowCloses } from './paths';
 import { TickerAndName } from './TickerAndName';
 
 /** The least that a row takes. */
 export const ROW_HEIGHT = 62;
+
+/** An echo that moves this many times more or less than the window says so. */
+const NOTABLE_SCALE = 2;
 
 interface RowLayout {
   rank: number;
@@ -31,7 +35,7 @@ export function rowLayout(width: number, textScale: number): RowLayout {
 }
 
 interface MatchRowProps {
-  match: Match | TodayMatch;
+  match: Match | ScaledMatch | TodayMatch;
   rank: number;
   shape: readonly number[];
   timeframe: Timeframe;
@@ -51,6 +55,7 @@ export const MatchRow = memo(function MatchRow({
   const { ticker, name, forwardReturnPct: move } = match;
   const dates = formatDateRange(match.startT, match.endT, timeframe);
   const similarity = formatSimilarity(match.similarity);
+  const size = sizeText(match);
   const facts = { rank, ticker, dates, similarity };
   const spoken =
     move === null
@@ -58,7 +63,7 @@ export const MatchRow = memo(function MatchRow({
       : t('matches.rowWithMove', { ...facts, move: formatSignedPct(move) });
   return (
     <Tappable
-      aria-label={spoken}
+      aria-label={size ? `${spoken}, ${size}` : spoken}
       onPress={() => onOpen(rank)}
       style={[styles.row, layout.stacked && styles.stacked]}
     >
@@ -69,7 +74,7 @@ export const MatchRow = memo(function MatchRow({
         <TickerAndName variant="heading" ticker={ticker} name={name} />
         <Label variant="caption" tone="mutedText">
           {breakingAtDash(dates)}
-          {move === null && `\n${t('matches.span', { length: match.length })}`}
+          {size !== null && `\n${size}`}
         </Label>
       </View>
       <MatchThumbnail match={match} shape={shape} width={layout.sparkline} />
@@ -89,6 +94,18 @@ export const MatchRow = memo(function MatchRow({
     </Tappable>
   );
 });
+
+/** A window's echo is sized against that window. A drawn shape has no size, so its echo gives its own. */
+function sizeText(match: Match | ScaledMatch | TodayMatch): string | null {
+  if ('scale' in match) {
+    const times = Math.max(match.scale, 1 / match.scale);
+    if (times < NOTABLE_SCALE) return null;
+    return t(match.scale > 1 ? 'matches.calmer' : 'matches.wilder', { times: formatDecimal(times) });
+  }
+  const closes = windowCloses(match);
+  const depth = 100 * (1 - Math.min(...closes) / Math.max(...closes));
+  return t('matches.size', { length: match.length, depth: formatDecimal(depth, depth < 1 ? 1 : 0) });
+}
 
 function breakingAtDash(dates: string): string {
   return dates.replaceAll(' ', '\u00a0').replace('–\u00a0', '– ');

@@ -1,8 +1,8 @@
 import type { Match } from '@echoes/core';
 import type { ReactElement } from 'react';
-import { lineThrough, pointsOf, type Trace } from '@/components/charts/lines';
+import { lineThrough, pointsOf } from '@/components/charts/lines';
 import { fitPrices } from '@/components/charts/scale';
-import { Traces } from '@/components/charts/Traces';
+import { SvgPaths, type SvgPath } from '@/components/charts/SvgPaths';
 import { usePalette } from '@/hooks/usePalette';
 import { fitOnto, windowCloses } from './paths';
 
@@ -27,11 +27,11 @@ export function MatchThumbnail({ match, shape, width }: MatchThumbnailProps): Re
   const line = (values: number[], from: number, to: number): string =>
     lineThrough(pointsOf({ values, from, to }, scale));
   const echo = { stroke: palette.echo, strokeWidth: 1.4 };
-  const traces: Trace[] = [
-    { d: line(fitted, INSET, end), stroke: palette.accent, strokeOpacity: 0.45, strokeWidth: 3.5 },
+  const paths: SvgPath[] = [
+    { d: line(fitted, INSET, end), stroke: palette.ownLine, strokeOpacity: 0.45, strokeWidth: 3.5 },
     { d: line(closes, INSET, end), ...echo },
   ];
   if (path.length > length)
-    traces.push({ d: line(path.slice(length - 1), end, right), ...echo, strokeDasharray: '2.5 1.5' });
-  return <Traces width={width} height={HEIGHT} traces={traces} />;
+    paths.push({ d: line(path.slice(length - 1), end, right), ...echo, strokeDasharray: '2.5 1.5' });
+  return <SvgPaths width={width} height={HEIGHT} paths={paths} />;
 }

@@ -1,92 +1,91 @@
-import { tickerOf, type Match } from '@echoes/core';
-import { useMemo, type ReactElement } from 'react';
+import { isMostlyTrend, rangeByStep, tickerOf, type Match, type MatchResponse } from '@echoes/core';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PillSwitch } from '@/components/form/PillSwitch';
-import { QueryBoundary } from '@/components/screens/QueryBoundary';
 import { Page } from '@/components/screens/Page';
-import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
+import { QueryBoundary } from '@/components/screens/QueryBoundary';
 import { Label } from '@/components/ui/Label';
+import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import type { SearchParams } from '@/constants/routes';
 import { SPACE } from '@/constants/tokens';
 import { useMatches } from '@/hooks/queries/matches';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { formatDateRange } from '@/lib/format';
-import { FilterChips } from './FilterChips';
+import { formatCandleCount, formatDateRange, formatSignedPct } from '@/lib/format';
+import { FilterChips, FiltersButton } from './FilterChips';
+import { useSetFilters } from './filters';
 import { MatchList } from './MatchList';
 import { NoEchoes } from './NoEchoes';
 import { OutcomeSummary, SearchedLine } from './OutcomeSummary';
-import { SORTS } from './searchParams';
-import { ShapeWithFan } from './ShapeWithFan';
+import { RangeSparkline } from './RangeSparkline';
+import { SORTS, type Sort } from './searchParams';
+import { rememberSearch } from './searchSettings';
+import { frequencyText } from './Verdict';
 
-const SKELETON = [110, 46, 56, 56, 56, 56, 56, 56, 56];
+const SKELETON = [170, 56, 56, 56, 56, 56, 56, 56];
 const NONE: Match[] = [];
 
-export function MatchesView({ search }: { search: SearchParams }): ReactElement {
+interface MatchesViewProps {
+  search: SearchParams;
+  /** For the page's header. */
+  shareButton?: (answer: MatchResponse | undefined) => ReactNode;
+  /** For the foot of the summary. */
+  recordLink?: ReactNode;
+}
+
+export function MatchesView({ search, shareButton, recordLink }: MatchesViewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const setFilters = useSetFilters();
   const query = useMatches(search);
-  const { data } = query;
-  const { startT, endT, timeframe, length, horizon, sort = 'similarity' } = search;
-  const ticker = tickerOf(search.symbolId);
-  const closes = useMemo(() => data?.source.path.slice(0, length) ?? [], [data, length]);
-
-  const header = data && (
-    <View style={styles.header}>
-      {data.stats ? (
-        <>
-          <OutcomeSummary
-            stats={data.stats}
-            baseline={data.baseline}
-            searched={data.searched}
-            horizon={horizon}
-            picture={<ShapeWithFan closes={closes} matches={data.matches} />}
-          />
-          <View style={styles.sorting}>
-            <View>
-              <Label strong>{t('matches.listed', { count: data.matches.length })}</Label>
-              <Label variant="caption" tone="mutedText">
-                {t('matches.listedHint')}
-              </Label>
-            </View>
-            <PillSwitch
-              label={t('matches.sort.label')}
-              options={SORTS.map((value) => ({ value, label: t(`matches.sort.${value}`) }))}
-              value={sort}
-              onChange={(value) => navigation.setParams({ sort: value })}
-            />
-          </View>
-        </>
-      ) : (
-        <SearchedLine searched={data.searched} />
-      )}
-    </View>
-  );
-  const skeleton = (
-    <View style={styles.header}>
-      <LoadingPlaceholder heights={SKELETON} />
-    </View>
-  );
+  const answer = query.data;
+  const { startT, endT, timeframe, length, sort = 'similarity' } = search;
+  const closes = useMemo(() => answer?.source.path.slice(0, length) ?? [], [answer, length]);
+  const setSort = (value: Sort): void => {
+    navigation.setParams({ sort: value });
+    rememberSearch({ sort: value });
+  };
 
   return (
     <Page
       fixed
-      title={t('matches.title', { ticker })}
-      subtitle={t('matches.window', { length, timeframe, dates: formatDateRange(startT, endT, timeframe) })}
+      title={t('matches.title', { ticker: tickerOf(search.symbolId) })}
+      subtitle={`${formatCandleCount(length, timeframe)} · ${formatDateRange(startT, endT, timeframe)}`}
+      aside={shareButton?.(answer)}
     >
-      <View style={styles.filters}>
-        <FilterChips ticker={ticker} filters={search} onChange={(change) => navigation.setParams(change)} />
+      <View style={styles.toolbar}>
+        <FiltersButton search={search} onChange={setFilters} />
+        <PillSwitch
+          label={t('matches.sort.label')}
+          options={SORTS.map((value) => ({ value, label: t(`matches.sort.${value}`) }))}
+          value={sort}
+          onChange={setSort}
+        />
       </View>
       <MatchList
-        matches={data?.matches ?? NONE}
+        // Another filter or order makes another list, which starts at its top.
+        key={JSON.stringify(search)}
+        matches={answer?.matches ?? NONE}
         sort={sort}
         shape={closes}
         timeframe={timeframe}
         onOpen={({ id }) => navigation.navigate('Echo', { ...search, matchId: id })}
-        header={header}
+        header={
+          <View style={styles.header}>
+            <FilterChips search={search} onChange={setFilters} />
+            {answer && <SearchSummary {...{ search, answer, closes, recordLink }} />}
+          </View>
+        }
         empty={
-          <QueryBoundary query={query} skeleton={skeleton}>
-            {() => <NoEchoes search={search} />}
+          <QueryBoundary
+            query={query}
+            skeleton={
+              <View style={styles.header}>
+                <LoadingPlaceholder heights={SKELETON} />
+              </View>
+            }
+          >
+            {({ searched }) => <NoEchoes search={search} searched={searched} />}
           </QueryBoundary>
         }
       />
@@ -94,14 +93,56 @@ export function MatchesView({ search }: { search: SearchParams }): ReactElement 
   );
 }
 
+interface SearchSummaryProps extends Pick<MatchesViewProps, 'search' | 'recordLink'> {
+  answer: MatchResponse;
+  closes: number[];
+}
+
+function SearchSummary({ search, answer, closes, recordLink }: SearchSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { matches, stats, baseline, range, frequency, searched } = answer;
+  const { horizon, symbolId } = search;
+  const steps = useMemo(() => rangeByStep(matches), [matches]);
+  if (!stats) return <SearchedLine searched={searched} />;
+  const notes = [
+    range &&
+      t('matches.range', {
+        ticker: tickerOf(symbolId),
+        low: formatSignedPct(range.p25),
+        high: formatSignedPct(range.p75),
+      }),
+    frequencyText(frequency),
+    isMostlyTrend(closes) ? t('matches.mostlyTrend') : null,
+  ];
+  return (
+    <>
+      <OutcomeSummary
+        {...{ stats, baseline, searched, horizon }}
+        picture={<RangeSparkline {...{ closes, steps, horizon }} width={96} height={56} />}
+        notes={notes.filter((note) => note !== null)}
+        footer={recordLink}
+      />
+      <View style={styles.columns}>
+        <Label variant="caption" strong>
+          {t('matches.listed', { count: matches.length })}
+        </Label>
+        <Label variant="caption" tone="mutedText">
+          {t('matches.listedHint')}
+        </Label>
+      </View>
+    </>
+  );
+}
+
+const spread = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  justifyContent: 'space-between',
+  gap: SPACE.xs,
+} as const;
+
 const styles = StyleSheet.create({
-  filters: { paddingVertical: SPACE.xs },
-  header: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
-  sorting: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACE.sm,
-  },
+  toolbar: { ...spread, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  header: { gap: SPACE.sm, paddingHorizontal: SPACE.md },
+  columns: { ...spread, paddingVertical: SPACE.sm },
 });

@@ -8,6 +8,7 @@ import { Panel } from '@/components/ui/Panel';
 import { SPACE } from '@/constants/tokens';
 import { useTextScale } from '@/hooks/useTextScale';
 import { abbreviateVolume, formatDecimal, formatSignedPct, formatYears } from '@/lib/format';
+import { Verdict } from './Verdict';
 
 /** "12 of 20 rose" and ", usually 57%": a share of rises never appears without its count and baseline. */
 export function riseCountText(t: TFunction, stats: OutcomeStats, { upPct }: Baseline): [string, string] {
@@ -35,6 +36,9 @@ interface OutcomeSummaryProps {
   searched: Searched;
   /** A small drawing of the shape that was searched for. */
   picture?: ReactNode;
+  /** More lines, under the median. */
+  notes?: string[];
+  footer?: ReactNode;
 }
 
 export function OutcomeSummary({
@@ -43,38 +47,49 @@ export function OutcomeSummary({
   horizon,
   searched,
   picture,
+  notes = [],
+  footer,
 }: OutcomeSummaryProps): ReactElement {
   const { t } = useTranslation();
   const textScale = useTextScale();
+  const median = t('matches.median', {
+    count: stats.count,
+    move: formatSignedPct(stats.medianMovePct),
+    horizon,
+  });
   return (
     <Panel>
       <View style={styles.row}>
         {picture}
         <View style={[styles.words, { flexBasis: 140 * textScale }]}>
-          <RiseCount stats={stats} baseline={baseline} />
-          <Label variant="caption" tone="mutedText">
-            {t('matches.median', { move: formatSignedPct(stats.medianMovePct), horizon })}
-          </Label>
+          <Verdict stats={stats} baseline={baseline} />
         </View>
       </View>
-      <SearchedLine searched={searched} />
+      <View style={styles.notes}>
+        {[median, ...notes].map((note) => (
+          <Label key={note} variant="caption" tone="mutedText">
+            {note}
+          </Label>
+        ))}
+        <SearchedLine searched={searched} />
+      </View>
+      {footer}
     </Panel>
   );
 }
 
 /** "Searched 563 symbols · 4.3M candles · 1962–2024" */
-export function SearchedLine({ searched }: { searched: Searched }): ReactElement {
+export function SearchedLine({ searched }: { searched: Searched }): ReactElement | null {
   const { t } = useTranslation();
   const { symbols, candles, firstT, lastT } = searched;
+  if (firstT === null || lastT === null) return null;
   return (
     <Label variant="caption" tone="mutedText">
-      {firstT === null || lastT === null
-        ? t('matches.searchedNothing')
-        : t('matches.searched', {
-            count: symbols,
-            candles: candles < 1e6 ? formatDecimal(candles) : abbreviateVolume(candles),
-            years: formatYears(firstT, lastT),
-          })}
+      {t('matches.searched', {
+        count: symbols,
+        candles: candles < 1e6 ? formatDecimal(candles) : abbreviateVolume(candles),
+        years: formatYears(firstT, lastT),
+      })}
     </Label>
   );
 }
@@ -87,5 +102,6 @@ const styles = StyleSheet.create({
     columnGap: SPACE.md,
     rowGap: SPACE.sm,
   },
-  words: { flexGrow: 1, flexShrink: 1, gap: SPACE.hair },
+  words: { flexGrow: 1, flexShrink: 1 },
+  notes: { gap: SPACE.xs },
 });

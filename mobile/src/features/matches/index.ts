@@ -1,4 +1,4 @@
-export { frameOf, readSearch, searchParamParsers, type Sort } from './searchParams';
+export { frameOf, readSearch, searchParamParsers, searchParamWriters, type Sort } from './searchParams';
 export { MatchesView } from './MatchesView';
 export { inOrder, MatchList, type Ranked } from './MatchList';
 export { NoEchoes } from './NoEchoes';
@@ -6,3 +6,15 @@ export { OutcomeSummary, RiseCount, riseCountText } from './OutcomeSummary';
 export { fanOf, fitOnto, forwardMoves, horizonOf, pricesFrom, windowCloses, type Fan } from './paths';
 export { SearchGate } from './SearchGate';
 export { TickerAndName } from './TickerAndName';
+export { FilterChips, FiltersButton } from './FilterChips';
+export { filterNames } from './filters';
+export { bandTraces, RangeSparkline } from './RangeSparkline';
+export {
+  rememberSearch,
+  resetSearchSettings,
+  useHasCustomSettings,
+  useRememberedSearch,
+  useSearchSettings,
+} from './searchSettings';
+export { frequencyText, Verdict, verdictText } from './Verdict';
+export { searchLink } from '@/hooks/queries/matches';

@@ -13,6 +13,7 @@ const searchParamsSchema = patternWindowSchema.safeExtend({
 const PARSERS: Partial<Record<string, (text: string) => unknown>> = {
   number: Number,
   literal: Number,
+  array: (text) => text.split(','),
   boolean: (text) => text === 'true',
 };
 
@@ -23,6 +24,9 @@ export const searchParamParsers = Object.fromEntries(
     return [name, PARSERS[type] ?? String];
   }),
 );
+
+/** A list is one parameter, since only the first of a repeated one would be parsed. */
+export const searchParamWriters = { symbolIds: String };
 
 /** The search in the address of Matches or Echo, if it holds a valid one. */
 export function readSearch(params: unknown): SearchParams | undefined {
