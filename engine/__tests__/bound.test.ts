@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { isFlat, isUnbroken, resample, SHAPE_SPANS } from '@echoes/core';
-import { clearRivals, setStartRange } from '../src/pruning/context';
+import { clearRivals } from '../src/pruning/context';
 import { windowQuery } from '../src/pruning/query';
 import { scanBlocks } from '../src/pruning/scan';
 import { shapeQuery } from '../src/pruning/shapeQuery';
@@ -14,9 +14,9 @@ const COUNT = 2500;
 function reported(context, query, threshold) {
   const highestScores = new Map();
   clearRivals(context);
-  setStartRange(context, 0, { from: 0, to: COUNT });
+  context.startRanges.set([0, COUNT]);
   const job = { query, threshold, sizes: { min: 0, max: Infinity }, sparse: false, reach: query.length };
-  scanBlocks(context, { ...job, rows: context.quantised.rows['1d'] }, (_, start, score) =>
+  scanBlocks(context, { ...job, rows: context.quantised.rows['1d'] }, (_series, start, _lowest, score) =>
     highestScores.set(start, score),
   );
   return highestScores;

@@ -1,19 +1,18 @@
 import { expect, test } from 'vitest';
-import { trendAt } from '../src/search/trend';
 import { rankVolatility, VOLATILITY_LEVELS } from '../src/indexing/volatility';
+import { searcherOf, seriesOf, windowOf } from './fixtures';
 
 test.each([
   [1.00051, 'up'],
   [1.00049, 'flat'],
   [0.99951, 'flat'],
   [0.99949, 'down'],
-])('prices that grow by %d a candle trend %s', (growth, trend) => {
-  expect(
-    trendAt(
-      Float64Array.from({ length: 51 }, (_, i) => growth ** i),
-      50,
-    ),
-  ).toBe(trend);
+])('prices that grow by %d a candle trend %s', async (growth, trend) => {
+  const series = seriesOf(
+    'stock:A',
+    Array.from({ length: 110 }, (_, i) => growth ** i),
+  );
+  expect((await searcherOf([series])).match(windowOf(series, 11, 40)).source.trend).toBe(trend);
 });
 
 function labelsOf(rangeAt, closeAt) {

@@ -1,10 +1,9 @@
 import { expect } from 'vitest';
 import { DAY_MS } from '@echoes/core';
 import { seededRandom } from '../../testing/random';
-import { loadReference, referenceMatch, referenceShape, untimed } from '../../testing/reference';
+import { asReference, loadReference, referenceMatch, referenceShape, untimed } from '../../testing/reference';
 import { createContext } from '../src/pruning/context';
 import { buildIndex } from '../src/indexing/build';
-import { openIndex } from '../src/indexing/open';
 import { searchWindow } from '../src/search/match';
 import { searchShape } from '../src/search/shape';
 
@@ -16,7 +15,7 @@ export function walk(seed, count, price = 100, step = 0.04) {
 const MONDAY = Date.UTC(2001, 0, 1);
 
 /** Coins trade daily and stocks on weekdays. `from` counts such candles. */
-export function seriesOf(symbolId, closes, { from = 0, t = undefined, ...overrides } = {}) {
+export function seriesOf(symbolId, closes, { from = 0, t = undefined, splits = [], ...overrides } = {}) {
   const [kind, ticker] = symbolId.split(':');
   const day = (i) => (kind === 'crypto' ? i : i + 2 * Math.floor(i / 5));
   const c = Float64Array.from(closes);
@@ -26,6 +25,7 @@ export function seriesOf(symbolId, closes, { from = 0, t = undefined, ...overrid
     l: c.map((close, i) => close * (1 - (i % 5) / 400)),
     c,
   };
+  columns.splitTimes = splits.map((index) => columns.t[index]);
   const symbol = { symbolId, kind, ticker, name: `${ticker} Inc.`, pegged: false, catalogued: true };
   return { ...symbol, timeframe: '1d', count: c.length, columns, read: async () => columns, ...overrides };
 }
@@ -37,19 +37,17 @@ export function windowOf({ symbolId, timeframe, columns: { t } }, start, length,
 /** Searches on this thread. `match` and `shape` also hold each answer to the reference's, field by field. */
 export async function searcherOf(inputs) {
   const shared = await buildIndex(inputs, 1);
-  const index = openIndex(shared);
-  const context = createContext(shared.quantised, 0);
+  const context = createContext(shared, 0);
   const reference = await loadReference(inputs);
   const checked = (answer, expected) => {
-    expect(untimed(answer)).toEqual(expected);
+    expect(answer.frequency ? asReference(answer, expected) : untimed(answer)).toEqual(expected);
     return answer;
   };
   const unchecked = {
-    match: (request) => searchWindow(index, context, request),
-    shape: (request) => searchShape(index, context, request),
+    match: (request) => searchWindow(context, request),
+    shape: (request) => searchShape(context, request),
   };
   return {
-    index,
     context,
     unchecked,
     match: (request) => checked(unchecked.match(request), referenceMatch(reference, request)),
@@ -80,4 +78,25 @@ export function awkwardCloses(seed, count) {
 
 export function expectRefusal(search, code) {
   expect(search).toThrow(expect.objectContaining({ code }));
+}
+
+export const PATTERN = walk(7, 40);
+/** It lies after every other series in time, so no copy overlaps it. */
+export const SOURCE = seriesOf('stock:SOURCE', [...walk(8, 100), ...PATTERN], { from: 5000 });
+export const REQUEST = windowOf(SOURCE, 100, 40);
+
+export const around = (copy, before = 100, after = 100) => [
+  ...walk(9, before, copy[0]).reverse(),
+  ...copy,
+  ...walk(10, after, copy.at(-1)),
+];
+
+/** The perfect matches of PATTERN among `others`, as ticker@offset. */
+export async function copiesIn(others, request = REQUEST, source = SOURCE) {
+  const { matches } = (await searcherOf([source, ...others])).match(request);
+  const offsetOf = ({ symbolId, startT }) =>
+    others.find((one) => one.symbolId === symbolId).columns.t.indexOf(startT);
+  return matches
+    .filter(({ similarity }) => similarity === 100)
+    .map((one) => `${one.ticker}@${offsetOf(one)}`);
 }

@@ -13,21 +13,21 @@ const periods = fc
   .map(([startT, lasts]) => ({ startT, endT: startT + lasts }));
 const taken = fc.record({
   matches: fc.array(periods, { maxLength: 6 }),
-  source: fc.option(periods, { nil: undefined }),
+  window: fc.option(periods, { nil: undefined }),
 });
 
-test('the gaps hold just the starts that neither lie mostly in a match nor touch the source', () =>
+test('the gaps hold just the starts that neither lie mostly in a match nor touch the window', () =>
   fc.assert(
-    fc.property(calendars, fc.integer({ min: 5, max: 24 }), taken, (times, length, { matches, source }) => {
+    fc.property(calendars, fc.integer({ min: 5, max: 24 }), taken, (times, length, { matches, window }) => {
       const starts = { from: 3, to: COUNT - length - 5 };
       const listOf = ({ from, to }) => Array.from({ length: to - from }, (_, i) => from + i);
       const within = (start, { startT, endT }) =>
         times.slice(start, start + length).filter((time) => time >= startT && time <= endT).length;
       const open = listOf(starts).filter(
         (start) =>
-          matches.every((match) => within(start, match) <= length / 2) && !(source && within(start, source)),
+          matches.every((match) => within(start, match) <= length / 2) && !(window && within(start, window)),
       );
-      expect(gapsIn(times, starts, length, { matches, source } as never).flatMap(listOf)).toEqual(open);
+      expect(gapsIn(times, starts, length, { matches, window } as never).flatMap(listOf)).toEqual(open);
     }),
     { seed: 1, numRuns: 300 },
   ));

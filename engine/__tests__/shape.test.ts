@@ -65,7 +65,9 @@ test('Today covers the current, catalogued, unpegged symbols by their best unbro
     ),
     seriesOf('stock:UNLISTED', closes, { catalogued: false }),
     seriesOf('stock:JUMPED', closes.with(199, 1000)),
-    seriesOf('stock:YOUNG', traced(30), { from: 170 }),
+    seriesOf('stock:SPLIT', closes, { splits: [190] }),
+    seriesOf('stock:YOUNG', [...walk(3, 70, 300), ...traced(30)], { from: 100 }),
+    seriesOf('stock:TOO_YOUNG', [...walk(3, 59, 300), ...traced(30)], { from: 111 }),
   ]);
   const { matches } = searcher.shape({ points: V, mode: 'today' });
   expect(matches.map(({ ticker, length }) => `${ticker} ${length}`)).toEqual([
@@ -73,5 +75,12 @@ test('Today covers the current, catalogued, unpegged symbols by their best unbro
     'WEEK 60',
     'YOUNG 30',
   ]);
-  expect(matches[2]).toMatchObject({ forwardReturnPct: null, trend: null });
+  for (const { symbolId, startT, endT } of matches) {
+    searcher.match({ symbolId, timeframe: '1d', startT, endT, horizon: 20 });
+  }
+});
+
+test.each(SHAPE_MODES)('%s searches only the lengths that are asked for', (mode) => {
+  const { matches } = archive.shape({ points: SHAPES.line, mode, spans: [120, 30, 30] });
+  expect(new Set(matches.map(({ length }) => length))).toEqual(new Set([30, 120]));
 });

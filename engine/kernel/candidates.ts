@@ -57,14 +57,10 @@ export function listCandidates(scratch: usize, row: usize, survivors: i32): i32 
     const lowestSize = max(0, spread / count - valueError) / (level + valueError);
     const highestSize = (spread / count + valueError) / max(0, level - valueError);
     if (highestSize < leastSize || lowestSize > mostSize) continue;
-    if (lowestSize >= leastSize && highestSize <= mostSize && cosine - margin > rival) {
-      const slot = rivalSlot(scratch, timesAt, length);
-      store<i32>(slot, timesAt);
-      store<f32>(slot, <f32>(cosine - margin), 4);
-    }
     const candidate = scratch + layout.CANDIDATE_BYTES * candidates++;
     store<f64>(candidate, min(1, cosine + margin), layout.CANDIDATES);
     store<i32>(candidate, start, layout.CANDIDATES + 8);
+    store<f32>(candidate, <f32>(cosine - margin), layout.CANDIDATES + 12);
   }
   return candidates;
 }
@@ -76,6 +72,14 @@ export function listCandidates(scratch: usize, row: usize, survivors: i32): i32 
 export function scoreToBeat(scratch: usize, timesAt: i32, spanLength: i32): f64 {
   const slot = rivalSlot(scratch, timesAt, spanLength);
   return load<i32>(slot) == timesAt ? load<f32>(slot, 4) : 0;
+}
+
+/** Only the caller, which knows every filter, can say that a span is a candidate. */
+export function addRival(scratch: usize, timesAt: i32, spanLength: i32, lowestScore: f32): void {
+  if (lowestScore <= scoreToBeat(scratch, timesAt, spanLength)) return;
+  const slot = rivalSlot(scratch, timesAt, spanLength);
+  store<i32>(slot, timesAt);
+  store<f32>(slot, lowestScore, 4);
 }
 
 function rivalSlot(scratch: usize, timesAt: i32, spanLength: i32): usize {

@@ -6,7 +6,7 @@ import * as layout from './layout';
 
 export { configureSegments, listClearBits, skipSegments } from './segments';
 export { configureCorrelation } from './correlation';
-export { configureCandidates, scoreToBeat } from './candidates';
+export { addRival, configureCandidates, scoreToBeat } from './candidates';
 export { roughness, toSteps, toTotals, writeSegments } from './quantise';
 
 /**
@@ -24,7 +24,7 @@ export function scan(scratch: usize, row: usize, end: usize, reach: i32): usize 
     const slot = load<u32>(row, layout.BLOCK_SLOT);
     prefetchCloses(scratch, slot + first, last - first);
     const starts = filterBySegments(scratch, slot, first, last, load<f32>(row, layout.BLOCK_ROUGHNESS));
-    addToCounter(scratch + layout.SCANNED_STARTS, last + 1);
+    addToCounter(scratch + layout.SCANNED_STARTS, last + 1 - first);
     addToCounter(scratch + layout.TESTED_STARTS, starts);
     if (starts == 0) continue;
     const candidates = listCandidates(scratch, row, filterByCorrelation(scratch, slot, starts, first, last));

@@ -63,7 +63,7 @@ export const CANDIDATE_COUNT = TESTED_STARTS + 4;
 export const PREFETCHED = CANDIDATE_COUNT + 4;
 /** Four 32-bit integers for each start that passed the correlation test: product, sum, squares and start. */
 export const SURVIVORS = PREFETCHED + 16;
-/** For each survivor that may be a match: the most that it can score as a float64, then its start in the series. */
+/** For each survivor that may be a match: its highest score (float64), its start and its lowest (float32). */
 export const CANDIDATES = SURVIVORS + 16 * BLOCK_STARTS;
 export const CANDIDATE_BYTES = 16;
 /** A hash table of 8-byte slots, zeroed before a search. */

@@ -31,6 +31,7 @@ export interface Kernel {
     minSize: number,
     maxSize: number,
   ): void;
+  addRival(scratch: number, timesAt: number, length: number, lowestScore: number): void;
   scoreToBeat(scratch: number, timesAt: number, length: number): number;
   scan(scratch: number, row: number, end: number, reach: number): number;
 }

@@ -1,10 +1,11 @@
 import { Readable } from 'node:stream';
-import { HORIZONS, unbrokenRanges, type IndexRange, type Timeframe } from '@echoes/core';
+import { findBreaks, rangesBetween, type Timeframe } from '@echoes/core';
 import type { PriceColumns, SeriesInput } from '../types';
 import { cutIntoBlocks } from './blocks';
 import { Calendars } from './calendars';
 import { quantiseBlocks, type SeriesBlock } from './quantised';
-import type { Columns, RiseCount, SeriesEntry, SharedIndex } from './types';
+import { riseWords, writeRises } from './rises';
+import type { Columns, SeriesEntry, SharedIndex } from './types';
 import { rankVolatility } from './volatility';
 
 const READ_AHEAD = 16;
@@ -27,16 +28,14 @@ export async function buildIndex(inputs: readonly SeriesInput[], threads: number
 
     const closes = columns.c.subarray(pricesAt, pricesAt + count);
     const timesAt = calendars.place(prices.t);
-    const ranges = unbrokenRanges(prices, timeframe);
+    const breaks = findBreaks(prices, timeframe);
+    const ranges = rangesBetween(breaks, count);
     for (const block of pegged ? [] : ranges.flatMap((range) => cutIntoBlocks(closes, range))) {
       blocks[timeframe].push({ block, series: entries.length, timesAt, closes });
     }
-    const rises = Object.fromEntries(
-      HORIZONS.map((horizon) => [horizon, countRises(closes, ranges, horizon)]),
-    ) as SeriesEntry['rises'];
-    const tail = ranges.at(-1);
-    const unbrokenTail = tail?.to === count ? count - tail.from : 1;
-    entries.push({ ...symbol, timesAt, pricesAt, unbrokenTail, rises });
+    const rises = new Int32Array(riseWords(count));
+    writeRises(closes, rises);
+    entries.push({ ...symbol, timesAt, pricesAt, breaks, unbroken: ranges, rises });
     pricesAt += count;
   }
   return { threads, entries, columns, quantised: await quantiseBlocks(blocks, entries.length, threads) };
@@ -66,15 +65,4 @@ function sharedColumns(count: number): Columns {
   const floats = (): Float64Array => new Float64Array(new SharedArrayBuffer(count * 8));
   const volatilityLevels = new Uint8Array(new SharedArrayBuffer(count));
   return { t: floats(), h: floats(), l: floats(), c: floats(), volatilityLevels };
-}
-
-/** Counts the unbroken spans of one horizon, and those that rose. */
-function countRises(closes: Float64Array, ranges: readonly IndexRange[], horizon: number): RiseCount {
-  let spans = 0;
-  let risen = 0;
-  for (const { from, to } of ranges) {
-    spans += Math.max(0, to - from - horizon);
-    for (let i = from + horizon; i < to; i++) risen += Number(closes[i] > closes[i - horizon]);
-  }
-  return { spans, risen };
 }

@@ -1,4 +1,4 @@
-import type { Horizon, Timeframe } from '@echoes/core';
+import type { findBreaks, IndexRange, Timeframe } from '@echoes/core';
 import type { PriceColumns, SeriesInput } from '../types';
 import type { QuantisedIndex } from './quantised';
 
@@ -6,19 +6,14 @@ export interface Columns extends PriceColumns {
   volatilityLevels: Uint8Array;
 }
 
-export interface RiseCount {
-  spans: number;
-  risen: number;
-}
-
 export interface SeriesEntry extends Omit<SeriesInput, 'read'> {
   /** Where its times begin in the shared `t`. */
   timesAt: number;
   /** Where it begins in the other shared columns. */
   pricesAt: number;
-  /** How many of its last candles hold no break. */
-  unbrokenTail: number;
-  rises: Record<Horizon, RiseCount>;
+  breaks: ReturnType<typeof findBreaks>;
+  unbroken: IndexRange[];
+  rises: Int32Array;
 }
 
 /** All that a search thread is given. The columns and the quantised index are shared between threads. */

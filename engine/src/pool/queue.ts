@@ -1,22 +1,17 @@
-import { Refusal } from '@echoes/core';
-
-const WAITING_PER_THREAD = 128;
-
-/**
- * Lets one search at a time into each thread, and queues the rest. The pool's own queue will not do:
- * aborting a task there kills the thread that has begun it.
- */
+/** Lets one search at a time into each thread, first come first served. */
 export class ThreadQueue {
   private readonly free: number[];
-  private readonly waiting = new Set<(thread: number) => void>();
+  private readonly waiting: ((thread: number) => void)[] = [];
   private readonly accepted = new Set<Promise<unknown>>();
 
-  constructor(private readonly count: number) {
+  constructor(count: number) {
     this.free = Array.from({ length: count }, (_, thread) => thread);
   }
 
-  run<Result>(work: (thread: number) => Promise<Result>, signal?: AbortSignal): Promise<Result> {
-    const result = this.enter(signal)
+  run<Result>(work: (thread: number) => Promise<Result>): Promise<Result> {
+    const result = Promise.resolve(
+      this.free.pop() ?? new Promise<number>((admit) => this.waiting.push(admit)),
+    )
       .then((thread) => work(thread).finally(() => this.leave(thread)))
       .finally(() => this.accepted.delete(result));
     this.accepted.add(result);
@@ -28,30 +23,9 @@ export class ThreadQueue {
     await Promise.allSettled(this.accepted);
   }
 
-  private async enter(signal?: AbortSignal): Promise<number> {
-    signal?.throwIfAborted();
-    const thread = this.free.pop();
-    if (thread !== undefined) return thread;
-    if (this.waiting.size >= this.count * WAITING_PER_THREAD) {
-      throw new Refusal('busy', 'Too many searches are waiting. Try again in a moment.');
-    }
-    return new Promise((resolve, reject) => {
-      const admit = (freed: number): void => {
-        signal?.removeEventListener('abort', drop);
-        resolve(freed);
-      };
-      const drop = (): void => {
-        this.waiting.delete(admit);
-        reject(signal?.reason as Error);
-      };
-      this.waiting.add(admit);
-      signal?.addEventListener('abort', drop, { once: true });
-    });
-  }
-
   private leave(thread: number): void {
-    const [admit] = this.waiting;
-    if (this.waiting.delete(admit)) admit(thread);
+    const admit = this.waiting.shift();
+    if (admit) admit(thread);
     else this.free.push(thread);
   }
 }

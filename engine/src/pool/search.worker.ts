@@ -1,9 +1,8 @@
 import { Refusal, type ErrorCode } from '@echoes/core';
 import { workerData } from 'piscina';
 import { createContext, type WorkerContext } from '../pruning/context';
-import { openIndex } from '../indexing/open';
-import type { OpenIndex, SharedIndex } from '../indexing/types';
-import { searchWindow } from '../search/match';
+import type { SharedIndex } from '../indexing/types';
+import { searchTrial, searchWindow } from '../search/match';
 import { searchShape } from '../search/shape';
 import type { Searches } from '../types';
 
@@ -24,15 +23,13 @@ export type Reply<Answer> = { answer: Answer } | { refusal: { code: ErrorCode; m
 
 const SEARCHES: {
   [Name in keyof Searches]: (
-    index: OpenIndex,
     context: WorkerContext,
     request: Searches[Name]['request'],
   ) => Searches[Name]['response'];
-} = { match: searchWindow, shape: searchShape };
+} = { match: searchWindow, trial: searchTrial, shape: searchShape };
 
 const setup = workerData as Setup;
-const index = openIndex(setup.index);
-const context = createContext(setup.index.quantised, setup.thread);
+const context = createContext(setup.index, setup.thread);
 
 /** Answers once the thread has loaded. */
 export function ready(): void {}
@@ -43,7 +40,7 @@ export function search<Name extends keyof Searches>({
   asJson,
 }: Task<Name>): Reply<Searches[Name]['response'] | string> {
   try {
-    const response = SEARCHES[name](index, context, request);
+    const response = SEARCHES[name](context, request);
     return { answer: asJson ? JSON.stringify(response) : response };
   } catch (error) {
     if (error instanceof Refusal) return { refusal: { code: error.code, message: error.message } };

@@ -41,15 +41,17 @@ export async function startEngine(index: SharedIndex): Promise<SearchEngine> {
   await Promise.all(threads.map((thread) => thread.run(undefined)));
   const queue = new ThreadQueue(threads.length);
 
-  const search = async <Answer>(task: Task<keyof Searches>, signal?: AbortSignal): Promise<Answer> => {
+  const search = async <Answer>(task: Task<keyof Searches>): Promise<Answer> => {
     const run = (thread: number): Promise<Reply<Answer>> => threads[thread].run(task, { name: 'search' });
-    const reply = await queue.run(run, signal);
+    const reply = await queue.run(run);
     if ('refusal' in reply) throw new Refusal(reply.refusal.code, reply.refusal.message);
     return reply.answer;
   };
   return {
+    threads: threads.length,
+    trial: (request) => search({ name: 'trial', request, asJson: false }),
     match: (request) => search({ name: 'match', request, asJson: false }),
-    searchAsJson: (name, request, signal) => search({ name, request, asJson: true }, signal),
+    searchAsJson: (name, request) => search({ name, request, asJson: true }),
     async close() {
       await queue.drain();
       await Promise.all(threads.map((thread) => thread.destroy()));

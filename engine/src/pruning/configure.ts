@@ -74,7 +74,7 @@ export function configureCorrelationTest(
   context: WorkerContext,
   query: Query,
   threshold: number,
-  sizes: Sizes,
+  sizes: Sizes = { min: 0, max: Infinity },
 ): void {
   const { pattern, resampled, length } = query;
   const count = pattern.length;

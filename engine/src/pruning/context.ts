@@ -1,10 +1,12 @@
-import type { IndexRange } from '@echoes/core';
 import { RIVALS, START_RANGES } from '../../kernel/layout';
+import { openIndex } from '../indexing/open';
+import type { OpenIndex, SharedIndex } from '../indexing/types';
 import type { QuantisedIndex } from '../indexing/quantised';
 import { instantiateKernel, type Kernel } from '../kernel';
 
-/** A kernel instance and the scratch area that it works in. */
+/** All that one thread searches with: its view of the index, a kernel instance and a scratch area. */
 export interface WorkerContext {
+  index: OpenIndex;
   kernel: Kernel;
   quantised: QuantisedIndex;
   scratch: number;
@@ -17,12 +19,14 @@ export interface WorkerContext {
   memory: DataView;
 }
 
-export function createContext(quantised: QuantisedIndex, number: number): WorkerContext {
+export function createContext(shared: SharedIndex, thread: number): WorkerContext {
+  const { quantised } = shared;
   const { buffer } = quantised.memory;
   const kernel = instantiateKernel(quantised.module, quantised.memory);
-  const scratch = number * quantised.scratchBytes;
+  const scratch = thread * quantised.scratchBytes;
   kernel.listClearBits(scratch);
   return {
+    index: openIndex(shared),
     kernel,
     quantised,
     scratch,
@@ -31,15 +35,6 @@ export function createContext(quantised: QuantisedIndex, number: number): Worker
     startRanges: new Int32Array(buffer, scratch + START_RANGES, (quantised.scratchBytes - START_RANGES) / 4),
     memory: new DataView(buffer),
   };
-}
-
-export function setStartRange(
-  { startRanges }: WorkerContext,
-  series: number,
-  { from, to }: IndexRange,
-): void {
-  startRanges[2 * series] = from;
-  startRanges[2 * series + 1] = to;
 }
 
 export function clearRivals({ ints }: WorkerContext): void {

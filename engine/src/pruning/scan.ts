@@ -1,13 +1,14 @@
 import type { IndexRange } from '@echoes/core';
 import * as layout from '../../kernel/layout';
 import { configureCorrelationTest, configureSegmentTest, type Sizes } from './configure';
+import type { Series } from '../indexing/types';
 import type { WorkerContext } from './context';
 import { segmentCount, type Query } from './query';
 
 export interface Scan {
   query: Query;
   threshold: number;
-  sizes: Sizes;
+  sizes?: Sizes;
   rows: IndexRange;
   /** A span has a start that the context wants, and this many unbroken candles from there. */
   reach: number;
@@ -28,25 +29,34 @@ export function rowsOf({ from, to }: IndexRange, fromShare: number, toShare: num
   return { from: rowAt(fromShare), to: rowAt(toShare) };
 }
 
-/** Reports every span of the rows that scores the threshold and has no better rival, and few others. */
+/** Reports every span of the rows that scores the threshold and has no better rival, and few others. Returns how many it scanned. */
 export function scanBlocks(
   context: WorkerContext,
   job: Scan,
-  report: (series: number, start: number, highestScore: number) => void,
-): void {
+  report: (series: Series, start: number, lowestScore: number, highestScore: number, row: number) => void,
+): number {
   const { kernel, scratch, ints, memory } = context;
   const { query, rows, reach } = job;
   const threshold = job.threshold - SCORE_MARGIN;
   configureCorrelationTest(context, query, threshold, job.sizes);
   let row = rows.from;
-  const scanTo = (end: number): void => {
+  let scanned = 0;
+  const scanTo = (end: number): number => {
+    ints.fill(0, layout.SCANNED_STARTS / 4, layout.CANDIDATE_COUNT / 4);
     for (; (row = kernel.scan(scratch, row, end, reach)) < end; row += layout.BLOCK_BYTES) {
-      const series = memory.getInt32(row + layout.BLOCK_SERIES, true);
+      const series = context.index.series[memory.getInt32(row + layout.BLOCK_SERIES, true)];
       for (let i = 0; i < ints[layout.CANDIDATE_COUNT / 4]; i++) {
         const at = scratch + layout.CANDIDATES + i * layout.CANDIDATE_BYTES;
-        report(series, memory.getInt32(at + 8, true), memory.getFloat64(at, true));
+        report(
+          series,
+          memory.getInt32(at + 8, true),
+          memory.getFloat32(at + 12, true),
+          memory.getFloat64(at, true),
+          row,
+        );
       }
     }
+    return (scanned += ints[layout.SCANNED_STARTS / 4]);
   };
 
   if (job.sparse) {
@@ -58,7 +68,6 @@ export function scanBlocks(
     const segments = segmentCount(query.length, width);
     if (outerCost(width, segments) >= leastCost) break;
     if (!configureSegmentTest(context, query, width, threshold)) continue;
-    ints.fill(0, layout.SCANNED_STARTS / 4, layout.CANDIDATE_COUNT / 4);
     scanTo(Math.min(rows.to, row + TRIAL_BYTES));
     const laterCost =
       ints[layout.TESTED_POSITIONS / 4] * phasesCost(width, segments) +
@@ -67,7 +76,7 @@ export function scanBlocks(
     if (cost < leastCost) [leastCost, query.width] = [cost, width];
   }
   configureSegmentTest(context, query, query.width, threshold);
-  scanTo(rows.to);
+  return scanTo(rows.to);
 }
 
 // The measured cost of each test, about in nanoseconds. These steer the speed alone, never the result.

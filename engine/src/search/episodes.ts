@@ -1,7 +1,8 @@
 import { MAX_MATCHES } from '@echoes/core';
+import type { WorkerContext } from '../pruning/context';
 import { MIN_SCORE, rankEpisodes, type Candidate } from './ranking';
-import type { Span } from './span';
-import type { Part, Scanner } from './scanner';
+import { createScanner, type Criteria, type Part } from './scanner';
+import { spanScorerFor } from './score';
 
 /**
  * Once each share of the archive is scanned, the score of the episode of this rank is the next threshold.
@@ -33,7 +34,9 @@ interface Batch {
  * Ranks the whole archive exactly. Thresholds are guesses, and are checked: the ranking stands only when no
  * part was scanned above the last match's score (or above the floor, if there are too few matches).
  */
-export function findEpisodes(scanner: Scanner, scoreOf: (span: Span) => number): Candidate[] {
+export function findEpisodes(context: WorkerContext, criteria: Criteria, wanted: number): Candidate[] {
+  const scanner = createScanner(context, criteria);
+  const scoreOf = spanScorerFor(criteria.pattern);
   const batches: Batch[] = [];
   let kept: Candidate[] = [];
   let cutOff = MIN_SCORE;
@@ -52,7 +55,7 @@ export function findEpisodes(scanner: Scanner, scoreOf: (span: Span) => number):
   for (const { share, rank } of STAGES) {
     const part = { fromShare: batches.at(-1)?.part.toShare ?? 0, toShare: share };
     batches.push({ part, threshold, candidates: scanner.scan(part, threshold) });
-    rankTo(rank);
+    rankTo(Math.max(2, Math.ceil((rank * wanted) / MAX_MATCHES)));
     threshold = towardsCutOff(threshold, STAGE_LOOSENING);
   }
 
@@ -63,12 +66,12 @@ export function findEpisodes(scanner: Scanner, scoreOf: (span: Span) => number):
     // A cut-off that is far below may also mean that the matches so far leave little time for others.
     const settled = kept.filter(({ score }) => score >= highest);
     const inGaps = lowered > cutOff && scanner.scanGaps(settled);
-    if (inGaps) return rankEpisodes([...settled, ...inGaps.filter(scanner.isUnbeaten)], MAX_MATCHES, scoreOf);
+    if (inGaps) return rankEpisodes([...settled, ...inGaps.filter(scanner.isUnbeaten)], wanted, scoreOf);
 
     for (const batch of batches.filter(({ threshold }) => threshold > lowered)) {
       batch.threshold = lowered;
       batch.candidates = scanner.scan(batch.part, lowered);
     }
-    rankTo(MAX_MATCHES);
+    rankTo(wanted);
   }
 }

@@ -4,12 +4,12 @@ import type { Span } from './span';
 /** The times that no further match can have. */
 interface Taken {
   matches: readonly Span[];
-  source?: Span;
+  window?: Span;
 }
 
 /**
  * What is left of a series' `starts` without the spans of `length` that lie mostly within a match or touch the
- * source. That is only half of the overlap rule, so some spans in the gaps may still overlap a match.
+ * window. That is only half of the overlap rule, so some spans in the gaps may still overlap a match.
  */
 export function gapsIn(times: Float64Array, starts: IndexRange, length: number, taken: Taken): IndexRange[] {
   const closed: IndexRange[] = [];
@@ -20,7 +20,7 @@ export function gapsIn(times: Float64Array, starts: IndexRange, length: number, 
       closed.push({ from: from + sharedCandles - length, to: to - sharedCandles + 1 });
   };
   for (const match of taken.matches) closeAround(match, (length >> 1) + 1);
-  if (taken.source) closeAround(taken.source, 1);
+  if (taken.window) closeAround(taken.window, 1);
 
   const gaps: IndexRange[] = [];
   let { from } = starts;

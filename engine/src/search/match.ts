@@ -1,55 +1,88 @@
-import { outcomeStats, rangeOf, withScale, type MatchRequest, type MatchResponse } from '@echoes/core';
-import { windowQuery } from '../pruning/query';
+import {
+  BREAK_WORDS,
+  isFlat,
+  MAX_MATCHES,
+  outcomeStats,
+  rangeOf,
+  Refusal,
+  resolveWindow,
+  tickerOf,
+  TOP_MATCHES,
+  withScale,
+  type MatchRequest,
+  type MatchResponse,
+  type PatternWindow,
+  type ScaledMatch,
+} from '@echoes/core';
+import type { OpenIndex } from '../indexing/types';
 import type { WorkerContext } from '../pruning/context';
-import type { OpenIndex, Series } from '../indexing/types';
-import { baselineOf, describeMatch, describeSearched, describeSource } from './describe';
+import type { TrialResult } from '../types';
+import { describeMatch, describeWindow } from './describe';
 import { findEpisodes } from './episodes';
-import { scorerFor, sizeOf, unitPattern } from './score';
-import { locateWindow } from './window';
-import { closesOf, shareTime, type Span } from './span';
-import { createScanner } from './scanner';
+import { criteriaFor } from './filters';
+import { estimateFrequency } from './frequency';
+import type { Criteria } from './scanner';
+import { baselineOf, describeSearched } from './selection';
+import { breakBetween, closesOf, lastIndexOf, spanOf, type Span } from './span';
 
-const SIZE_FACTOR = 2;
-
-export function searchWindow(index: OpenIndex, context: WorkerContext, request: MatchRequest): MatchResponse {
+export function searchWindow(context: WorkerContext, request: MatchRequest): MatchResponse {
   const startedAt = performance.now();
-  const { timeframe, horizon } = request;
-  const { scope = 'all', earlierOnly = false, similarSize = false } = request.filters ?? {};
-  const source = locateWindow(index, request);
-  const isSearched = (one: Series): boolean =>
-    !one.pegged && (scope === 'all' || scope === one.kind || (scope === 'symbol' && one === source.series));
-  const series = [...index.byTimeframe[timeframe].values()].filter(isSearched);
-
-  const score = scorerFor(closesOf(source));
-  const size = sizeOf(closesOf(source));
-  const sizes = similarSize ? { min: size / SIZE_FACTOR, max: size * SIZE_FACTOR } : undefined;
-  const scoreOf = (span: Span): number => {
-    if (shareTime(span, source)) return 0;
-    const closes = closesOf(span);
-    if (sizes === undefined) return score(closes);
-    const spanSize = sizeOf(closes);
-    return spanSize >= sizes.min && spanSize <= sizes.max ? score(closes) : 0;
-  };
-  const queries = [windowQuery(unitPattern(closesOf(source)))];
-  const latestT = earlierOnly ? source.endT : undefined;
-  const episodes = findEpisodes(
-    createScanner(index, context, { timeframe, series, queries, horizon, source, latestT, sizes }),
-    scoreOf,
-  );
-
-  const matches = withScale(
-    episodes.map((episode) => describeMatch(episode, horizon)),
-    closesOf(source),
-  );
-  const { startT, endT, length } = source;
+  const { horizon, filters } = request;
+  const { window, span } = locateWindow(context.index, request);
+  const criteria = criteriaFor(context.index, span, horizon, filters);
+  const matches = findMatches(context, criteria, MAX_MATCHES);
   return {
-    window: { symbolId: request.symbolId, timeframe, startT, endT, length, horizon },
+    window,
     matches,
     stats: outcomeStats(matches),
     range: rangeOf(matches),
-    frequency: { sharePct: null },
-    baseline: baselineOf(series, horizon),
-    source: describeSource(source, horizon),
-    searched: describeSearched(series, startedAt),
+    frequency: estimateFrequency(context, criteria, span),
+    baseline: baselineOf(criteria.slices, horizon),
+    source: describeWindow(span, horizon),
+    searched: describeSearched(criteria.slices, startedAt),
   };
+}
+
+export function searchTrial(context: WorkerContext, request: MatchRequest): TrialResult {
+  const { horizon, filters } = request;
+  const { window, span } = locateWindow(context.index, request);
+  const matches = findMatches(context, criteriaFor(context.index, span, horizon, filters), TOP_MATCHES);
+  const { outcome } = describeWindow(span, horizon);
+  return { window, stats: outcomeStats(matches), range: rangeOf(matches), outcome };
+}
+
+function findMatches(context: WorkerContext, criteria: Criteria, limit: number): ScaledMatch[] {
+  const matches = findEpisodes(context, criteria, limit).map((one) => describeMatch(one, criteria.horizon));
+  return withScale(matches, criteria.pattern);
+}
+
+/** Finds the framed candles, or refuses with the reason that they cannot be searched for. */
+function locateWindow(index: OpenIndex, request: MatchRequest): { window: PatternWindow; span: Span } {
+  const { symbolId, timeframe } = request;
+  const ticker = tickerOf(symbolId);
+  const series = index.byTimeframe[timeframe].get(symbolId);
+  if (series === undefined) {
+    throw Object.values(index.byTimeframe).some((symbols) => symbols.has(symbolId))
+      ? new Refusal('no_prices', `There are no ${timeframe} prices for ${ticker}.`)
+      : new Refusal('unknown_symbol', `There is no symbol ${symbolId}.`);
+  }
+  if (series.pegged) {
+    throw new Refusal('pegged_symbol', `${ticker} is pegged to a fixed price, so it has no shape to match.`);
+  }
+  const { window, start } = resolveWindow(series.t, request);
+  const span = spanOf(series, start, window.length);
+  if (isFlat(closesOf(span))) {
+    throw new Refusal(
+      'flat_window',
+      'This window is flat: its price never moves, so it has no shape to match.',
+    );
+  }
+  const broken = breakBetween(series, start, lastIndexOf(span));
+  if (broken) {
+    throw new Refusal(
+      'broken_window',
+      `This window holds a break in the prices: ${BREAK_WORDS[broken.kind]}.`,
+    );
+  }
+  return { window, span };
 }

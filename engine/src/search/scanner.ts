@@ -1,24 +1,26 @@
-import { countBefore, TREND_CANDLES, type IndexRange, type Timeframe } from '@echoes/core';
+import type { Horizon, IndexRange, Timeframe } from '@echoes/core';
 import type { Sizes } from '../pruning/configure';
-import { clearRivals, setStartRange, type WorkerContext } from '../pruning/context';
+import { clearRivals, type WorkerContext } from '../pruning/context';
 import type { Query } from '../pruning/query';
-import { rowsOf, scanBlocks, type Scan } from '../pruning/scan';
-import type { OpenIndex, Series } from '../indexing/types';
+import { rowsOf, scanBlocks } from '../pruning/scan';
 import { gapsIn } from './gaps';
 import { MIN_SCORE, type Candidate } from './ranking';
+import { startsIn, type SeriesSlice } from './selection';
 import type { Span } from './span';
 
-/** Which spans may be matches. */
-interface Criteria {
+/** What to look for, and which spans may be matches. */
+export interface Criteria {
   timeframe: Timeframe;
-  series: readonly Series[];
+  horizon: Horizon;
+  /** A window's closes or a shape's points. A span's score depends on these alone. */
+  pattern: Float64Array;
   /** One for each length. */
   queries: readonly Query[];
-  horizon: number;
-  /** The framed window, with which a match shares no time. */
-  source?: Span;
-  /** A span's horizon must end by this time. */
-  latestT?: number;
+  slices: readonly SeriesSlice[];
+  /** The only place for a filter. A span becomes a candidate, and can beat a rival, only once it has passed. */
+  accepts: (span: Span) => boolean;
+  /** These two only save work: `accepts` must itself refuse all that shares the window's time or has another size. */
+  window?: Span;
   sizes?: Sizes;
 }
 
@@ -40,76 +42,81 @@ export interface Scanner {
 /** Of all starts, the most that it pays to put straight to the correlation test. */
 const WIDEST_GAPS = 0.25;
 
-export function createScanner(index: OpenIndex, context: WorkerContext, criteria: Criteria): Scanner {
-  const {
-    timeframe,
-    series,
-    queries,
-    horizon,
-    source,
-    latestT,
-    sizes = { min: 0, max: Infinity },
-  } = criteria;
-  const usable = series.map(({ count, t }) => (latestT === undefined ? count : countBefore(t, latestT + 1)));
-  const startsOf = (i: number, { length }: Query): IndexRange => ({
-    from: TREND_CANDLES + 1 - length,
-    to: usable[i] + 1 - length - horizon,
+/** Tells the kernel which starts of each series to scan. */
+export function selectStarts(
+  { startRanges }: WorkerContext,
+  slices: readonly SeriesSlice[],
+  startsOf: (slice: SeriesSlice, i: number) => IndexRange | undefined,
+): void {
+  startRanges.fill(0);
+  slices.forEach((slice, i) => {
+    const starts = startsOf(slice, i);
+    if (starts === undefined) return;
+    startRanges[2 * slice.series.number] = starts.from;
+    startRanges[2 * slice.series.number + 1] = starts.to;
   });
-  clearRivals(context);
-  context.startRanges.fill(0);
+}
 
-  const collect = (job: Omit<Scan, 'sizes' | 'reach'>, found: Candidate[]): void => {
-    const { query, threshold, rows, sparse } = job;
+export function createScanner(context: WorkerContext, criteria: Criteria): Scanner {
+  const { kernel, scratch } = context;
+  const { slices, queries, horizon, accepts, window, sizes } = criteria;
+  const allRows = context.quantised.rows[criteria.timeframe];
+  clearRivals(context);
+
+  const collect = (
+    query: Query,
+    threshold: number,
+    rows: IndexRange,
+    sparse: boolean,
+    found: Candidate[],
+  ): void => {
     const { length } = query;
-    scanBlocks(
-      context,
-      { query, threshold, rows, sparse, sizes, reach: length + horizon },
-      (number, start, score) => {
-        const series = index.series[number];
-        const endT = series.t[start + length - 1];
-        found.push({ series, start, length, startT: series.t[start], endT, score, exact: false });
-      },
-    );
+    const job = { query, threshold, rows, sparse, sizes, reach: length + horizon };
+    scanBlocks(context, job, (series, start, lowest, score) => {
+      const [startT, endT] = [series.t[start], series.t[start + length - 1]];
+      const candidate = { series, start, length, startT, endT, score, exact: false };
+      if (!accepts(candidate)) return;
+      kernel.addRival(scratch, series.timesAt + start, length, lowest);
+      found.push(candidate);
+    });
   };
 
   return {
     scan({ fromShare, toShare }, threshold) {
       const found: Candidate[] = [];
-      const rows = rowsOf(context.quantised.rows[timeframe], fromShare, toShare);
+      const rows = rowsOf(allRows, fromShare, toShare);
       if (rows.from === rows.to) return found;
       for (const query of queries) {
-        series.forEach(({ number }, i) => setStartRange(context, number, startsOf(i, query)));
-        collect({ query, threshold, rows, sparse: false }, found);
+        selectStarts(context, slices, (slice) => startsIn(slice, query.length, horizon));
+        collect(query, threshold, rows, false, found);
       }
       return found;
     },
 
     scanGaps(matches) {
-      let room = WIDEST_GAPS * queries.length * usable.reduce((sum, count) => sum + count, 0);
+      let room = WIDEST_GAPS * queries.length * slices.reduce((sum, { from, to }) => sum + to - from, 0);
       const gapsByQuery = queries.map((): IndexRange[][] => []);
-      for (const [i, { t }] of series.entries()) {
-        for (const [p, query] of queries.entries()) {
-          gapsByQuery[p][i] = gapsIn(t, startsOf(i, query), query.length, { matches, source });
-          for (const { from, to } of gapsByQuery[p][i]) room -= to - from;
+      for (const slice of slices) {
+        for (const [q, { length }] of queries.entries()) {
+          const gaps = gapsIn(slice.series.t, startsIn(slice, length, horizon), length, { matches, window });
+          gapsByQuery[q].push(gaps);
+          for (const { from, to } of gaps) room -= to - from;
         }
         if (room < 0) return undefined;
       }
 
       const found: Candidate[] = [];
-      const rows = context.quantised.rows[timeframe];
-      for (const [p, query] of queries.entries()) {
+      for (const [q, query] of queries.entries()) {
         // A scan takes one range of each series.
-        for (let turn = 0; gapsByQuery[p].some((gaps) => turn < gaps.length); turn++) {
-          series.forEach(({ number }, i) =>
-            setStartRange(context, number, gapsByQuery[p][i][turn] ?? { from: 0, to: 0 }),
-          );
-          collect({ query, threshold: MIN_SCORE, rows, sparse: true }, found);
+        for (let turn = 0; gapsByQuery[q].some((gaps) => turn < gaps.length); turn++) {
+          selectStarts(context, slices, (_, i) => gapsByQuery[q][i].at(turn));
+          collect(query, MIN_SCORE, allRows, true, found);
         }
       }
       return found;
     },
 
     isUnbeaten: ({ series, start, length, score, exact }) =>
-      exact || score >= context.kernel.scoreToBeat(context.scratch, series.timesAt + start, length),
+      exact || score >= kernel.scoreToBeat(scratch, series.timesAt + start, length),
   };
 }

@@ -1,5 +1,6 @@
-import { deviation, isFlat, mean } from '@echoes/core';
+import { deviation, isFlat, mean, resampleInto } from '@echoes/core';
 import { centred, dot, norm, scaled, type Vector } from '../pruning/vectors';
+import { closesOf, type Span } from './span';
 
 /** Scores are rounded to this many parts, so that rounding noise never decides an order. */
 const SCORE_PARTS = 1e9;
@@ -16,6 +17,14 @@ export function scorerFor(pattern: Float64Array): (values: Float64Array) => numb
     const r = dot(patternOffsets, offsets) / (patternNorm * norm(offsets));
     return Math.round(Math.min(1, r) * SCORE_PARTS) / SCORE_PARTS;
   };
+}
+
+/** The same for a span, which is resampled first unless it has the pattern's length. */
+export function spanScorerFor(pattern: Float64Array): (span: Span) => number {
+  const score = scorerFor(pattern);
+  const points = new Float64Array(pattern.length);
+  return (span) =>
+    score(span.length === points.length ? closesOf(span) : resampleInto(points, closesOf(span)));
 }
 
 /** The pattern centred and at unit norm. It is centred twice: one pass leaves a mean if the level dwarfs the moves. */

@@ -1,63 +1,56 @@
 import {
+  candlesNeeded,
   DAY_MS,
   DEFAULT_HORIZON,
   isFlat,
   MAX_MATCHES,
   outcomeStats,
   Refusal,
-  resampleInto,
-  SHAPE_POINTS,
   SHAPE_SPANS,
   type ShapeRequest,
   type ShapeResponse,
 } from '@echoes/core';
+import type { Series } from '../indexing/types';
 import type { WorkerContext } from '../pruning/context';
 import { shapeQuery } from '../pruning/shapeQuery';
-import type { OpenIndex, Series } from '../indexing/types';
-import { baselineOf, describeMatch, describeSearched, describeTodayMatch } from './describe';
+import { describeMatch, describeTodayMatch } from './describe';
 import { findEpisodes } from './episodes';
 import { byRank, MIN_SCORE, type Candidate } from './ranking';
-import { scorerFor, unitPattern } from './score';
-import { closesOf, spanOf, type Span } from './span';
-import { createScanner } from './scanner';
+import type { Criteria } from './scanner';
+import { spanScorerFor, unitPattern } from './score';
+import { baselineOf, describeSearched, sliceByDates } from './selection';
+import { breakBetween, spanOf, type Span } from './span';
 
 const CURRENT_WITHIN_MS = 7 * DAY_MS;
 
-export function searchShape(
-  index: OpenIndex,
-  context: WorkerContext,
-  { points, mode }: ShapeRequest,
-): ShapeResponse {
+export function searchShape(context: WorkerContext, { points, mode, spans }: ShapeRequest): ShapeResponse {
   const startedAt = performance.now();
   if (isFlat(points)) throw new Refusal('flat_shape', 'This shape is flat. Draw one that rises or falls.');
   const pattern = Float64Array.from(points);
-  const score = scorerFor(pattern);
-  const resampled = new Float64Array(SHAPE_POINTS);
-  const scoreOf = (span: Span): number => score(resampleInto(resampled, closesOf(span)));
-  const daily = [...index.byTimeframe['1d'].values()];
+  const lengths = SHAPE_SPANS.filter((length) => spans?.includes(length) ?? true);
+  const daily = [...context.index.byTimeframe['1d'].values()];
 
   if (mode === 'today') {
     const series = currentSeries(daily);
-    const best = series.flatMap((one) => bestEndingToday(one, scoreOf)).sort(byRank);
-    const matches = best.slice(0, MAX_MATCHES).map(describeTodayMatch);
-    return { mode, matches, stats: null, baseline: null, searched: describeSearched(series, startedAt) };
+    const scoreOf = spanScorerFor(pattern);
+    const best = series.flatMap((one) => bestEndingToday(one, lengths, scoreOf)).sort(byRank);
+    const matches = best.slice(0, MAX_MATCHES).map((one) => describeTodayMatch(one));
+    const searched = describeSearched(sliceByDates(series), startedAt);
+    return { mode, matches, stats: null, baseline: null, searched };
   }
 
-  const series = daily.filter(({ pegged }) => !pegged);
+  const slices = sliceByDates(daily.filter(({ pegged }) => !pegged));
   const horizon = DEFAULT_HORIZON;
   const unit = unitPattern(pattern);
-  const queries = SHAPE_SPANS.map((length) => shapeQuery(unit, length));
-  const episodes = findEpisodes(
-    createScanner(index, context, { timeframe: '1d', series, queries, horizon }),
-    scoreOf,
-  );
-  const matches = episodes.map((episode) => describeMatch(episode, horizon));
+  const queries = lengths.map((length) => shapeQuery(unit, length));
+  const criteria: Criteria = { timeframe: '1d', horizon, pattern, queries, slices, accepts: () => true };
+  const matches = findEpisodes(context, criteria, MAX_MATCHES).map((one) => describeMatch(one, horizon));
   return {
     mode,
     matches,
     stats: outcomeStats(matches),
-    baseline: baselineOf(series, horizon),
-    searched: describeSearched(series, startedAt),
+    baseline: baselineOf(slices, horizon),
+    searched: describeSearched(slices, startedAt),
   };
 }
 
@@ -71,10 +64,12 @@ function currentSeries(daily: readonly Series[]): Series[] {
   });
 }
 
-/** The series' best unbroken span that ends on its last candle, if that is a match. The longer wins a tie. */
-function bestEndingToday(series: Series, scoreOf: (span: Span) => number): Candidate[] {
-  return SHAPE_SPANS.filter((length) => length <= series.unbrokenTail)
+/** Of the spans that end on the series' last candle and can be framed, the best if it is a match. */
+function bestEndingToday(series: Series, lengths: number[], scoreOf: (span: Span) => number): Candidate[] {
+  return lengths
+    .filter((length) => series.count >= candlesNeeded(length, DEFAULT_HORIZON))
     .map((length) => spanOf(series, series.count - length, length))
+    .filter(({ start }) => !breakBetween(series, start, series.count))
     .map((span) => Object.assign(span, { score: scoreOf(span), exact: true }))
     .filter(({ score }) => score >= MIN_SCORE)
     .sort(byRank)

@@ -18,8 +18,23 @@ export function lastIndexOf({ start, length }: Span): number {
   return start + length - 1;
 }
 
-export function closesOf({ series, start, length }: Span): Float64Array {
-  return series.c.subarray(start, start + length);
+/** The `count` closes up to the span's end. */
+export function closesOf({ series, start, length }: Span, count = length): Float64Array {
+  return series.c.subarray(start + length - count, start + length);
+}
+
+export function candlesBefore({ t, count, firstT, lastT }: Series, time: number): number {
+  if (time <= firstT) return 0;
+  return time > lastT ? count : countBefore(t, time);
+}
+
+/** The first break between candles `first` and `last`. */
+export function breakBetween(
+  { breaks }: Series,
+  first: number,
+  last: number,
+): Series['breaks'][0] | undefined {
+  return breaks.find(({ index }) => index > first && index <= last);
 }
 
 export function shareTime(a: Span, b: Span): boolean {

@@ -1,9 +1,11 @@
-import { POOL_NICENESS, startEngine, type SharedIndex } from '@echoes/engine';
+import type { Timeframe } from '@echoes/core';
+import { buildIndex, POOL_NICENESS, startEngine, type SearchEngine, type SharedIndex } from '@echoes/engine';
 import type { Logger } from 'pino';
 import { Piscina } from 'piscina';
 import { watchArchive, type Archive } from '../archive';
 import { distPath } from '../paths';
 import type { Generation, Market } from './market';
+import { seriesOf } from './series';
 
 type Indexer = (archive: Archive) => Promise<Generation>;
 
@@ -23,6 +25,17 @@ export function startIndexer(threads: number): Indexer {
     const index = (await thread.run({ origin: archive.origin, threads })) as SharedIndex;
     return { archive, engine: await startEngine(index) };
   };
+}
+
+/** An engine for one command, over only the series that it will search. */
+export async function indexArchive(
+  archive: Archive,
+  { threads, timeframes, symbolIds }: { threads: number; timeframes?: Timeframe[]; symbolIds?: string[] },
+): Promise<SearchEngine> {
+  const series = seriesOf(archive, timeframes).filter(
+    ({ symbolId }) => symbolIds?.includes(symbolId) ?? true,
+  );
+  return startEngine(await buildIndex(series, threads));
 }
 
 /** Moves the market to each newly imported generation once that is indexed. Returns a function that stops it. */

@@ -1,0 +1,67 @@
+// Turns a framed search's filters into the criteria that its candidates must meet.
+import { ENDING, type FlagFilter, type Horizon, type MatchFilters } from '@echoes/core';
+import type { OpenIndex, Series } from '../indexing/types';
+import type { Sizes } from '../pruning/configure';
+import { windowQuery } from '../pruning/query';
+import { trendOf, volatilityOf } from './labels';
+import type { Criteria } from './scanner';
+import { scorerFor, sizeOf, unitPattern } from './score';
+import { sliceByDates } from './selection';
+import { closesOf, shareTime, type Span } from './span';
+
+const SIZE_FACTOR = 2;
+
+/** Makes the test that a candidate must pass. `earlierOnly` is not here, since it narrows the dates instead. */
+const SPAN_FILTERS: Record<string, (window: Span) => Criteria['accepts']> = {
+  sameEnding(window) {
+    const score = scorerFor(closesOf(window, ENDING.candles));
+    return (span) => score(closesOf(span, ENDING.candles)) >= ENDING.minR;
+  },
+  sameContext(window) {
+    const [trend, volatility] = [trendOf(window), volatilityOf(window)];
+    return (span) =>
+      (!volatility || volatilityOf(span) === volatility) && (!trend || trendOf(span) === trend);
+  },
+  similarSize(window) {
+    const { min, max } = sizesAround(window);
+    return (span) => {
+      const size = sizeOf(closesOf(span));
+      return size >= min && size <= max;
+    };
+  },
+};
+
+export function criteriaFor(
+  index: OpenIndex,
+  window: Span,
+  horizon: Horizon,
+  filters: MatchFilters = {},
+): Criteria {
+  const { scope = 'all', fromT, toT } = filters;
+  const { timeframe } = window.series;
+  const symbolIds = filters.symbolIds && new Set(filters.symbolIds);
+  const isSearched = (one: Series): boolean =>
+    !one.pegged &&
+    (scope === 'all' || scope === one.kind || (scope === 'symbol' && one === window.series)) &&
+    (symbolIds?.has(one.symbolId) ?? true);
+  const series = [...index.byTimeframe[timeframe].values()].filter(isSearched);
+  const tests = Object.entries(SPAN_FILTERS)
+    .filter(([name]) => filters[name as FlagFilter])
+    .map(([, makeTest]) => makeTest(window));
+  const pattern = closesOf(window).slice();
+  return {
+    timeframe,
+    horizon,
+    pattern,
+    queries: [windowQuery(unitPattern(pattern))],
+    slices: sliceByDates(series, { fromT, toT, horizonToT: filters.earlierOnly ? window.endT : undefined }),
+    accepts: (span) => !shareTime(span, window) && tests.every((test) => test(span)),
+    window,
+    sizes: filters.similarSize ? sizesAround(window) : undefined,
+  };
+}
+
+function sizesAround(window: Span): Sizes {
+  const size = sizeOf(closesOf(window));
+  return { min: size / SIZE_FACTOR, max: size * SIZE_FACTOR };
+}
