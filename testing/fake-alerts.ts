@@ -17,19 +17,29 @@ const idOf = ({ path }) => path.split('/')[2].toLowerCase();
 
 const pastTime = (instant) => new Date(Math.min(Date.now(), Date.parse(instant))).toISOString();
 
+const isPaused = ({ pauseAt }) => Date.parse(pauseAt) <= Date.now();
+
 function revised(stored: Alert | undefined, sent): Alert {
   const { state = 'watching', lastFiredAt = null, createdAt = new Date().toISOString() } = stored ?? sent;
   const past = { lastFiredAt: lastFiredAt && pastTime(lastFiredAt), createdAt: pastTime(createdAt) };
   if (sent.type === 'outcome' && state === 'triggered')
     return { ...(stored ?? sent), ...past, workspaceId: sent.workspaceId, active: false };
-  return { ...sent, ...past, state: state === 'expired' && sent.active ? 'watching' : state };
+  const active = sent.active && !isPaused(sent);
+  return { ...sent, ...past, active, state: state === 'expired' && active ? 'watching' : state };
 }
 
 export function createFakeAlerts() {
   const held = new Map<string, Alert>();
   const inbox = new Map<string, AlertEvent>();
   const removed = new Set<string>();
-  const watching = (type) => [...held.values()].filter((alert) => alert.active && alert.type === type);
+  /** Expired alerts that were on. */
+  const waitingIds = new Set<string>();
+  const watching = (type) => listed().filter((alert) => alert.active && alert.type === type);
+
+  function listed() {
+    for (const alert of held.values()) if (isPaused(alert)) held.set(alert.id, { ...alert, active: false });
+    return [...held.values()].sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+  }
 
   function fire(alert: Alert, now: number, details) {
     const [id, firedAt] = [randomUUID(), new Date(now).toISOString()];
@@ -72,13 +82,18 @@ export function createFakeAlerts() {
       removed.add(symbolId);
       for (const alert of held.values()) {
         const finished = alert.type === 'outcome' && alert.state === 'triggered';
-        if (alert.symbolId === symbolId && !finished)
-          held.set(alert.id, { ...alert, state: 'expired', active: false });
+        if (alert.symbolId !== symbolId || finished) continue;
+        if (alert.active) waitingIds.add(alert.id);
+        held.set(alert.id, { ...alert, state: 'expired', active: false });
       }
     },
 
     restoreSeries(symbolId: string) {
       removed.delete(symbolId);
+      for (const alert of held.values()) {
+        if (alert.symbolId === symbolId && alert.state === 'expired')
+          held.set(alert.id, { ...alert, state: 'watching', active: waitingIds.delete(alert.id) });
+      }
     },
 
     forget() {
@@ -88,9 +103,7 @@ export function createFakeAlerts() {
     },
 
     routes: {
-      'GET /alerts': () => ({
-        alerts: [...held.values()].sort((a, b) => a.createdAt.localeCompare(b.createdAt)),
-      }),
+      'GET /alerts': () => ({ alerts: listed() }),
       'PUT /alerts': (request) => {
         const id = idOf(request);
         if (!held.has(id) && held.size >= MAX_ALERTS) throw new Refusal('alert_limit', 'Too many alerts.');

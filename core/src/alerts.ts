@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { TOP_MATCHES } from './limits';
 import { symbolIdSchema, timeframeSchema } from './market';
-import { baselineSchema, outcomeStatsSchema, patternWindowSchema, type MatchResponse } from './match';
+import {
+  baselineSchema,
+  matchFiltersSchema,
+  outcomeStatsSchema,
+  patternWindowSchema,
+  type MatchResponse,
+} from './match';
 import { DAY_MS } from './time';
 
 export const ALERT_STRENGTH = { min: 60, max: 95, default: 90 } as const;
@@ -31,13 +37,21 @@ export const alertSchema = z.object({
   workspaceId: tokenSchema.max(64).nullable(),
   direction: alertDirectionSchema,
   minStrength: alertStrengthSchema,
-  active: z.boolean().describe('The server turns it off when an outcome alert fires or any alert expires.'),
+  active: z
+    .boolean()
+    .describe('Also false once an outcome alert has fired, from `pauseAt`, and while expired.'),
   state: z
     .enum(['watching', 'triggered', 'expired'])
     .describe('An outcome alert stays triggered; a projection is triggered for 24 hours after it fires.'),
   lastFiredAt: instantSchema.nullable(),
   createdAt: instantSchema,
   window: patternWindowSchema.nullable().describe('What an outcome alert follows; null for a projection.'),
+  filters: matchFiltersSchema.default({}).describe('Those of the search that an outcome alert was added on.'),
+  matchId: tokenSchema.max(128).nullable().default(null).describe('The echo that it was added on.'),
+  pauseAt: instantSchema
+    .nullable()
+    .default(null)
+    .describe('When the server switches it off, as at the end of a subscription.'),
 });
 export type Alert = z.infer<typeof alertSchema>;
 

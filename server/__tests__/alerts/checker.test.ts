@@ -204,10 +204,13 @@ describe('an outcome alert', () => {
     expect(await device.events()).toMatchObject([{ realisedMovePct: null, alert: { state: 'triggered' } }]);
   });
 
-  it('expires when its last candle is no longer in the series', async () => {
+  it('is expired for as long as its last candle is not in the series', async () => {
     await save({ ...outcome, window: windowEnding(199) });
     await advance(240, { step: 2 });
     expect(await device.alerts()).toMatchObject([{ state: 'expired', active: false }]);
+    expect(await checker.dueGroups()).toEqual([]);
+    await advance(241);
+    expect(await device.events()).toHaveLength(1);
   });
 
   it('keeps its event’s id if it fires on a server that had lost it', async () => {
@@ -229,6 +232,34 @@ it('leaves a paused alert alone until its series is removed, and then expires it
   await advance(202, { ids: [OTHER.symbolId] });
   expect(await device.alerts()).toMatchObject([{ state: 'expired' }, { state: 'expired' }]);
   expect(await checker.dueGroups()).toEqual([]);
+});
+
+describe('a series that returns', () => {
+  it('fires nothing on the candle already checked, and both types on those it has gained', async () => {
+    await save();
+    await save({ type: 'outcome', window: windowEnding(195) });
+    for (const [lastDay, events] of [
+      [200, 0],
+      [205, 2],
+    ]) {
+      await advance(200, { ids: [OTHER.symbolId] });
+      expect(await device.alerts()).toMatchObject([{ state: 'expired' }, { state: 'expired' }]);
+      await advance(lastDay);
+      expect(await device.events()).toHaveLength(events);
+      expect(await checker.dueGroups()).toEqual([]);
+    }
+  });
+
+  it('leaves a paused outcome alert to fire when it is switched on', async () => {
+    const outcome = { type: 'outcome', window: windowEnding(195) };
+    const id = await save({ ...outcome, active: false });
+    await advance(200, { ids: [OTHER.symbolId] });
+    await advance(205);
+    expect(await device.events()).toEqual([]);
+    await save(outcome, id);
+    await checkAll();
+    expect(await device.events()).toHaveLength(1);
+  });
 });
 
 describe('alerts sent to a server that had lost them', () => {

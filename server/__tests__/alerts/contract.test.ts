@@ -1,5 +1,6 @@
 // The app's tests trust testing/fake-alerts.ts, so each case here runs against it and the real server.
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { alertEventSchema, alertSchema } from '@echoes/core';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createFakeServer } from '../../../testing/fake-server';
@@ -97,15 +98,38 @@ describe.each([
     expect(await me.events()).toEqual([]);
   });
 
-  it('expires the alerts of a removed series, which can be switched on once it is back', async () => {
-    const alert = await me.save({ ...projection, symbolId: GONE });
+  it('gives back the echo and filters of an outcome alert in its event', async () => {
+    const addedOn = { matchId: 'stock:KO:1d:-5:7', filters: { scope: 'stock', earlierOnly: true } };
+    await me.save({ ...outcome, ...addedOn });
+    await server.passHorizon();
+    expect((await me.nextEvent()).alert).toMatchObject(addedOn);
+  });
+
+  it('switches an alert off at its `pauseAt`, unasked, and fires only the others', async () => {
+    const pauseAt = new Date(Date.now() + 500).toISOString();
+    const paused = { ...(await me.save({ ...projection, pauseAt })), active: false };
+    const { id } = await me.save({ ...projection, pauseAt: '2999-01-01T00:00:00.000Z' });
+    await sleep(500);
+    await server.closeCandle();
+    expect((await me.nextEvent()).alert.id).toBe(id);
+    expect(await me.alerts()).toContainEqual(paused);
+    expect(await me.save({ ...paused, active: true })).toEqual(paused);
+    expect(await me.save({ ...paused, active: true, pauseAt: null })).toMatchObject({ active: true });
+  });
+
+  it('expires the alerts of a removed series, and brings each back as it was when that returns', async () => {
+    const alerts = [
+      await me.save({ ...projection, symbolId: GONE }),
+      await me.save({ ...projection, symbolId: GONE, active: false }),
+      await me.save({ ...outcome, symbolId: GONE, window: windowEnding(200, { symbolId: GONE }) }),
+    ];
     await server.removeSeries();
-    const expired = { ...alert, state: 'expired', active: false };
-    await eventually(async () => expect(await me.alerts()).toEqual([expired]));
-    expect(await me.save(expired)).toEqual(expired);
-    expect((await me.call('PUT', `/alerts/${alert.id}`, alert)).status).toBe(404);
+    const expired = alerts.map((alert) => ({ ...alert, state: 'expired', active: false }));
+    await eventually(async () => expect(await me.alerts()).toEqual(expired));
+    for (const alert of expired) expect(await me.save(alert)).toEqual(alert);
+    expect((await me.call('PUT', `/alerts/${alerts[0].id}`, alerts[0])).status).toBe(404);
 
     await server.restoreSeries();
-    expect(await eventually(() => me.save({ ...expired, active: true }))).toEqual(alert);
+    await eventually(async () => expect(await me.alerts()).toEqual(alerts));
   });
 });

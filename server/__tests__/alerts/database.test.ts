@@ -105,6 +105,6 @@ describe('a Database', () => {
     const older = new Database(location, warn);
     onTestFinished(() => older.close());
     await expect(older.use(async () => {})).rejects.toMatchObject({ code: 'database_unavailable' });
-    expect(warn.mock.calls).toEqual([[expect.stringContaining('has format 2')]]);
+    expect(warn.mock.calls).toEqual([[expect.stringContaining('has format 3')]]);
   });
 });

@@ -3,7 +3,7 @@ import type { AlertEvent, PatternWindow } from '@echoes/core';
 import { sql } from 'drizzle-orm';
 import type { Tables } from '../db/database';
 import { alerts, events, type AlertRow } from '../db/schema';
-import { toAlert } from './rows';
+import { NEVER_CHECKED, toAlert } from './rows';
 
 type EventDetails<Event = AlertEvent> = Event extends unknown
   ? Omit<Event, 'id' | 'firedAt' | 'alert'>
@@ -12,7 +12,7 @@ type CheckResult = EventDetails | 'waiting' | 'expired';
 export type Rule = (row: AlertRow, now: number) => CheckResult;
 
 const FIRED: Record<AlertRow['type'], Partial<AlertRow>> = {
-  projection: {},
+  projection: { state: 'watching' },
   outcome: { state: 'triggered', active: false },
 };
 
@@ -56,8 +56,10 @@ export async function saveResults(
     const body = { ...result, id, firedAt: new Date(now).toISOString(), alert };
     fired.push({ deviceId: row.deviceId, id, alertId: row.id, firedAt: now, body });
   }
-  await updateRows(tables, sorted.waiting, { checkedT });
-  await updateRows(tables, sorted.expired, { state: 'expired', active: false });
+  await updateRows(tables, sorted.waiting, { state: 'watching', checkedT });
+  // When its series returns, an outcome is checked at once, and a projection only on a new candle.
+  const expiredT = rows[0].type === 'outcome' ? (checkedT ?? NEVER_CHECKED) : undefined;
+  await updateRows(tables, sorted.expired, { state: 'expired', checkedT: expiredT });
   await updateRows(tables, sorted.fired, { ...firing, checkedT });
   if (fired.length > 0) await tables.insert(events).values(fired).onConflictDoNothing();
 }

@@ -1,5 +1,5 @@
 import { indexAtOrBefore, outcomeAfter, shouldFire, type SeriesQuery } from '@echoes/core';
-import { and, eq, max, min, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
 import type { Archive } from '../archive/types';
 import type { Database, Tables } from '../db/database';
 import { alerts, type AlertRow } from '../db/schema';
@@ -13,6 +13,19 @@ export type AlertGroup = SeriesQuery & Pick<AlertRow, 'type'>;
 
 /** Alerts per transaction, which keeps the database free for requests in between. */
 const BATCH = 250;
+
+/** Whether an alert needs a check, given the time of its series' newest candle, or null if the series is gone. */
+function isDue(newest: SQL): SQL {
+  const lastT = sql`(${newest})::bigint`;
+  return sql`case ${alerts.state}
+    when 'watching' then ${lastT} is null or (${alerts.active} and ${alerts.checkedT} <> ${lastT})
+    when 'expired' then ${lastT} is not null and (${alerts.type} = 'projection' or ${alerts.checkedT} <> ${lastT})
+  end`;
+}
+
+function isOn({ active, pauseAt }: AlertRow, now: number): boolean {
+  return active && (pauseAt ?? Infinity) > now;
+}
 
 /** Checks each alert once per newest candle, however often and by however many servers it is asked to. */
 export class AlertChecker {
@@ -28,40 +41,38 @@ export class AlertChecker {
     return this.isLatest(this.market.archive);
   }
 
-  /** The groups whose series is gone, or has another newest candle than their active alerts were checked on. */
-  async dueGroups(): Promise<AlertGroup[]> {
+  /** Pauses the alerts whose time has come, then finds the groups that hold an alert which `isDue`. */
+  dueGroups(): Promise<AlertGroup[]> {
     const group = { symbolId: alerts.symbolId, timeframe: alerts.timeframe, type: alerts.type };
-    const watched = await this.database.use((tables) =>
-      tables
-        .select({
-          group,
-          active: alerts.active,
-          earliest: min(alerts.checkedT),
-          latest: max(alerts.checkedT),
-        })
+    return this.database.use(async (tables) => {
+      await tables
+        .update(alerts)
+        .set({ active: false })
+        .where(and(eq(alerts.active, true), lte(alerts.pauseAt, Date.now())));
+      const lastTimes = (await tables.selectDistinct(group).from(alerts)).map((series) => [
+        `${series.symbolId} ${series.timeframe}`,
+        newestCandleTime(this.market.archive, series),
+      ]);
+      const bySeries = JSON.stringify(Object.fromEntries(lastTimes));
+      const lastT = sql`${bySeries}::jsonb ->> (${alerts.symbolId} || ' ' || ${alerts.timeframe})`;
+      // Servers that share the database go in different orders, so each skips what another has done.
+      return tables
+        .select(group)
         .from(alerts)
-        .where(eq(alerts.state, 'watching'))
-        .groupBy(...Object.values(group), alerts.active)
-        // Servers that share the database go in different orders, so each skips what another has done.
-        .orderBy(sql`random()`),
-    );
-    return watched
-      .filter(({ group, active, earliest, latest }) => {
-        const lastT = newestCandleTime(this.market.archive, group);
-        return lastT === undefined || (active && (earliest !== lastT || latest !== lastT));
-      })
-      .map(({ group }) => group);
+        .where(isDue(lastT))
+        .groupBy(...Object.values(group))
+        .orderBy(sql`random()`);
+    });
   }
 
   async check(group: AlertGroup): Promise<void> {
     const { archive } = this.market;
     const lastT = newestCandleTime(archive, group);
     const due = and(
-      eq(alerts.state, 'watching'),
       eq(alerts.symbolId, group.symbolId),
       eq(alerts.timeframe, group.timeframe),
       eq(alerts.type, group.type),
-      lastT === undefined ? undefined : and(eq(alerts.active, true), ne(alerts.checkedT, lastT)),
+      isDue(sql`${lastT ?? null}`),
     );
     if ((await this.database.use(async (tables) => tables.$count(alerts, due))) === 0) return;
     const rule: Rule = lastT === undefined ? () => 'expired' : await this.ruleFor(group, archive);
@@ -92,17 +103,19 @@ export class AlertChecker {
     if (type === 'projection') {
       const projection = await projectNewest(this.market, { symbolId, timeframe });
       return (row, now) => {
-        // A series that has been replaced by a shorter one has no new candle.
-        if (!projection || projection.window.endT < row.checkedT) return 'waiting';
+        // A series that has come back as it was, or shorter, has no new candle.
+        if (!projection || !isOn(row, now) || projection.window.endT <= row.checkedT) return 'waiting';
         return shouldFire(toAlert(row, now), projection, now) ? { type, ...projection } : 'waiting';
       };
     }
     const prices = await archive.readSeries(symbolId, timeframe);
-    return ({ window }) => {
+    return (row, now) => {
+      const { window } = row;
       if (!window) return 'expired';
       const end = indexAtOrBefore(prices.t, window.endT);
       if (end + window.horizon >= prices.t.length) return 'waiting';
       if (prices.t[end] !== window.endT) return 'expired';
+      if (!isOn(row, now)) return 'waiting';
       const outcome = outcomeAfter(prices, timeframe, end, window.horizon);
       return { type, window, realisedMovePct: outcome?.forwardReturnPct ?? null };
     };

@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
-import { MAX_ALERTS, Refusal, type Alert, type AlertEvent, type DeviceBody } from '@echoes/core';
+import type { Alert, AlertEvent, DeviceBody } from '@echoes/core';
 import { and, eq } from 'drizzle-orm';
 import type { Database, Tables } from '../db/database';
 import { alerts, devices, events, type AlertRow } from '../db/schema';
 import { restore, revise, toAlert, type SentAlert } from './rows';
+import { forgetSurplusDevices, requireRoomForAlert } from './storageLimits';
 
 const EVENTS_PER_ANSWER = 500;
 
@@ -14,13 +15,15 @@ export class DeviceStore {
   constructor(
     private readonly database: Database,
     installId: string,
+    /** Null while limits are off. */
+    private readonly addressBucket: number | null = null,
   ) {
     this.deviceId = createHash('sha256').update(installId).digest('hex');
   }
 
   async register({ pushToken, disclaimerAcceptedAt: accepted }: DeviceBody): Promise<void> {
     const disclaimerAcceptedAt = typeof accepted === 'string' ? Date.parse(accepted) : accepted;
-    await this.database.use((tables) => this.upsertDevice(tables, { pushToken, disclaimerAcceptedAt }));
+    await this.write((tables) => this.upsertDevice(tables, { pushToken, disclaimerAcceptedAt }));
   }
 
   async alerts(): Promise<Alert[]> {
@@ -36,20 +39,18 @@ export class DeviceStore {
 
   /** See `revise` for `watchFrom`. */
   save(id: string, sent: SentAlert, watchFrom: () => number): Promise<AlertRow> {
-    const { deviceId } = this;
-    const own = eq(alerts.deviceId, deviceId);
-    return this.database.transaction(async (tables) => {
+    const { deviceId, addressBucket } = this;
+    const thisAlert = and(eq(alerts.deviceId, deviceId), eq(alerts.id, id));
+    return this.write(async (tables) => {
       // Writing the device's row locks it, so its requests pass the cap one at a time.
       await this.upsertDevice(tables, {});
-      const thisAlert = and(own, eq(alerts.id, id));
       const [stored] = await tables.select().from(alerts).where(thisAlert).for('update');
-      if (!stored && (await tables.$count(alerts, own)) >= MAX_ALERTS) {
-        throw new Refusal(
-          'alert_limit',
-          `A device may keep ${MAX_ALERTS} alerts. Delete one to add another.`,
-        );
-      }
-      const row = revise(stored ?? restore({ deviceId, id }, sent, Date.now()), sent, watchFrom);
+      if (!stored) await requireRoomForAlert(tables, deviceId, addressBucket);
+      const row = revise(
+        stored ?? restore({ deviceId, id, addressBucket }, sent, Date.now()),
+        sent,
+        watchFrom,
+      );
       await (stored ? tables.update(alerts).set(row).where(thisAlert) : tables.insert(alerts).values(row));
       return row;
     });
@@ -80,8 +81,8 @@ export class DeviceStore {
   }
 
   /** Alerts and events go with the device's row. */
-  erase(): Promise<void> {
-    return this.database.transaction(async (tables) => {
+  async erase(): Promise<void> {
+    await this.database.transaction(async (tables) => {
       await this.upsertDevice(tables, {});
       // Taking the alerts' locks in the order that checking does rules out a deadlock.
       await tables
@@ -92,10 +93,20 @@ export class DeviceStore {
         .for('update');
       await tables.delete(devices).where(eq(devices.id, this.deviceId));
     });
+    await this.database.schedulePurge();
+  }
+
+  /** A transaction that may add the device. */
+  private async write<T>(work: (tables: Tables) => Promise<T>): Promise<T> {
+    const { addressBucket } = this;
+    const result = await this.database.transaction(work);
+    if (addressBucket !== null)
+      await this.database.use((tables) => forgetSurplusDevices(tables, addressBucket));
+    return result;
   }
 
   private async upsertDevice(tables: Tables, values: Partial<typeof devices.$inferInsert>): Promise<void> {
-    const row = { ...values, id: this.deviceId };
+    const row = { ...values, id: this.deviceId, addressBucket: this.addressBucket, writtenAt: Date.now() };
     await tables.insert(devices).values(row).onConflictDoUpdate({ target: devices.id, set: row });
   }
 }

@@ -1,6 +1,5 @@
 // After a change here, `npm run migration` writes the next file of server/assets/migrations.
 import type { Alert, AlertEvent, PatternWindow, Timeframe } from '@echoes/core';
-import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -17,12 +16,19 @@ import {
 // Every time is in epoch milliseconds, as in the archive.
 const TIME = { mode: 'number' } as const;
 
-export const devices = pgTable('devices', {
-  /** The SHA-256 of the installId, which is never stored. */
-  id: text('id').primaryKey(),
-  pushToken: text('push_token'),
-  disclaimerAcceptedAt: bigint('disclaimer_accepted_at', TIME),
-});
+export const devices = pgTable(
+  'devices',
+  {
+    /** The SHA-256 of the installId, which is never stored. */
+    id: text('id').primaryKey(),
+    pushToken: text('push_token'),
+    disclaimerAcceptedAt: bigint('disclaimer_accepted_at', TIME),
+    writtenAt: bigint('written_at', TIME).notNull().default(0),
+    /** Of the address that last wrote; null while limits are off. */
+    addressBucket: smallint('address_bucket'),
+  },
+  (table) => [index('devices_by_address').on(table.addressBucket)],
+);
 
 export const alerts = pgTable(
   'alerts',
@@ -39,19 +45,24 @@ export const alerts = pgTable(
     workspaceId: text('workspace_id'),
     direction: text('direction').$type<Alert['direction']>().notNull(),
     minStrength: smallint('min_strength').notNull(),
+    filters: jsonb('filters').$type<Alert['filters']>().notNull().default({}),
+    matchId: text('match_id'),
+    /** Stays true while the alert is expired, so that it watches again when its series returns. */
     active: boolean('active').notNull(),
+    pauseAt: bigint('pause_at', TIME),
     /** A projection is never stored as triggered: that follows from `lastFiredAt`. */
     state: text('state').$type<Alert['state']>().notNull(),
     lastFiredAt: bigint('last_fired_at', TIME),
     createdAt: bigint('created_at', TIME).notNull(),
     /** The series' newest candle when the alert was last checked. An active alert is due once that differs. */
-    checkedT: bigint('judged_t', TIME).notNull(),
+    checkedT: bigint('checked_t', TIME).notNull(),
+    /** Of the address that made it; null while limits are off. */
+    addressBucket: smallint('address_bucket'),
   },
   (table) => [
     primaryKey({ columns: [table.deviceId, table.id] }),
-    index('alerts_by_series')
-      .on(table.symbolId, table.timeframe, table.deviceId, table.id)
-      .where(sql`${table.active}`),
+    index('alerts_by_address').on(table.addressBucket),
+    index('alerts_by_series').on(table.symbolId, table.timeframe, table.deviceId, table.id),
   ],
 );
 export type AlertRow = typeof alerts.$inferSelect;

@@ -17,8 +17,8 @@ import type { DeviceStore } from '../../alerts/store';
 const NO_CONTENT = { 204: z.undefined().describe('Done, also if there was nothing to do') };
 
 export const alertRoutes: FastifyPluginCallbackZod<{ alerts: Alerts }> = (api, { alerts }, done) => {
-  const recordsOf = async ({ installId }: FastifyRequest): Promise<DeviceStore | undefined> =>
-    (await alerts.openIfUsed())?.device(installId);
+  const recordsOf = async (request: FastifyRequest): Promise<DeviceStore | undefined> =>
+    (await alerts.openIfUsed())?.device(request);
 
   api.get(
     '/alerts',
@@ -36,9 +36,11 @@ export const alertRoutes: FastifyPluginCallbackZod<{ alerts: Alerts }> = (api, {
         response: { 200: alertSchema },
       },
     },
-    async ({ installId, params: { id }, body }) => {
-      if ((body.id ?? id) !== id) throw new Refusal('bad_request', 'id must be the one in the address.');
-      return (await alerts.open()).save(installId, id, body);
+    async (request) => {
+      const { id } = request.params;
+      if ((request.body.id ?? id) !== id)
+        throw new Refusal('bad_request', 'id must be the one in the address.');
+      return (await alerts.open()).save(request, id, request.body);
     },
   );
 
@@ -69,8 +71,8 @@ export const alertRoutes: FastifyPluginCallbackZod<{ alerts: Alerts }> = (api, {
   api.post(
     '/device',
     { schema: { summary: 'Register the push token', body: deviceBodySchema, response: NO_CONTENT } },
-    async ({ installId, body }, reply) => {
-      await (await alerts.open()).device(installId).register(body);
+    async (request, reply) => {
+      await (await alerts.open()).device(request).register(request.body);
       return reply.code(204).send();
     },
   );
