@@ -1,8 +1,8 @@
-import { MAX_ALERTS } from '@echoes/core';
+import { MAX_ALERTS, seriesQuerySchema, tickerOf } from '@echoes/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { QueryBoundary } from '@/components/screens/QueryBoundary';
 import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import { AppIcon, type AppIconName } from '@/components/ui/AppIcon';
@@ -10,8 +10,8 @@ import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
-import type { PaywallReason } from '@/constants/routes';
-import { SIZE, SPACE } from '@/constants/tokens';
+import type { PaywallParams, PaywallReason } from '@/constants/routes';
+import { DURATION_MS, SIZE, SPACE } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { showToast } from '@/services/toast';
 import { billing } from './billing';
@@ -27,7 +27,7 @@ const BENEFITS: [PaywallReason, AppIconName][] = [
   ['shapes', 'pencil'],
 ];
 
-export function PremiumOffer(asked: { reason?: PaywallReason }): ReactElement {
+export function PremiumOffer(asked: PaywallParams): ReactElement {
   const navigation = useAppNavigation();
   const { t } = useTranslation();
   const plans = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans() });
@@ -37,6 +37,7 @@ export function PremiumOffer(asked: { reason?: PaywallReason }): ReactElement {
   // No gate leads here with Premium, but an address or the browser's history can.
   const [cameWithPremium] = useState(useSubscription.getState().tier === 'premium');
   const reason = BENEFITS.find(([benefit]) => benefit === asked.reason)?.[0];
+  const unpriced = seriesQuerySchema.safeParse(asked).data;
 
   // Leaving without Premium abandons what the user was doing.
   useEffect(() => () => void takeBlockedAction(), []);
@@ -44,7 +45,9 @@ export function PremiumOffer(asked: { reason?: PaywallReason }): ReactElement {
   const resume = (): void => {
     const action = takeBlockedAction();
     navigation.goBack();
-    action?.();
+    // The action may open a sheet. iOS tries to present one only once, and can refuse while a screen slides away.
+    if (action && Platform.OS === 'ios') setTimeout(action, 2 * DURATION_MS.slow);
+    else action?.();
   };
   const buy = (productId: string): void =>
     purchase.mutate(productId, {
@@ -57,6 +60,15 @@ export function PremiumOffer(asked: { reason?: PaywallReason }): ReactElement {
   return (
     <>
       {reason && <Label variant="title">{t(`paywall.reason.${reason}`)}</Label>}
+      {unpriced && (
+        <Notice
+          title={t('paywall.unpriced', {
+            ticker: tickerOf(unpriced.symbolId),
+            timeframe: unpriced.timeframe,
+          })}
+          hint={t('paywall.unpricedHint')}
+        />
+      )}
       <Panel>
         {BENEFITS.map(([benefit, icon]) => (
           <View key={benefit} style={styles.benefit}>

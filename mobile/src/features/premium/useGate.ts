@@ -1,8 +1,9 @@
+import type { SeriesQuery } from '@echoes/core';
 import { useCallback } from 'react';
 import type { PaywallReason } from '@/constants/routes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
-type Gate = (allowed: boolean, reason: PaywallReason, action: () => void) => void;
+type Gate = (allowed: boolean, reason: PaywallReason, action: () => void, unpriced?: SeriesQuery) => void;
 
 let blockedAction: (() => void) | null = null;
 
@@ -10,10 +11,10 @@ let blockedAction: (() => void) | null = null;
 export function useGate(): Gate {
   const navigation = useAppNavigation();
   return useCallback(
-    (allowed, reason, action) => {
+    (allowed, reason, action, unpriced) => {
       if (allowed) return action();
       blockedAction = action;
-      navigation.navigate('Paywall', { reason });
+      navigation.navigate('Paywall', { reason, ...unpriced });
     },
     [navigation],
   );
