@@ -41,6 +41,7 @@ for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopAll(0))
 const lines = createInterface(api.stdout);
 lines.on('line', console.log);
 void once(lines, 'line').then(([line]: string[]) => {
+  // EXPO_OFFLINE is left to the user: it hides their account, without which an iPhone refuses the project.
   const expo = startExpo(['start', ...process.argv.slice(2)], {
     EXPO_PUBLIC_API_URL: /https?:\S+/.exec(line)?.[0],
     REACT_NATIVE_PACKAGER_HOSTNAME: host,

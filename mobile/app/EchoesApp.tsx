@@ -1,16 +1,19 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, useState, type ReactElement } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Appearance, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { DisclaimerSheet } from '@/src/features/settings';
+import { PALETTES } from '@/constants/palette';
 import { DURATION_MS } from '@/constants/tokens';
 import { useDebounce } from '@/hooks/useDebounce';
 import { cachePersistence } from '@/services/cachePersistence';
 import { usePreferences } from '@/services/preferences';
 import { queryCache } from '@/services/queryCache';
+import { DisclaimerSheet } from '@/src/features/settings';
 import { screenLinks } from './screenLinks';
 import { MainStack } from './Navigators';
 import { navigationTheme, paperTheme } from './themes';
@@ -29,6 +32,11 @@ export function EchoesApp(): ReactElement | null {
     [scheme],
   );
   const [linking] = useState(screenLinks);
+  // Share sheets, system bars and the window behind the screens follow the app's theme, not the phone's.
+  useEffect(() => {
+    if (Platform.OS !== 'web') Appearance.setColorScheme(scheme);
+    void setBackgroundColorAsync(PALETTES[scheme].page);
+  }, [scheme]);
   if (!ready) return null;
   return (
     <GestureHandlerRootView>

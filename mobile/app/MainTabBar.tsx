@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppIcon, type AppIconName } from '@/components/ui/AppIcon';
 import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
@@ -14,6 +14,9 @@ import { themedStyles } from '@/hooks/usePalette';
 /** Five labels share the bar's width. Where they do not fit, the one of two words takes two lines. */
 const MOST_TEXT_SCALE = 1.2;
 const BAR_TEXT_SCALE = Math.min(1, MOST_TEXT_SCALE / BROWSER_TEXT_SCALE);
+
+/** iOS has no trait for a tab, and VoiceOver would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const ICONS: Record<keyof TabRoutes, AppIconName> = {
   Market: 'line-chart',
@@ -44,7 +47,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): Re
         return (
           <Tappable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={current}
             aria-label={t(`tabs.${name}`)}
             onPress={() => navigation.navigate(name)}

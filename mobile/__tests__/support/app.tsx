@@ -3,7 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { Profiler } from 'react';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { EchoesApp } from '@/app/EchoesApp';
 import { transport } from '@/services/api/client';
 import { grantPremium, lapsePremium } from '@/src/features/premium/billing';
@@ -77,7 +77,7 @@ export async function launchApp({
 }
 
 export async function press(name, role = 'button') {
-  const target = await screen.findByRole(role, { name });
+  const target = await screen.findByRole(role === 'tab' && Platform.OS === 'ios' ? 'button' : role, { name });
   await act(async () => fireEvent.press(target));
 }
 
