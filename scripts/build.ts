@@ -1,19 +1,14 @@
 // Builds the named targets, or all of them, into dist/. One whose inputs are unchanged is skipped.
 import { createHash } from 'node:crypto';
-import { cpSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { basename, resolve } from 'node:path';
-import { brotliCompressSync, constants as zlib, gzipSync } from 'node:zlib';
-import { build } from 'esbuild';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { globSync } from 'tinyglobby';
-import manifest from '../package.json';
-import { packBlankDatabase } from './blank-database';
-import { exportApp } from './expo';
-import { compileKernel } from './kernel';
 
 /** One folder of dist/. */
 interface Part {
   name: string;
   inputs: string[];
+  /** Loads its compilers itself, because that takes seconds and there is usually nothing to build. */
   make(folder: string): Promise<void>;
 }
 
@@ -22,41 +17,22 @@ const TARGETS: Record<string, Part[]> = {
     {
       name: 'server',
       inputs: ['core/src/**', 'engine/{src,kernel}/**', 'server/{src,assets}/**'],
-      make: bundleServer,
+      make: async (folder) => (await import('./bundle-server')).bundleServer(folder),
     },
-    { name: 'database', inputs: [], make: packBlankDatabase },
+    {
+      name: 'database',
+      inputs: [],
+      make: async (folder) => (await import('./blank-database')).packBlankDatabase(folder),
+    },
   ],
-  web: [{ name: 'web', inputs: ['core/src/**', 'mobile/**'], make: bundleWeb }],
+  web: [
+    {
+      name: 'web',
+      inputs: ['core/src/**', 'mobile/**'],
+      make: async (folder) => (await import('./bundle-web')).bundleWeb(folder),
+    },
+  ],
 };
-
-async function bundleServer(folder: string): Promise<void> {
-  const workers = globSync('{engine,server}/src/**/*.worker.ts');
-  await build({
-    entryPoints: [
-      { in: 'server/src/cli/main.ts', out: 'echoes' },
-      ...workers.map((file) => ({ in: file, out: basename(file, '.ts') })),
-    ],
-    outdir: folder,
-    bundle: true,
-    splitting: true,
-    platform: 'node',
-    target: 'node20',
-    format: 'esm',
-    external: Object.keys(manifest.dependencies),
-  });
-  await compileKernel('engine/kernel/index.ts', resolve(folder, 'kernel.wasm'));
-  cpSync('server/assets', resolve(folder, 'assets'), { recursive: true });
-}
-
-/** Files are compressed here, once, so that serving them costs the searches nothing. */
-async function bundleWeb(folder: string): Promise<void> {
-  await exportApp('web', folder);
-  for (const file of globSync('**/*.{js,css,html,ttf}', { cwd: folder, absolute: true })) {
-    const bytes = readFileSync(file);
-    writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
-    writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [zlib.BROTLI_PARAM_QUALITY]: 9 } }));
-  }
-}
 
 function fingerprint(inputs: string[]): string {
   const files = globSync([...inputs, 'scripts/**', 'package*.json'], {

@@ -3,7 +3,12 @@ import type { Tier } from '@echoes/core';
 import type { LaunchOptions, Page } from '@playwright/test';
 import which from 'which';
 
-export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
+/** Without the service worker, which would download the whole build in the background of every test. */
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  serviceWorkers: 'block' as const,
+};
 
 export function chromiumOptions(): LaunchOptions {
   const names = ['chromium', 'chromium-browser', 'google-chrome'];
