@@ -55,7 +55,7 @@ test('a Today result opens the echoes of that window', async ({ page }) => {
   );
   await searchButton(page).tap();
   await expect(rows(page).first()).toContainText(/Last \d+ candles/);
-  await expect(page.getByText(/^Searched \d+ symbols? · prices through \d/)).toBeVisible();
+  await expect(page.getByText(/^Searched \d+ symbols? · these charts end/)).toBeVisible();
   await rows(page).first().tap();
   await expect(page.getByRole('heading', { name: /Echo 1 of/ })).toBeVisible();
   await expect(page).toHaveURL(/app\/echo\?symbolId=/);

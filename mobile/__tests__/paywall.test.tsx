@@ -41,3 +41,8 @@ it('restores nothing for a lapsed user, and says so for a few seconds, also to V
   await act(() => jest.advanceTimersByTimeAsync(4000));
   expect(screen.queryByText(words)).toBeNull();
 });
+
+it('says before the purchase that a symbol has no prices in the timeframe', async () => {
+  await launchApp({ at: 'app/premium?reason=timeframes&symbolId=stock:JPM&timeframe=4h' });
+  expect(screen.getByText('JPM has no 4h prices here')).toBeOnTheScreen();
+});

@@ -1,15 +1,18 @@
 import { Refusal } from '@echoes/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
-import { Platform } from 'react-native';
+import * as SecureStore from 'expo-secure-store';
+import { Appearance, Platform } from 'react-native';
 import { useAlertStore } from '@/src/features/alerts/alertStore';
 import { cacheStorage } from '@/services/cacheStorage';
 import { currentInstallId } from '@/services/installId';
 import { rememberSymbol, usePreferences } from '@/services/preferences';
+import { shareTargets } from '@/src/features/export';
 import { FAKE_SYMBOLS } from '../../testing/fake-server';
 import { poll, serverWith } from './support/alerts';
 import { launchApp, press } from './support/app';
+import { files } from './support/memoryFiles';
 import { phone } from './support/notifications';
 import { LATEST_WINDOW } from './support/workspaces';
 
@@ -47,10 +50,12 @@ it("opens this phone's store only on a tap", async () => {
   expect(openURL).toHaveBeenCalledWith(expect.stringContaining(Platform.OS === 'ios' ? 'apple' : 'google'));
 });
 
-it('switches the theme, and shows the disclaimer again', async () => {
+it('switches the theme, the system’s sheets too, and shows the disclaimer again', async () => {
+  const setSystemScheme = jest.spyOn(Appearance, 'setColorScheme');
   await launchApp({ at });
   await press('Light', 'radio');
   expect(usePreferences.getState().scheme).toBe('light');
+  expect(setSystemScheme.mock.calls).toEqual([['dark'], ['light']]);
   await press('Read the disclaimer');
   expect(screen.getByText(/Similarity is not a prediction/)).toBeOnTheScreen();
 });
@@ -98,4 +103,41 @@ it('says so when the device could not be erased, and sends no alert back', async
   await press('Delete my data');
   await screen.findByText('Your data has been deleted');
   expect(await AsyncStorage.getItem(WORKSPACE_KEY)).toBeNull();
+});
+
+it('leaves nothing in the keychain, the cache, the exports or the search box', async () => {
+  await launchApp({ tier: 'premium' });
+  fireEvent.changeText(await screen.findByRole('searchbox'), 'bitcoin');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await press(/^BTC/);
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await press('Back');
+  await shareTargets.share({ fileName: 'BTC.png', format: 'png', bytes: new Uint8Array(8) });
+  const installId = currentInstallId();
+  const held = () => ({
+    keychain: SecureStore.getItem('echoes.installId') === installId,
+    cache: /"series"/.test(cacheStorage.getItem('echoes.cache')),
+    exports: files.size > 0,
+  });
+  expect(held()).toEqual({ keychain: true, cache: true, exports: true });
+
+  await press('Settings', 'tab');
+  await requestDeletion();
+  await press('I understand');
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  expect(held()).toEqual({ keychain: false, cache: false, exports: false });
+  await press('Market', 'tab');
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+});
+
+it('cannot be cancelled once the deletion is under way', async () => {
+  const server = await launchApp({ at });
+  server.routes['POST /deletion'] = () =>
+    new Promise((resolve) => setTimeout(resolve, 9000, { deleted: true }));
+  await requestDeletion();
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  await press('Cancel');
+  expect(screen.getByText('Delete all your data?')).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  expect(screen.queryByText('Delete all your data?')).toBeNull();
 });

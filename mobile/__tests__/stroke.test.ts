@@ -27,3 +27,13 @@ it('refuses a short, flat or upright stroke', () => {
   expect(readStroke(trace(30, (i) => ({ x: 10 * i, y: 80 + (i % 3) })))).toEqual({ fault: 'flat' });
   expect(readStroke(trace(30, (i) => ({ x: 80 + (i % 3), y: 5 * i })))).toEqual({ fault: 'upright' });
 });
+
+it.each([0, 0.1, 0.3])('counts a last leg that leans back by %d of its height', (lean) => {
+  const withLeg = (dx) => [
+    ...trace(20, (i) => ({ x: 10 * i, y: 100 + 5 * i })),
+    ...trace(16, (i) => ({ x: 190 + dx * i, y: 195 - 10 * i })),
+  ];
+  const { points } = readStroke(withLeg(-10 * lean));
+  expect(points[63]).toBe(-45);
+  expect(points).toEqual(readStroke(withLeg(10 * lean)).points);
+});

@@ -4,17 +4,18 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { StackRoutes, TabRoutes } from '@/constants/routes';
 import { useIsWide } from '@/hooks/useIsWide';
-import { AlertsTab } from '@/src/screens/AlertsTab';
 import { AlertWatch } from '@/src/features/alerts';
-import { SavedTab } from '@/src/screens/SavedTab';
-import { SettingsTab } from '@/src/screens/SettingsTab';
+import { useErasureCount } from '@/src/features/settings';
+import { AlertsTab } from '@/src/screens/AlertsTab';
 import { EchoScreen } from '@/src/screens/EchoScreen';
 import { FrameScreen } from '@/src/screens/FrameScreen';
 import { MarketTab } from '@/src/screens/MarketTab';
-import { ShapeEchoScreen } from '@/src/screens/ShapeEchoScreen';
 import { MatchesScreen } from '@/src/screens/MatchesScreen';
 import { NewAlertScreen } from '@/src/screens/NewAlertScreen';
 import { PaywallScreen } from '@/src/screens/PaywallScreen';
+import { SavedTab } from '@/src/screens/SavedTab';
+import { SettingsTab } from '@/src/screens/SettingsTab';
+import { ShapeEchoScreen } from '@/src/screens/ShapeEchoScreen';
 import { ShapeResultsScreen } from '@/src/screens/ShapeResultsScreen';
 import { ShapesTab } from '@/src/screens/ShapesTab';
 import { WorkspaceScreen } from '@/src/screens/WorkspaceScreen';
@@ -45,10 +46,12 @@ function MainTabs(): ReactElement {
         screenLayout={guarded}
         screenOptions={{ headerShown: false, tabBarPosition }}
       >
-        <Tabs.Screen name="Market" component={MarketTab} />
-        <Tabs.Screen name="Shapes" component={ShapesTab} />
-        <Tabs.Screen name="Saved" component={SavedTab} />
-        <Tabs.Screen name="Alerts" component={AlertsTab} />
+        <Tabs.Group navigationKey={String(useErasureCount())}>
+          <Tabs.Screen name="Market" component={MarketTab} />
+          <Tabs.Screen name="Shapes" component={ShapesTab} />
+          <Tabs.Screen name="Saved" component={SavedTab} />
+          <Tabs.Screen name="Alerts" component={AlertsTab} />
+        </Tabs.Group>
         <Tabs.Screen name="Settings" component={SettingsTab} />
       </Tabs.Navigator>
       <AlertWatch />

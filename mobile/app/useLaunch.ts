@@ -6,16 +6,19 @@ import { focusManager } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { loadTranslations } from '@/lib/i18n';
 import { startAlerts } from '@/src/features/alerts';
 import { refreshSubscription } from '@/src/features/premium';
 import { followConnectivity } from '@/services/connectivity';
 import { loadStoredState } from '@/services/storedState';
+import { startServiceWorker } from './serviceWorker';
 
 void preventAutoHideAsync();
 loadTranslations();
 followConnectivity();
 startAlerts();
+if (Platform.OS === 'web' && !__DEV__) startServiceWorker();
 
 /** True once the fonts and what the device has stored are loaded. One that fails does not hold up the rest. */
 export function useLaunch(): boolean {

@@ -4,5 +4,8 @@ import { ShapeSearchForm } from '@/src/features/shapes';
 
 export function ShapesTab(): ReactElement {
   const navigation = useAppNavigation();
-  return <ShapeSearchForm showResults={() => navigation.navigate('ShapeResults')} />;
+  // A slow search may end after the user has gone to another tab.
+  return (
+    <ShapeSearchForm showResults={() => navigation.isFocused() && navigation.navigate('ShapeResults')} />
+  );
 }

@@ -21,7 +21,7 @@ export const settings = {
     request: 'Request data deletion',
     title: 'Delete all your data?',
     consequence:
-      'This erases your alerts from the server, and your workspaces, alerts, recent symbols and settings from this device. Premium and today’s count of shape searches are kept. It cannot be undone.',
+      'This erases your alerts from the server, and your workspaces, alerts, watchlist, recent symbols and settings from this device. Premium and today’s count of shape searches are kept. It cannot be undone.',
     confirm: 'Delete my data',
     done: 'Your data has been deleted',
     unconfirmed: 'The server did not confirm the deletion',

@@ -17,6 +17,8 @@ export const shapes = {
     today: 'Finds symbols whose latest daily candles trace this shape.',
     history: 'Finds this shape in past daily prices, and shows what followed.',
   },
+  lengthLabel: 'About how long the shape lasts',
+  length: { any: 'Any length', oneMonth: '1 mo', threeMonths: '3 mo', sixMonths: '6 mo' },
   search: 'Search',
   left_one: '{{count}} free search left today',
   left_other: '{{count}} free searches left today',
@@ -30,10 +32,15 @@ export const shapes = {
     },
   },
   none: 'No charts trace this shape closely',
-  noneHint: 'Try a simpler shape, or the other mode. This search was not counted.',
-  shares: 'Up\u00a0{{up}}% · Down\u00a0{{down}}%',
-  searchedToday_one: 'Searched 1 symbol · prices through {{day}}',
-  searchedToday_other: 'Searched {{count}} symbols · prices through {{day}}',
+  noneHint_one:
+    'Only 1 symbol could be searched. Try a simpler shape, or another mode or length. This search was not counted.',
+  noneHint_other:
+    '{{count}} symbols were searched. Try a simpler shape, or another mode or length. This search was not counted.',
+  shares: 'Top\u00a0{{top}}: Up\u00a0{{up}}% · Down\u00a0{{down}}%',
+  searchedToday_one: 'Searched 1 symbol · {{ends}}',
+  searchedToday_other: 'Searched {{count}} symbols · {{ends}}',
+  endOn: 'these charts end on {{day}}',
+  endBetween: 'these charts end between {{first}} and {{last}}',
   lastResults: 'Last results',
   found: {
     today_one: '1 symbol traces it on its latest candles',

@@ -1,3 +1,4 @@
+import { create } from 'zustand';
 import { systemNotifications, useAlertStore, withAlertStore, writeAlertStore } from '@/src/features/alerts';
 import { requestDeletion } from '@/services/api/alerts';
 import { cachePersistence } from '@/services/cachePersistence';
@@ -9,6 +10,9 @@ import { eraseWorkspaces } from '@/src/features/workspaces';
 
 /** The server has erased its records, but the device still holds some. */
 export class PartialErasure extends Error {}
+
+/** Screens that hold what the user typed or drew are keyed on this, so that a deletion clears them too. */
+export const useErasureCount = create(() => 0);
 
 /** Erases the server's records, then the device's, then takes a new identity. What the user has paid for or used up stays. */
 export function eraseEverything(): Promise<void> {
@@ -26,6 +30,8 @@ export function eraseEverything(): Promise<void> {
       renewInstallId();
     } catch (cause) {
       throw new PartialErasure('The data on this device could not be erased.', { cause });
+    } finally {
+      useErasureCount.setState((count) => count + 1);
     }
   });
 }

@@ -1,3 +1,4 @@
 export { DisclaimerSheet } from './DisclaimerSheet';
 export { ErasureGroup } from './ErasureGroup';
 export { SubscriptionGroup } from './SubscriptionGroup';
+export { useErasureCount } from './erasure';

@@ -13,7 +13,9 @@ import { usePalette } from '@/hooks/usePalette';
 import type { StrokeFault, StrokePoint } from './stroke';
 
 /** A finger on the canvas draws, so a short screen must keep room beside it to scroll by. */
-const HEIGHT = { least: 150, most: 360, takenByTheRest: 500 };
+const HEIGHT = { least: 150, most: 360, takenByTheRest: 600 };
+/** Android takes a stroke that starts this near the screen's side for Back. */
+const BACK_GESTURE_WIDTH = 40;
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 interface DrawingCanvasProps {
@@ -32,7 +34,7 @@ function pathThrough(stroke: readonly StrokePoint[]): string {
 function spreadOver(points: readonly number[], width: number, height: number): StrokePoint[] {
   const [low, high] = [Math.min(...points), Math.max(...points)];
   return points.map((point, i) => ({
-    x: SPACE.lg + ((width - 2 * SPACE.lg) * i) / (points.length - 1),
+    x: SPACE.sm + ((width - 2 * SPACE.sm) * i) / (points.length - 1),
     y: SPACE.lg + ((height - 2 * SPACE.lg) * (high - point)) / (high - low),
   }));
 }
@@ -74,7 +76,7 @@ export function DrawingCanvas({ points, fault, onStroke }: DrawingCanvasProps): 
   } as const;
 
   return (
-    <Panel flush>
+    <Panel flush style={styles.surface}>
       <GestureDetector gesture={draw}>
         <View
           ref={surface}
@@ -102,11 +104,18 @@ export function DrawingCanvas({ points, fault, onStroke }: DrawingCanvasProps): 
           </Label>
         </View>
       )}
+      {!drawing && points && fault && (
+        <Label role="alert" variant="caption" tone="cautionText" style={[styles.words, styles.underShape]}>
+          {t(`shapes.fault.${fault}.title`)}
+        </Label>
+      )}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
+  // The page's own margin is the rest of that width.
+  surface: { marginHorizontal: BACK_GESTURE_WIDTH - SPACE.md },
   drawing: { pointerEvents: 'none' },
   prompt: {
     position: 'absolute',
@@ -115,5 +124,6 @@ const styles = StyleSheet.create({
     padding: SPACE.sm,
     pointerEvents: 'none',
   },
+  underShape: { position: 'absolute', left: 0, right: 0, bottom: SPACE.hair, pointerEvents: 'none' },
   words: { textAlign: 'center' },
 });

@@ -56,7 +56,9 @@ export function ShapeResults({
           <View style={styles.header}>
             {response.stats ? (
               <>
-                <Label variant="title">{t('shapes.shares', sharesOf(response.stats))}</Label>
+                <Label variant="title">
+                  {t('shapes.shares', { ...sharesOf(response.stats), top: response.stats.count })}
+                </Label>
                 <OutcomeSummary
                   stats={response.stats}
                   baseline={response.baseline}
@@ -65,19 +67,31 @@ export function ShapeResults({
                 />
               </>
             ) : (
-              searched.lastT !== null && (
-                <Label variant="caption" tone="mutedText">
-                  {t('shapes.searchedToday', {
-                    count: searched.symbols,
-                    day: formatCandleDate(searched.lastT, '1d'),
-                  })}
-                </Label>
-              )
+              <TodayDates matches={matches} symbols={searched.symbols} />
             )}
           </View>
         }
       />
     </Page>
+  );
+}
+
+/** Each symbol's prices end on a day of its own, which may be long past. */
+function TodayDates({
+  matches,
+  symbols,
+}: {
+  matches: readonly { endT: number }[];
+  symbols: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const times = matches.map(({ endT }) => endT);
+  const [first, last] = [Math.min(...times), Math.max(...times)].map((time) => formatCandleDate(time, '1d'));
+  const ends = first === last ? t('shapes.endOn', { day: last }) : t('shapes.endBetween', { first, last });
+  return (
+    <Label variant="caption" tone="mutedText">
+      {t('shapes.searchedToday', { count: symbols, ends })}
+    </Label>
   );
 }
 

@@ -1,4 +1,4 @@
-import { PRESET_IDS, presetPoints, SHAPE_MODES, type ShapeMode } from '@echoes/core';
+import { PRESET_IDS, presetPoints, SHAPE_MODES, type ShapeMode, type ShapeRequest } from '@echoes/core';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +17,15 @@ import { readStroke, type StrokeFault, type StrokePoint } from './stroke';
 import { useSearchesLeft, useShapeHistory } from './usage';
 import { useShapeSearch } from './queries';
 
+/** The spans, in daily candles, that each choice of length searches. A month is 21 of a stock and 30 of a coin. */
+const LENGTHS = {
+  any: undefined,
+  oneMonth: [20, 30],
+  threeMonths: [60, 90],
+  sixMonths: [120],
+} satisfies Record<string, ShapeRequest['spans']>;
+type Length = keyof typeof LENGTHS;
+
 interface Sketch {
   points?: number[];
   presetId?: string;
@@ -31,20 +40,29 @@ export function ShapeSearchForm({ showResults }: { showResults: () => void }): R
   const hasResults = useShapeHistory(({ lastQuery }) => lastQuery !== null);
   const [{ points, presetId, fault }, setSketch] = useState<Sketch>({});
   const [mode, setMode] = useState<ShapeMode>('today');
+  const [length, setLength] = useState<Length>('any');
+  const spans = LENGTHS[length];
   const search = useShapeSearch();
 
-  const onStroke = useCallback((stroke: StrokePoint[]) => setSketch(readStroke(stroke)), []);
+  const onStroke = useCallback((stroke: StrokePoint[]) => {
+    const reading = readStroke(stroke);
+    // A refused stroke, such as a stray touch, leaves the shape that was there.
+    setSketch((before) => ('fault' in reading ? { ...before, ...reading } : reading));
+  }, []);
   const submit = (): void => {
     if (!points) return;
     gate(left > 0, 'shapes', () =>
       search.mutate(
-        { points, presetId: presetId ?? null, mode },
+        { points, presetId: presetId ?? null, mode, spans },
         { onSuccess: ({ matches }) => matches.length > 0 && showResults() },
       ),
     );
   };
-  // An answer stops being news once the shape or the mode has changed.
-  const answered = search.variables?.points === points && search.variables?.mode === mode;
+  // An answer stops being news once the shape or a choice has changed.
+  const answered =
+    search.variables?.points === points &&
+    search.variables?.mode === mode &&
+    search.variables.spans === spans;
 
   return (
     <Page
@@ -62,15 +80,29 @@ export function ShapeSearchForm({ showResults }: { showResults: () => void }): R
           {!online && <Notice title={t('common.offline')} />}
           {online && answered && search.isError && <FailureNotice error={search.error} onRetry={submit} />}
           {answered && search.data?.matches.length === 0 && (
-            <Notice title={t('shapes.none')} hint={t('shapes.noneHint')} />
+            <Notice
+              title={t('shapes.none')}
+              hint={t('shapes.noneHint', { count: search.data.searched.symbols })}
+            />
           )}
-          <MainButton
-            label={t('shapes.search')}
-            locked={left === 0}
-            disabled={!points || !online}
-            busy={search.isPending}
-            onPress={submit}
-          />
+          <View style={styles.buttons}>
+            {hasResults && (
+              <MainButton
+                look="outlined"
+                label={t('shapes.lastResults')}
+                onPress={showResults}
+                style={styles.button}
+              />
+            )}
+            <MainButton
+              style={styles.button}
+              label={t('shapes.search')}
+              locked={left === 0}
+              disabled={!points || !online}
+              busy={search.isPending}
+              onPress={submit}
+            />
+          </View>
           <Label variant="caption" tone="mutedText" style={styles.centred}>
             {left === Infinity ? t('shapes.unlimited') : t('shapes.left', { count: left })}
           </Label>
@@ -100,9 +132,15 @@ export function ShapeSearchForm({ showResults }: { showResults: () => void }): R
           {t(`shapes.modeHint.${mode}`)}
         </Label>
       </View>
-      {hasResults && (
-        <MainButton look="outlined" icon="history" label={t('shapes.lastResults')} onPress={showResults} />
-      )}
+      <PillSwitch
+        label={t('shapes.lengthLabel')}
+        options={(Object.keys(LENGTHS) as Length[]).map((value) => ({
+          value,
+          label: t(`shapes.length.${value}`),
+        }))}
+        value={length}
+        onChange={setLength}
+      />
     </Page>
   );
 }
@@ -110,5 +148,7 @@ export function ShapeSearchForm({ showResults }: { showResults: () => void }): R
 const styles = StyleSheet.create({
   presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   mode: { gap: SPACE.sm },
+  buttons: { flexDirection: 'row', gap: SPACE.sm },
+  button: { flex: 1 },
   centred: { textAlign: 'center' },
 });
