@@ -28,7 +28,7 @@ test('Chromium finds the app installable', async ({ server }) => {
 
 test('with the server stopped, a reload opens the app and a saved workspace', async ({ page }) => {
   const server = await startServer();
-  await openApp(page, server.url + (await echoAddress(server.url, 'crypto:BTC')), { tier: 'premium' });
+  await openApp(page, await echoAddress(server.url, 'crypto:BTC'), { tier: 'premium' });
   await whenInstalled(page);
   await page.reload();
   await saveAs(page, 'Kept');
