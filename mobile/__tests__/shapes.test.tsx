@@ -98,15 +98,25 @@ it("dates Today's results by their own last candles", async () => {
   const server = await launchApp({ at: 'app/shapes' });
   const answer = server.routes['POST /shape'];
   server.routes['POST /shape'] = async (request) => {
-    const { matches, searched, ...rest } = await answer(request);
+    const { matches, searched } = await answer(request);
     return {
-      ...rest,
-      matches: [{ ...matches[0], endT: Date.UTC(2020, 3, 17) }],
+      mode: 'today',
+      stats: null,
+      baseline: null,
+      matches: [
+        {
+          ...matches[0],
+          forwardReturnPct: null,
+          maxUpPct: null,
+          maxDownPct: null,
+          endT: Date.UTC(2020, 3, 17),
+        },
+      ],
       searched: { ...searched, lastT: Date.UTC(2025, 11, 31) },
     };
   };
   await press('V recovery', 'radio');
   await press('Search');
-  expect(await screen.findByText(/end on 17 Apr 2020/)).toBeOnTheScreen();
+  expect(await screen.findByText(/end on 17 Apr 2020. The newest is \d+ years old/)).toBeOnTheScreen();
   expect(screen.queryByText(/Dec 2025/)).toBeNull();
 });

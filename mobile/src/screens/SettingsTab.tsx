@@ -3,11 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillSwitch } from '@/components/form/PillSwitch';
 import { Page } from '@/components/screens/Page';
-import { DisclaimerSheet, ErasureGroup, SubscriptionGroup } from '@/src/features/settings';
 import { Group } from '@/components/ui/Group';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { usePreferences } from '@/services/preferences';
+import { ArchiveGroup } from '@/src/features/market';
+import { DisclaimerSheet, ErasureGroup, SubscriptionGroup } from '@/src/features/settings';
 
 const SCHEMES = ['dark', 'light'] as const;
 
@@ -26,6 +27,7 @@ export function SettingsTab(): ReactElement {
           onChange={(value) => void usePreferences.setState({ scheme: value })}
         />
       </Group>
+      <ArchiveGroup />
       <ErasureGroup />
       <Group title={t('settings.about')}>
         <MainButton look="outlined" label={t('settings.disclaimer')} onPress={() => setReading(true)} />

@@ -41,6 +41,7 @@ export const shapes = {
   searchedToday_other: 'Searched {{count}} symbols · {{ends}}',
   endOn: 'these charts end on {{day}}',
   endBetween: 'these charts end between {{first}} and {{last}}',
+  newestAge: '. The newest is {{age}}.',
   lastResults: 'Last results',
   found: {
     today_one: '1 symbol traces it on its latest candles',

@@ -14,6 +14,7 @@ import { Label } from '@/components/ui/Label';
 import { SPACE } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatCandleDate } from '@/lib/format';
+import { priceAge } from '@/lib/priceAge';
 import { sharesOf } from '@/src/features/echo';
 import { MatchList, OutcomeSummary } from '@/src/features/matches';
 
@@ -88,9 +89,11 @@ function TodayDates({
   const times = matches.map(({ endT }) => endT);
   const [first, last] = [Math.min(...times), Math.max(...times)].map((time) => formatCandleDate(time, '1d'));
   const ends = first === last ? t('shapes.endOn', { day: last }) : t('shapes.endBetween', { first, last });
+  const age = priceAge(Math.max(...times));
   return (
     <Label variant="caption" tone="mutedText">
       {t('shapes.searchedToday', { count: symbols, ends })}
+      {age && t('shapes.newestAge', { age })}
     </Label>
   );
 }
