@@ -51,3 +51,10 @@ export async function newestWindow(
   const { candles } = (await call<CandlesResponse>('GET', `/candles?${query}`)).body;
   return { symbolId, timeframe, startT: candles[0].t, endT: candles[length - 1].t, length, horizon };
 }
+
+/** The body of an answer that must be a success. */
+export async function bodyOf<Body>(answer: Promise<Answer<Body>>): Promise<Body> {
+  const { status, body } = await answer;
+  if (status >= 300) throw new Error(`The server answered ${status}: ${JSON.stringify(body)}`);
+  return body;
+}

@@ -73,9 +73,7 @@ export function asReference(answer: MatchResponse, expected: MatchResponse): Mat
 
 /** The window must be one that can be searched for. */
 export function referenceMatch(all: readonly ReferenceSeries[], request: MatchRequest): MatchResponse {
-  const { symbolId, timeframe, horizon } = request;
-  const filters: MatchRequest['filters'] & { sameEnding?: boolean; sameContext?: boolean } =
-    request.filters ?? {};
+  const { symbolId, timeframe, horizon, filters = {} } = request;
   const source = all.find((series) => series.symbolId === symbolId && series.timeframe === timeframe)!;
   let first = source.t.findIndex((time) => time >= request.startT!);
   let last = source.t.findLastIndex((time) => time <= (request.endT ?? Infinity));
@@ -196,8 +194,9 @@ export function referenceShape(
   const best = searched.flatMap((series) => {
     const end = series.count - 1;
     return lengths
+      .filter((length) => series.count >= length + 20 + 50)
       .map((length) => end + 1 - length)
-      .filter((start) => start >= 0 && series.breaks[start] === series.breaks[end])
+      .filter((start) => series.breaks[start] === series.breaks[end])
       .map((start) => ({ series, start, end, r: score(series, start, end) }))
       .sort(bestFirst)
       .slice(0, 1);
@@ -264,6 +263,7 @@ function pearsonWith(pattern: Float64Array): (values: Float64Array, start: numbe
   const patternMean = average(pattern);
   const x = pattern.map((value) => value - patternMean);
   const xx = x.reduce((sum, value) => sum + value * value, 0);
+  if (new Set(pattern).size === 1) return () => 0;
   return (values, start) => {
     let sum = 0;
     let flat = true;

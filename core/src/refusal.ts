@@ -27,4 +27,8 @@ export class Refusal extends Error {
   ) {
     super(message);
   }
+
+  toJSON(): { code: ErrorCode; message: string } {
+    return { code: this.code, message: this.message };
+  }
 }

@@ -1,23 +1,23 @@
 // These run on real prices, which are no part of the project, and are skipped without them.
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { HORIZONS, TIMEFRAMES, type MatchResponse } from '@echoes/core';
+import { HORIZONS, TIMEFRAMES, type MatchResponse, type RecordResponse } from '@echoes/core';
 import Papa from 'papaparse';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { drawWindows } from '../../bench/search/windows';
 import { apiOf } from '../../testing/api';
 import { MARKET_DATA, PRICE_FILES, runEchoes, scratchFolder, startServer } from '../../testing/product';
 import { seededRandom } from '../../testing/random';
-import { loadReference, referenceMatch, untimed } from '../../testing/reference';
+import { asReference, loadReference, referenceMatch, referenceTrials } from '../../testing/reference';
 import { openArchive } from '../src/archive';
 import { readFileText } from '../src/importing/files/text';
 import { seriesOf } from '../src/market/series';
 import { read } from './importing/support';
 
-/** Between them: opens of 0, flat runs, false jumps, real crashes, gaps, tiny prices, a peg and twins. */
+/** Between them: opens of 0, flat runs, false jumps, splits, real crashes, gaps, tiny prices, a peg and twins. */
 const SLICE = {
-  'stocks-1d': ['AAPL', 'AMTM', 'GOOG', 'GOOGL', 'HUBB', 'JPM', 'MO', 'NVR', 'PG'],
-  'crypto-1d': ['AAVE', 'AVAX', 'BTC', 'DOGE', 'SHIB', 'USDT'],
+  'stocks-1d': ['AAPL', 'AMTM', 'GOOG', 'GOOGL', 'HUBB', 'JPM', 'MCD', 'MO', 'NVR', 'PG'],
+  'crypto-1d': ['AAVE', 'ALGO', 'AVAX', 'BTC', 'DOGE', 'SHIB', 'USDT'],
   'stocks-1h': ['AAPL', 'MSFT'],
   'crypto-1h': ['BTC'],
 };
@@ -54,8 +54,30 @@ describe('real prices', () => {
         const request = { ...window, horizon: HORIZONS[i] };
         const { body } = await apiOf(server.url)<MatchResponse>('POST', '/match', request);
         expect(body.matches).not.toEqual([]);
-        expect(untimed(body)).toEqual(referenceMatch(reference, request));
+        const expected = referenceMatch(reference, request);
+        expect(asReference(body, expected)).toEqual(expected);
       }
     }
+
+    for (const [symbolId, end, kind] of [
+      ['stock:MCD', '1968-05-10', 'split'],
+      ['crypto:ALGO', '2021-12-27', 'gap'],
+    ]) {
+      const request = { symbolId, timeframe: '1d', endT: Date.parse(end), horizon: 20 } as const;
+      const { source } = (await apiOf(server.url)<MatchResponse>('POST', '/match', request)).body;
+      expect(source).toMatchObject({ outcome: null, outcomeBreak: { kind } });
+      expect(source).toEqual(referenceMatch(reference, request).source);
+    }
+
+    const record = {
+      symbolId: 'stock:MCD',
+      timeframe: '1d',
+      length: 20,
+      horizon: 40,
+      endT: Date.UTC(1975),
+    } as const;
+    const { trials } = (await apiOf(server.url)<RecordResponse>('POST', '/record', record)).body;
+    expect(trials).not.toEqual([]);
+    expect(trials).toEqual(referenceTrials(reference, record));
   });
 });

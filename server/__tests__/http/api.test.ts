@@ -1,4 +1,10 @@
 import {
+  archiveStateSchema,
+  FLAG_FILTERS,
+  NDJSON_TYPE,
+  recordResponseSchema,
+  summariesResponseSchema,
+  summariseTrials,
   candlesResponseSchema,
   DAY_MS,
   matchResponseSchema,
@@ -11,7 +17,14 @@ import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { apiOf, newestWindow } from '../../../testing/api';
 import { scratchFolder, startServer } from '../../../testing/product';
-import { loadReference, referenceMatch, referenceShape, untimed } from '../../../testing/reference';
+import {
+  asReference,
+  referenceTrials,
+  loadReference,
+  referenceMatch,
+  referenceShape,
+  untimed,
+} from '../../../testing/reference';
 import { openArchive } from '../../src/archive';
 import { seriesOf } from '../../src/market/series';
 
@@ -80,8 +93,10 @@ describe('on the starter archive', () => {
       filters: fc.record(
         {
           scope: fc.constantFrom('all', 'stock', 'symbol'),
-          earlierOnly: fc.boolean(),
-          similarSize: fc.boolean(),
+          symbolIds: fc.subarray(['stock:SPX', 'stock:NDX', 'stock:AAPL'], { minLength: 1 }),
+          fromT: fc.constant(Date.UTC(1998)),
+          toT: fc.constant(Date.UTC(2015)),
+          ...Object.fromEntries(FLAG_FILTERS.map((name) => [name, fc.boolean()])),
         },
         { requiredKeys: [] },
       ),
@@ -96,10 +111,76 @@ describe('on the starter archive', () => {
       const start = position % (t.length - rest.length);
       const request = { symbolId, timeframe, startT: t[start], endT: t[start + rest.length - 1], ...rest };
       const body = await answer(matchResponseSchema, 'POST', '/match', request);
-      expect(untimed(body)).toEqual(referenceMatch(reference, request));
+      const expected = referenceMatch(reference, request);
+      expect(asReference(body, expected)).toEqual(expected);
       matches += body.matches.length;
     }
     expect(matches).toBeGreaterThan(200);
+  });
+
+  it('needs only a symbol to search its newest 40 daily candles', async () => {
+    expect((await answer(matchResponseSchema, 'POST', '/match', { symbolId: 'crypto:BTC' })).window).toEqual(
+      bitcoin,
+    );
+  });
+
+  it('gives the trials of the reference, with or without progress', async () => {
+    const filters = { symbolIds: ['stock:NDX'], earlierOnly: false };
+    const request = {
+      symbolId: 'stock:NDX',
+      timeframe: '1d',
+      length: 30,
+      horizon: 40,
+      endT: Date.UTC(2001, 5, 3),
+      filters,
+    } as const;
+    const trials = referenceTrials(reference, request);
+    expect(trials.length).toBeGreaterThan(30);
+    const record = await answer(recordResponseSchema, 'POST', '/record', request);
+    expect(record).toEqual({ trials, summary: summariseTrials(trials) });
+
+    const headers = {
+      'x-install-id': crypto.randomUUID(),
+      'content-type': 'application/json',
+      accept: NDJSON_TYPE,
+    };
+    const response = await fetch(`${server.url}/record`, {
+      method: 'POST',
+      headers,
+      body: JSON.stringify(request),
+    });
+    const lines = (await response.text())
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line));
+    expect(lines.pop()).toEqual(record);
+    expect(lines.slice(0, 3).map(({ done }) => done)).toEqual([1, 6, 11]);
+  });
+
+  it('summarises each symbol as POST /match does, and one that it lacks spoils no other', async () => {
+    const { summaries } = await answer(
+      summariesResponseSchema,
+      'GET',
+      '/summaries?symbolIds=stock:NOPE,crypto:BTC',
+    );
+    const { window, matches, stats, range, baseline, source } = (await call('POST', '/match', bitcoin)).body;
+    expect(summaries).toMatchObject([
+      { symbolId: 'stock:NOPE', symbol: null, error: { code: 'unknown_symbol' } },
+      { symbol: { name: 'Bitcoin' }, window, closes: source.path, best: matches[0], stats, range, baseline },
+    ]);
+  });
+
+  it('describes the archive, and names what it lacks', async () => {
+    const daily = reference.filter(({ timeframe }) => timeframe === '1d');
+    expect(await answer(archiveStateSchema, 'GET', '/archive')).toMatchObject({
+      starter: true,
+      symbols: daily.length,
+      newestT: { crypto: bitcoin.endT },
+    });
+    expect(await answer(symbolsResponseSchema, 'GET', '/symbols?q=NVDA')).toMatchObject({
+      symbols: [],
+      missing: [{ name: 'Nvidia' }],
+    });
   });
 
   it.each(['today', 'history'] as const)('answers POST /shape for %s as the reference does', async (mode) => {
@@ -121,6 +202,9 @@ describe('a refusal', () => {
     [{ symbolId: 'BTC' }, 400, 'bad_request', /^symbolId must read like/],
     [{ endT: 0 }, 400, 'bad_request', /^endT must come after startT/],
     [{ filters: { earlyOnly: true } }, 400, 'bad_request', /^filters.*earlyOnly/],
+    [{ filters: { fromT: 2, toT: 1 } }, 400, 'bad_request', /^filters.toT must not come before/],
+    [{ filters: { symbolIds: [] } }, 400, 'bad_request', /^filters.symbolIds/],
+    [{ filters: { symbolIds: ['stock:NOPE'] } }, 404, 'unknown_symbol', /stock:NOPE/],
     [{ symbolId: 'stock:NOPE' }, 404, 'unknown_symbol', /stock:NOPE/],
     [{ timeframe: '4h' }, 404, 'no_prices', /4h prices/],
     [{ padding: 'x'.repeat(40_000) }, 413, 'too_large', /32 kB/],
@@ -153,6 +237,7 @@ describe('a refusal', () => {
     [`/candles?symbolId=crypto:BTC&timeframe=1d&from=${DAY_MS}&to=0`, 400, 'bad_request', /^from/],
     ['/candles?symbolId=stock:NOPE&timeframe=1d', 404, 'unknown_symbol', /stock:NOPE/],
     ['/overview?symbolId=crypto:BTC&timeframe=1h', 404, 'no_prices', /1h prices/],
+    ['/summaries?symbolIds=BTC', 400, 'bad_request', /^symbolIds must read like/],
     ['/match', 404, 'not_found', /GET \/match/],
     ['/%zz', 400, 'bad_request', /url/],
   ])('of GET %s names its cause', async (path, status, code, words) => {
@@ -169,7 +254,7 @@ it('serves an OpenAPI document of every call, without an installId', async () =>
   const { openapi, paths } = await (await fetch(`${server.url}/openapi.json`)).json();
   expect(openapi).toBe('3.1.0');
   expect(Object.keys(paths).sort().join(' ')).toBe(
-    '/alerts /alerts/{id} /candles /deletion /device /events /events/{id} /health /match /overview /shape /symbols',
+    '/alerts /alerts/{id} /archive /candles /deletion /device /events /events/{id} /health /match /overview /record /shape /summaries /symbols',
   );
   const { requestBody, responses } = paths['/match'].post;
   expect(requestBody.content['application/json'].schema.properties.length).toMatchObject({

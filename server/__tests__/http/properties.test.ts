@@ -83,6 +83,16 @@ const REQUESTS = {
   'POST /match': body(
     damaged({ ...window, filters: { scope: 'stock', earlierOnly: true, similarSize: false } }),
   ),
+  'POST /record': body(
+    damaged({
+      symbolId: 'crypto:BTC',
+      length: 20,
+      horizon: 40,
+      filters: { symbolIds: ['stock:SPX'], fromT: 0 },
+    }),
+  ),
+  'GET /summaries': query({ symbolIds: 'crypto:BTC,stock:SPX' }),
+  'GET /archive': query({}),
   'POST /shape': body(
     fc.record({
       points: fc.oneof(doubles, scaled, anything),

@@ -16,7 +16,8 @@ it('selects the candles that a plain filter would', () => {
     fc.property(closes(30), range, (values, { from, to, limit }) => {
       const all = toCandles(columnsOf(values));
       const expected = all.filter(({ t }) => !(t < from) && !(t > to)).slice(-limit);
-      const { candles, firstIndex } = selectCandles(columnsOf(values), { from, to, limit });
+      const { columns, firstIndex } = selectCandles(columnsOf(values), { from, to, limit });
+      const candles = toCandles(columns);
       expect(candles).toEqual(expected);
       expect(all.slice(firstIndex, firstIndex + candles.length)).toEqual(expected);
     }),

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { ALIASES, catalogueWith } from '../../src/archive/catalogue';
 import { SymbolDirectory } from '../../src/market/directory';
 
 function symbol(id, name, rank = null, rest = {}) {
@@ -35,7 +36,7 @@ const directory = new SymbolDirectory([
   symbol('stock:T', 'AT&T', 60),
   symbol('stock:^', '^'),
 ]);
-const found = (query) => directory.search(query).map(({ id }) => id);
+const found = (query) => directory.search(query).symbols.map(({ id }) => id);
 
 describe('symbol search', () => {
   it.each([
@@ -79,8 +80,8 @@ describe('symbol search', () => {
       symbol('stock:GOOG', 'Alphabet Inc. (Class C)', 3),
       symbol('stock:GOOGL', 'Alphabet Inc. (Class A)', 2),
     ]);
-    expect(classes.search('').map(({ ticker }) => ticker)).toEqual(['GOOGL']);
-    expect(classes.search('alphabet')).toHaveLength(2);
+    expect(classes.search('').symbols.map(({ ticker }) => ticker)).toEqual(['GOOGL']);
+    expect(classes.search('alphabet').symbols).toHaveLength(2);
   });
 
   it('picks the longest histories where no rank is known', () => {
@@ -89,6 +90,63 @@ describe('symbol search', () => {
       symbol('stock:NEW', 'New'),
       symbol('stock:OLD', 'Old', null, long),
     ]);
-    expect(unranked.search('').map(({ ticker }) => ticker)).toEqual(['OLD', 'NEW']);
+    expect(unranked.search('').symbols.map(({ ticker }) => ticker)).toEqual(['OLD', 'NEW']);
+  });
+});
+
+describe('symbol search in the whole catalogue, less Nvidia', () => {
+  const catalogue = catalogueWith({});
+  const held = [...catalogue]
+    .filter(([id]) => id !== 'stock:NVDA')
+    .map(([id, { name, rank }]) => symbol(id, name, rank));
+  const whole = new SymbolDirectory(held, catalogue);
+
+  it.each(
+    Object.entries({
+      google: 'GOOGL',
+      facebook: 'META',
+      ripple: 'XRP',
+      binance: 'BNB',
+      'johnson and johnson': 'JNJ',
+      'amazon.com': 'AMZN',
+      'Microsoft Corporation': 'MSFT',
+      'apple stock': 'AAPL',
+      'ko stock price': 'KO',
+      'the home depot': 'HD',
+      'eli lilly': 'LLY',
+      'jp morgan': 'JPM',
+      $TSLA: 'TSLA',
+      'usd coin': 'USDC',
+      microsft: 'MSFT',
+      etherium: 'ETH',
+      'proctor and gamble': 'PG',
+    }),
+  )('puts first for "%s": %s', (query, ticker) => {
+    expect(whole.search(query).symbols[0].ticker).toBe(ticker);
+  });
+
+  it('puts every ticker first, and finds every name and alias at each letter from the fifth', () => {
+    for (const { id, ticker, name } of held) {
+      expect(whole.search(ticker).symbols[0].ticker).toBe(ticker);
+      for (const text of [name, ...(ALIASES[id] ?? [])]) {
+        for (let letters = 5; letters <= text.length; letters++) {
+          const typed = text.slice(0, letters);
+          expect
+            .soft(
+              whole.search(typed).symbols.some((one) => one.id === id),
+              typed,
+            )
+            .toBe(true);
+        }
+      }
+    }
+    expect(Object.keys(ALIASES).filter((id) => !catalogue.has(id))).toEqual([]);
+  });
+
+  it.each(['NVDA', 'nvidia corp'])('says that "%s" has no prices', (query) => {
+    expect(whole.search(query)).toEqual({
+      symbols: [],
+      missing: [{ id: 'stock:NVDA', kind: 'stock', ticker: 'NVDA', name: 'Nvidia' }],
+    });
   });
 });

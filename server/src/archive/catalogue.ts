@@ -8,6 +8,9 @@ export type Listing = z.infer<typeof listingSchema>;
 /** By symbol id. */
 export type Catalogue = ReadonlyMap<string, Listing>;
 
+/** Other names that people search for, by symbol id. */
+export const ALIASES: Partial<Record<string, string[]>> = builtIn.aliases;
+
 /** The built-in catalogue, with the operator's own listings laid over it. */
 export function catalogueWith(listings: Record<string, Listing>): Catalogue {
   const rows = symbolKindSchema.options.flatMap((kind) =>

@@ -23,10 +23,16 @@ program
 
 withSearchOptions(program.command('match'))
   .description('find the echoes of a window of candles, and what followed them')
-  .argument('<ticker>', SYMBOL_HELP)
-  .option('--json', 'print the answer of POST /match, with the window')
-  .action(async (name: string, options: SearchOptions) =>
-    (await import('./search/run')).runMatch(name, options),
+  .argument('<ticker...>', SYMBOL_HELP)
+  .action(async (names: string[], options: SearchOptions) =>
+    (await import('./search/run')).runMatch(names, options),
+  );
+
+withSearchOptions(program.command('record'))
+  .description('replay a symbol’s past windows, and hold their echoes against what happened')
+  .argument('<ticker...>', SYMBOL_HELP)
+  .action(async (names: string[], options: SearchOptions) =>
+    (await import('./search/run')).runRecord(names, options),
   );
 
 addArchiveCommands(program);

@@ -13,7 +13,7 @@ export function symbolNamed({ symbols }: Archive, name: string): ArchiveSymbol {
   if (found.length > 1) {
     throw new Refusal('bad_request', `${name} could be ${found.map(({ id }) => id).join(' or ')}. Name one.`);
   }
-  const near = new SymbolDirectory(symbols).search(name).slice(0, SUGGESTIONS);
+  const near = new SymbolDirectory(symbols).search(name).symbols.slice(0, SUGGESTIONS);
   const hint =
     near.length > 0
       ? `Did you mean ${near.map(({ ticker }) => ticker).join(' or ')}?`

@@ -1,7 +1,9 @@
+import { setMaxListeners } from 'node:events';
 import { Refusal } from '@echoes/core';
 import rateLimit from '@fastify/rate-limit';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
+import type { Caller } from '../market/fairQueue';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -25,6 +27,16 @@ export function requireInstallId(api: FastifyInstance): void {
     request.installId = data;
     done();
   });
+}
+
+/** The device that `reply` answers. Its waiting work is dropped when it hangs up. */
+export function callerOf({ request, raw }: FastifyReply): Caller {
+  const controller = new AbortController();
+  // A track record has several trials waiting for each thread.
+  setMaxListeners(0, controller.signal);
+  if (raw.destroyed) controller.abort();
+  raw.once('close', () => raw.writableFinished || controller.abort());
+  return { device: request.installId, signal: controller.signal };
 }
 
 export async function limitRequests(api: FastifyInstance, perMinute: number): Promise<void> {

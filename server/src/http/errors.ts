@@ -15,7 +15,7 @@ export function describeInvalid(issues: FastifySchemaValidationError[], part: st
   return new Refusal('bad_request', `${[...new Set(lines)].slice(0, ISSUES_SHOWN).join('; ')}.`);
 }
 
-function toRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
+export function toRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
   const { statusCode = 500 } = error;
   if (statusCode === 413) return new Refusal('too_large', `A request body may hold ${BODY_LIMIT_KB} kB.`);

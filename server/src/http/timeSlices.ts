@@ -2,15 +2,18 @@
 // /health, the database and the threads that wait for their next search.
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import type { CandlesResponse } from '@echoes/core';
+import type { FastifyReply } from 'fastify';
+import { sliceColumns, toCandles } from '../archive';
+import type { CandlePage } from '../market/candles';
 
-export const CANDLES_PER_CHUNK = 1000;
-const SLICE_MS = 3;
+export const CANDLES_PER_CHUNK = 500;
+export const STALL_MS = 30_000;
+const SLICE_MS = 0.5;
 
 let queue = Promise.resolve();
 let sliceEnds = 0;
 
-/** Lets callers go on in order, and the event loop run whenever they have held it for a few milliseconds. */
+/** Lets callers go on in order, and the event loop run whenever they have held it for a slice of time. */
 export function yieldIfSliceSpent(): Promise<void> {
   return (queue = queue.then(async () => {
     if (performance.now() < sliceEnds) return;
@@ -19,15 +22,24 @@ export function yieldIfSliceSpent(): Promise<void> {
   }));
 }
 
-/** The JSON of a long answer, written over several time slices. */
-export function streamCandles({ candles, ...rest }: CandlesResponse): Readable {
+/** The JSON of a long answer, made only as fast as it is read. It gives up on a reader that has stalled. */
+export function streamCandles({ columns, ...rest }: CandlePage): Readable {
   async function* parts(): AsyncGenerator<string> {
-    for (let start = 0; start < candles.length; start += CANDLES_PER_CHUNK) {
+    yield '{"candles":[';
+    for (let start = 0; start < columns.t.length; start += CANDLES_PER_CHUNK) {
       await yieldIfSliceSpent();
-      const items = JSON.stringify(candles.slice(start, start + CANDLES_PER_CHUNK)).slice(1, -1);
-      yield `${start === 0 ? '{"candles":[' : ','}${items}`;
+      stall.refresh();
+      const candles = toCandles(sliceColumns(columns, start, start + CANDLES_PER_CHUNK));
+      yield `${start === 0 ? '' : ','}${JSON.stringify(candles).slice(1, -1)}`;
     }
     yield `],${JSON.stringify(rest).slice(1)}`;
   }
-  return Readable.from(parts(), { objectMode: false });
+  const json = Readable.from(parts(), { objectMode: false });
+  const stall = setTimeout(() => json.destroy(), STALL_MS);
+  return json.once('close', () => clearTimeout(stall));
+}
+
+/** Sends an answer that is JSON already. */
+export function sendJson(reply: FastifyReply, json: string | Uint8Array | Readable): FastifyReply {
+  return reply.type('application/json; charset=utf-8').send(json);
 }

@@ -1,39 +1,138 @@
-import { candlesNeeded, indexAtOrBefore, Refusal, type PatternWindow } from '@echoes/core';
-import { buildIndex, startEngine } from '@echoes/engine';
-import { openArchive, STARTER_NOTE } from '../../archive';
-import { seriesOf } from '../../market/series';
+import {
+  FLAG_FILTERS,
+  matchesCsv,
+  Refusal,
+  type MarketSymbol,
+  type MatchResponse,
+  type RecordRequest,
+  type RecordResponse,
+} from '@echoes/core';
+import { openArchive, STARTER_NOTE, type Archive } from '../../archive';
+import { indexArchive } from '../../market/generations';
+import { Market } from '../../market/market';
 import { readSettings } from '../../settings';
 import type { SearchOptions } from '../options';
 import { symbolNamed } from '../symbolNamed';
-import { formatReport } from './report';
+import { formatMatches } from './matchReport';
+import { formatRecord, trialsCsv } from './recordReport';
 
-export async function runMatch(ticker: string, options: SearchOptions): Promise<void> {
-  const { end = Infinity, length, horizon, timeframe, json, ...filters } = options;
-  const archive = await openArchive(readSettings().dataDir);
-  const symbol = symbolNamed(archive, ticker);
-  const { t } = await archive.readSeries(symbol.id, timeframe);
-  const window = windowEnding(t, end, { symbolId: symbol.id, timeframe, length, horizon });
-
-  // One search takes less time than a second thread takes to start.
-  const engine = await startEngine(await buildIndex(seriesOf(archive, [timeframe]), 1));
-  const answer = await engine.match({ ...window, filters }).finally(() => engine.close());
-  console.log(json ? JSON.stringify(answer) : formatReport(symbol, window, answer));
-  if (archive.starter && !json) console.error(STARTER_NOTE);
+interface Result<Answer> {
+  symbol: MarketSymbol;
+  request: RecordRequest;
+  answer: Answer;
 }
 
-/** The window whose last candle is the newest one that opened at or before `end`. */
-function windowEnding(
-  times: Float64Array,
-  end: number,
-  frame: Omit<PatternWindow, 'startT' | 'endT'>,
-): PatternWindow {
-  const count = indexAtOrBefore(times, end) + 1;
-  if (count < frame.length) {
-    const needed = count === times.length ? candlesNeeded(frame.length, frame.horizon) : frame.length;
-    throw new Refusal(
-      'not_enough_history',
-      `Not enough history: ${frame.symbolId} has ${count} candles up to there, and the window needs ${needed}.`,
-    );
+interface SearchCommand<Answer> {
+  search(market: Market, request: RecordRequest): Promise<Answer>;
+  text(symbol: MarketSymbol, answer: Answer, request: RecordRequest): string;
+  json(result: Result<Answer>): object;
+  csv(results: Result<Answer>[]): string;
+}
+
+const CALLER = { device: 'command line' };
+
+export function runMatch(names: string[], options: SearchOptions): Promise<void> {
+  return runEach<MatchResponse>(names, options, {
+    search: (market, request) => market.match(request, CALLER),
+    text: formatMatches,
+    json: ({ answer }) => answer,
+    csv: (results) => matchesCsv(results.map(({ answer }) => answer)),
+  });
+}
+
+export async function runRecord(names: string[], options: SearchOptions): Promise<void> {
+  const { SingleBar } = await import('cli-progress');
+  // It draws on standard error, and only where that is a terminal.
+  const bar = new SingleBar({
+    format: '{symbolId} [{bar}] {value}/{total}',
+    clearOnComplete: true,
+    linewrap: true,
+  });
+  return runEach<RecordResponse>(names, options, {
+    search: (market, request) =>
+      market
+        .record(request, CALLER, ({ done, total }) =>
+          done === 1 ? bar.start(total, done, request) : bar.update(done),
+        )
+        .finally(() => bar.stop()),
+    text: formatRecord,
+    json: ({ symbol, answer }) => ({ symbolId: symbol.id, ...answer }),
+    csv: (results) =>
+      trialsCsv(
+        results.flatMap(({ request, answer }) => answer.trials.map((trial) => ({ ...request, ...trial }))),
+      ),
+  });
+}
+
+/** Indexes the archive once for all the symbols. One that is refused is reported, and the rest go on. */
+async function runEach<Answer>(
+  names: string[],
+  options: SearchOptions,
+  command: SearchCommand<Answer>,
+): Promise<void> {
+  const { dataDir, searchThreads } = readSettings();
+  const archive = await openArchive(dataDir);
+  const settings = settingsOf(archive, options);
+  const symbols = await eachUnlessRefused(names, (name) => symbolNamed(archive, name));
+  if (symbols.length === 0) return;
+
+  const searched = options.scope === 'symbol' ? [] : settings.filters?.symbolIds;
+  const engine = await indexArchive(archive, {
+    threads: searchThreads,
+    timeframes: [settings.timeframe],
+    symbolIds: searched && [...searched, ...symbols.map(({ id }) => id)],
+  });
+  const market = new Market({ archive, engine });
+  const results = await eachUnlessRefused(
+    symbols,
+    async (symbol) => {
+      // This engine has not met the symbols that lack its one timeframe, and would call them unknown.
+      if (!symbol.coverage[settings.timeframe]) {
+        throw new Refusal('no_prices', `There are no ${settings.timeframe} prices for ${symbol.ticker}.`);
+      }
+      const request = { symbolId: symbol.id, ...settings };
+      return { symbol, request, answer: await command.search(market, request) };
+    },
+    names.length > 1 ? ({ ticker }) => `${ticker}: ` : undefined,
+  ).finally(() => engine.close());
+  if (results.length === 0) return;
+
+  if (options.csv) return console.log(command.csv(results));
+  if (options.json)
+    return console.log(results.map((result) => JSON.stringify(command.json(result))).join('\n'));
+  const reports = results.map(({ symbol, answer, request }) => command.text(symbol, answer, request));
+  console.log([...reports, 'Similarity is not a prediction. Not financial advice.'].join('\n\n'));
+  if (archive.starter) console.error(STARTER_NOTE);
+}
+
+function settingsOf(archive: Archive, options: SearchOptions): Omit<RecordRequest, 'symbolId'> {
+  const { timeframe, length, horizon, end, scope, symbols, from = -Infinity, to = Infinity } = options;
+  if (from > to) throw new Refusal('bad_request', '--from must not come after --to.');
+  const flags = Object.fromEntries(FLAG_FILTERS.map((name) => [name, options[name]]));
+  const symbolIds = symbols?.map((name) => symbolNamed(archive, name).id);
+  return {
+    timeframe,
+    length,
+    horizon,
+    endT: end,
+    filters: { ...flags, scope, symbolIds, fromT: options.from, toT: options.to },
+  };
+}
+
+async function eachUnlessRefused<Item, Value>(
+  items: readonly Item[],
+  act: (item: Item) => Value | Promise<Value>,
+  label: (item: Item) => string = () => '',
+): Promise<Value[]> {
+  const values: Value[] = [];
+  for (const item of items) {
+    try {
+      values.push(await act(item));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      console.error(`error: ${label(item)}${error.message}`);
+      process.exitCode = 1;
+    }
   }
-  return { ...frame, startT: times[count - frame.length], endT: times[count - 1] };
+  return values;
 }

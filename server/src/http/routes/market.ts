@@ -1,47 +1,41 @@
 import {
+  archiveStateSchema,
   candlesQuerySchema,
   candlesResponseSchema,
-  matchRequestSchema,
-  matchResponseSchema,
   overviewResponseSchema,
-  Refusal,
   seriesQuerySchema,
-  shapeRequestSchema,
-  shapeResponseSchema,
   symbolsQuerySchema,
   symbolsResponseSchema,
 } from '@echoes/core';
-import type { SearchEngine, Searches } from '@echoes/engine';
-import type { FastifyReply } from 'fastify';
-import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { FairQueue } from '../../market/fairQueue';
 import type { Market } from '../../market/market';
-import { CANDLES_PER_CHUNK, yieldIfSliceSpent, streamCandles } from '../timeSlices';
+import { callerOf } from '../devices';
+import { sendJson, streamCandles, yieldIfSliceSpent } from '../timeSlices';
+import { searchRoutes } from './search';
 
-const JSON_TYPE = 'application/json; charset=utf-8';
+/** A read of up to this many candles costs 1 and is sent in one piece. */
+const PAGE_CANDLES = 1000;
 
-/** Runs a search that is dropped if its client hangs up first. */
-async function answerSearch<Name extends keyof Searches>(
-  engine: SearchEngine,
-  name: Name,
-  request: Searches[Name]['request'],
-  reply: FastifyReply,
-): Promise<void> {
-  const controller = new AbortController();
-  const abort = (): void => controller.abort();
-  reply.raw.once('close', abort);
-  const json = await engine
-    .searchAsJson(name, request, controller.signal)
-    .catch((error: unknown) => {
-      throw controller.signal.aborted ? new Refusal('busy', 'The search was dropped.') : error;
-    })
-    .finally(() => reply.raw.off('close', abort));
-  await reply.type(JSON_TYPE).send(json);
-}
+/** A read holds its whole series in memory, until a long answer has been sent. */
+const READ_LIMITS = { slots: 32, slotsPerDevice: 2, capacity: 20_000 };
 
-export const marketRoutes: FastifyPluginCallbackZod<{ market: Market }> = (api, { market }, done) => {
+export const marketRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (api, { market }) => {
+  const reads = new FairQueue(READ_LIMITS);
   // These answers hold thousands of numbers that the types already vouch for, so zod does not check them again.
   api.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
   api.addHook('preSerialization', yieldIfSliceSpent);
+
+  api.get(
+    '/archive',
+    {
+      schema: {
+        summary: 'How much the archive holds, and how new it is',
+        response: { 200: archiveStateSchema },
+      },
+    },
+    () => market.state(),
+  );
 
   api.get(
     '/symbols',
@@ -52,7 +46,7 @@ export const marketRoutes: FastifyPluginCallbackZod<{ market: Market }> = (api, 
         response: { 200: symbolsResponseSchema },
       },
     },
-    ({ query }) => market.symbols(query.q),
+    ({ query }) => yieldIfSliceSpent().then(() => market.symbols(query.q)),
   );
 
   api.get(
@@ -65,9 +59,14 @@ export const marketRoutes: FastifyPluginCallbackZod<{ market: Market }> = (api, 
       },
     },
     async ({ query }, reply) => {
-      const answer = await market.candles(query);
-      if (answer.candles.length <= CANDLES_PER_CHUNK) return answer;
-      return (reply as FastifyReply).type(JSON_TYPE).send(streamCandles(answer));
+      const pages = Math.ceil(market.candlesAtMost(query) / PAGE_CANDLES);
+      if (pages <= 1) return reads.run(callerOf(reply), 1, () => market.candles(query));
+      await reads.run(callerOf(reply), pages, async () => {
+        const json = streamCandles(await market.candlePage(query));
+        void sendJson(reply, json);
+        await new Promise((resolve) => json.once('close', resolve));
+      });
+      return reply;
     },
   );
 
@@ -80,32 +79,8 @@ export const marketRoutes: FastifyPluginCallbackZod<{ market: Market }> = (api, 
         response: { 200: overviewResponseSchema },
       },
     },
-    ({ query }) => market.overview(query),
+    ({ query }, reply) => reads.run(callerOf(reply), 1, () => market.overview(query)),
   );
 
-  api.post(
-    '/match',
-    {
-      schema: {
-        summary: 'The closest echoes of a window, ranked, with what followed them',
-        body: matchRequestSchema,
-        response: { 200: matchResponseSchema },
-      },
-    },
-    ({ body }, reply) => answerSearch(market.engine, 'match', body, reply),
-  );
-
-  api.post(
-    '/shape',
-    {
-      schema: {
-        summary: 'The charts that trace a drawn shape, today or in history',
-        body: shapeRequestSchema,
-        response: { 200: shapeResponseSchema },
-      },
-    },
-    ({ body }, reply) => answerSearch(market.engine, 'shape', body, reply),
-  );
-
-  done();
+  await api.register(searchRoutes, { market });
 };

@@ -1,13 +1,18 @@
 import {
+  BREAK_WORDS,
+  compareWithBaseline,
+  FREQUENT_SIMILARITY,
+  isMostlyTrend,
   MIN_SIMILARITY,
+  moveAtScale,
+  oneIn,
   risenCount,
-  wilsonInterval,
   timeText,
+  wilsonInterval,
   type MarketSymbol,
-  type Match,
   type MatchResponse,
   type OutcomeStats,
-  type PatternWindow,
+  type ScaledMatch,
   type Timeframe,
 } from '@echoes/core';
 import { counted } from '../../counted';
@@ -20,11 +25,11 @@ const signed = new Intl.NumberFormat('en', {
   maximumFractionDigits: 1,
 });
 
-function move(percent: number): string {
+export function move(percent: number): string {
   return `${signed.format(percent)}%`;
 }
 
-function columnsFor(timeframe: Timeframe): TableColumn<Match>[] {
+function columnsFor(timeframe: Timeframe): TableColumn<ScaledMatch>[] {
   return [
     { title: '#', figures: true, cell: (_, index) => String(index + 1) },
     { title: 'Symbol', cell: ({ symbolId }) => symbolId },
@@ -34,6 +39,11 @@ function columnsFor(timeframe: Timeframe): TableColumn<Match>[] {
     { title: 'Then', figures: true, cell: ({ forwardReturnPct }) => move(forwardReturnPct) },
     { title: 'Best', figures: true, cell: ({ maxUpPct }) => move(maxUpPct) },
     { title: 'Worst', figures: true, cell: ({ maxDownPct }) => move(maxDownPct) },
+    {
+      title: 'At size',
+      figures: true,
+      cell: (match) => move(moveAtScale(match.forwardReturnPct, match.scale)),
+    },
     { title: 'Trend', cell: ({ trend }) => trend },
     { title: 'Volatility', cell: ({ volatility }) => volatility },
   ];
@@ -41,8 +51,7 @@ function columnsFor(timeframe: Timeframe): TableColumn<Match>[] {
 
 function describeWindow(
   symbol: MarketSymbol,
-  window: PatternWindow,
-  { source, searched }: MatchResponse,
+  { window, source, searched, frequency }: MatchResponse,
 ): string[] {
   const { timeframe, length, horizon } = window;
   const span = (first: number, last: number): string =>
@@ -51,6 +60,12 @@ function describeWindow(
     `${asText(symbol.name)} (${symbol.id}), ${length} × ${timeframe}, ${span(window.startT, window.endT)}`,
   ];
   if (source.trend) lines.push(`Trend ${source.trend}, volatility ${source.volatility}`);
+  if (isMostlyTrend(source.path.slice(0, length)))
+    lines.push('It is mostly a trend, which many charts share');
+  if (source.outcomeBreak) {
+    const { kind, t } = source.outcomeBreak;
+    lines.push(`What followed is unknown: the prices have ${BREAK_WORDS[kind]} at ${timeText(t, timeframe)}`);
+  }
   if (source.outcome) {
     lines.push(`It moved ${move(source.outcome.forwardReturnPct)} in the ${horizon} candles that followed`);
   }
@@ -58,39 +73,44 @@ function describeWindow(
     const extent = `${counted(searched.candles, 'candle')} of ${counted(searched.symbols, 'symbol')}`;
     lines.push(`Searched ${extent}, ${span(searched.firstT, searched.lastT)}`);
   }
+  const charts = oneIn(frequency)?.toLocaleString('en-US');
+  if (charts) lines.push(`About 1 chart in ${charts} is at least ${FREQUENT_SIMILARITY}% similar`);
   return lines;
 }
 
-function describeOutcomes(stats: OutcomeStats, baselinePct: number | null, horizon: number): string[] {
+function describeOutcomes(stats: OutcomeStats, { window, range, baseline }: MatchResponse): string[] {
   const { count, upPct, medianMovePct, p25, p75 } = stats;
   const risen = risenCount(stats);
   const { lowPct, highPct } = wilsonInterval(risen, count);
   const up = Math.round(upPct);
   const lines = [
-    `Top ${count}, ${horizon} candles later: ${risen} of ${count} rose (up ${up}%, down ${100 - up}%)`,
+    `Top ${count}, ${window.horizon} candles later: ${risen} of ${count} rose (up ${up}%, down ${100 - up}%)`,
     `Median move ${move(medianMovePct)}, with the middle half from ${move(p25)} to ${move(p75)}`,
   ];
-  if (baselinePct !== null) {
-    const place = baselinePct >= lowPct && baselinePct <= highPct ? 'inside' : 'outside';
+  if (baseline.upPct !== null) {
+    const place = compareWithBaseline(stats, baseline) === 'same' ? 'inside' : 'outside';
     const interval = `${Math.round(lowPct)}–${Math.round(highPct)}%`;
     lines.push(
-      `Baseline: ${Math.round(baselinePct)}% of all spans rose, which is ${place} this sample’s 95% interval of ${interval}`,
+      `Baseline: ${Math.round(baseline.upPct)}% of all spans rose, which is ${place} this sample’s 95% interval of ${interval}`,
+    );
+  }
+  if (range) {
+    lines.push(
+      `At the window’s size, the middle half is ${move(range.p25)} to ${move(range.p75)}, ` +
+        `and the 10–90 band ${move(range.p10)} to ${move(range.p90)}`,
     );
   }
   return lines;
 }
 
-export function formatReport(symbol: MarketSymbol, window: PatternWindow, answer: MatchResponse): string {
-  const { matches, stats, baseline } = answer;
-  const findings = stats
-    ? [
-        formatTable(columnsFor(window.timeframe), matches),
-        describeOutcomes(stats, baseline.upPct, window.horizon).join('\n'),
-      ]
-    : [`No close echoes: nothing reaches ${MIN_SIMILARITY}% similarity. Try another --end or --length.`];
-  return [
-    describeWindow(symbol, window, answer).join('\n'),
-    ...findings,
-    'Similarity is not a prediction. Not financial advice.',
-  ].join('\n\n');
+function describeEchoes(answer: MatchResponse): string[] {
+  const { window, matches, stats, searched } = answer;
+  if (searched.symbols === 0) return ['No prices lie within the filters.'];
+  if (!stats)
+    return [`No close echoes: nothing reaches ${MIN_SIMILARITY}% similarity. Try another --end or --length.`];
+  return [formatTable(columnsFor(window.timeframe), matches), describeOutcomes(stats, answer).join('\n')];
+}
+
+export function formatMatches(symbol: MarketSymbol, answer: MatchResponse): string {
+  return [describeWindow(symbol, answer).join('\n'), ...describeEchoes(answer)].join('\n\n');
 }
