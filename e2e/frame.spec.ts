@@ -30,7 +30,7 @@ test('check 1: a new user finds Bitcoin and gets 40 daily candles framed', async
   await expect(page.getByRole('button', { name: /AAPL/ })).toHaveCount(0);
   await page.getByRole('button', { name: /Bitcoin/ }).tap();
   await expect(page.getByRole('radio', { name: '1d' })).toBeChecked();
-  await expect(text(page, 'Prices through 20 Sep 2025')).toBeVisible();
+  await expect(text(page, /^Prices through 20 Sep 2025 · .+ old$/)).toBeVisible();
   await expect(text(page, '40 candles')).toBeVisible();
   await expect(text(page, '12 Aug – 20 Sep 2025')).toBeVisible();
   for (const colour of ['#16a34a', '#dc2626'])
@@ -268,6 +268,79 @@ test('a drag lays out only the chart and the figures that change', async ({ page
   const layouts = traceEvents.filter(({ name }) => name === 'Layout');
   const whole = layouts.filter(({ args }) => !args.beginData.partialLayout);
   expect(whole.length).toBeLessThan(layouts.length / 2);
+});
+
+test('a pan moves the drawn candles, redraws them seldom and unmounts nothing', async ({ page }) => {
+  const screen = await openFrame(page, SPX);
+  const changes = await screen.watchChanges();
+  // With the clock stopped, a slow machine's pauses cannot count as the view coming to rest.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  const from = await screen.dateAxisPoint();
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  for (let step = 1; step <= 60; step++) {
+    await page.mouse.move(from.x + 4 * step, from.y);
+    await page.clock.runFor(17);
+  }
+  const { moves, redraws, unmounts } = await changes();
+  expect(moves).toBeGreaterThan(50);
+  expect(redraws).toBeGreaterThan(0);
+  expect(redraws).toBeLessThan(8);
+  expect(unmounts).toBe(0);
+});
+
+test("360×640 shows every control, with the strip and handles clear of Android's back edges", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  const screen = await openFrame(page, `${SPX}&length=120`);
+  for (const control of [
+    button(page, 'Go to a date'),
+    button(page, 'One candle fewer'),
+    page.getByRole('radio', { name: '40' }),
+    screen.findEchoes,
+  ])
+    await expect(control).toBeInViewport({ ratio: 1 });
+  const places = [
+    screen.historyPoint(0),
+    screen.historyPoint(1),
+    screen.handlePoint('start'),
+    screen.handlePoint('end'),
+  ];
+  for (const { x } of await Promise.all(places)) expect(Math.min(x, 360 - x)).toBeGreaterThan(54);
+});
+
+test('a swipe up on the chart or the strip scrolls a short screen, and moves no window', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 500 });
+  await openApp(page, SPX);
+  const screen = frameScreen(page);
+  const horizon = page.getByRole('radio', { name: '40' });
+  for (const place of [screen.windowPoint, () => screen.historyPoint(0.1)]) {
+    await page.reload();
+    await expect(screen.findEchoes).toBeEnabled();
+    await expect(horizon).not.toBeInViewport();
+    const from = await place();
+    await dragByTouch(page, straightLine(from, { x: from.x + 20, y: from.y - 160 }));
+    await expect(horizon).toBeInViewport({ ratio: 1 });
+    await expect(text(page, '21 Feb – 17 Apr 2020')).toBeVisible();
+  }
+});
+
+test('a double tap on Find echoes stops at Matches', async ({ page }) => {
+  const screen = await openFrame(page, SPX);
+  const { x, y } = await screen.findEchoes.boundingBox();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.touchscreen.tap(x + 100, y + 20);
+  for (let frame = 0; frame < 15; frame++) await page.clock.runFor(17);
+  await expect(page.getByRole('button', { name: /^6\. / })).toBeVisible();
+  await page.touchscreen.tap(x + 104, y + 22);
+  await page.clock.runFor(1000);
+  await expect(page).toHaveURL(/app\/matches/);
+  await page.clock.resume();
+  await page.touchscreen.tap(x + 104, y + 22);
+  await expect(page).toHaveURL(/app\/echo/);
 });
 
 test('an address that makes no sense falls back to the defaults', async ({ page }) => {

@@ -27,7 +27,19 @@ export function frameScreen(page: Page) {
       const [start, end] = [await handlePoint('start'), await handlePoint('end')];
       return { x: (start.x + end.x) / 2, y: start.y };
     },
-    /** Changes whenever the candles or the window move. */
-    picture: () => chart.innerHTML(),
+    /** Returns a count, from now on, of the moments when the chart changed, drew its candles or lost an element. */
+    async watchChanges() {
+      const counts = await chart.evaluateHandle((element) => {
+        const seen = { moves: 0, redraws: 0, unmounts: 0 };
+        const prices = element.querySelector('[data-testid=chart-prices] g')!;
+        new MutationObserver((records) => {
+          seen.moves++;
+          if (records.some(({ target }) => prices.contains(target))) seen.redraws++;
+          if (records.some(({ removedNodes }) => removedNodes[0] instanceof Element)) seen.unmounts++;
+        }).observe(element, { subtree: true, childList: true, attributes: true });
+        return seen;
+      });
+      return () => counts.jsonValue();
+    },
   };
 }

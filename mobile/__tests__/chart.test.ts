@@ -1,13 +1,15 @@
 import { DAY_MS } from '@echoes/core';
 import fc from 'fast-check';
-import { candlePaths, emptyColumns, writeCandles } from '@/components/charts/candlePaths';
+import { candlePaths, emptyColumns, volumePaths, writeCandles } from '@/components/charts/candlePaths';
 import { fitPrices, priceTicks, priceToY, yToPrice } from '@/components/charts/scale';
 import { cutPages } from '@/hooks/queries/candles';
 import { formatDecimal } from '@/lib/format';
 import { timeTicks, timeTickText } from '@/src/features/frame/chart/timeTicks';
+import { assignSlots } from '@/src/features/frame/chart/AxisLabels';
+import { DRAWING_WIDTHS, nextDrawing, transformOf } from '@/src/features/frame/chart/drawing';
 import { edgesOf, lengthOf, partAt, revealing, shiftPart } from '@/src/features/frame/chart/geometry';
 import { layOutPlot } from '@/src/features/frame/chart/plotLayout';
-import { readPeriod } from '@/src/features/frame/typedDate';
+import { periodEnd, readPeriod } from '@/src/features/frame/periods';
 import { FAKE_CANDLES } from '../../testing/fake-server';
 
 const holds = (...property) => fc.assert(fc.property(...property), { seed: 7 });
@@ -53,13 +55,82 @@ it('draws a wick and a body for each loaded candle', () => {
   });
 });
 
+it('colours a candle without an open by the close before', () => {
+  const closes = writeCandles(
+    emptyColumns(4),
+    [50, 45, 45, 60].map((c, t) => ({ t, o: c, h: c, l: c, c, v: 1 })),
+  );
+  const row = { from: 0, to: 3, origin: 0, barSpacing: 1, density: 1 };
+  for (const { falling } of [
+    candlePaths(closes, row, fitPrices(0, 100, 0, 100)),
+    volumePaths(closes, row, { floor: 9, height: 9, peak: 1 }),
+  ])
+    expect(falling.match(/M\d+/g)).toEqual(['M1']);
+});
+
+describe('a drawing that is moved by a transform', () => {
+  const pane = { width: 300, height: 300, lows: columns.l, highs: columns.h };
+  const viewAt = (right, barSpacing, log = false) => {
+    const { origin, scale } = layOutPlot(
+      columns,
+      { right, barSpacing, width: 300 },
+      { height: 300, headroom: 16, log, volumeHeight: 48 },
+    );
+    return { origin, barSpacing, scale };
+  };
+  const steps = fc.array(fc.tuple(between(-300, 300), between(-20, 20)), { size: 'medium' });
+
+  it('holds every candle in view, and puts it where a fresh drawing would', () =>
+    holds(steps, fc.boolean(), (moves, log) => {
+      let [right, barSpacing, drawing, worst] = [400, 5, null, 0];
+      for (const [pan, zoom] of moves) {
+        right = Math.min(600, Math.max(100, right + pan / 10));
+        if (zoom % 3 === 0) barSpacing = Math.min(28, Math.max(1, barSpacing * (1 + zoom / 100)));
+        const view = viewAt(right, barSpacing, log);
+        drawing = nextDrawing(drawing, view, pane, false);
+        const { translateX, translateY, scaleX, scaleY } = transformOf(drawing, view);
+        for (let i = Math.max(0, Math.ceil(right - 300 / barSpacing)); i < Math.floor(right); i++)
+          for (const price of [columns.l[i], columns.h[i]]) {
+            const [x, y] = [drawing.origin + i * drawing.barSpacing, priceToY(drawing.scale, price)];
+            const outside = Math.max(-x, x - DRAWING_WIDTHS * 300, -y, y - 300);
+            const across = x * scaleX + translateX - (view.origin + i * barSpacing);
+            const down = y * scaleY + translateY - priceToY(view.scale, price);
+            worst = Math.max(worst, outside, Math.abs(across), Math.abs(down));
+          }
+      }
+      expect(worst).toBeLessThan(1e-6);
+    }));
+
+  it('serves most frames of a pan, and is drawn once more, unstretched, at rest', () => {
+    const drawings = [null];
+    for (let right = 600; right >= 200; right -= 2)
+      drawings.push(nextDrawing(drawings.at(-1), viewAt(right, 5), pane, false));
+    expect(new Set(drawings).size).toBeLessThan(drawings.length / 15);
+    const resting = nextDrawing(drawings.at(-1), viewAt(200, 5), pane, true);
+    expect(transformOf(resting, viewAt(200, 5))).toEqual({
+      translateX: -150,
+      translateY: 0,
+      scaleX: 1,
+      scaleY: 1,
+    });
+    expect(nextDrawing(resting, viewAt(200, 5), pane, true)).toBe(resting);
+  });
+});
+
+it('keeps each axis label on its tick until a new tick needs it', () => {
+  const ticks = (...values) => values.map((value) => ({ value, form: 0 }));
+  const slots = assignSlots([null, null, null], ticks(10, 20, 30));
+  expect(assignSlots(slots, ticks(20, 30))).toBe(slots);
+  expect(assignSlots(slots, ticks(20, 30, 40))).toEqual(ticks(40, 20, 30));
+});
+
 it('scales to the candles in view, without a jump as one enters', () =>
   holds(between(70, 598), (right) => {
     const scaleAt = (position) =>
       layOutPlot(
         columns,
         { right: position, barSpacing: 5, width: 300 },
-        { height: 300, headroom: 16, log: false, hasVolume: true },
+        { height: 300, headroom: 16, log: false, volumeHeight: 48 },
       ).scale;
     const shown = FAKE_CANDLES.slice(right - 60, right);
     const { low, high } = scaleAt(right);
@@ -83,7 +154,7 @@ describe('the window', () => {
         revealing({ right: count, barSpacing: 9, width }, framed, count),
         framed,
       );
-      expect(left).toBeGreaterThan(43.99);
+      expect(left).toBeGreaterThan(55.99);
       expect(right).toBeLessThan(width - 19.99);
     }));
 
@@ -131,6 +202,13 @@ it.each([
   ['October 31, 2008', '2008-10-31', '2008-11-01'],
   ['Feb 2008', '2008-02-01', '2008-03-01'],
   ['2008/12', '2008-12-01', '2009-01-01'],
+  ['Sept 2008', '2008-09-01', '2008-10-01'],
+  ['Sept. 15, 2008', '2008-09-15', '2008-09-16'],
+  ['23-Mar-2020', '2020-03-23', '2020-03-24'],
+  ['23MAR2020', '2020-03-23', '2020-03-24'],
+  ['2020 Mar 23', '2020-03-23', '2020-03-24'],
+  ['March 23rd 2020', '2020-03-23', '2020-03-24'],
+  ['Monday, the 23rd of March 2020', '2020-03-23', '2020-03-24'],
   ['1962', '1962-01-01', '1963-01-01'],
 ])('reads "%s" as a period', (text, from, next) =>
   expect(readPeriod(text, '1d')).toEqual({ from: Date.parse(from), to: Date.parse(next) - 1 }),
@@ -139,4 +217,19 @@ it.each([
 it.each(['', 'Oct', 'Oct 08', '01/02/2008', '10/2008', '2008-02-30', '0001', '20081031'])(
   'refuses "%s"',
   (text) => expect(readPeriod(text, '1d')).toBeNull(),
+);
+
+it.each([
+  ['stock:AAPL', '4h', '2024-08-05T13:30Z', '2024-08-05T17:30Z'],
+  ['stock:AAPL', '1d', '2024-08-05', '2024-08-06'],
+  ['stock:AAPL', '1w', '2024-08-05', '2024-08-11'],
+  ['stock:MO', '1w', '1962-05-30', '1962-06-03'],
+  ['crypto:BTC', '1w', '2024-08-05', '2024-08-12'],
+])(
+  'ends the %s %s candle of %s just before %s, however often it is asked',
+  (symbolId, timeframe, opening, next) => {
+    const end = periodEnd(Date.parse(opening), { symbolId, timeframe });
+    expect(end).toBe(Date.parse(next) - 1);
+    expect(periodEnd(end, { symbolId, timeframe: '4h' })).toBe(end);
+  },
 );

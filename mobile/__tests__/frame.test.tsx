@@ -1,7 +1,6 @@
 import { DAY_MS, Refusal } from '@echoes/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
-import { PointerType, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { formatCandleDate, formatDateRange } from '@/lib/format';
@@ -9,74 +8,22 @@ import { cacheStorage } from '@/services/cacheStorage';
 import { queryCache } from '@/services/queryCache';
 import { createFakeServer, FAKE_CANDLES, FAKE_SYMBOLS } from '../../testing/fake-server';
 import { launchApp, press, setOnline } from './support/app';
+import {
+  barSpacing,
+  drag,
+  expectFramed,
+  findEchoes,
+  handleX,
+  layOut,
+  openFrame,
+  putFingerDown,
+  searches,
+  slider,
+  wait,
+} from './support/frame';
 
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(), ImpactFeedbackStyle: { Light: 'light' } }));
 beforeEach(() => impactAsync.mockClear());
-
-const Y = 100;
-const measure = (element, width, height) =>
-  fireEvent(element, 'layout', { nativeEvent: { layout: { width, height } } });
-const slider = (name) => screen.getByLabelText(name);
-const handleX = (part) => getAnimatedStyle(slider(`Window ${part}`)).transform[0].translateX + 22;
-const barSpacing = (length = 40) => (handleX('end') - handleX('start')) / length;
-const searches = (server) => server.requests.filter(({ path }) => path === '/match');
-const findEchoes = () => screen.getByRole('button', { name: 'Find echoes' });
-
-/** In steps, because React renders only between them. */
-async function wait(ms) {
-  const step = Math.max(20, ms / 8);
-  for (let left = ms; left > 0; left -= step) await act(() => jest.advanceTimersByTimeAsync(step));
-}
-
-function expectFramed(start, end, timeframe = '1d') {
-  expect(
-    screen.getByText(formatDateRange(FAKE_CANDLES[start].t, FAKE_CANDLES[end].t, timeframe)),
-  ).toBeOnTheScreen();
-  expect(screen.getByText(`${end - start + 1} candles`)).toBeOnTheScreen();
-}
-
-async function layOut() {
-  measure(await screen.findByTestId('chart'), 390, 400);
-  measure(slider('Whole history'), 300, 52);
-  await wait(160);
-}
-
-async function openFrame({ end = undefined, ...options } = {}) {
-  const endT = end === undefined ? '' : `&endT=${FAKE_CANDLES[end].t}`;
-  const server = await launchApp({ at: `app/frame?symbolId=crypto:BTC${endT}`, ...options });
-  await layOut();
-  return server;
-}
-
-async function drag(from, dx, { velocityX = 0 } = {}) {
-  const at = (state, x) => ({ state, x, y: Y, velocityX });
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId('chart-drag'), [
-      at(State.BEGAN, from),
-      at(State.ACTIVE, from + Math.sign(dx) * 4),
-      at(State.ACTIVE, from + dx / 2),
-      at(State.ACTIVE, from + dx),
-      at(State.END, from + dx),
-    ]),
-  );
-  await wait(20);
-}
-
-/** A finger that stays down while time passes, which fireGestureHandler cannot play. */
-async function putFingerDown(x) {
-  const send = (name, at) =>
-    act(async () =>
-      getByGestureTestId('chart-drag').handlers[name](
-        { x: at, y: Y, velocityX: 0, pointerType: PointerType.TOUCH },
-        true,
-      ),
-    );
-  await send('onBegin', x);
-  return {
-    moveTo: async (to) => (await send('onStart', to), await send('onUpdate', to), wait(20)),
-    lift: async () => (await send('onEnd', x), await send('onFinalize', x), wait(20)),
-  };
-}
 
 describe('gestures', () => {
   it('snaps a handle to candles, and stops at 20 with one tick', async () => {
@@ -100,7 +47,7 @@ describe('gestures', () => {
     expect(impactAsync).toHaveBeenCalledTimes(1);
     await finger.lift();
     await wait(500);
-    expect(handleX('start')).toBeGreaterThanOrEqual(44);
+    expect(handleX('start')).toBeGreaterThanOrEqual(56);
     expect(handleX('end')).toBeLessThan(330);
   });
 
@@ -356,7 +303,7 @@ describe('timeframes', () => {
     const hourly = FAKE_CANDLES.slice(400);
     server.routes['GET /candles'] = (request) =>
       request.query.timeframe === '1h'
-        ? { symbol: FAKE_SYMBOLS[0], candles: hourly, firstIndex: 0 }
+        ? { symbol: FAKE_SYMBOLS[0], candles: hourly, firstIndex: 0, splitTimes: [] }
         : candles(request);
     server.routes['GET /overview'] = (request) =>
       request.query.timeframe === '1h'

@@ -37,5 +37,3 @@ export function drawnSoFar(points: readonly Point[], share: number): Point[] {
   }
   return drawn;
 }
-
-export type { SvgPath as Trace } from './SvgPaths';

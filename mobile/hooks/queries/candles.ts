@@ -1,18 +1,22 @@
 // A series beyond its newest candles: its overview, its older pages, and where a date lies in it.
 import { indexAtOrBefore, type CandlesResponse, type OverviewResponse } from '@echoes/core';
 import {
+  notifyManager,
   skipToken,
   useMutation,
   useQueries,
   useQuery,
+  type Query,
+  type QueryFilters,
   type UseMutationResult,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { ApiFailure } from '@/services/api/failure';
 import { fetchCandles, fetchOverview } from '@/services/api/market';
 import { queryCache } from '@/services/queryCache';
-import { refreshSeries, versionOf, type Series } from './series';
+import { refreshSeries, untilAnswered, versionOf, type Series } from './series';
 
 /** Small enough to parse between two frames, and far more than a screenful. */
 const PAGE_CANDLES = 500;
@@ -57,7 +61,8 @@ function overviewQuery(series: Series): UseQueryOptions<OverviewResponse> {
       return overview;
     },
     staleTime: Infinity,
-    meta: { keepNewest: 4 },
+    refetchInterval: untilAnswered,
+    meta: { keepNewest: 16 },
   };
 }
 
@@ -75,24 +80,19 @@ function pageQuery(series: Series, { from, to }: CandlePage): UseQueryOptions<Ca
       return page;
     },
     staleTime: Infinity,
+    refetchInterval: untilAnswered,
     meta: { keepNewest: 2 },
   };
 }
 
-interface CandlePages {
-  /** Behind a function, or React Query would compare every candle to see what changed. */
-  loaded: () => CandlesResponse[];
-  error: Error | null;
+/** Behind a function, or React Query would compare every candle to see what changed. */
+type LoadedPages = () => CandlesResponse[];
+
+function combinePages(results: UseQueryResult<CandlesResponse>[]): LoadedPages {
+  return () => results.flatMap(({ data }) => data ?? []);
 }
 
-function combinePages(results: UseQueryResult<CandlesResponse>[]): CandlePages {
-  return {
-    loaded: () => results.flatMap(({ data }) => data ?? []),
-    error: results.find(({ error }) => error)?.error ?? null,
-  };
-}
-
-export function useCandlePages(series: Series, pages: CandlePage[]): CandlePages {
+export function useCandlePages(series: Series, pages: CandlePage[]): LoadedPages {
   return useQueries({ queries: pages.map((page) => pageQuery(series, page)), combine: combinePages });
 }
 
@@ -103,13 +103,61 @@ export function cachedPages(series: Series): CandlesResponse[] {
     .flatMap(([, page]) => page ?? []);
 }
 
-/** Asks again for whatever of the chart on screen has failed. */
-export function retryCandles(): void {
-  void queryCache.refetchQueries({
+/** The queries that a series' chart is using. */
+function chartQueries(series: Series): QueryFilters {
+  const version = versionOf(series);
+  return {
     type: 'active',
-    predicate: ({ queryKey: [kind], state }) =>
-      state.status === 'error' && ['series', 'overview', 'candles'].includes(kind as string),
-  });
+    predicate: ({ queryKey: [kind, id, timeframe] }) =>
+      id === version || (kind === 'series' && id === series.symbolId && timeframe === series.timeframe),
+  };
+}
+
+/** True from a failure until the next answer. A query without data forgets its error while it asks again. */
+function hasFailed({ state }: Query): boolean {
+  return state.status === 'error' || state.errorUpdatedAt > state.dataUpdatedAt;
+}
+
+/** How long a request may take before the user is told. One who has asked again is told sooner. */
+const QUIET_WAIT_MS = { first: 1000, again: 200 };
+
+interface CandleStatus {
+  failing: boolean;
+  waiting: boolean;
+  retry: () => void;
+}
+
+/** How the server is answering a chart. Requests that it answers in good time render nothing. */
+export function useCandleStatus(series: Series): CandleStatus {
+  const [failing, setFailing] = useState(false);
+  const [waiting, setWaiting] = useState(false);
+  const cache = queryCache.getQueryCache();
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const update = notifyManager.batchCalls(() => {
+      const queries = cache.findAll(chartQueries(series));
+      const failed = queries.some(hasFailed);
+      setFailing(failed);
+      if (queries.some(({ state }) => state.fetchStatus === 'fetching')) {
+        timer ??= setTimeout(() => setWaiting(true), QUIET_WAIT_MS[failed ? 'again' : 'first']);
+      } else {
+        clearTimeout(timer);
+        timer = undefined;
+        setWaiting(false);
+      }
+    });
+    update();
+    const unsubscribe = cache.subscribe(update);
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [cache, series]);
+  const retry = (): void => {
+    for (const { queryKey } of cache.findAll(chartQueries(series)).filter(hasFailed))
+      void queryCache.refetchQueries({ queryKey });
+  };
+  return { failing, waiting, retry };
 }
 
 function indexInPage({ candles, firstIndex }: CandlesResponse, t: number): number {
@@ -132,6 +180,7 @@ export function useCandleIndex(series: Series | undefined, t: number): UseQueryR
     queryFn: series ? () => locate(series, t) : skipToken,
     initialData: series && t >= series.candles[0].t ? () => indexInPage(series, t) : undefined,
     staleTime: Infinity,
+    refetchInterval: untilAnswered,
   });
 }
 

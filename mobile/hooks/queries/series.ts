@@ -1,4 +1,10 @@
-import { tickerOf, type CandlesResponse, type MarketSymbol, type SeriesQuery } from '@echoes/core';
+import {
+  tickerOf,
+  TIMEFRAMES,
+  type CandlesResponse,
+  type MarketSymbol,
+  type SeriesQuery,
+} from '@echoes/core';
 import { useQuery, type QueryState, type UseQueryResult } from '@tanstack/react-query';
 import { isTransient } from '@/services/api/failure';
 import { fetchCandles, fetchSymbols } from '@/services/api/market';
@@ -6,7 +12,12 @@ import { usePreferences } from '@/services/preferences';
 import { queryCache } from '@/services/queryCache';
 
 const NEWEST_CANDLES = 300;
-const STALE_RETRY_MS = 30_000;
+const RETRY_MS = 10_000;
+
+/** A `refetchInterval` that keeps asking after a failure, so that a chart recovers by itself. */
+export function untilAnswered({ state: { error } }: { state: { error: Error | null } }): number | false {
+  return error && isTransient(error) ? RETRY_MS : false;
+}
 
 /** A series as its newest candles found it. Older ones are asked for, and cached, under its version. */
 export interface Series extends SeriesQuery, CandlesResponse {
@@ -31,9 +42,10 @@ export function useSeries({ symbolId, timeframe }: SeriesQuery): UseQueryResult<
       return { ...answer, symbolId, timeframe, count };
     },
     refetchOnMount: 'always',
-    refetchInterval: ({ state }) => (state.error && isTransient(state.error) ? STALE_RETRY_MS : false),
+    refetchInterval: untilAnswered,
     gcTime: Infinity,
-    meta: { keepNewest: 8 },
+    // Every timeframe of the eight recent symbols.
+    meta: { keepNewest: 8 * TIMEFRAMES.length },
   });
 }
 

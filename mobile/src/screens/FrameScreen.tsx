@@ -1,12 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import type { StackRoutes } from '@/constants/routes';
-import { frameParamsSchema, FrameView, useWindowAddress } from '@/src/features/frame';
+import { FrameView, useFrameParams, useWindowAddress } from '@/src/features/frame';
 import { useAccess } from '@/src/features/premium';
 
 export function FrameScreen({ route }: NativeStackScreenProps<StackRoutes, 'Frame'>): ReactElement {
   const { timeframes } = useAccess();
-  const { symbolId, timeframe, horizon, ...placement } = frameParamsSchema.parse(route.params ?? {});
+  const { symbolId, timeframe, horizon, ...placement } = useFrameParams(route.params);
   return (
     <FrameView
       symbolId={symbolId}

@@ -1,16 +1,15 @@
 import {
   candlesNeeded,
   HORIZONS,
-  percentChange,
   tickerOf,
   TIMEFRAMES,
   WINDOW_LENGTH,
-  type Candle,
   type Horizon,
   type MarketSymbol,
   type SeriesQuery,
   type Timeframe,
 } from '@echoes/core';
+import { t } from 'i18next';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -19,16 +18,19 @@ import { QueryBoundary } from '@/components/screens/QueryBoundary';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Label } from '@/components/ui/Label';
 import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
-import { toneOfMove } from '@/constants/palette';
 import { SIZE, SPACE } from '@/constants/tokens';
 import { useCandleIndex } from '@/hooks/queries/candles';
-import { useKnownSymbol, useSeries, versionOf } from '@/hooks/queries/series';
+import { useKnownSymbol, useSeries, versionOf, type Series } from '@/hooks/queries/series';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTextScale } from '@/hooks/useTextScale';
-import { formatCandleDate, formatMove, formatPrice } from '@/lib/format';
+import { formatCandleDate, formatPrice } from '@/lib/format';
+import { priceAge } from '@/lib/priceAge';
 import { failureCode, isTransient } from '@/services/api/failure';
+import { StarButton } from '@/src/features/market';
 import { TimeframeSwitch } from '@/src/features/premium';
 import type { WindowAddress } from './address';
+import { moveText } from './chart/priceMove';
+import { periodEnd } from './periods';
 import { WindowEditor } from './WindowEditor';
 
 const FEWEST_CANDLES = candlesNeeded(WINDOW_LENGTH.min, HORIZONS[0]);
@@ -54,28 +56,35 @@ export const FrameView = memo(function FrameView(props: FrameViewProps): ReactEl
   // Each version of the series opens on the dates that the address holds by then.
   const { endT, length } = useMemo(() => ({ version, ...address.read() }), [version, address]);
   const end = useCandleIndex(series, endT ?? Number.MAX_SAFE_INTEGER);
+  // The newest candles are saved, so they stand in while those of the address cannot be had.
+  const endIndex = series && (end.data ?? (end.errorUpdateCount > 0 ? series.count - 1 : undefined));
+  const chooseTimeframe = (chosen: Timeframe): void => {
+    const placed = address.read();
+    if (placed.endT !== undefined) address.write({ ...placed, endT: periodEnd(placed.endT, props) });
+    navigation.setParams({ timeframe: chosen });
+  };
 
   // The date that prices run through matters more, and the chart has the last price too.
   const showsPrice = useWindowDimensions().width / useTextScale() >= ROOM_FOR_PRICE;
   const ticker = tickerOf(symbolId);
-  const newest = series?.candles.at(-1);
   return (
     <Page
       fixed
       broad
       title={symbol && symbol.name !== ticker ? `${ticker} · ${symbol.name}` : ticker || t('frame.title')}
-      subtitle={
-        newest &&
-        t(timeframe === '1w' ? 'frame.throughWeek' : 'frame.through', {
-          date: formatCandleDate(newest.t, timeframe),
-        })
+      subtitle={series && pricesThrough(series)}
+      aside={
+        <>
+          {series && showsPrice && <LastPrice series={series} />}
+          {symbol && <StarButton symbol={symbol} />}
+        </>
       }
-      aside={series && showsPrice && <LastPrice candles={series.candles} />}
     >
       <View style={styles.switches}>
         <TimeframeSwitch
           value={timeframe}
-          onChange={(value) => navigation.setParams({ timeframe: value })}
+          onChange={chooseTimeframe}
+          symbol={symbol}
           style={styles.timeframes}
         />
       </View>
@@ -89,7 +98,7 @@ export const FrameView = memo(function FrameView(props: FrameViewProps): ReactEl
         />
       ) : (
         <QueryBoundary
-          query={series ? end : { data: undefined, error, isFetching, refetch }}
+          query={{ data: endIndex, error: series ? null : error, isFetching, refetch }}
           skeleton={<ChartPlaceholder />}
         >
           {(index) =>
@@ -97,7 +106,6 @@ export const FrameView = memo(function FrameView(props: FrameViewProps): ReactEl
               <WindowEditor
                 key={`${version} ${address.revision}`}
                 series={series}
-                seriesError={error}
                 end={index}
                 length={length}
                 horizon={horizon}
@@ -113,16 +121,27 @@ export const FrameView = memo(function FrameView(props: FrameViewProps): ReactEl
   );
 });
 
-function LastPrice({ candles }: { candles: readonly Candle[] }): ReactElement {
-  const last = candles[candles.length - 1];
-  const move = percentChange(candles.at(-2)?.c ?? last.o, last.c);
+function pricesThrough({ candles, timeframe, symbol }: Series): string {
+  const lastT = candles[candles.length - 1].t;
+  const day = formatCandleDate(lastT, timeframe);
+  const date = timeframe === '1w' ? t('frame.weekOf', { date: day }) : day;
+  // A week's candle is dated by its Monday, so the days that make it tell its age.
+  const age = priceAge((timeframe === '1w' && symbol.coverage['1d']?.lastT) || lastT);
+  return age ? t('frame.throughAged', { date, age }) : t('frame.through', { date });
+}
+
+function LastPrice({ series }: { series: Series }): ReactElement {
+  const { candles } = series;
+  const last = candles.length - 1;
+  const closes = { t: candles.map(({ t }) => t), c: candles.map(({ c }) => c), first: last - 1, last };
+  const move = moveText(closes, series, () => '');
   return (
     <View style={styles.price}>
       <Label variant="heading" figures>
-        {formatPrice(last.c)}
+        {formatPrice(candles[last].c)}
       </Label>
-      <Label variant="caption" tone={toneOfMove(move)} figures>
-        {formatMove(move)}
+      <Label variant="caption" tone={move.tone} figures>
+        {move.text}
       </Label>
     </View>
   );

@@ -1,5 +1,5 @@
 import { HORIZONS, WINDOW_LENGTH, type Horizon } from '@echoes/core';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
@@ -11,16 +11,17 @@ import { RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import type { Series } from '@/hooks/queries/series';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { themedStyles } from '@/hooks/usePalette';
-import { endWindowOn, stepWindow } from './chart/actions';
+import { isIntraday } from '@/lib/format';
+import { rememberSearch } from '@/src/features/matches';
+import { stepWindow } from './chart/actions';
 import { lengthOf } from './chart/geometry';
 import { useLineHeight } from './chart/LiveLabel';
 import type { Chart } from './chart/useChart';
 import { useWorkletState } from './chart/useWorkletState';
-import { DateJumpSheet } from './DateJumpSheet';
 import { WindowDates, WindowLength, WindowMove } from './WindowFigures';
 
-/** The width of "28 May 2008 – 28 Mar 2009", in heights of its line. */
-const LONGEST_DATES = 9.6;
+/** The width of "28 May 2008 – 28 Mar 2009", without and with hours, in heights of its line. */
+const LONGEST_DATES = { days: 9.6, hours: 14 };
 
 type WindowStep = 'earlier' | 'later' | 'shorter' | 'longer';
 
@@ -74,9 +75,12 @@ export const WindowControls = memo(function WindowControls(props: WindowControls
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const [jumping, setJumping] = useState(false);
-  const datesWidth = LONGEST_DATES * useLineHeight('body');
-  const inline = datesWidth <= width - SPACE.md - 3 * SIZE.touch;
+  const chooseHorizon = (chosen: Horizon): void => {
+    navigation.setParams({ horizon: chosen });
+    rememberSearch({ horizon: chosen });
+  };
+  const datesWidth = LONGEST_DATES[isIntraday(series.timeframe) ? 'hours' : 'days'] * useLineHeight('body');
+  const inline = datesWidth <= width - SPACE.md - 2 * SIZE.touch;
   const dates = (
     <WindowDates chart={chart} timeframe={series.timeframe} lines={datesWidth <= width - SPACE.xl ? 1 : 2} />
   );
@@ -87,15 +91,9 @@ export const WindowControls = memo(function WindowControls(props: WindowControls
         <StepButton chart={chart} step="earlier" />
         <View style={styles.figures}>
           {inline && dates}
-          <WindowMove chart={chart} />
+          <WindowMove chart={chart} series={series} />
         </View>
         <StepButton chart={chart} step="later" />
-        <AppIconButton
-          icon="calendar"
-          tone="accentText"
-          label={t('frame.jump.title')}
-          onPress={() => setJumping(true)}
-        />
       </View>
       <View style={styles.sizes}>
         <View style={styles.size}>
@@ -116,20 +114,10 @@ export const WindowControls = memo(function WindowControls(props: WindowControls
             label={t('frame.horizon')}
             options={HORIZONS.map((value) => ({ value, label: String(value) }))}
             value={horizon}
-            onChange={(value) => navigation.setParams({ horizon: value })}
+            onChange={chooseHorizon}
           />
         </View>
       </View>
-      {jumping && (
-        <DateJumpSheet
-          series={series}
-          onClose={() => setJumping(false)}
-          onFound={(index) => {
-            setJumping(false);
-            scheduleOnUI(endWindowOn, chart, index);
-          }}
-        />
-      )}
     </View>
   );
 });

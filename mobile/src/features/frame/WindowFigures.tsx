@@ -1,11 +1,13 @@
 // The window's dates, move and length. Their heights are fixed, or the chart would resize under the finger.
-import type { Timeframe } from '@echoes/core';
+import type { PriceBreak, Timeframe } from '@echoes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { formatDateRange, onTwoLines } from '@/lib/format';
+import type { Series } from '@/hooks/queries/series';
+import { formatCandleDate, formatDateRange, onTwoLines } from '@/lib/format';
 import { lengthOf } from './chart/geometry';
-import { Contained, LiveLabel, moveText, useLineHeight, type LiveLabelProps } from './chart/LiveLabel';
+import { Contained, LiveLabel, useLineHeight, type LiveLabelProps } from './chart/LiveLabel';
+import { closesAround, moveText } from './chart/priceMove';
 import type { Chart } from './chart/useChart';
 
 /** The width of "120 candles", in heights of its line. */
@@ -21,27 +23,26 @@ function WindowFigure<Value>({ box, ...label }: LiveLabelProps<Value> & { box: V
   );
 }
 
-function readEnds({ columns, throttled }: Chart, name: 't' | 'c'): () => number[] {
-  return () => {
-    'worklet';
-    const { start, end } = throttled.get();
-    return [columns.get()[name][start], columns.get()[name][end]];
-  };
-}
-
 interface WindowDatesProps {
   chart: Chart;
   timeframe: Timeframe;
   lines: 1 | 2;
 }
 
-export function WindowDates({ chart, timeframe, lines }: WindowDatesProps): ReactElement {
+export function WindowDates({
+  chart: { columns, throttled },
+  timeframe,
+  lines,
+}: WindowDatesProps): ReactElement {
   const { t } = useTranslation();
   return (
     <WindowFigure
       box={{ height: lines * useLineHeight('body') }}
-
-      read={readEnds(chart, 't')}
+      read={() => {
+        'worklet';
+        const { start, end } = throttled.get();
+        return [columns.get().t[start], columns.get().t[end]];
+      }}
       format={([from, to]) => {
         if (Number.isNaN(from + to)) return { text: t('common.loading') };
         const dates = formatDateRange(from, to, timeframe);
@@ -51,14 +52,21 @@ export function WindowDates({ chart, timeframe, lines }: WindowDatesProps): Reac
   );
 }
 
-export function WindowMove({ chart }: { chart: Chart }): ReactElement {
+export function WindowMove({ chart, series }: { chart: Chart; series: Series }): ReactElement {
+  const { t } = useTranslation();
+  const { columns, throttled } = chart;
+  const nameBreak = (found: PriceBreak): string =>
+    t(`frame.breaks.${found.kind}`, { date: formatCandleDate(found.t, '1d') });
   return (
     <WindowFigure
       box={{ height: useLineHeight('caption') }}
       variant="caption"
-
-      read={readEnds(chart, 'c')}
-      format={moveText}
+      numberOfLines={1}
+      read={() => {
+        'worklet';
+        return closesAround(columns.get(), throttled.get().start, throttled.get().end);
+      }}
+      format={(closes) => moveText(closes, series, nameBreak)}
     />
   );
 }
@@ -69,9 +77,7 @@ export function WindowLength({ chart: { throttled } }: { chart: Chart }): ReactE
   return (
     <WindowFigure
       box={{ flex: 1, height, minWidth: LONGEST_LENGTH * height }}
-
       numberOfLines={1}
-
       read={() => {
         'worklet';
         return lengthOf(throttled.get());

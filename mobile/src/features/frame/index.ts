@@ -1,2 +1,2 @@
-export { frameParamsSchema, useWindowAddress } from './address';
+export { useFrameParams, useWindowAddress } from './address';
 export { FrameView } from './FrameView';

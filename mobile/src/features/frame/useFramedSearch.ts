@@ -1,8 +1,10 @@
-import type { Horizon, PatternWindow } from '@echoes/core';
+import type { Horizon } from '@echoes/core';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
+import type { SearchParams } from '@/constants/routes';
 import type { Series } from '@/hooks/queries/series';
 import { useDebounce } from '@/hooks/useDebounce';
 import { windowOf } from '@/lib/findings';
+import { useRememberedSearch } from '@/src/features/matches';
 import type { WindowAddress } from './address';
 import { useRestingWindow, type Chart } from './chart/useChart';
 import { useWorkletState } from './chart/useWorkletState';
@@ -19,13 +21,13 @@ export interface FramedSearchInput {
 
 interface FramedSearch {
   /** Where the window last stood. Null while its candles load. */
-  latest: PatternWindow | null;
+  latest: SearchParams | null;
   /** The same, but null under a finger. */
-  still: PatternWindow | null;
+  still: SearchParams | null;
   /** The same, once it has been still for a moment. */
-  rested: PatternWindow | null;
+  rested: SearchParams | null;
   /** Writes it to the address without waiting for it to rest. */
-  remember: () => void;
+  writeAddress: () => void;
 }
 
 /** The search that the chart's window stands for. It keeps the address on that window. */
@@ -37,10 +39,11 @@ export function useFramedSearch({ chart, series, horizon, address }: FramedSearc
     'worklet';
     return held.get();
   });
-  const latest = useMemo(
+  const framed = useMemo(
     () => window && windowOf({ ...window, symbolId, timeframe, horizon }),
     [window, symbolId, timeframe, horizon],
   );
+  const latest = useRememberedSearch(framed);
   const still = moving ? null : latest;
   const rested = useDebounce(still, REST_MS) === still ? still : null;
 
@@ -48,12 +51,12 @@ export function useFramedSearch({ chart, series, horizon, address }: FramedSearc
   const opening = useRef(window);
   const newestT = series.candles.at(-1)?.t;
   useEffect(() => void (opening.current ??= window), [window]);
-  const remember = useCallback(() => {
+  const writeAddress = useCallback(() => {
     if (!window || window === opening.current) return;
     address.write({ endT: window.endT === newestT ? undefined : window.endT, length: window.length });
   }, [address, window, newestT]);
   useEffect(() => {
-    if (rested) remember();
-  }, [rested, remember]);
-  return { latest, still, rested, remember };
+    if (rested) writeAddress();
+  }, [rested, writeAddress]);
+  return { latest, still, rested, writeAddress };
 }

@@ -1,59 +1,107 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
-import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
-import { Label } from '@/components/ui/Label';
-import { SPACE } from '@/constants/tokens';
-import type { LabelText } from './LiveLabel';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { BROWSER_STYLES } from './browser';
 import { useWorkletState } from './useWorkletState';
 
 /** Marks lie at least this fraction of their axis apart, which bounds their number. */
-export const MOST_AXIS_GAPS = 12;
+export const MOST_AXIS_GAPS = 9;
 
-/** A label on an axis. `value` and `form` decide its wording, and `at` is where its middle lies. */
-interface TickMark {
+/** `value` and `form` decide a label's text. */
+interface Tick {
   value: number;
   form: number;
+}
+
+/** A tick in view, with its middle at `at`. */
+interface TickMark extends Tick {
   at: number;
+}
+
+/** The tick that each label of the pool stands for. */
+type Slots = (Tick | null)[];
+
+const EMPTY_SLOTS: Slots = Array.from({ length: MOST_AXIS_GAPS + 1 }, () => null);
+
+function sameTick(one: Tick | null, other: Tick | null): boolean {
+  'worklet';
+  return one?.value === other?.value && one?.form === other?.form;
+}
+
+/** A label keeps its tick until a new one needs the slot, so a pan moves text and seldom sets it. */
+export function assignSlots(slots: Slots, ticks: Tick[]): Slots {
+  'worklet';
+  const arriving = ticks.filter((tick) => !slots.some((slot) => sameTick(slot, tick)));
+  if (arriving.length === 0) return slots;
+  return slots.map((slot) =>
+    ticks.some((tick) => sameTick(slot, tick)) ? slot : (arriving.shift() ?? slot),
+  );
 }
 
 interface AxisLabelsProps {
   marks: DerivedValue<TickMark[]>;
-  format: (value: number, form: number) => LabelText;
   along: 'x' | 'y';
-  /** The room that each label has along the axis. */
-  size: number;
+  /** Places a label whose mark is at 0. */
+  style: StyleProp<ViewStyle>;
+  renderTick: (value: number, form: number) => ReactNode;
 }
 
-/** Centres a label on the start of its axis, from where it is moved to its mark. */
-function markBox(along: AxisLabelsProps['along'], size: number): TextStyle {
-  return along === 'x'
-    ? { position: 'absolute', top: SPACE.xs, left: -size / 2, width: size, textAlign: 'center' }
-    : { position: 'absolute', right: SPACE.sm, top: -size / 2 };
+interface AxisLabelProps extends AxisLabelsProps {
+  slots: DerivedValue<Slots>;
+  slot: number;
 }
 
-/** It finds its place by its own value, so a label that React is late to change is hidden and never wrong. */
-const AxisLabel = memo(function AxisLabel(props: AxisLabelsProps & Omit<TickMark, 'at'>): ReactElement {
-  const { marks, format, along, size, value, form } = props;
-  const { text, tone } = format(value, form);
+/** React sets the text, a frame or two behind the UI thread, and says in `rendered` when it has. */
+function TickText({
+  slots,
+  slot,
+  renderTick,
+  rendered,
+}: AxisLabelProps & { rendered: SharedValue<Tick | null> }): ReactNode {
+  const tick = useWorkletState(() => {
+    'worklet';
+    return slots.get()[slot] ?? undefined;
+  });
+  useLayoutEffect(() => rendered.set(tick ?? null), [rendered, tick]);
+  return renderTick(tick?.value ?? 0, tick?.form ?? 0);
+}
+
+function AxisLabel(props: AxisLabelProps): ReactElement {
+  const { marks, slots, slot, along, style } = props;
+  const rendered = useSharedValue<Tick | null>(null);
   const place = useAnimatedStyle(() => {
-    const mark = marks.get().find((one) => one.value === value);
-    const at = mark?.at ?? 0;
-    return { opacity: mark ? 1 : 0, transform: [along === 'x' ? { translateX: at } : { translateY: at }] };
+    const tick = slots.get()[slot];
+    // Old text stays as it was until the new has come, or the axis would flicker with each jump.
+    if (!sameTick(tick, rendered.get())) return {};
+    const at = marks.get().find((mark) => sameTick(mark, tick))?.at;
+    if (at === undefined) return { opacity: 0 };
+    return { opacity: 1, transform: [along === 'x' ? { translateX: at } : { translateY: at }] };
   });
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, place]}>
-      <Label variant="caption" tone={tone} figures numberOfLines={1} style={markBox(along, size)}>
-        {text}
-      </Label>
+    <Animated.View style={[styles.label, style, place]}>
+      <TickText {...props} rendered={rendered} />
     </Animated.View>
   );
-});
+}
 
+/** A fixed pool of labels, because animated views that unmount during a gesture can freeze Android. */
 export function AxisLabels(props: AxisLabelsProps): ReactElement[] {
   const { marks } = props;
-  const shown = useWorkletState(() => {
-    'worklet';
-    return marks.get().map(({ value, form }) => ({ value, form }));
+  const last = useSharedValue(EMPTY_SLOTS);
+  const slots = useDerivedValue(() => {
+    const next = assignSlots(last.get(), marks.get().slice(0, EMPTY_SLOTS.length));
+    last.set(next);
+    return next;
   });
-  return (shown ?? []).map((mark) => <AxisLabel key={mark.value} {...props} {...mark} />);
+  return EMPTY_SLOTS.map((_, slot) => <AxisLabel key={slot} {...props} slots={slots} slot={slot} />);
 }
+
+const styles = StyleSheet.create({
+  label: { position: 'absolute', opacity: 0, ...BROWSER_STYLES.moving, ...BROWSER_STYLES.contained },
+});

@@ -2,12 +2,14 @@ import type { Candle } from '@echoes/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
+import { clamp, useDerivedValue } from 'react-native-reanimated';
 import { Label } from '@/components/ui/Label';
 import { SPACE } from '@/constants/tokens';
+import type { Series } from '@/hooks/queries/series';
 import { abbreviateVolume, formatCandleDate, formatPrice, isIntraday } from '@/lib/format';
-import { Contained, LiveLabel, moveText, type LabelText } from './LiveLabel';
+import { Contained, LiveLabel, type LabelText } from './LiveLabel';
 import type { PlotProps } from './plotLayout';
+import { closesAround, moveText } from './priceMove';
 
 const PRICE_PAIRS = [
   ['o', 'h'],
@@ -33,15 +35,24 @@ function ReadoutCell({ children, ...size }: ReadoutCellProps): ReactElement {
   );
 }
 
-/** The figures of the candle under the crosshair, or else of the window's last. */
-export function CandleReadout(props: PlotProps & { priceWidth: number }): ReactElement {
-  const { chart, crosshairPoint, timeframe, priceWidth, lineHeight } = props;
+/** The figures of the candle under the crosshair, or else of the one in view that is nearest the window's end. */
+export function CandleReadout(props: PlotProps & { series: Series; priceWidth: number }): ReactElement {
+  const { chart, layout, crosshairPoint, series, timeframe, priceWidth, lineHeight } = props;
   const { t } = useTranslation();
-  const { throttled, columns } = chart;
-  const index = useDerivedValue(() => crosshairPoint.get()?.index ?? throttled.get().end);
-  const reading = (name: keyof Candle) => (): number => {
+  const { throttled, columns, held, settled } = chart;
+  // Null keeps the last figures, while a pan would change them every frame.
+  const index = useDerivedValue(() => {
+    const { end } = throttled.get();
+    const { from, to } = layout.get();
+    const inView = held.get() || (end >= from && end <= to);
+    return (
+      crosshairPoint.get()?.index ?? (inView ? end : settled.get() ? clamp(end, from + 1, to - 1) : null)
+    );
+  });
+  const reading = (name: keyof Candle) => (): number | undefined => {
     'worklet';
-    return columns.get()[name][index.get()];
+    const at = index.get();
+    return at === null ? undefined : columns.get()[name][at];
   };
   const volumeName = t('frame.figure.v');
   const priceCell = priceWidth + 1.3 * lineHeight;
@@ -63,9 +74,10 @@ export function CandleReadout(props: PlotProps & { priceWidth: number }): ReactE
             {...FIGURE}
             read={() => {
               'worklet';
-              return [columns.get().c[index.get() - 1], columns.get().c[index.get()]];
+              const at = index.get();
+              return at === null ? undefined : closesAround(columns.get(), at - 1, at);
             }}
-            format={moveText}
+            format={(closes) => moveText(closes, series, ({ kind }) => t(`frame.breakMarks.${kind}`))}
           />
         </ReadoutCell>
         <ReadoutCell width={4.4 * lineHeight} height={lineHeight}>

@@ -1,20 +1,18 @@
-import type { Candle, Timeframe } from '@echoes/core';
 import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
-import { priceTicks } from '@/components/charts/scale';
+import { useMouseHover } from '@/components/charts/Crosshair';
 import { SPACE } from '@/constants/tokens';
-import { useClaimedSwipes } from '@/hooks/useClaimedSwipes';
+import type { Series } from '@/hooks/queries/series';
 import { formatPrice } from '@/lib/format';
 import { fitToWidth } from './actions';
-import { MOST_AXIS_GAPS } from './AxisLabels';
-import { BROWSER_STYLES, useMouse } from './browser';
+import { BROWSER_STYLES, useMouseWheel } from './browser';
 import { CandleLayer } from './CandleLayer';
 import { CandleReadout } from './CandleReadout';
-import { Crosshair } from './Crosshair';
+import { CrosshairLayer } from './CrosshairLayer';
 import { useChartGestures } from './gestures';
 import { Contained, LiveLabel, useLineHeight } from './LiveLabel';
 import { OffscreenButtons } from './OffscreenButtons';
@@ -27,17 +25,16 @@ import { WindowCount, WindowHandle, WindowHighlight } from './WindowLayer';
 /** The width of one of Inter's tabular digits, as a share of its line's height. */
 const DIGIT_WIDTH = 0.48;
 const LEAST_PRICE_DIGITS = 6;
-const NO_TICKS = { prices: [], decimals: 0 };
+const VOLUME_SHARE = 0.16;
 
 interface FrameChartProps {
   chart: Chart;
-  newest: readonly Candle[];
-  timeframe: Timeframe;
+  series: Series;
   log: boolean;
 }
 
-export const FrameChart = memo(function FrameChart(props: FrameChartProps): ReactElement {
-  const { chart, newest, timeframe, log } = props;
+export const FrameChart = memo(function FrameChart({ chart, series, log }: FrameChartProps): ReactElement {
+  const { candles: newest, timeframe } = series;
   const { t } = useTranslation();
   const lineHeight = useLineHeight('caption');
   const { digits, hasVolume, lastClose } = useMemo(() => {
@@ -64,31 +61,27 @@ export const FrameChart = memo(function FrameChart(props: FrameChartProps): Reac
   };
 
   const { view, columns, crosshair } = chart;
+  const volumeHeight = hasVolume ? Math.round(height * VOLUME_SHARE) : 0;
   const layout = useDerivedValue(() =>
-    layOutPlot(columns.get(), view.get(), { height, headroom: lineHeight, log, hasVolume }),
+    layOutPlot(columns.get(), view.get(), { height, headroom: lineHeight, log, volumeHeight }),
   );
-  const ticks = useDerivedValue(() => {
-    const { scale } = layout.get();
-    return scale && height > 0
-      ? priceTicks(scale, Math.max(1.5 * lineHeight, height / MOST_AXIS_GAPS))
-      : NO_TICKS;
-  });
   const crosshairPoint = useDerivedValue(() => snapCrosshair(layout.get(), crosshair.get()));
   const surface = useRef<View>(null);
-  useMouse(surface, chart);
-  useClaimedSwipes(surface);
-  const gestures = useChartGestures(chart, height);
+  useMouseWheel(surface, chart);
+  useMouseHover(surface, crosshair);
+  const gestures = useChartGestures(chart, surface, height);
 
-  const layers = { chart, layout, ticks, width, height, crosshairPoint, timeframe, lineHeight };
+  const layers = { chart, layout, width, height, crosshairPoint, timeframe, lineHeight };
   return (
     <View style={styles.chart}>
-      <CandleReadout {...layers} priceWidth={priceWidth} />
-      <View style={[styles.body, { minHeight: 120 + 5 * lineHeight }]}>
-        <GestureDetector gesture={gestures}>
+      <CandleReadout {...layers} series={series} priceWidth={priceWidth} />
+      <View style={[styles.body, { minHeight: 80 + 5 * lineHeight }]}>
+        <GestureDetector gesture={gestures} touchAction="pan-y">
           <View ref={surface} testID="chart" collapsable={false} onLayout={onLayout} style={styles.surface}>
             {width > 0 && (
               <>
                 <TimeAxis {...layers} />
+                <PriceAxis {...layers} lastClose={lastClose} />
                 <Contained style={[styles.plot, { width, height }]}>
                   <LiveLabel
                     variant="caption"
@@ -101,13 +94,13 @@ export const FrameChart = memo(function FrameChart(props: FrameChartProps): Reac
                     format={(blank) => ({ text: blank ? t('frame.waiting') : '' })}
                   />
                   <WindowHighlight chart={chart} plotWidth={width} />
-                  <CandleLayer {...layers} />
+                  {hasVolume && <CandleLayer {...layers} shows="volume" height={volumeHeight} />}
+                  <CandleLayer {...layers} shows="prices" />
                   <WindowHandle chart={chart} part="start" timeframe={timeframe} />
                   <WindowHandle chart={chart} part="end" timeframe={timeframe} />
                   <WindowCount chart={chart} lineHeight={lineHeight} />
                 </Contained>
-                <PriceAxis {...layers} lastClose={lastClose} />
-                <Crosshair {...layers} />
+                <CrosshairLayer {...layers} />
               </>
             )}
           </View>

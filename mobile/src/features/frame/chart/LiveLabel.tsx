@@ -1,12 +1,10 @@
-import { percentChange } from '@echoes/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Label, type LabelProps } from '@/components/ui/Label';
 import { BROWSER_TEXT_SCALE } from '@/constants/browserTextScale';
-import { toneOfMove, type Palette } from '@/constants/palette';
+import type { Palette } from '@/constants/palette';
 import { TYPE } from '@/constants/tokens';
 import { useTextScale } from '@/hooks/useTextScale';
-import { formatMove } from '@/lib/format';
 import { BROWSER_STYLES } from './browser';
 import { useWorkletState } from './useWorkletState';
 
@@ -16,8 +14,8 @@ export interface LabelText {
 }
 
 export interface LiveLabelProps<Value> extends Omit<LabelProps, 'children'> {
-  /** A worklet. */
-  read: () => Value;
+  /** A worklet. Undefined keeps the text as it is. */
+  read: () => Value | undefined;
   format: (value: Value) => LabelText;
 }
 
@@ -30,12 +28,6 @@ export function LiveLabel<Value>({ read, format, ...label }: LiveLabelProps<Valu
       {text}
     </Label>
   );
-}
-
-/** Says nothing of a move with an end that is missing. */
-export function moveText([from, to]: number[]): LabelText {
-  const move = percentChange(from, to);
-  return Number.isNaN(move) ? { text: '' } : { text: formatMove(move), tone: toneOfMove(move) };
 }
 
 /** A line's height as it is drawn, for boxes that must not grow and shrink with changing text. */

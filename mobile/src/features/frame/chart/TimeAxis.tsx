@@ -1,9 +1,10 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
+import { Label } from '@/components/ui/Label';
+import { SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
 import { AxisLabels, MOST_AXIS_GAPS } from './AxisLabels';
-import { dateTagLeft, dateTagWidth } from './Crosshair';
 import { Contained } from './LiveLabel';
 import type { PlotProps } from './plotLayout';
 import { timeTicks, timeTickText } from './timeTicks';
@@ -14,7 +15,7 @@ const NEIGHBOURS = 4;
 const TICKS_PER_BLOCK = 4;
 
 export function TimeAxis(props: PlotProps): ReactElement {
-  const { chart, layout, crosshairPoint, timeframe, height, width, lineHeight } = props;
+  const { chart, layout, timeframe, height, width, lineHeight } = props;
   const { columns, barSpacing } = chart;
   const size = Math.max(2.5 * lineHeight, width / MOST_AXIS_GAPS);
   // Whole numbers that seldom change, so that the ticks are not chosen anew each frame.
@@ -26,10 +27,7 @@ export function TimeAxis(props: PlotProps): ReactElement {
     const to = (first + TICKS_PER_BLOCK + Math.ceil(width / size) + NEIGHBOURS) * gap.get();
     return timeTicks(columns.get().t, from, to, gap.get(), timeframe);
   });
-  const tagWidth = dateTagWidth(timeframe, lineHeight);
   const marks = useDerivedValue(() => {
-    const point = crosshairPoint.get();
-    const tagX = point ? dateTagLeft(point.x, tagWidth, width) + tagWidth / 2 : Infinity;
     const now = layout.get();
     return ticks
       .get()
@@ -38,14 +36,23 @@ export function TimeAxis(props: PlotProps): ReactElement {
         form: weight,
         at: Math.round(now.origin + (index + 0.5) * now.barSpacing),
       }))
-      .filter(
-        ({ at }) => at >= 1.2 * lineHeight && at <= width && Math.abs(at - tagX) > tagWidth / 2 + lineHeight,
-      );
+      .filter(({ at }) => at >= 1.2 * lineHeight && at <= width);
   });
-  const format = useCallback((t: number, weight: number) => timeTickText(t, weight, timeframe), [timeframe]);
   return (
     <Contained aria-hidden style={[useStyles().axis, { top: height }]}>
-      <AxisLabels marks={marks} format={format} along="x" size={size} />
+      <AxisLabels
+        marks={marks}
+        along="x"
+        style={{ top: SPACE.xs, left: -size / 2, width: size, height: lineHeight, alignItems: 'center' }}
+        renderTick={(t, weight) => {
+          const { text, tone } = timeTickText(t, weight, timeframe);
+          return (
+            <Label variant="caption" tone={tone} figures>
+              {text}
+            </Label>
+          );
+        }}
+      />
     </Contained>
   );
 }

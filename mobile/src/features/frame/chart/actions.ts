@@ -12,14 +12,14 @@ import {
   shiftPart,
   windowAround,
   zoomTo,
-  type IndexRange,
+  type CandleRange,
   type Viewport,
   type WindowPart,
 } from './geometry';
 import { viewOf, type Chart } from './useChart';
 
-/** Nobody reads faster, and setting a dozen labels costs a frame more than drawing its candles does. */
-const THROTTLE_MS = 100;
+/** How often text, and a chart that jumps, follow a finger. Nobody reads faster. */
+export const THROTTLE_MS = 100;
 
 export function showView(chart: Chart, view: Viewport): void {
   'worklet';
@@ -59,7 +59,7 @@ function flushThrottled({ framed, throttled }: Chart): void {
   if (!sameCandles(framed.get(), throttled.get())) throttled.set(framed.get());
 }
 
-export function setFramed(chart: Chart, framed: IndexRange): void {
+export function setFramed(chart: Chart, framed: CandleRange): void {
   'worklet';
   const before = chart.framed.get();
   if (sameCandles(before, framed)) return;
@@ -83,15 +83,22 @@ export function stepWindow(chart: Chart, part: WindowPart, candles: number): voi
 }
 
 /** Puts the window somewhere else in history, and the view with it. */
-function jumpTo(chart: Chart, framed: IndexRange): void {
+function jumpTo(chart: Chart, framed: CandleRange): void {
   'worklet';
-  setFramed(chart, framed);
+  chart.framed.set(framed);
+  flushThrottled(chart);
   showView(chart, centredOn(viewOf(chart), framed, chart.count));
 }
 
 export function endWindowOn(chart: Chart, index: number): void {
   'worklet';
   jumpTo(chart, endingAt(index, lengthOf(chart.framed.get()), chart.count));
+}
+
+export function resizeWindow(chart: Chart, length: number): void {
+  'worklet';
+  setFramed(chart, endingAt(chart.framed.get().end, length, chart.count));
+  showView(chart, openingView(chart.width.get(), chart.framed.get(), chart.count));
 }
 
 export function centreWindowOn(chart: Chart, position: number): void {

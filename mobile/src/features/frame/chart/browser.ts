@@ -16,8 +16,8 @@ export const BROWSER_STYLES = {
   contained: css({ contain: 'strict' }),
 };
 
-/** Hovering shows the crosshair, the wheel zooms about the pointer, and a sideways scroll pans. */
-export function useMouse(plot: RefObject<View | null>, chart: Chart): void {
+/** The wheel zooms about the pointer, and a sideways scroll pans. */
+export function useMouseWheel(plot: RefObject<View | null>, chart: Chart): void {
   useEffect(() => {
     if (Platform.OS !== 'web') return;
     const element = plot.current as unknown as HTMLElement;
@@ -31,17 +31,7 @@ export function useMouse(plot: RefObject<View | null>, chart: Chart): void {
       const barSpacing = view.barSpacing * Math.exp(-event.deltaY / (event.ctrlKey ? 100 : 600));
       showView(chart, zoomTo(view, barSpacing, xToPosition(view, x), x, chart.count));
     };
-    const onPointer = (event: PointerEvent): void => {
-      if (event.pointerType === 'touch') return;
-      const { left, top } = element.getBoundingClientRect();
-      const hovers = event.type === 'pointermove' && event.buttons === 0;
-      chart.crosshair.set(hovers ? { x: event.clientX - left, y: event.clientY - top } : null);
-    };
-    const listening = new AbortController();
-    const { signal } = listening;
-    element.addEventListener('wheel', onWheel, { passive: false, signal });
-    element.addEventListener('pointermove', onPointer, { signal });
-    element.addEventListener('pointerleave', onPointer, { signal });
-    return () => listening.abort();
+    element.addEventListener('wheel', onWheel, { passive: false });
+    return () => element.removeEventListener('wheel', onWheel);
   }, [plot, chart]);
 }

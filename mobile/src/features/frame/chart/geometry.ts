@@ -4,7 +4,7 @@ import { clamp } from 'react-native-reanimated';
 import { SIZE } from '@/constants/tokens';
 
 /** The framed candles, as indexes into the whole series with both ends included. */
-export interface IndexRange {
+export interface CandleRange {
   start: number;
   end: number;
 }
@@ -18,24 +18,24 @@ export interface Viewport {
 
 export type WindowPart = 'start' | 'end' | 'whole';
 
-/** Handles rest this far inside the plot. On the left, that keeps them off the back-swipe edge. */
-const INSET = { left: 44, right: 20 };
+/** Handles rest this far inside the plot. On the left, that keeps the knob beyond the 40 that Android can take for Back. */
+const INSET = { left: 56, right: 20 };
 
 const REACH = SIZE.touch / 2;
 const WIDEST_PITCH = 28;
 const MOST_CANDLES_IN_VIEW = 400;
 
-export function lengthOf({ start, end }: IndexRange): number {
+export function lengthOf({ start, end }: CandleRange): number {
   'worklet';
   return end - start + 1;
 }
 
-export function middleOf({ start, end }: IndexRange): number {
+export function middleOf({ start, end }: CandleRange): number {
   'worklet';
   return (start + end + 1) / 2;
 }
 
-export function sameCandles(one: IndexRange, other: IndexRange): boolean {
+export function sameCandles(one: CandleRange, other: CandleRange): boolean {
   'worklet';
   return one.start === other.start && one.end === other.end;
 }
@@ -55,32 +55,37 @@ export function middleOfView(view: Viewport): number {
   return xToPosition(view, view.width / 2);
 }
 
-export function edgesOf(view: Viewport, { start, end }: IndexRange): { left: number; right: number } {
+export function edgesOf(view: Viewport, { start, end }: CandleRange): { left: number; right: number } {
   'worklet';
   return { left: positionToX(view, start), right: positionToX(view, end + 1) };
 }
 
 /** The side on which the window lies wholly out of view, if it does. */
-export function sideBeyondView(view: Viewport, framed: IndexRange): 'left' | 'right' | null {
+export function sideBeyondView(view: Viewport, framed: CandleRange): 'left' | 'right' | null {
   'worklet';
   const { left, right } = edgesOf(view, framed);
   return right < 0 ? 'left' : left > view.width ? 'right' : null;
 }
 
 /** The window of this length that ends on `end`, or the nearest one that the series holds. */
-export function endingAt(end: number, length: number, count: number): IndexRange {
+export function endingAt(end: number, length: number, count: number): CandleRange {
   'worklet';
   const last = clamp(Math.round(end), length - 1, count - 1);
   return { start: Math.max(0, last - length + 1), end: last };
 }
 
-export function windowAround(middle: number, length: number, count: number): IndexRange {
+export function windowAround(middle: number, length: number, count: number): CandleRange {
   'worklet';
   return endingAt(middle + length / 2 - 1, length, count);
 }
 
 /** Moves one part by whole candles, as far as the length limits and the series allow. */
-export function shiftPart(framed: IndexRange, part: WindowPart, candles: number, count: number): IndexRange {
+export function shiftPart(
+  framed: CandleRange,
+  part: WindowPart,
+  candles: number,
+  count: number,
+): CandleRange {
   'worklet';
   const { start, end } = framed;
   const { min, max } = WINDOW_LENGTH;
@@ -90,13 +95,13 @@ export function shiftPart(framed: IndexRange, part: WindowPart, candles: number,
     : { start, end: clamp(end + candles, start + min - 1, Math.min(count - 1, start + max - 1)) };
 }
 
-export function distanceMoved(from: IndexRange, to: IndexRange, part: WindowPart): number {
+export function distanceMoved(from: CandleRange, to: CandleRange, part: WindowPart): number {
   'worklet';
   return part === 'start' ? to.start - from.start : to.end - from.end;
 }
 
 /** What a finger at `x` takes hold of. On a narrow window the handles reach outwards, to leave it a middle. */
-export function partAt(view: Viewport, framed: IndexRange, x: number): WindowPart | null {
+export function partAt(view: Viewport, framed: CandleRange, x: number): WindowPart | null {
   'worklet';
   const { left, right } = edgesOf(view, framed);
   const inner = Math.min(REACH, (right - left) / 3);
@@ -109,7 +114,7 @@ export function partAt(view: Viewport, framed: IndexRange, x: number): WindowPar
 }
 
 /** How far a part can be dragged, in points, before the chart must scroll under it. */
-export function travelRoom(view: Viewport, framed: IndexRange, part: WindowPart): [number, number] {
+export function travelRoom(view: Viewport, framed: CandleRange, part: WindowPart): [number, number] {
   'worklet';
   const { left, right } = edgesOf(view, framed);
   return [
@@ -153,7 +158,7 @@ export function zoomTo(
 }
 
 /** The nearest view that shows the whole window with both handles inside the insets. */
-export function revealing(view: Viewport, framed: IndexRange, count: number): Viewport {
+export function revealing(view: Viewport, framed: CandleRange, count: number): Viewport {
   'worklet';
   const fitting = (view.width - INSET.left - INSET.right) / lengthOf(framed);
   const zoomed = withPitch(view, Math.min(view.barSpacing, fitting));
@@ -162,13 +167,13 @@ export function revealing(view: Viewport, framed: IndexRange, count: number): Vi
   return panTo(zoomed, clamp(view.right, least, most), count);
 }
 
-export function centredOn(view: Viewport, framed: IndexRange, count: number): Viewport {
+export function centredOn(view: Viewport, framed: CandleRange, count: number): Viewport {
   'worklet';
   return revealing(panTo(view, middleOf(framed) + view.width / 2 / view.barSpacing, count), framed, count);
 }
 
 /** The window takes a little over half of the plot, unless its candles would be too thin or too fat. */
-export function openingView(width: number, framed: IndexRange, count: number): Viewport {
+export function openingView(width: number, framed: CandleRange, count: number): Viewport {
   'worklet';
   const barSpacing = clamp((0.6 * width) / lengthOf(framed), 3, 9);
   return centredOn(withPitch({ right: count, barSpacing, width }, barSpacing), framed, count);

@@ -1,5 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useMemo } from 'react';
+import { useMemo, type RefObject } from 'react';
+import type { View } from 'react-native';
 import { Gesture, PointerType, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 import { cancelAnimation, clamp, useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -13,11 +14,12 @@ import {
   travelRoom,
   xToPosition,
   zoomTo,
-  type IndexRange,
+  type CandleRange,
   type Viewport,
   type WindowPart,
 } from './geometry';
 import { viewOf, type Chart } from './useChart';
+import { useSidewaysPan } from './useSidewaysPan';
 
 const LONG_PRESS_MS = 350;
 const BACK_SWIPE_WIDTH = 20;
@@ -30,7 +32,7 @@ interface TouchState {
   does: WindowPart | 'pan' | 'inspect';
   x: number;
   view: Viewport;
-  framed: IndexRange;
+  framed: CandleRange;
   /** How far it has gone since, in points. */
   travel: number;
   atLimit: boolean;
@@ -82,7 +84,7 @@ function inspectIfHeldStill(chart: Chart, touch: SharedValue<TouchState | null>,
   'worklet';
   const began = touch.get();
   setTimeout(() => {
-    // Any move or lift has replaced it.
+    // Any drag, scroll or lift has replaced it.
     if (began === null || touch.get() !== began) return;
     touch.set({ ...began, does: 'inspect' });
     chart.crosshair.set({ x: began.x, y });
@@ -90,13 +92,17 @@ function inspectIfHeldStill(chart: Chart, touch: SharedValue<TouchState | null>,
   }, LONG_PRESS_MS);
 }
 
-function dragGesture(chart: Chart, touch: SharedValue<TouchState | null>, plotHeight: number): PanGesture {
-  return Gesture.Pan()
+function dragGesture(
+  pan: PanGesture,
+  chart: Chart,
+  touch: SharedValue<TouchState | null>,
+  plotHeight: number,
+): PanGesture {
+  return pan
     .withTestId('chart-drag')
-    .minDistance(4)
-    .maxPointers(1)
     .hitSlop({ left: -BACK_SWIPE_WIDTH })
     .onBegin(({ x, y, pointerType }) => {
+      'worklet';
       cancelAnimation(chart.right);
       cancelAnimation(chart.barSpacing);
       const view = viewOf(chart);
@@ -108,6 +114,7 @@ function dragGesture(chart: Chart, touch: SharedValue<TouchState | null>, plotHe
         inspectIfHeldStill(chart, touch, y);
     })
     .onStart(({ x }) => {
+      'worklet';
       const now = touch.get();
       if (now === null || now.does === 'inspect') return;
       // The newest window cannot go right, so a swipe that way asks for older candles.
@@ -119,6 +126,7 @@ function dragGesture(chart: Chart, touch: SharedValue<TouchState | null>, plotHe
       scrollAtEdge(chart, touch);
     })
     .onUpdate(({ x, y }) => {
+      'worklet';
       const now = touch.get();
       if (now === null) return;
       const travel = x - now.x;
@@ -131,6 +139,7 @@ function dragGesture(chart: Chart, touch: SharedValue<TouchState | null>, plotHe
       }
     })
     .onEnd(({ velocityX }, finished) => {
+      'worklet';
       const now = touch.get();
       if (now === null || !finished) return;
       if (now.does === 'pan') {
@@ -140,6 +149,7 @@ function dragGesture(chart: Chart, touch: SharedValue<TouchState | null>, plotHe
       } else if (chart.right.get() !== now.view.right) revealWindow(chart);
     })
     .onFinalize(() => {
+      'worklet';
       if (touch.get()?.does === 'inspect') chart.crosshair.set(null);
       touch.set(null);
       releaseWindow(chart);
@@ -147,8 +157,13 @@ function dragGesture(chart: Chart, touch: SharedValue<TouchState | null>, plotHe
 }
 
 /** Dragging, panning, pinching and the crosshair. Below `plotHeight` lies the date axis, which only pans. */
-export function useChartGestures(chart: Chart, plotHeight: number): ComposedGesture {
+export function useChartGestures(
+  chart: Chart,
+  surface: RefObject<View | null>,
+  plotHeight: number,
+): ComposedGesture {
   const touch = useSharedValue<TouchState | null>(null);
+  const sidewaysPan = useSidewaysPan(surface, chart);
   const pinched = useSharedValue({ barSpacing: 1, position: 0 });
   return useMemo(() => {
     const pinch = Gesture.Pinch()
@@ -168,6 +183,6 @@ export function useChartGestures(chart: Chart, plotHeight: number): ComposedGest
       });
 
     // In a browser each measures the plot in turn, which would lay it out again after the drag had moved it.
-    return Gesture.Simultaneous(pinch, dragGesture(chart, touch, plotHeight));
-  }, [chart, touch, pinched, plotHeight]);
+    return Gesture.Simultaneous(pinch, dragGesture(sidewaysPan(), chart, touch, plotHeight));
+  }, [sidewaysPan, chart, touch, pinched, plotHeight]);
 }

@@ -1,14 +1,12 @@
 import type { Timeframe } from '@echoes/core';
 import { clamp, type DerivedValue } from 'react-native-reanimated';
 import type { CandleColumns } from '@/components/charts/candlePaths';
-import { fitPrices, priceToY, yToPrice, type PriceScale, type PriceTicks } from '@/components/charts/scale';
+import { fitPrices, priceToY, yToPrice, type PriceScale } from '@/components/charts/scale';
 import { SPACE } from '@/constants/tokens';
 import { positionToX, xToPosition, type Viewport } from './geometry';
 import type { Chart } from './useChart';
 
-const VOLUME_SHARE = 0.16;
-
-/** Where everything in view is drawn. */
+/** Where everything in view belongs. Candle `i` is centred on `origin + (i + 0.5) * barSpacing`. */
 export interface PlotLayout {
   /** The first and last candle in view. */
   from: number;
@@ -17,16 +15,17 @@ export interface PlotLayout {
   barSpacing: number;
   /** Null while no candle in view has loaded. */
   scale: PriceScale | null;
+  /** Measured from the top of the volume pane. Null while no volume is in view. */
+  volumeScale: PriceScale | null;
   /** Null unless the newest candle is in view. */
   lastPriceY: number | null;
-  volume: { floor: number; height: number; peak: number };
 }
 
 /**
  * The highest value in view, or with `sign` −1 the lowest; NaN if there is none. A candle at the edge
  * counts by the share of it that shows, so that scales glide during a pan and never jump.
  */
-function extremeInView(values: Float64Array, left: number, right: number, sign: number): number {
+export function extremeInView(values: Float64Array, left: number, right: number, sign: number): number {
   'worklet';
   let inner = -Infinity;
   const last = Math.min(values.length, Math.floor(right)) - 1;
@@ -44,23 +43,24 @@ interface Plot {
   /** Kept clear above the highest price. */
   headroom: number;
   log: boolean;
-  hasVolume: boolean;
+  volumeHeight: number;
 }
 
 export function layOutPlot(
   columns: CandleColumns,
   view: Viewport,
-  { height, headroom, log, hasVolume }: Plot,
+  { height, headroom, log, volumeHeight }: Plot,
 ): PlotLayout {
   'worklet';
   const left = xToPosition(view, 0);
   const last = columns.c.length - 1;
   const low = extremeInView(columns.l, left, view.right, -1);
   const high = extremeInView(columns.h, left, view.right, 1);
-  const volumeHeight = hasVolume ? height * VOLUME_SHARE : 0;
-  const scale = Number.isNaN(low)
-    ? null
-    : fitPrices(low, high, headroom, height - volumeHeight - SPACE.md, log);
+  const peak = extremeInView(columns.v, left, view.right, 1);
+  const scale =
+    Number.isNaN(low) || height === 0
+      ? null
+      : fitPrices(low, high, headroom, height - volumeHeight - SPACE.md, log);
   return {
     from: clamp(Math.floor(left), 0, last),
     to: clamp(Math.floor(view.right), 0, last),
@@ -68,7 +68,7 @@ export function layOutPlot(
     barSpacing: view.barSpacing,
     scale,
     lastPriceY: scale && view.right >= last + 1 ? priceToY(scale, columns.c[last]) : null,
-    volume: { floor: height, height: volumeHeight, peak: extremeInView(columns.v, left, view.right, 1) || 1 },
+    volumeScale: peak > 0 ? fitPrices(0, peak, 0, volumeHeight) : null,
   };
 }
 
@@ -95,7 +95,6 @@ export function snapCrosshair(
 export interface PlotProps {
   chart: Chart;
   layout: DerivedValue<PlotLayout>;
-  ticks: DerivedValue<PriceTicks>;
   crosshairPoint: DerivedValue<CrosshairPoint | null>;
   timeframe: Timeframe;
   width: number;

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import {
+  useAnimatedReaction,
   useDerivedValue,
   useSharedValue,
   type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 import type { CandleColumns } from '@/components/charts/candlePaths';
-import { lengthOf, type IndexRange, type Viewport } from './geometry';
+import { lengthOf, type CandleRange, type Viewport } from './geometry';
 import { useWorkletState } from './useWorkletState';
 
 /**
@@ -16,23 +17,43 @@ import { useWorkletState } from './useWorkletState';
 export interface Chart {
   count: number;
   columns: SharedValue<CandleColumns>;
+  /** Counts the writes to `columns`, which change it in place. */
+  writes: SharedValue<number>;
   right: SharedValue<number>;
   barSpacing: SharedValue<number>;
   /** 0 until the plot has been measured. */
   width: SharedValue<number>;
   view: DerivedValue<Viewport>;
-  framed: SharedValue<IndexRange>;
+  /** True once the view has not moved for a moment. */
+  settled: DerivedValue<boolean>;
+  framed: SharedValue<CandleRange>;
   /** The window that text describes. Under a finger it follows `framed` only as fast as can be read. */
-  throttled: SharedValue<IndexRange>;
+  throttled: SharedValue<CandleRange>;
   /** True while a finger is moving the window. */
   held: SharedValue<boolean>;
   crosshair: SharedValue<{ x: number; y: number } | null>;
 }
 
-export function useChart(opening: () => { columns: CandleColumns; framed: IndexRange }): Chart {
+const SETTLE_MS = 120;
+
+function useIsSettled(view: DerivedValue<Viewport>): DerivedValue<boolean> {
+  const settledOn = useSharedValue<Viewport | null>(null);
+  const timer = useSharedValue<ReturnType<typeof setTimeout> | null>(null);
+  const restart = (now: Viewport): void => {
+    'worklet';
+    const running = timer.get();
+    if (running !== null) clearTimeout(running);
+    timer.set(setTimeout(() => settledOn.set(now), SETTLE_MS));
+  };
+  useAnimatedReaction(() => view.get(), restart);
+  return useDerivedValue(() => settledOn.get() === view.get());
+}
+
+export function useChart(opening: () => { columns: CandleColumns; framed: CandleRange }): Chart {
   const [first] = useState(opening);
   const count = first.columns.c.length;
   const columns = useSharedValue(first.columns);
+  const writes = useSharedValue(0);
   const right = useSharedValue(count);
   const barSpacing = useSharedValue(1);
   const width = useSharedValue(0);
@@ -41,11 +62,25 @@ export function useChart(opening: () => { columns: CandleColumns; framed: IndexR
     barSpacing: barSpacing.get(),
     width: width.get(),
   }));
+  const settled = useIsSettled(view);
   const framed = useSharedValue(first.framed);
   const throttled = useSharedValue(first.framed);
   const held = useSharedValue(false);
   const crosshair = useSharedValue<{ x: number; y: number } | null>(null);
-  return useState({ count, columns, right, barSpacing, width, view, framed, throttled, held, crosshair })[0];
+  return useState({
+    count,
+    columns,
+    writes,
+    right,
+    barSpacing,
+    width,
+    view,
+    settled,
+    framed,
+    throttled,
+    held,
+    crosshair,
+  })[0];
 }
 
 /** The view at this instant. `chart.view` catches up only once a frame. */
@@ -54,7 +89,7 @@ export function viewOf({ right, barSpacing, width }: Chart): Viewport {
   return { right: right.get(), barSpacing: barSpacing.get(), width: width.get() };
 }
 
-interface RestingWindow extends IndexRange {
+interface RestingWindow extends CandleRange {
   startT: number;
   endT: number;
   length: number;

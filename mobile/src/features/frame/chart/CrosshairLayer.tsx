@@ -1,7 +1,7 @@
-import type { Timeframe } from '@echoes/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import { CrosshairLine } from '@/components/charts/Crosshair';
 import type { LabelProps } from '@/components/ui/Label';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/usePalette';
@@ -19,39 +19,32 @@ export const TAG_TEXT: LabelProps = {
   numberOfLines: 1,
 };
 
-export function dateTagWidth(timeframe: Timeframe, lineHeight: number): number {
-  return lineHeight * (isIntraday(timeframe) ? 8.2 : 5.8);
-}
-
-/** Centred on `x` where it fits. On the right, it may run a little way under the price axis. */
-export function dateTagLeft(x: number, tagWidth: number, plotWidth: number): number {
-  'worklet';
-  return clamp(x - tagWidth / 2, 0, plotWidth - 0.7 * tagWidth);
-}
-
 export const useTagStyle = themedStyles((palette) => ({
   paddingHorizontal: SPACE.xs,
   borderRadius: RADIUS.small / 2,
   backgroundColor: palette.mainText,
 }));
 
-export function Crosshair(props: PlotProps): ReactElement {
+export function CrosshairLayer(props: PlotProps): ReactElement {
   const { chart, crosshairPoint, timeframe, width, height, lineHeight } = props;
   const { columns } = chart;
   const styles = useStyles();
   const tag = useTagStyle();
-  const tagWidth = dateTagWidth(timeframe, lineHeight);
+  const tagWidth = lineHeight * (isIntraday(timeframe) ? 8.2 : 5.8);
   const shown = useAnimatedStyle(() => ({ opacity: crosshairPoint.get() ? 1 : 0 }));
-  const vertical = useAnimatedStyle(() => ({ transform: [{ translateX: crosshairPoint.get()?.x ?? 0 }] }));
+  const x = useDerivedValue(() => crosshairPoint.get()?.x ?? null);
   const horizontal = useAnimatedStyle(() => ({
     transform: [{ translateY: (crosshairPoint.get()?.y ?? 0) - lineHeight / 2 }],
   }));
+  // Centred on the line where it fits. On the right, it may run a little way under the price axis.
   const dated = useAnimatedStyle(() => ({
-    transform: [{ translateX: dateTagLeft(crosshairPoint.get()?.x ?? 0, tagWidth, width) }],
+    transform: [{ translateX: clamp((x.get() ?? 0) - tagWidth / 2, 0, width - 0.7 * tagWidth) }],
   }));
   return (
     <Animated.View style={[styles.layer, shown]} aria-hidden>
-      <Animated.View style={[styles.vertical, { height }, vertical]} />
+      <View style={{ height }}>
+        <CrosshairLine x={x} />
+      </View>
       <Animated.View style={[styles.horizontal, { height: lineHeight }, horizontal]}>
         <View style={styles.rule} />
         <LiveLabel
@@ -83,7 +76,6 @@ const useStyles = themedStyles((palette) => {
   const moving = { position: 'absolute' } as const;
   return StyleSheet.create({
     layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none', ...BROWSER_STYLES.contained },
-    vertical: { ...moving, width: 1, backgroundColor: palette.mutedText },
     horizontal: { ...moving, left: 0, right: SPACE.xs, flexDirection: 'row', alignItems: 'center' },
     rule: { flex: 1, height: 1, backgroundColor: palette.mutedText },
     date: { ...moving, alignItems: 'center' },

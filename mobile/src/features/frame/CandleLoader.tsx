@@ -17,15 +17,16 @@ function writePage(chart: Chart, page: CandleColumns, at: number): void {
     for (const name of ['t', 'o', 'h', 'l', 'c', 'v'] as const) columns[name].set(page[name], at);
     return columns;
   });
+  chart.writes.set(chart.writes.get() + 1);
 }
 
 function sendPage(chart: Chart, { candles, firstIndex }: CandlesResponse): void {
   scheduleOnUI(writePage, chart, writeCandles(emptyColumns(candles.length), candles), firstIndex);
 }
 
-/** Keeps the chart supplied with the candles around its view and its window. Returns why it cannot, if so. */
-export function useLoadedCandles(series: Series, chart: Chart): Error | null {
-  const { data: overview, error: overviewError } = useOverview(series);
+/** Loads the candles around the chart's view and window. They arrive mid-pan, and as a component it renders nothing else. */
+export function CandleLoader({ chart, series }: { chart: Chart; series: Series }): null {
+  const overview = useOverview(series).data;
   const pages = useMemo(() => (overview ? cutPages(overview.points, series) : []), [overview, series]);
   const { columns, right, barSpacing, width, framed } = chart;
   const missing = useWorkletState(() => {
@@ -40,9 +41,9 @@ export function useLoadedCandles(series: Series, chart: Chart): Error | null {
         Number.isNaN(c[first]) && ((first <= to && last >= from) || (first <= end && last >= start)),
     );
   });
-  const { loaded, error } = useCandlePages(series, missing ?? []);
+  const loaded = useCandlePages(series, missing ?? []);
   useEffect(() => loaded().forEach((page) => sendPage(chart, page)), [chart, loaded]);
   // A refresh within one version can still correct the newest candles.
   useEffect(() => sendPage(chart, series), [chart, series]);
-  return error ?? overviewError;
+  return null;
 }

@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { scheduleOnUI } from 'react-native-worklets';
 import { z } from 'zod';
 import { LabelledInput } from '@/components/form/LabelledInput';
+import { AppIconButton } from '@/components/ui/AppIconButton';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
@@ -11,7 +13,29 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useLocateCandle } from '@/hooks/queries/candles';
 import type { Series } from '@/hooks/queries/series';
 import { formatCandleDate } from '@/lib/format';
-import { readPeriod } from './typedDate';
+import { endWindowOn } from './chart/actions';
+import type { Chart } from './chart/useChart';
+import { periodEnd, readPeriod } from './periods';
+
+export function DateJumpButton({ chart, series }: { chart: Chart; series: Series }): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const jump = (index: number): void => {
+    setOpen(false);
+    scheduleOnUI(endWindowOn, chart, index);
+  };
+  return (
+    <>
+      <AppIconButton
+        icon="calendar"
+        tone="accentText"
+        label={t('frame.jump.title')}
+        onPress={() => setOpen(true)}
+      />
+      {open && <DateJumpSheet series={series} onClose={() => setOpen(false)} onFound={jump} />}
+    </>
+  );
+}
 
 interface DateJumpSheetProps {
   series: Series;
@@ -21,16 +45,23 @@ interface DateJumpSheetProps {
 }
 
 /** Typed, because a picker takes many turns to cross sixty years and cannot name a whole month. */
-export function DateJumpSheet({ series, onFound, onClose }: DateJumpSheetProps): ReactElement {
+function DateJumpSheet({ series, onFound, onClose }: DateJumpSheetProps): ReactElement {
   const { t } = useTranslation();
   const { timeframe, symbol, count } = series;
   const { firstT, lastT } = symbol.coverage[timeframe]!;
-  const range = { first: formatCandleDate(firstT, timeframe), last: formatCandleDate(lastT, timeframe) };
+  const last = formatCandleDate(lastT, timeframe);
+  const range = {
+    first: formatCandleDate(firstT, timeframe),
+    last: timeframe === '1w' ? t('frame.weekOf', { date: last }) : last,
+  };
   const period = z
     .string()
     .transform((text) => readPeriod(text, timeframe))
     .pipe(z.object({ from: z.number(), to: z.number() }, t('frame.jump.unreadable')))
-    .refine(({ from, to }) => to >= firstT && from <= lastT, t('frame.jump.outside', range));
+    .refine(
+      ({ from, to }) => to >= firstT && from <= periodEnd(lastT, series),
+      t('frame.jump.outside', range),
+    );
   const form = useForm({ resolver: zodResolver(z.object({ period })), defaultValues: { period: '' } });
   const locating = useLocateCandle(series);
   const submit = (): void =>
