@@ -13,6 +13,7 @@ import { MarketTab } from '@/src/screens/MarketTab';
 import { MatchesScreen } from '@/src/screens/MatchesScreen';
 import { NewAlertScreen } from '@/src/screens/NewAlertScreen';
 import { PaywallScreen } from '@/src/screens/PaywallScreen';
+import { RecordScreen } from '@/src/screens/RecordScreen';
 import { SavedTab } from '@/src/screens/SavedTab';
 import { SettingsTab } from '@/src/screens/SettingsTab';
 import { ShapeEchoScreen } from '@/src/screens/ShapeEchoScreen';
@@ -70,6 +71,7 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="Frame" component={FrameScreen} layout={onceShown} />
       <Stack.Screen name="Matches" component={MatchesScreen} layout={onceShown} />
       <Stack.Screen name="Echo" component={EchoScreen} />
+      <Stack.Screen name="Record" component={RecordScreen} />
       <Stack.Screen name="NewAlert" component={NewAlertScreen} />
       <Stack.Screen name="Workspace" component={WorkspaceScreen} />
       <Stack.Screen name="ShapeResults" component={ShapeResultsScreen} />

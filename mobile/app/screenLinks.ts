@@ -8,14 +8,14 @@ import {
   searchParamWriters as stringify,
 } from '@/src/features/matches';
 
-/** Puts Frame under Matches, and both under Echo, so that Back retraces a search that an address opened. */
+/** Puts Frame under Matches, and both under Echo or Record, so that Back retraces a search that an address opened. */
 const stackFromAddress: typeof getStateFromPath = (path, config) => {
   const state = getStateFromPath(path, config);
   const top = state?.routes.at(-1);
-  const search = (top?.name === 'Matches' || top?.name === 'Echo') && readSearch(top.params);
+  const search = top && ['Matches', 'Echo', 'Record'].includes(top.name) && readSearch(top.params);
   if (!state || !search) return state;
   const frame = { name: 'Frame', params: frameOf(search) };
-  const under = top.name === 'Echo' ? [frame, { name: 'Matches', params: search }] : [frame];
+  const under = top.name !== 'Matches' ? [frame, { name: 'Matches', params: search }] : [frame];
   const routes = [...state.routes.slice(0, -1), ...under, top];
   return { routes, index: routes.length - 1 };
 };
@@ -40,6 +40,7 @@ export function screenLinks(): LinkingOptions<StackRoutes> {
         Frame: { path: 'app/frame', parse },
         Matches: { path: 'app/matches', parse, stringify },
         Echo: { path: 'app/echo', parse, stringify },
+        Record: { path: 'app/record', parse, stringify },
         NewAlert: 'app/new-alert',
         Workspace: 'app/workspace',
         ShapeResults: 'app/shapes/results',

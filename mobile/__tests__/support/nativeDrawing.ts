@@ -7,9 +7,9 @@ import { File, Paths } from './memoryFiles';
 
 const IOS_DENSITY = 2;
 const TAGS = new Map(
-  ['G', 'Rect', 'Path', 'Line', 'Circle', 'Polyline', 'Polygon', 'Text'].map((name) => [
+  ['G', 'ClipPath', 'Rect', 'Path', 'Line', 'Circle', 'Polyline', 'Polygon', 'Text'].map((name) => [
     svg[name],
-    name.toLowerCase(),
+    name[0].toLowerCase() + name.slice(1),
   ]),
 );
 

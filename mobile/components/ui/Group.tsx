@@ -3,13 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/tokens';
 import { Label } from './Label';
 
+interface GroupProps {
+  title: string;
+  /** An icon button at the heading's right end. */
+  aside?: ReactNode;
+  children: ReactNode;
+}
+
 /** A part of a page under a small heading. */
-export function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
+export function Group({ title, aside, children }: GroupProps): ReactElement {
   return (
     <View style={styles.group}>
-      <Label role="heading" aria-level={2} variant="caption" tone="mutedText" strong style={styles.title}>
-        {title}
-      </Label>
+      <View style={[styles.heading, aside !== undefined && styles.withButton]}>
+        <Label role="heading" aria-level={2} variant="caption" tone="mutedText" strong style={styles.title}>
+          {title}
+        </Label>
+        {aside}
+      </View>
       {children}
     </View>
   );
@@ -17,5 +27,7 @@ export function Group({ title, children }: { title: string; children: ReactNode 
 
 const styles = StyleSheet.create({
   group: { gap: SPACE.sm },
-  title: { textTransform: 'uppercase', letterSpacing: 0.8 },
+  heading: { flexDirection: 'row', alignItems: 'center' },
+  withButton: { marginVertical: -SPACE.sm },
+  title: { flex: 1, textTransform: 'uppercase', letterSpacing: 0.8 },
 });

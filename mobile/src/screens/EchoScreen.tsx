@@ -6,6 +6,7 @@ import { OutcomeAlertButton } from '@/src/features/alerts';
 import { SearchedEcho } from '@/src/features/echo';
 import { ExportButton } from '@/src/features/export';
 import { SearchGate } from '@/src/features/matches';
+import { RecordLink } from '@/src/features/record';
 import { SaveButton } from '@/src/features/workspaces';
 
 export function EchoScreen({ route }: NativeStackScreenProps<StackRoutes, 'Echo'>): ReactElement {
@@ -17,6 +18,7 @@ export function EchoScreen({ route }: NativeStackScreenProps<StackRoutes, 'Echo'
           key={JSON.stringify(search)}
           search={search}
           matchId={route.params.matchId}
+          recordLink={<RecordLink search={search} />}
           actions={(findings, match) => (
             <>
               <SaveButton findings={findings} matchId={match.id} />

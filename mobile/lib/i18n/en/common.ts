@@ -42,10 +42,6 @@ export const failure = {
     title: 'The server address is not encrypted',
     hint: 'This app sends nothing over plain HTTP. It must be built with an https address.',
   },
-  bad_answer: {
-    title: "The server's answer made no sense",
-    hint: 'A Wi-Fi sign-in page may be in the way. Check your connection, then try again.',
-  },
   bad_request: { title: "That request wasn't valid", hint: 'Go back and start again.' },
   not_found: { title: "That isn't there any more", hint: 'Go back and start again.' },
   unknown_symbol: { title: 'Unknown symbol', hint: "The archive doesn't hold it. Pick another in Market." },

@@ -1,32 +1,79 @@
 export const echo = {
   untitled: 'Echo',
+  title: '{{name}} and its echoes',
   position: 'Echo {{position}} of {{total}}',
-  ofWindow: '{{ticker}} · {{length}} × {{timeframe}} to {{date}}',
-  ofShape: 'Your drawn shape',
+  ofWindow: '{{candles}} to {{date}}',
+  ofShape: 'Found in past daily charts',
+  drawn: 'Drawn shape',
+  filters: 'Filters: {{names}}',
+  verdict_one: 'In the {{horizon}} candles after the only echo',
+  verdict_other: 'In the {{horizon}} candles after the {{count}} closest echoes',
   previous: 'Previous echo',
   next: 'Next echo',
   pager: 'Echoes over your chart',
+  candlePager: 'Candles of the echoes',
+  view: { label: 'Chart', overlay: 'Overlay', candles: 'Candles' },
+  openChart: '{{ticker}} chart',
+  openChartOf: 'Open the {{ticker}} chart',
+  similar: 'similar',
   rank: 'Rank {{rank}}',
   missing: 'That echo is not among the results',
   missingHint: 'The prices may have changed. This is the most similar one.',
-  chart: 'Chart of {{ticker}}, {{dates}}, over your shape. It then moved {{move}}.',
-  horizon: '+{{horizon}}',
+  chart: 'Chart of {{ticker}}, {{dates}}, over {{name}}',
+  candles: 'Candles and volume of {{ticker}}, {{dates}}',
+  horizon: '+{{horizon}} candles',
   legend: {
-    shape: 'Your shape',
     echo: 'Echo',
-    fitted: 'Echo, fitted',
-    forward: 'What followed',
-    median: 'Top {{top}} median',
-    band: 'Middle half',
-    realised: '{{ticker}} really did',
+    resized: 'Echo, resized',
+    forward: 'What followed it',
+    middle: 'Middle half',
+    outer: '8 in 10',
+    realised: '{{name}} really did',
   },
+  read: {
+    label: 'Read candle by candle',
+    before_one: '1 candle earlier',
+    before_other: '{{count}} candles earlier',
+    last: 'Last candle',
+    after_one: '1 candle later',
+    after_other: '{{count}} candles later',
+    none: 'No price',
+    range: 'Middle half at its size: {{span}}',
+    prices: 'O {{open}} · H {{high}} · L {{low}}',
+    volume: ' · Vol {{volume}}',
+  },
+  moved: {
+    plain: '{{ticker}} moved {{move}}',
+    scaled: '{{ticker}} moved {{move}}; {{scaled}} at {{name}}’s size',
+    sameSymbol: '{{ticker}} moved {{move}}; {{scaled}} at your size',
+  },
+  extremes: 'In {{horizon}} candles. At best {{best}}, at worst {{worst}}.',
   realised: {
     whole: 'What {{ticker}} really did next',
     partial: '{{ticker}} so far, {{passed}} of {{horizon}} candles',
+    none: 'No figure for what {{ticker}} did next',
   },
-  explain: '{{spoken}}. Explain',
-  thisEcho: 'After this echo · {{horizon}} candles',
-  top: 'After the top {{top}}',
+  break: {
+    gap: 'Its prices have a long gap before {{date}}.',
+    jump: 'Its price changes fivefold or more on {{date}}, which may be an error.',
+    flat: 'Its price stands still around {{date}}, as if it was not traded.',
+    split: 'Its shares seem to have been split on {{date}}, which is no real move.',
+  },
+  atSize: 'At {{name}}’s size, {{horizon}} candles on',
+  top_one: 'As the echo really moved',
+  top_other: 'As the top {{count}} really moved',
+  span: '{{low}} to {{high}}',
+  later: '{{later}} of these {{total}} came after your window',
+  survivors: 'Companies and coins that failed are missing, so the past looks better than it was',
+  figure: {
+    up: 'Up',
+    down: 'Down',
+    median: 'Median',
+    quartiles: 'Middle half (25th to 75th percentile)',
+    size: 'Window move',
+    trend: 'Trend',
+    volatility: 'Volatility',
+  },
   context: 'Market context',
   columns: { echo: 'This echo', own: 'Yours', top: 'Top {{top}}' },
   share: '{{part}} of {{total}}',
@@ -35,80 +82,86 @@ export const echo = {
   mixed: 'Mixed',
   trend: { up: 'Uptrend', down: 'Downtrend', flat: 'Flat' },
   volatility: { low: 'Low', normal: 'Normal', high: 'High' },
-  range: '{{low}} to {{high}}',
-  episodes_one: 'Once, {{years}}',
-  episodes_other: '{{count}} in {{years}}',
-  later: '{{later}} of these {{total}} came after your window',
-  interval: {
-    holds: 'About the usual rate: the 95% interval, {{low}}–{{high}}%, holds the usual {{baseline}}%.',
-    above: 'More rose than usual: the 95% interval, {{low}}–{{high}}%, lies above the usual {{baseline}}%.',
-    below: 'Fewer rose than usual: the 95% interval, {{low}}–{{high}}%, lies below the usual {{baseline}}%.',
-    alone: 'The 95% interval is {{low}}–{{high}}%.',
-  },
-  figure: {
-    similarity: {
-      label: 'Similarity',
-      tip: 'How closely the two lines of closes rise and fall together: their correlation, out of 100. It ignores price level and size of move, and is not the chance of anything.',
+  help: {
+    chart: {
+      title: 'How to read the chart',
+      terms: [
+        [
+          'Echo',
+          'A past chart with a shape like yours. Its blue line is moved and stretched to lie over yours. Swipe for the next one.',
+        ],
+        [
+          'Similarity',
+          'How closely the two lines rise and fall together, out of 100. It ignores price and size, and is not the chance of anything.',
+        ],
+        [
+          'What followed it',
+          'The dashed line. Over candles it is drawn at their size: if yours move three times as much as the echo’s did, it moves about three times as much too. A line that runs very far leaves the chart.',
+        ],
+        [
+          'The shaded bands',
+          'Where the closest echoes went: half of them stayed in the deeper band, and 8 in 10 in the wider one. It takes nine echoes to draw them.',
+        ],
+        [
+          'Reading a candle',
+          'Touch and hold the chart, then slide. Each percentage is the real distance from that window’s last close.',
+        ],
+      ],
     },
-    move: {
-      label: 'Move',
-      tip: 'The change from this echo’s last close to the close at the end of the horizon. The dashed line shows the same percentage moves.',
+    range: {
+      title: 'About the range',
+      terms: [
+        [
+          'At your size',
+          'A calm stock can have the same shape as a wild one. So each echo’s move is scaled by how much more, or less, your candles typically move than its own did.',
+        ],
+        [
+          'Middle half, and 8 in 10',
+          'Half of the scaled moves ended within the first range, and 8 in 10 within the second. They show how far a price like this tends to move, not which way it will go.',
+        ],
+      ],
     },
-    best: {
-      label: 'Best',
-      tip: 'The highest high during the horizon, against this echo’s last close. The dashed line joins closes, so it may not reach this far.',
+    figures: {
+      title: 'About these figures',
+      terms: [
+        [
+          'Up and down',
+          'The share of the closest echoes that ended higher, and the share that ended lower or unchanged.',
+        ],
+        [
+          'Normal',
+          'How often prices rose over as many candles in all the history searched, whatever the shape. So few echoes can stray far from it by luck, and “no different” means that luck could explain the gap. About one search in twenty differs by luck alone.',
+        ],
+        [
+          'Median and middle half',
+          'Half of the echoes did better than the median, and half did worse. The middle half leaves out the best quarter and the worst.',
+        ],
+        [
+          'How common the shape is',
+          'The share of all the charts searched that are at least 80% similar to yours.',
+        ],
+        [
+          'Echoes from later on',
+          'A past window also finds echoes that nobody could have known at the time. The Earlier only filter leaves them out.',
+        ],
+      ],
     },
-    worst: {
-      label: 'Worst',
-      tip: 'The lowest low during the horizon, against this echo’s last close. The dashed line joins closes, so it may not reach this far.',
-    },
-    baseline: {
-      label: 'Against the usual rate',
-      tip: 'The usual rate is how often price rose over this many candles in all the history searched, whatever the shape. So few echoes fix their own rate only loosely: the 95% (Wilson) interval is the range of rates that could have given this count. When it holds the usual rate, the difference may be chance. Chance alone makes it miss in about one search in twenty.\n\nOn the bar, the dot is these echoes’ rate, the blue stretch is its interval, and the tick is the usual rate.',
-    },
-    up: {
-      label: 'Up',
-      tip: 'The share of the most similar echoes that closed higher at the end of the horizon.',
-    },
-    down: {
-      label: 'Down',
-      tip: 'The share of the most similar echoes that closed lower, or unchanged, at the end of the horizon.',
-    },
-    median: {
-      label: 'Median',
-      tip: 'The middle move: half of these echoes did better and half did worse. One huge move cannot pull it, as it would an average.',
-    },
-    quartiles: {
-      label: 'Middle half',
-      tip: 'The 25th to the 75th percentile of the moves, shaded on the chart. As many echoes ended outside this range as inside it.',
-    },
-    frequency: {
-      label: 'Frequency',
-      tip: 'The separate episodes listed, and the years that they span. Charts that shared most of the same dates count once. The list stops at 50, so the shape may be more common.',
-    },
-    size: {
-      label: 'Window move',
-      tip: 'The change from the window’s first close to its last. Matching ignores size, so a 5% dip can echo a 50% crash; the Similar size filter keeps them apart.',
-    },
-    trend: {
-      label: 'Trend',
-      tip: 'The slope of the 50-candle average at the window’s end: up above +0.05% a candle, down below −0.05%, and flat between.',
-    },
-    volatility: {
-      label: 'Volatility',
-      tip: 'The 14-candle average true range as a share of price, ranked within that symbol’s own history: its calmest third is low and its wildest third is high.',
-    },
-    realised: {
-      label: 'What really followed',
-      tip: 'The real move of your own symbol from the window’s last close. It is one outcome, and says little about how well echoes work.',
-    },
-    later: {
-      label: 'Echoes from later on',
-      tip: 'The search covers all history, so a past window also finds echoes that nobody could have known at the time. The Earlier only filter keeps those that had played out by the window’s end.',
-    },
-    survivors: {
-      label: 'Survivors flatter these outcomes',
-      tip: 'The archive holds companies and coins that are still around. Those that failed or were delisted are missing, with their falls, so both the echoes and the usual rate look better than the past really was.',
+    context: {
+      title: 'About market context',
+      terms: [
+        [
+          'Window move',
+          'The change from the window’s first close to its last. Matching ignores size, so a 5% dip can echo a 50% crash. The Similar size filter keeps them apart.',
+        ],
+        [
+          'Trend',
+          'The slope of the 50-candle average at the window’s end: up above +0.05% a candle, down below −0.05%, and flat between.',
+        ],
+        [
+          'Volatility',
+          'How widely the last 14 candles swung (their average true range, as a share of price), against that symbol’s own history. Its calmest third is low and its wildest third is high.',
+        ],
+      ],
     },
   },
 } as const;

@@ -6,6 +6,7 @@ export { frame } from './frame';
 export { market } from './market';
 export { matches } from './matches';
 export { paywall } from './paywall';
+export { record } from './record';
 export { saved } from './saved';
 export { settings } from './settings';
 export { shapes } from './shapes';

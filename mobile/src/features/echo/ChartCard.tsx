@@ -1,118 +1,193 @@
-import type { Match } from '@echoes/core';
-import { memo, type ReactElement } from 'react';
+import { tickerOf } from '@echoes/core';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
+import { ToggleChip } from '@/components/form/ToggleChip';
+import { AppIcon } from '@/components/ui/AppIcon';
 import { Label } from '@/components/ui/Label';
 import { Panel } from '@/components/ui/Panel';
+import { Tappable } from '@/components/ui/Tappable';
+import { toneOfMove } from '@/constants/palette';
 import { SPACE } from '@/constants/tokens';
-import { usePalette } from '@/hooks/usePalette';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { themedStyles } from '@/hooks/usePalette';
 import { useTextScale } from '@/hooks/useTextScale';
-import { timeframeOf, type Findings } from '@/lib/findings';
-import { formatDateRange, formatSignedPct, formatSimilarity, onTwoLines } from '@/lib/format';
-import { TickerAndName, type Ranked } from '@/src/features/matches';
-import { Explained, QuestionMark } from './Explained';
-import { Legend } from './Legend';
-import { OverlayDrawing } from './OverlayDrawing';
-import { Pager } from './Pager';
-import { RealisedLine } from './RealisedLine';
+import { windowOf, type FramedSubject } from '@/lib/findings';
+import {
+  formatCandleDate,
+  formatDateRange,
+  formatMove,
+  formatSignedPct,
+  formatSimilarity,
+  isIntraday,
+  onTwoLines,
+} from '@/lib/format';
+import { frameOf, TickerAndName } from '@/src/features/matches';
+import { HEADING_HEIGHT } from './ChartReader';
+import { HelpButton } from './HelpButton';
+import { realisedOf } from './overlay';
+import { OverlayChart, type EchoChartProps } from './OverlayChart';
+import { echoEpisode } from './queries';
+import { StackedCandles } from './StackedCandles';
+import { echoMoveText } from './wording';
+
+const CHARTS = { overlay: OverlayChart, candles: StackedCandles };
+type ChartKind = keyof typeof CHARTS;
 
 /** The least width of a card whose heading holds any dates on one line. */
-const ONE_LINE_DATES = 270;
+const ONE_LINE_DATES = { days: 270, hours: 350 };
 
-interface ChartCardProps {
-  findings: Findings;
-  entries: Ranked<Match>[];
-  index: number;
-  width: number;
-  height: number;
-  onChange: (index: number) => void;
-}
-
-/** The echo in view: its name and similarity, over charts that page sideways. */
-export function ChartCard({ findings, entries, ...paging }: ChartCardProps): ReactElement {
-  const { index, width, height } = paging;
+/** The echo in view: its name and similarity, its chart, and what followed. */
+export function ChartCard(chart: EchoChartProps): ReactElement {
+  const { findings, echoes, index, width } = chart;
   const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const textScale = useTextScale();
+  const [kind, setKind] = useState<ChartKind>('overlay');
+  const Chart = CHARTS[kind];
   const { subject } = findings;
-  const { match, rank } = entries[index];
-  const dates = formatDateRange(match.startT, match.endT, timeframeOf(findings));
+  const match = echoes[index];
+  const window = windowOf(echoEpisode(findings, match));
+  const rank = findings.matches.indexOf(match) + 1;
+  const dates = formatDateRange(match.startT, match.endT, window.timeframe);
   // Where some dates would wrap all do, so that the chart stands still from page to page.
-  const narrow = width / useTextScale() < ONE_LINE_DATES;
-  const similarity = formatSimilarity(match.similarity);
-  const ranking = t('echo.rank', { rank });
+  const narrow = width / textScale < ONE_LINE_DATES[isIntraday(window.timeframe) ? 'hours' : 'days'];
+  const [best, worst] = [match.maxUpPct, match.maxDownPct].map(formatSignedPct);
   return (
     <Panel flush>
-      <View style={styles.heading}>
-        <View style={styles.names}>
-          <TickerAndName
-            role="heading"
-            aria-level={2}
-            variant="title"
-            ticker={match.ticker}
-            name={match.name}
-          />
+      <View style={styles.controls}>
+        <ChartSwitch kind={kind} onChange={setKind} />
+        <Tappable
+          aria-label={t('echo.openChartOf', { ticker: match.ticker })}
+          onPress={() => navigation.push('Frame', frameOf(window))}
+          style={styles.open}
+        >
+          <Label variant="caption" strong tone="echoText">
+            {t('echo.openChart', { ticker: match.ticker })}
+          </Label>
+          <AppIcon name="angle-right" tone="echoText" />
+        </Tappable>
+      </View>
+      <View style={[styles.heading, { minHeight: HEADING_HEIGHT * textScale }]}>
+        <View style={styles.fill}>
+          <Label role="heading" aria-level={2} variant="caption" strong tone="echoText">
+            {t('echo.position', { position: index + 1, total: echoes.length })}
+          </Label>
+          <TickerAndName variant="heading" ticker={match.ticker} name={match.name} />
           <Label variant="caption" tone="mutedText">
             {narrow ? onTwoLines(dates) : dates}
           </Label>
         </View>
-        <Explained figure="similarity" spoken={`${similarity}, ${ranking}`} style={styles.score}>
+        <View accessible testID="similarity" style={styles.score}>
           <Label variant="title" tone="echoText" figures>
-            {similarity}
+            {formatSimilarity(match.similarity)}
           </Label>
-          <View style={styles.rank}>
+          <Label variant="caption" tone="mutedText">
+            {t('echo.similar')}
+          </Label>
+          {rank !== index + 1 && (
             <Label variant="caption" tone="mutedText">
-              {ranking}
+              {t('echo.rank', { rank })}
             </Label>
-            <QuestionMark />
-          </View>
-        </Explained>
+          )}
+        </View>
       </View>
-      <Pager
-        label={t('echo.pager')}
-        count={entries.length}
-        {...paging}
-        renderPage={(page) => <OverlayChart match={entries[page].match} {...{ findings, width, height }} />}
-      />
-      <Legend findings={findings} />
+      <Chart {...chart} />
+      <View style={styles.outcome}>
+        <Label tone="echoText">{echoMoveText(subject, match)}</Label>
+        <Label variant="caption" tone="mutedText">
+          {t('echo.extremes', { horizon: window.horizon, best, worst })}
+        </Label>
+      </View>
       {subject.kind === 'window' && <RealisedLine subject={subject} />}
     </Panel>
   );
 }
 
-const AXIS_FONT_SIZE = 11;
-/** Larger axis text would leave a phone's chart no room. Every figure on it is also in the tiles. */
-const MAX_AXIS_SCALE = 1.3;
-
-interface OverlayChartProps {
-  findings: Findings;
-  match: Match;
-  width: number;
-  height: number;
+interface ChartSwitchProps {
+  kind: ChartKind;
+  onChange: (kind: ChartKind) => void;
 }
 
-/** The overlay on screen, in the user's theme and text size. */
-const OverlayChart = memo(function OverlayChart(drawing: OverlayChartProps): ReactElement {
+const ChartSwitch = memo(function ChartSwitch({ kind, onChange }: ChartSwitchProps): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
-  const fontSize = AXIS_FONT_SIZE * Math.min(MAX_AXIS_SCALE, useTextScale());
-  const { ticker, startT, endT, forwardReturnPct } = drawing.match;
-  const dates = formatDateRange(startT, endT, timeframeOf(drawing.findings));
+  const styles = useStyles();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('echo.chart', { ticker, dates, move: formatSignedPct(forwardReturnPct) })}
-    >
-      <Svg width={drawing.width} height={drawing.height}>
-        <OverlayDrawing {...drawing} palette={palette} fontSize={fontSize} />
-      </Svg>
+    <View style={styles.row}>
+      <View role="radiogroup" aria-label={t('echo.view.label')} style={[styles.row, styles.spaced]}>
+        {(['overlay', 'candles'] as const).map((one) => (
+          <ToggleChip
+            key={one}
+            role="radio"
+            label={t(`echo.view.${one}`)}
+            on={one === kind}
+            onPress={() => onChange(one)}
+          />
+        ))}
+      </View>
+      <HelpButton topic="chart" />
     </View>
   );
 });
 
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
-  names: { flex: 1 },
-  score: { alignItems: 'flex-end', justifyContent: 'flex-start' },
-  rank: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+/** What the user's own symbol has done since a past window, or why that has no figure. */
+const RealisedLine = memo(function RealisedLine({ subject }: { subject: FramedSubject }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { symbolId, timeframe, horizon } = subject.window;
+  const { outcomeBreak } = subject.source;
+  const ticker = tickerOf(symbolId);
+  const realised = realisedOf(subject);
+  if (realised)
+    return (
+      <View accessible testID="realised" style={[styles.outcome, styles.row, styles.spaced]}>
+        <Label tone="ownLine" style={styles.fill}>
+          {t(`echo.realised.${realised.whole ? 'whole' : 'partial'}`, {
+            ticker,
+            horizon,
+            passed: realised.moves.length - 1,
+          })}
+        </Label>
+        <Label variant="heading" figures tone={toneOfMove(realised.movePct)}>
+          {formatMove(realised.movePct)}
+        </Label>
+      </View>
+    );
+  return (
+    outcomeBreak && (
+      <View style={styles.outcome}>
+        <Label tone="ownLine">{t('echo.realised.none', { ticker })}</Label>
+        <Label variant="caption" tone="mutedText">
+          {t(`echo.break.${outcomeBreak.kind}`, { date: formatCandleDate(outcomeBreak.t, timeframe) })}
+        </Label>
+      </View>
+    )
+  );
 });
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center' },
+    spaced: { gap: SPACE.sm },
+    fill: { flex: 1 },
+    controls: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
+      paddingHorizontal: SPACE.sm,
+      paddingVertical: SPACE.hair,
+      borderBottomWidth: 1,
+      borderBottomColor: palette.hairline,
+    },
+    open: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.sm },
+    heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.md },
+    score: { alignItems: 'flex-end' },
+    outcome: {
+      paddingHorizontal: SPACE.md,
+      paddingVertical: SPACE.sm,
+      borderTopWidth: 1,
+      borderTopColor: palette.hairline,
+    },
+  }),
+);

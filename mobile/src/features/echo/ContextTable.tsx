@@ -12,7 +12,7 @@ import { themedStyles } from '@/hooks/usePalette';
 import { useTextScale } from '@/hooks/useTextScale';
 import type { Findings } from '@/lib/findings';
 import { formatSignedPct } from '@/lib/format';
-import { Explained, QuestionMark } from './Explained';
+import { HelpButton } from './HelpButton';
 import { medianWindowMove, mostCommon, windowMove } from './readings';
 
 const CELL_WIDTH = 74;
@@ -43,7 +43,7 @@ export const ContextTable = memo(function ContextTable({
     </Label>
   );
   return (
-    <Group title={t('echo.context')}>
+    <Group title={t('echo.context')} aside={<HelpButton topic="context" />}>
       <Panel flush>
         {!listed && (
           <View style={styles.row} aria-hidden>
@@ -56,23 +56,21 @@ export const ContextTable = memo(function ContextTable({
           </View>
         )}
         {ROWS.map((row, index) => {
-          const name = t(`echo.figure.${row}.label`);
+          const name = t(`echo.figure.${row}`);
           const cells = columns.map(({ title, values, notes }) =>
             `${title} ${values[row]} ${notes?.[row] ?? ''}`.trim(),
           );
           return (
-            <Explained
+            <View
               key={row}
-              figure={row}
-              spoken={`${name}: ${cells.join(', ')}`}
+              accessible
+              role="group"
+              aria-label={`${name}: ${cells.join(', ')}`}
               style={[listed ? styles.list : styles.row, (!listed || index > 0) && styles.divided]}
             >
-              <View style={[styles.name, !listed && styles.nameCell]}>
-                <Label variant="caption" tone="mutedText" style={styles.shrink}>
-                  {name}
-                </Label>
-                <QuestionMark />
-              </View>
+              <Label variant="caption" tone="mutedText" style={!listed && styles.nameCell}>
+                {name}
+              </Label>
               {columns.map((column) => (
                 <View key={column.title} style={listed ? styles.line : styles.cell}>
                   {listed && titleOf(column)}
@@ -88,7 +86,7 @@ export const ContextTable = memo(function ContextTable({
                   </View>
                 </View>
               ))}
-            </Explained>
+            </View>
           );
         })}
       </Panel>
@@ -153,7 +151,7 @@ function columnsBesideEcho(t: TFunction, { subject, matches }: Findings): Column
     source,
     t('echo.unknown'),
   );
-  return [{ title: t('echo.columns.own'), tone: 'accentText', values }, topColumn];
+  return [{ title: t('echo.columns.own'), tone: 'ownLine', values }, topColumn];
 }
 
 const useStyles = themedStyles((palette) =>
@@ -164,10 +162,8 @@ const useStyles = themedStyles((palette) =>
     list: { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
     line: { flexDirection: 'row', gap: SPACE.sm },
     divided: { borderTopWidth: 1, borderTopColor: palette.hairline },
-    name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
     centre: { alignItems: 'center' },
     end: { alignItems: 'flex-end' },
     fill: { flex: 1 },
-    shrink: { flexShrink: 1 },
   }),
 );

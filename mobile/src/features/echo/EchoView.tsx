@@ -1,6 +1,5 @@
-import { tickerOf, type Match } from '@echoes/core';
-import type { TFunction } from 'i18next';
-import { useEffect, useEffectEvent, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import type { Match } from '@echoes/core';
+import { memo, useEffect, useEffectEvent, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Page } from '@/components/screens/Page';
@@ -11,14 +10,18 @@ import { SIZE, SPACE } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTextScale } from '@/hooks/useTextScale';
 import type { Findings } from '@/lib/findings';
-import { formatCandleDate } from '@/lib/format';
-import { inOrder, type Sort } from '@/src/features/matches';
+import { formatCandleCount, formatCandleDate } from '@/lib/format';
+import { horizonOf, inOrder, Verdict, type Sort } from '@/src/features/matches';
 import { ChartCard } from './ChartCard';
 import { ContextTable } from './ContextTable';
-import { OwnFigures, TopFigures } from './OutcomeFigures';
+import { OutcomeFigures } from './OutcomeFigures';
+import { DATE_AXIS, useAxisFontSize } from './plot';
+import { filtersText, subjectName } from './wording';
 
 const SIDE_COLUMN = 380;
 const MIN_CHART_COLUMN = 480;
+/** The plot's share of the window's height, in one column and in two. */
+const PLOT_SHARE = { stacked: 0.41, beside: 0.48 };
 const SWIPING_PAUSE_MS = 500;
 
 interface EchoViewProps {
@@ -30,10 +33,11 @@ interface EchoViewProps {
   sort?: Sort;
   /** Keeps the echo in view in the screen's address, as `matchId`. */
   addressed?: boolean;
-  /** Takes the place of "Echo 1 of 50", which moves to the line below. */
+  /** Takes the place of the ticker, which moves to the line below. */
   title?: string;
   /** Shown above the chart. */
   notice?: ReactNode;
+  recordLink?: ReactNode;
   /** Up to three EchoAction buttons. */
   actions?: (match: Match) => ReactNode;
 }
@@ -46,16 +50,20 @@ export function EchoView({
   addressed,
   title,
   notice,
+  recordLink,
   actions,
 }: EchoViewProps): ReactElement {
   const { t } = useTranslation();
-  const entries = useMemo(() => inOrder(findings.matches, sort), [findings.matches, sort]);
+  const echoes = useMemo(
+    () => inOrder(findings.matches, sort).map(({ match }) => match),
+    [findings.matches, sort],
+  );
   // Held by id, so that fresher findings with another ranking keep the same match in view.
   const [matchId, setMatchId] = useState(initialMatchId);
   const named = findings.matches.find(({ id }) => id === matchId);
   const match = named ?? findings.matches[0];
-  const index = entries.findIndex((entry) => entry.match === match);
-  const show = (page: number): void => setMatchId(entries[page].match.id);
+  const index = echoes.indexOf(match);
+  const show = (page: number): void => setMatchId(echoes[page].id);
   const navigation = useAppNavigation();
   // Rewriting an address renders the navigator, so it waits until swiping has stopped.
   const report = useEffectEvent(
@@ -74,17 +82,23 @@ export function EchoView({
   const side = SIDE_COLUMN * useTextScale();
   const twoColumns = width >= side + MIN_CHART_COLUMN;
   const cardWidth = Math.floor(twoColumns ? width - side - SPACE.lg : width);
-  const chartHeight = Math.round(
-    Math.max(200, Math.min(cardWidth * 0.7, windowHeight * (twoColumns ? 0.56 : 0.34))),
-  );
+  const plotHeight = Math.max(200, windowHeight * PLOT_SHARE[twoColumns ? 'beside' : 'stacked']);
+  const chartHeight = Math.round(plotHeight + DATE_AXIS * useAxisFontSize());
 
-  const position = t('echo.position', { position: index + 1, total: entries.length });
-  const subject = describeSubject(t, findings);
+  const { subject } = findings;
+  const name = subjectName(subject);
+  const searched =
+    subject.kind === 'shape'
+      ? t('echo.ofShape')
+      : t('echo.ofWindow', {
+          candles: formatCandleCount(subject.window.length, subject.window.timeframe),
+          date: formatCandleDate(subject.window.endT, subject.window.timeframe),
+        });
   return (
     <Page
       broad
-      title={title ?? position}
-      subtitle={title === undefined ? subject : `${position} · ${subject}`}
+      title={title ?? (subject.kind === 'window' ? t('echo.title', { name }) : name)}
+      subtitle={title === undefined ? searched : `${name} · ${searched}`}
       aside={
         <>
           <AppIconButton
@@ -96,7 +110,7 @@ export function EchoView({
           <AppIconButton
             icon="arrow-right"
             label={t('echo.next')}
-            disabled={index === entries.length - 1}
+            disabled={index === echoes.length - 1}
             onPress={() => show(index + 1)}
           />
         </>
@@ -114,23 +128,25 @@ export function EchoView({
       {matchId !== undefined && !named && (
         <Notice calm title={t('echo.missing')} hint={t('echo.missingHint')} />
       )}
+      <Summary findings={findings} />
       <View
         style={twoColumns ? styles.columns : styles.stack}
         onLayout={({ nativeEvent: { layout } }) =>
           layout.width > 0 && setScrollBar(Math.round(column - layout.width))
         }
       >
-        <ChartCard
-          findings={findings}
-          entries={entries}
-          index={index}
-          width={cardWidth - 2}
-          height={chartHeight}
-          onChange={show}
-        />
+        <View style={{ width: cardWidth }}>
+          <ChartCard
+            findings={findings}
+            echoes={echoes}
+            index={index}
+            width={cardWidth - 2}
+            height={chartHeight}
+            onChange={show}
+          />
+        </View>
         <View style={[styles.stack, twoColumns && styles.side]}>
-          <OwnFigures match={match} />
-          <TopFigures findings={findings} />
+          <OutcomeFigures findings={findings} recordLink={recordLink} />
           <ContextTable findings={findings} match={match} width={twoColumns ? side : width} />
         </View>
       </View>
@@ -138,18 +154,28 @@ export function EchoView({
   );
 }
 
-function describeSubject(t: TFunction, { subject }: Findings): string {
-  if (subject.kind === 'shape') return t('echo.ofShape');
-  const { symbolId, length, timeframe, endT } = subject.window;
-  return t('echo.ofWindow', {
-    ticker: tickerOf(symbolId),
-    length,
-    timeframe,
-    date: formatCandleDate(endT, timeframe),
-  });
-}
+/** The verdict on the closest echoes, and the filters that chose them. */
+const Summary = memo(function Summary({ findings }: { findings: Findings }): ReactElement {
+  const { t } = useTranslation();
+  const { subject, matches, stats, baseline } = findings;
+  const filters = subject.kind === 'window' ? filtersText(subject.filters, subjectName(subject)) : null;
+  return (
+    <View style={styles.summary}>
+      <Label variant="caption" tone="mutedText">
+        {t('echo.verdict', { count: stats.count, horizon: horizonOf(matches[0]) })}
+      </Label>
+      <Verdict stats={stats} baseline={baseline} />
+      {filters !== null && (
+        <Label variant="caption" tone="accentText">
+          {filters}
+        </Label>
+      )}
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
+  summary: { marginVertical: -SPACE.xs },
   stack: { gap: SPACE.md },
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.lg },
   side: { flex: 1 },

@@ -1,154 +1,134 @@
-import type { Match } from '@echoes/core';
-import { t } from 'i18next';
-import type { ReactElement } from 'react';
-import { Circle, G, Path, Rect, Text } from 'react-native-svg';
-import { candlePaths, emptyColumns, writeCandles } from '@/components/charts/candlePaths';
-import { areaBetween, drawnSoFar, lineThrough, type Point } from '@/components/charts/lines';
-import { priceToY } from '@/components/charts/scale';
-import type { Palette } from '@/constants/palette';
-import { FONT } from '@/constants/tokens';
+// The overlay's layers, for use inside an Svg. They have only SVG attributes, so they survive an export.
+import { scaledMoves } from '@echoes/core';
+import { memo, useId, type ReactElement, type ReactNode } from 'react';
+import { Circle, ClipPath, G, Path, Rect } from 'react-native-svg';
+import { CandleSeries } from '@/components/charts/CandleSeries';
+import { drawnSoFar, lineThrough, type Point } from '@/components/charts/lines';
+import { usePalette } from '@/hooks/usePalette';
 import { timeframeOf, type Findings } from '@/lib/findings';
-import { formatCandleDate } from '@/lib/format';
-import { horizonOf } from '@/src/features/matches';
+import { bandTraces } from '@/src/features/matches';
+import { GridLines, ValueAxis, WindowMarks } from './Axes';
 import { strokesOf, type Mark } from './Legend';
-import { FIGURE_WIDTH, layOutOverlay, type ChartBox, type OverlayLayout } from './overlayLayout';
+import { echoValues } from './overlay';
+import { endTags, overlayLayouts, type Echo, type OverlayLayout } from './overlayLayout';
+import type { ChartBox, Plot } from './plot';
 
 /** The share of `progress` spent on the echo. The rest draws what followed it. */
 const ECHO_SHARE = 0.6;
-const CANDLE_DENSITY = 4;
 
-interface OverlayDrawingProps extends ChartBox {
-  findings: Findings;
-  match: Match;
-  palette: Palette;
-  /** From 0 to 1, draws the echo in and then what followed. The scale stands still throughout. */
+interface LayerProps {
+  layout: OverlayLayout;
+  /** From 0 to 1, draws the echo in and then what followed. */
   progress?: number;
 }
 
-/**
- * The overlay from (0, 0) to (width, height), for use inside an Svg. It has no hooks and no styles,
- * only SVG attributes, so that it also survives being rasterised for an export.
- */
-export function OverlayDrawing({
-  findings,
-  match,
-  palette,
-  progress = 1,
-  ...box
-}: OverlayDrawingProps): ReactElement {
-  const layout = layOutOverlay(findings, match, box);
-  const { overlay, scale, left, right, bottom, windowEnd, barSpacing, lines, grid } = layout;
-  const { candles } = overlay;
-  const strokes = strokesOf(palette);
-  const row = { from: 0, to: candles.length - 1, origin: left, barSpacing, density: CANDLE_DENSITY };
-  const bodies = candlePaths(writeCandles(emptyColumns(candles.length), candles), row, scale);
-
+/** As many of the horizon's steps as have been drawn. */
+function stepsSoFar<Step>(steps: Step[], { layout, progress = 1 }: LayerProps): Step[] {
   const elapsed = (progress - ECHO_SHARE) / (1 - ECHO_SHARE);
-  const horizon = lines.forward.length - 1;
-  // The realised path may be shorter than the horizon, and keeps pace with the others.
-  const soFar = (points: Point[]): Point[] => drawnSoFar(points, (elapsed * horizon) / (points.length - 1));
-  const echo = drawnSoFar(lines.echo, progress / ECHO_SHARE);
-  const forward = soFar(lines.forward);
-  const realised = soFar(lines.realised);
-  const line = (mark: Mark, points: Point[]): ReactElement | false =>
-    points.length > 1 && <Path d={lineThrough(points)} {...strokes[mark]} />;
-  const tip = (mark: Mark, point: Point | undefined): ReactElement | undefined =>
-    point && <Circle cx={point[0]} cy={point[1]} r={3} fill={strokes[mark].stroke} />;
+  return elapsed > 0 ? steps.slice(0, 1 + Math.round(elapsed * layout.horizon)) : [];
+}
 
+function pathSoFar(moves: number[], layer: LayerProps): Point[] {
+  return stepsSoFar(moves, layer).map((move, step) => layer.layout.after(step, move));
+}
+
+/** The user's candles or shape, the range, and what really followed. */
+export const OwnLayer = memo(function OwnLayer(layer: LayerProps): ReactElement {
+  const palette = usePalette();
+  const { findings, dates, horizon, plot, scale, labels, own, steps, realised, within, after } = layer.layout;
+  const { subject } = findings;
+  const [endX, endY] = after(0, 0);
   return (
-    <G fill="none" strokeLinejoin="round">
-      <Rect width={windowEnd} height={bottom} fill={palette.accent} fillOpacity={0.07} />
-      <Path
-        d={[...grid, bottom].map((y) => `M0 ${Math.round(y)}H${right}`).join('')}
-        stroke={palette.hairline}
+    <>
+      <GridLines plot={plot} labels={labels} />
+      <WindowMarks
+        {...{ plot, dates, horizon }}
+        timeframe={timeframeOf(findings)}
+        from={0}
+        to={endX}
+        tone="accent"
       />
-      <Path
-        d={`M${windowEnd} 0V${bottom}M${windowEnd} ${priceToY(scale, overlay.origin)}H${right}`}
-        stroke={palette.mutedText}
-        strokeOpacity={0.45}
+      <WithinPlot plot={plot}>
+        {bandTraces(stepsSoFar(steps, layer), after, palette).map((band, index) => (
+          <Path key={index} {...band} />
+        ))}
+        <Path d={`M${endX} ${endY}H${plot.right}`} stroke={palette.mutedText} strokeOpacity={0.45} />
+        {subject.kind === 'window' ? (
+          <CandleSeries
+            candles={subject.candles}
+            origin={plot.origin}
+            barSpacing={plot.barSpacing}
+            scale={scale}
+          />
+        ) : (
+          <MarkLine mark="own" points={within(own)} />
+        )}
+        <MarkLine tipped mark="own" points={pathSoFar(realised?.moves ?? [], layer)} />
+      </WithinPlot>
+    </>
+  );
+});
+
+/** One echo, and dashed what followed it. */
+export function EchoLayer({ match, ...layer }: LayerProps & { match: Echo }): ReactElement {
+  const { layout, progress = 1 } = layer;
+  const echo = layout.within(echoValues(layout.findings.subject, match));
+  return (
+    <WithinPlot plot={layout.plot}>
+      <MarkLine
+        tipped={progress <= ECHO_SHARE}
+        mark="echo"
+        points={drawnSoFar(echo, progress / ECHO_SHARE)}
       />
-      {elapsed > 0 && <Path d={areaBetween(soFar(lines.p75), soFar(lines.p25))} fill={palette.echoTint} />}
-      {candles.length > 0 && (
-        <G transform={`scale(${1 / CANDLE_DENSITY})`}>
-          <Path d={bodies.rising} fill={palette.risingCandle} />
-          <Path d={bodies.falling} fill={palette.fallingCandle} />
-        </G>
-      )}
-      {line('shape', lines.shape)}
-      {line('median', soFar(lines.median))}
-      {line('realised', realised)}
-      {line('echo', echo)}
-      {line('forward', forward)}
-      {tip('realised', realised.at(-1))}
-      {tip('forward', forward.at(-1) ?? echo.at(-1))}
-      <Axes {...{ findings, match, layout, palette, progress }} {...box} />
-    </G>
+      <MarkLine tipped mark="forward" points={pathSoFar(scaledMoves(match), layer)} />
+    </WithinPlot>
   );
 }
 
-interface AxesProps extends OverlayDrawingProps {
-  layout: OverlayLayout;
+interface OverlayDrawingProps extends ChartBox {
+  findings: Findings;
+  match: Echo;
+  progress: number;
 }
 
-/** The overlay's text. Its dates are the user's window's, or the match's own under a drawn shape. */
-function Axes({ findings, match, layout, palette, progress = 1, width, fontSize }: AxesProps): ReactElement {
-  const { startT, endT } = findings.subject.kind === 'window' ? findings.subject.window : match;
-  const [start, end] = [startT, endT].map((time) => formatCandleDate(time, timeframeOf(findings)));
-  const { left, right, bottom, windowEnd, labels, tags, tagHeight } = layout;
-  const tagLeft = right + fontSize * 0.3;
-  const tagWidth = width - tagLeft - fontSize * 0.3;
-  const column = tagLeft + tagWidth / 2;
-  const toBaseline = fontSize * 0.36;
-  const dateY = bottom + fontSize + toBaseline;
-  const bothDatesFit = (start.length + end.length) * FIGURE_WIDTH * fontSize < windowEnd - left;
-  const endWidth = end.length * FIGURE_WIDTH * fontSize;
-  const endDateFits = endWidth < windowEnd - left;
+/** Every layer at once, as an export shows them. The tags wait for their lines. */
+export function OverlayDrawing({ findings, match, progress, ...box }: OverlayDrawingProps): ReactElement {
+  const layout = overlayLayouts(findings, box)(match);
   return (
-    // A rasterised SVG cannot reach the page's fonts, and takes the fallback.
-    <G fontFamily={`${FONT.regular}, sans-serif`} fontSize={fontSize} fill={palette.mutedText}>
-      {labels.map(({ text, y }) => (
-        <Text key={text} x={column} y={y + toBaseline} textAnchor="middle">
-          {text}
-        </Text>
-      ))}
-      {progress >= 1 &&
-        tags.map(({ of, text, y }) => (
-          <G key={of}>
-            <Rect
-              x={tagLeft}
-              y={y - tagHeight / 2}
-              width={tagWidth}
-              height={tagHeight}
-              rx={tagHeight / 4}
-              fill={of === 'forward' ? palette.echoText : palette.card}
-              stroke={of === 'forward' ? palette.echoText : palette.accentText}
-            />
-            <Text
-              x={column}
-              y={y + toBaseline}
-              textAnchor="middle"
-              fill={of === 'forward' ? palette.card : palette.accentText}
-              fontFamily={`${FONT.strong}, sans-serif`}
-            >
-              {text}
-            </Text>
-          </G>
-        ))}
-      {bothDatesFit && (
-        <Text x={left} y={dateY}>
-          {start}
-        </Text>
-      )}
-      <Text
-        x={Math.max(windowEnd, left + endWidth / 2)}
-        y={dateY}
-        textAnchor={endDateFits ? 'end' : 'middle'}
-      >
-        {end}
-      </Text>
-      <Text x={right} y={dateY} textAnchor={right - windowEnd > fontSize * 3 ? 'end' : 'start'}>
-        {t('echo.horizon', { horizon: horizonOf(match) })}
-      </Text>
-    </G>
+    <>
+      <OwnLayer layout={layout} progress={progress} />
+      <EchoLayer layout={layout} progress={progress} match={match} />
+      <ValueAxis
+        plot={layout.plot}
+        labels={layout.labels}
+        tags={progress < 1 ? [] : endTags(layout, match)}
+      />
+    </>
+  );
+}
+
+function WithinPlot({ plot, children }: { plot: Plot; children: ReactNode }): ReactElement {
+  const id = useId();
+  return (
+    <>
+      <ClipPath id={id}>
+        <Rect width={plot.right} height={plot.bottom} />
+      </ClipPath>
+      <G clipPath={`url(#${id})`} fill="none" strokeLinejoin="round">
+        {children}
+      </G>
+    </>
+  );
+}
+
+function MarkLine({ mark, points, tipped }: { mark: Mark; points: Point[]; tipped?: boolean }): ReactNode {
+  const stroke = strokesOf(usePalette())[mark];
+  if (points.length < 2) return null;
+  const [x, y] = points[points.length - 1];
+  return (
+    <>
+      <Path {...stroke} d={lineThrough(points)} />
+      {tipped && <Circle cx={x} cy={y} r={3} fill={stroke.stroke} />}
+    </>
   );
 }

@@ -7,30 +7,30 @@ import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import type { SearchParams } from '@/constants/routes';
 import { useMatches } from '@/hooks/queries/matches';
 import { useWindowCandles } from '@/hooks/queries/windowCandles';
-import { windowOf, type Findings, type FramedSubject } from '@/lib/findings';
+import { findingsOf, type Findings, type FramedSubject } from '@/lib/findings';
 import { NoEchoes } from '@/src/features/matches';
 import { EchoView } from './EchoView';
 
-const SKELETON = [360, 64, 110, 64];
+const SKELETON = [40, 560, 64];
 
 interface SearchedEchoProps {
   search: SearchParams;
+  recordLink: ReactNode;
   matchId?: string;
   actions: (findings: Findings<FramedSubject>, match: Match) => ReactNode;
 }
 
 /** Runs a search and shows its echoes. Give it a key for each search. */
-export function SearchedEcho({ search, matchId, actions }: SearchedEchoProps): ReactElement {
+export function SearchedEcho({ search, matchId, recordLink, actions }: SearchedEchoProps): ReactElement {
   const { t } = useTranslation();
   const matches = useMatches(search);
   const candles = useWindowCandles(search);
-  const [window] = useState(() => windowOf(search));
-  const findings = useMemo((): Findings<FramedSubject> | undefined => {
-    if (!matches.data?.stats || !candles.data) return undefined;
-    const { stats, baseline, source } = matches.data;
-    const subject = { kind: 'window' as const, window, candles: candles.data, source };
-    return { subject, matches: matches.data.matches, stats, baseline };
-  }, [matches.data, candles.data, window]);
+  // The address, and `search` with it, changes with each echo in view. The findings must not.
+  const [asked] = useState(search);
+  const findings = useMemo(
+    () => matches.data && candles.data && findingsOf(asked, matches.data, candles.data),
+    [asked, matches.data, candles.data],
+  );
 
   if (!findings) {
     const queries = [matches, candles];
@@ -44,7 +44,7 @@ export function SearchedEcho({ search, matchId, actions }: SearchedEchoProps): R
     return (
       <Page title={t('echo.untitled')}>
         <QueryBoundary query={both} skeleton={<LoadingPlaceholder heights={SKELETON} />}>
-          {() => <NoEchoes search={search} />}
+          {({ searched }) => <NoEchoes search={search} searched={searched} />}
         </QueryBoundary>
       </Page>
     );
@@ -55,6 +55,7 @@ export function SearchedEcho({ search, matchId, actions }: SearchedEchoProps): R
       findings={findings}
       initialMatchId={matchId}
       sort={search.sort}
+      recordLink={recordLink}
       addressed
       actions={(match) => actions(findings, match)}
     />
@@ -75,7 +76,12 @@ export function ShapeEcho({ query, response, matchId, empty, actions }: ShapeEch
   const findings = useMemo((): Findings | null => {
     if (response.mode !== 'history' || !response.stats) return null;
     const { matches, stats, baseline } = response;
-    return { subject: { kind: 'shape', points: query.points }, matches, stats, baseline };
+    return {
+      subject: { kind: 'shape', points: query.points, presetId: query.presetId },
+      matches,
+      stats,
+      baseline,
+    };
   }, [query, response]);
   if (!findings) return empty;
   return (

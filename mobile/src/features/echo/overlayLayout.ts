@@ -1,138 +1,115 @@
-import type { Match } from '@echoes/core';
+import { moveAtScale, rangeByStep, scaledMoves, TOP_MATCHES, type MoveRange } from '@echoes/core';
+import { clamp } from 'react-native-reanimated';
 import { pointsOf, type Point } from '@/components/charts/lines';
-import { fitPrices, priceTicks, priceToY, type PriceScale } from '@/components/charts/scale';
+import { fitPrices, priceToY, type PriceScale } from '@/components/charts/scale';
 import type { Findings } from '@/lib/findings';
-import { formatDecimal, formatSignedPct } from '@/lib/format';
-import { overlayOf, realisedOf, type Overlay } from './overlay';
+import { formatSignedPct } from '@/lib/format';
+import { horizonOf } from '@/src/features/matches';
+import { TAG_HEIGHT, type EndTag } from './Axes';
+import { echoValues, ownValues, realisedOf, valueAfter, type Realised } from './overlay';
+import { axisLabels, candleX, DATE_AXIS, plotIn, type AxisLabel, type ChartBox, type Plot } from './plot';
 
-/** Inter's figures are about this wide, as a share of the font size. */
-export const FIGURE_WIDTH = 0.62;
+/** The user's candles keep this share of the plot's height. A line that needs more runs off its edge. */
+const LEAST_OWN_SHARE = 0.42;
+/** A tag has room for six characters, so it gives no figure from here on. */
+const LARGEST_TAGGED_PCT = 9999.5;
 
-export interface ChartBox {
-  width: number;
-  height: number;
-  fontSize: number;
-}
-
-interface AxisLabel {
-  text: string;
-  y: number;
-}
-
-interface EndTag extends AxisLabel {
-  of: 'forward' | 'realised';
-}
+export type Echo = Findings['matches'][number];
 
 export interface OverlayLayout {
-  overlay: Overlay;
+  findings: Findings;
+  /** The user's window's, or the echo's own under a drawn shape. */
+  dates: { startT: number; endT: number };
+  horizon: number;
+  plot: Plot;
   scale: PriceScale;
-  /** The plot's edges, and the x of the window's last close. */
-  left: number;
-  right: number;
-  bottom: number;
-  windowEnd: number;
-  barSpacing: number;
-  lines: Record<'shape' | 'echo' | 'forward' | 'p25' | 'median' | 'p75' | 'realised', Point[]>;
-  grid: number[];
   labels: AxisLabel[];
-  tags: EndTag[];
-  tagHeight: number;
+  own: number[];
+  steps: MoveRange[];
+  realised: Realised | null;
+  /** Spreads values over the window. */
+  within: (values: number[]) => Point[];
+  /** Where a move lies, `step` candles after the window's last. */
+  after: (step: number, movePct: number) => Point;
 }
 
-export function layOutOverlay(findings: Findings, match: Match, box: ChartBox): OverlayLayout {
-  const { width, height, fontSize } = box;
-  const { subject } = findings;
-  const overlay = overlayOf(findings, match);
-  const { candles, shape, echo, forward, fan, realised } = overlay;
+/** Gives each echo's layout. A framed window has one for them all, so that its candles stand still. */
+export function overlayLayouts(findings: Findings, box: ChartBox): (match: Echo) => OverlayLayout {
+  if (findings.subject.kind === 'shape') return (match) => layOut(findings, [match], box);
+  const shared = layOut(findings, findings.matches.slice(0, TOP_MATCHES), box);
+  return () => shared;
+}
 
-  const tagHeight = fontSize * 1.5;
-  const bottom = height - fontSize * 2;
-  const values = [
-    candles.flatMap(({ h, l }) => [h, l]),
-    shape,
-    echo,
-    forward,
-    fan.p25,
-    fan.p75,
-    realised,
-  ].flat();
-  const scale = fitPrices(
-    Math.min(...values),
-    Math.max(...values),
-    tagHeight * 0.7,
-    bottom - tagHeight * 0.7,
-  );
-
-  const ticks = priceTicks(scale, fontSize * 2.6);
+/** Makes room for `echoes`, which are all of one length. */
+function layOut(findings: Findings, echoes: Echo[], box: ChartBox): OverlayLayout {
+  const { subject, matches } = findings;
+  const [first] = echoes;
   const framed = subject.kind === 'window';
-  const axis = ticks.prices
-    // A fitted line can dip below zero, where there are no prices.
-    .filter((value) => !framed || value > 0)
-    .map((value) => ({
-      text: framed ? formatDecimal(value, ticks.decimals) : formatPercentTick(value, ticks.decimals),
-      y: priceToY(scale, value),
-    }));
+  const own = ownValues(subject, first);
+  const steps = rangeByStep(matches);
+  const realised = framed ? realisedOf(subject) : null;
+  const reached = (moves: number[]): number[] => moves.map((move) => valueAfter(subject, move));
 
-  const tags: EndTag[] = [
-    {
-      of: 'forward',
-      text: formatSignedPct(match.forwardReturnPct),
-      y: priceToY(scale, forward[forward.length - 1]),
-    },
-  ];
-  const own = framed ? realisedOf(subject) : null;
-  if (own?.outcome) {
-    tags.push({
-      of: 'realised',
-      text: formatSignedPct(own.movePct),
-      y: priceToY(scale, realised[realised.length - 1]),
-    });
-    keepApart(tags, tagHeight + 3, tagHeight / 2, bottom - tagHeight / 2);
-  }
-
-  // Sized for a usual tag at least, so that the candles stand still from one match to the next.
-  const texts = ['+00.0%', ...[...axis, ...tags].map(({ text }) => text)];
-  const right = width - (Math.max(...texts.map(({ length }) => length)) * FIGURE_WIDTH + 1.4) * fontSize;
-  const left = fontSize / 2;
-  const barSpacing = (right - left) / match.path.length;
-  const first = left + barSpacing / 2;
-  const windowEnd = first + (match.length - 1) * barSpacing;
-  const within = (run: number[]): Point[] => pointsOf({ values: run, from: first, to: windowEnd }, scale);
-  const after = (run: number[]): Point[] =>
-    pointsOf({ values: run, from: windowEnd, to: windowEnd + (run.length - 1) * barSpacing }, scale);
-
+  const margin = box.fontSize * 0.75;
+  const bottom = box.height - DATE_AXIS * box.fontSize;
+  const [low, high] = widen(
+    framed ? subject.candles.flatMap(({ h, l }) => [h, l]) : own,
+    (bottom - 2 * margin) / (bottom * LEAST_OWN_SHARE),
+    [
+      echoes.flatMap((match) => echoValues(subject, match)),
+      reached([...steps.flatMap(({ p10, p90 }) => [p10, p90]), ...(realised?.moves ?? [])]),
+      reached(echoes.flatMap(scaledMoves)),
+    ],
+  );
+  const scale = fitPrices(low, high, margin, bottom - margin);
+  const labels = axisLabels(scale, box.fontSize, framed ? 'price' : 'percent');
+  // Percentages get a fixed room, so that the echoes of a shape are all as wide.
+  const plot = plotIn(box, first.path.length, ['+00.0%', ...(framed ? labels.map(({ text }) => text) : [])]);
+  const last = first.length - 1;
   return {
-    overlay,
-    scale,
-    left,
-    right,
-    bottom,
-    windowEnd,
-    barSpacing,
-    lines: {
-      shape: within(shape),
-      echo: within(echo),
-      forward: after(forward),
-      p25: after(fan.p25),
-      median: after(fan.median),
-      p75: after(fan.p75),
-      realised: after(realised),
-    },
-    grid: axis.map(({ y }) => y),
-    labels: axis.filter(({ y }) => tags.every((tag) => Math.abs(tag.y - y) > tagHeight)),
-    tags,
-    tagHeight,
+    ...{ findings, plot, scale, labels, own, steps, realised },
+    dates: framed ? subject.window : first,
+    horizon: horizonOf(first),
+    within: (values) => pointsOf({ values, from: candleX(plot, 0), to: candleX(plot, last) }, scale),
+    after: (step, movePct) => [
+      candleX(plot, last + step),
+      // Renderers drop a path with a huge coordinate, and are slow to dash a very long one.
+      clamp(priceToY(scale, valueAfter(subject, movePct)), -10 * bottom, 10 * bottom),
+    ],
   };
 }
 
-function formatPercentTick(value: number, decimals: number): string {
-  return `${value > 0 ? '+' : value < 0 ? '−' : ''}${formatDecimal(Math.abs(value), decimals)}%`;
+/** Widens the extent of `own` to take in each group in turn, until it is `most` times as large. */
+function widen(own: number[], most: number, groups: number[][]): [low: number, high: number] {
+  let [low, high] = [Math.min(...own), Math.max(...own)];
+  let spare = (high - low) * (most - 1);
+  for (const values of groups) {
+    const [below, above] = [low - Math.min(low, ...values), Math.max(high, ...values) - high];
+    const down = Math.min(below, Math.max(spare / 2, spare - above));
+    const up = Math.min(above, spare - down);
+    [low, high, spare] = [low - down, high + up, spare - down - up];
+  }
+  return [low, high];
 }
 
-/** Pushes two labels `gap` apart, keeping their order and staying between `top` and `bottom`. */
-function keepApart(pair: AxisLabel[], gap: number, top: number, bottom: number): void {
-  const [upper, lower] = [...pair].sort((a, b) => a.y - b.y);
-  if (lower.y - upper.y >= gap) return;
-  upper.y = Math.max(top, Math.min(bottom - gap, (upper.y + lower.y - gap) / 2));
-  lower.y = upper.y + gap;
+/** The tags of the dashed line and of a finished real move. One whose line ran off the plot stays at that edge. */
+export function endTags({ plot, horizon, realised, after }: OverlayLayout, match: Echo): EndTag[] {
+  const height = plot.fontSize * TAG_HEIGHT;
+  const [top, bottom, gap] = [height / 2, plot.bottom - height / 2, height + 2];
+  const tagOf = (tone: EndTag['tone'], movePct: number): EndTag => ({
+    tone,
+    text: movePct < LARGEST_TAGGED_PCT ? formatSignedPct(movePct).replace(',', '') : '▲',
+    y: clamp(after(horizon, movePct)[1], top, bottom),
+  });
+  const echoMove = moveAtScale(match.forwardReturnPct, match.scale);
+  const echo = tagOf('echoText', echoMove);
+  if (!realised?.whole) return [echo];
+
+  const real = tagOf('ownLine', realised.movePct);
+  const [upper, lower] = echoMove > realised.movePct ? [echo, real] : [real, echo];
+  if (lower.y - upper.y < gap) {
+    upper.y = clamp((upper.y + lower.y - gap) / 2, top, bottom - gap);
+    lower.y = upper.y + gap;
+  }
+  return [upper, lower];
 }

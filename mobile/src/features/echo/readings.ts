@@ -1,38 +1,10 @@
 // What the statistics say, apart from how they are shown.
-import {
-  percentChange,
-  quartiles,
-  risenCount,
-  wilsonInterval,
-  type Baseline,
-  type Match,
-  type OutcomeStats,
-} from '@echoes/core';
+import { percentChange, quartiles, type Match, type OutcomeStats } from '@echoes/core';
 
 /** Down is the rest of the rounded up, so that the two always make 100. */
 export function sharesOf({ upPct }: OutcomeStats): { up: number; down: number } {
   const up = Math.round(upPct);
   return { up, down: 100 - up };
-}
-
-interface Comparison {
-  lowPct: number;
-  highPct: number;
-  /** Where the interval lies against the baseline; null without one. */
-  verdict: 'holds' | 'above' | 'below' | null;
-  /** Enough that an interval which misses the baseline is seen to miss it. */
-  decimals: number;
-}
-
-export function compareWithBaseline(stats: OutcomeStats, { upPct: usual }: Baseline): Comparison {
-  const interval = wilsonInterval(risenCount(stats), stats.count);
-  if (usual === null) return { ...interval, verdict: null, decimals: 0 };
-  const verdict = usual < interval.lowPct ? 'above' : usual > interval.highPct ? 'below' : 'holds';
-  const edge = verdict === 'above' ? interval.lowPct : interval.highPct;
-  const decimals = [0, 1].find(
-    (places) => verdict === 'holds' || edge.toFixed(places) !== usual.toFixed(places),
-  );
-  return { ...interval, verdict, decimals: decimals ?? 2 };
 }
 
 /** The most common value and how often it occurs. The value is null when several tie. */

@@ -10,13 +10,13 @@ import { ProgressLine } from '@/components/ui/ProgressLine';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACE } from '@/constants/tokens';
 import type { Findings } from '@/lib/findings';
-import { EchoAction } from '@/src/features/echo';
+import { EchoAction, subjectName } from '@/src/features/echo';
 import { useAccess, useGate } from '@/src/features/premium';
 import { ExportCard } from './ExportCard';
 import { shareTargets } from './shareTargets';
 import { Preview } from './Preview';
-import type { ExportFormat, Picture } from './types';
-import { baseNameOf, usePictureMaker } from './usePictureMaker';
+import { baseNameOf, type PictureFormat, type SharedFile } from './files';
+import { usePictureMaker } from './usePictureMaker';
 
 export function ExportButton(echo: ExportProps): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +38,7 @@ export function ExportButton(echo: ExportProps): ReactElement {
 
 const FORMATS = ['png', 'gif'] as const;
 
-type ShareTarget = (picture: Picture) => Promise<'added' | 'refused' | void>;
+type ShareTarget = (picture: SharedFile) => Promise<'added' | 'refused' | void>;
 
 interface ExportProps {
   findings: Findings;
@@ -49,11 +49,13 @@ function ExportSheet({ onClose, ...echo }: ExportProps & { onClose: () => void }
   const { t } = useTranslation();
   // The echo as it was when the sheet opened, so that a refetch behind it cannot change a GIF halfway.
   const [{ findings, match }] = useState(echo);
-  const [format, setFormat] = useState<ExportFormat>('png');
+  const [format, setFormat] = useState<PictureFormat>('png');
   const [photosRefused, setPhotosRefused] = useState(false);
-  const { preview, making, done } = usePictureMaker(baseNameOf(findings.subject, match));
+  const { preview, making, done } = usePictureMaker(
+    baseNameOf(['echo', subjectName(findings.subject), match.ticker], match.endT),
+  );
   const sending = useMutation({
-    mutationFn: ({ target, picture }: { target: ShareTarget; picture: Picture }) => target(picture),
+    mutationFn: ({ target, picture }: { target: ShareTarget; picture: SharedFile }) => target(picture),
     onSuccess: (result) => result === 'refused' && setPhotosRefused(true),
     gcTime: 0,
   });
@@ -61,7 +63,7 @@ function ExportSheet({ onClose, ...echo }: ExportProps & { onClose: () => void }
   const { share, sharesBy, addToPhotos } = shareTargets;
 
   const sendTo = (target: ShareTarget): void => {
-    const send = (picture: Picture): void => sending.mutate({ target, picture });
+    const send = (picture: SharedFile): void => sending.mutate({ target, picture });
     sending.reset();
     if (making.data?.format === format) send(making.data);
     else making.mutate(format, { onSuccess: send });

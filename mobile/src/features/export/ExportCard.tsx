@@ -1,4 +1,4 @@
-import { tickerOf, type Match } from '@echoes/core';
+import { rangeOf, type Match } from '@echoes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Path, Rect, Text } from 'react-native-svg';
@@ -6,17 +6,26 @@ import type { Palette } from '@/constants/palette';
 import { FONT, RADIUS, SPACE } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 import { timeframeOf, type Findings } from '@/lib/findings';
-import { formatDateRange, formatSignedPct, formatSimilarity } from '@/lib/format';
-import { legendOf, OverlayDrawing, strokesOf } from '@/src/features/echo';
-import { riseCountText } from '@/src/features/matches';
+import { formatCandleCount, formatDateRange, formatSignedPct, formatSimilarity } from '@/lib/format';
+import {
+  echoMoveText,
+  filtersText,
+  legendOf,
+  OverlayDrawing,
+  spanText,
+  strokesOf,
+  subjectName,
+  SWATCH,
+} from '@/src/features/echo';
+import { horizonOf, verdictText } from '@/src/features/matches';
 
 export const CARD_SIDE = 432;
 
 const LEFT = SPACE.md;
 const RIGHT = CARD_SIDE - SPACE.md;
 const WIDTH = RIGHT - LEFT;
-const CHART = { top: 66, height: 248, inset: SPACE.xs };
-const LEGEND = { top: 334, rowHeight: 17, columns: 3, swatch: 14 };
+const CHART = { top: 66, height: 224, inset: SPACE.xs };
+const LEGEND = { top: 297, rowHeight: 16, columns: 3 };
 
 /** About the mean width of Inter's characters in these lines, as a share of the font size. */
 const CHARACTER_WIDTH = 0.56;
@@ -35,20 +44,20 @@ export function ExportCard({ findings, match, progress }: ExportCardProps): Reac
   const timeframe = timeframeOf(findings);
   const named = (ticker: string, { startT, endT }: Pick<Match, 'startT' | 'endT'>): string =>
     `${ticker} · ${formatDateRange(startT, endT, timeframe)}`;
-  const own =
-    subject.kind === 'window'
-      ? named(tickerOf(subject.window.symbolId), subject.window)
-      : t('exporting.shape');
-  const outcome = riseCountText(t, stats, baseline).join('');
-  const median = t('matches.median', {
-    move: formatSignedPct(stats.medianMovePct),
-    horizon: match.path.length - match.length,
-  });
+  const name = subjectName(subject);
+  const framed = subject.kind === 'window';
+  const own = framed ? named(name, subject.window) : name;
+  const range = framed && rangeOf(findings.matches);
+  const figures = [
+    t('exporting.median', { move: formatSignedPct(stats.medianMovePct), horizon: horizonOf(match) }),
+    range ? t('exporting.range', { name, span: spanText(range.p25, range.p75) }) : '',
+  ];
+  const filters = framed ? filtersText(subject.filters, name) : null;
 
   return (
     <G>
       <Rect width={CARD_SIDE} height={CARD_SIDE} fill={palette.page} />
-      <CardText y={30} size={16} room={WIDTH - 84} font="strong" tone="accentText" text={own} />
+      <CardText y={30} size={16} room={WIDTH - 84} font="strong" tone="ownLine" text={own} />
       <CardText
         y={52}
         size={16}
@@ -65,7 +74,7 @@ export function ExportCard({ findings, match, progress }: ExportCardProps): Reac
         tone="mainText"
         text={formatSimilarity(match.similarity)}
       />
-      <CardText atRight y={52} size={12} text={t('exporting.similar')} />
+      <CardText atRight y={52} size={12} text={t('echo.similar')} />
 
       <Rect
         x={LEFT}
@@ -77,7 +86,7 @@ export function ExportCard({ findings, match, progress }: ExportCardProps): Reac
       />
       <G transform={`translate(${LEFT + CHART.inset} ${CHART.top + CHART.inset})`}>
         <OverlayDrawing
-          {...{ findings, match, palette, progress }}
+          {...{ findings, match, progress }}
           width={WIDTH - 2 * CHART.inset}
           height={CHART.height - CHART.inset}
           fontSize={11}
@@ -85,26 +94,40 @@ export function ExportCard({ findings, match, progress }: ExportCardProps): Reac
       </G>
       <Legend findings={findings} />
 
-      <CardText y={375} size={13} font="strong" tone="mainText" text={t('exporting.closest', { outcome })} />
-      <CardText y={393} size={13} text={median} />
+      <CardText y={345} size={13} font="strong" tone="echoText" text={echoMoveText(subject, match)} />
+      <CardText
+        y={364}
+        size={13}
+        font="strong"
+        tone="mainText"
+        text={t('exporting.closest', { verdict: verdictText(stats, baseline).join(' ') })}
+      />
+      <CardText y={381} size={11} text={figures.join(' ')} />
+      {filters !== null && <CardText y={397} size={11} tone="accentText" text={filters} />}
       <CardText y={418} size={14} font="strong" tone="cautionText" text={t('common.notAdvice')} />
-      <CardText atRight y={418} size={12} text={t('exporting.credit', { length: match.length, timeframe })} />
+      <CardText
+        atRight
+        y={418}
+        size={12}
+        text={t('exporting.credit', { candles: formatCandleCount(match.length, timeframe) })}
+      />
     </G>
   );
 }
 
 function Legend({ findings }: { findings: Findings }): ReactElement[] {
-  const { t } = useTranslation();
   const strokes = strokesOf(usePalette());
-  const { top, rowHeight, columns, swatch } = LEGEND;
-  const indent = swatch + SPACE.xs;
-  return legendOf(t, findings).map(({ mark, label }, index) => {
+  const { top, rowHeight, columns } = LEGEND;
+  const indent = SWATCH.width + SPACE.xs;
+  return legendOf(findings).map(({ marks, label }, index) => {
     const x = LEFT + ((index % columns) * WIDTH) / columns;
     const y = top + Math.floor(index / columns) * rowHeight;
     return (
-      <G key={mark}>
-        <Path d={`M${x} ${y - SPACE.xs}h${swatch}`} fill="none" {...strokes[mark]} />
-        <CardText x={x + indent} y={y} size={11} room={WIDTH / columns - indent} text={label} />
+      <G key={label} transform={`translate(${x} ${y})`} fill="none">
+        {marks.map((mark, layer) => (
+          <Path key={layer} {...strokes[mark]} />
+        ))}
+        <CardText x={indent} y={SWATCH.height - 1} size={11} room={WIDTH / columns - indent} text={label} />
       </G>
     );
   });

@@ -1,2 +1,3 @@
 export { ExportButton } from './ExportButton';
+export { ShareMatchesButton } from './ShareMatchesButton';
 export { shareTargets } from './shareTargets';

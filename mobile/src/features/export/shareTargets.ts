@@ -1,12 +1,13 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
-import type { ShareTargets, Picture } from './types';
+import { Share } from 'react-native';
+import { MIME_TYPES, type SharedFile, type ShareTargets } from './files';
 
 const copies = (): Directory => new Directory(Paths.cache, 'exports');
 
 /** The copy stays, since the app that it was shared with may read it later. */
-function writeCopy({ fileName, bytes }: Picture): string {
+function writeCopy({ fileName, bytes }: SharedFile): string {
   const folder = copies();
   folder.create({ idempotent: true });
   const file = new File(folder, fileName);
@@ -16,9 +17,11 @@ function writeCopy({ fileName, bytes }: Picture): string {
 
 export const shareTargets: ShareTargets = {
   sharesBy: 'sheet',
-  async share(picture) {
-    await shareAsync(writeCopy(picture), { mimeType: `image/${picture.format}` });
+  async share(file) {
+    await shareAsync(writeCopy(file), { mimeType: MIME_TYPES[file.format] });
   },
+  // Android's share sheet takes no `url`.
+  shareLink: (url) => Share.share({ message: url }),
   async addToPhotos(picture) {
     const writeOnly = true;
     if (!(await requestPermissionsAsync(writeOnly, [])).granted) return 'refused';

@@ -1,19 +1,17 @@
-import { tickerOf, type Match } from '@echoes/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRef, useState, type RefObject } from 'react';
 import type Svg from 'react-native-svg';
-import type { Findings } from '@/lib/findings';
 import { encodeGif } from './gif';
 import { rasterisePng, rasteriseRgba } from './raster';
 import type { PreviewHandle } from './Preview';
-import type { ExportFormat, Picture } from './types';
+import type { PictureFormat, SharedFile } from './files';
 
 const PNG_SIDE = 1080;
 const GIF_SIDE = 540;
 
 interface PictureMaker {
   preview: RefObject<PreviewHandle | null>;
-  making: UseMutationResult<Picture, Error, ExportFormat>;
+  making: UseMutationResult<SharedFile, Error, PictureFormat>;
   /** How much of the picture being made is done, from 0 to 1. */
   done: number;
 }
@@ -25,13 +23,13 @@ export function usePictureMaker(baseName: string): PictureMaker {
 
   const show = (progress: number): Promise<Svg> =>
     preview.current?.show(progress) ?? Promise.reject(new Error('The export was closed.'));
-  const makeBytes = async (format: ExportFormat): Promise<Picture['bytes']> =>
+  const makeBytes = async (format: PictureFormat): Promise<SharedFile['bytes']> =>
     format === 'png'
       ? rasterisePng(await show(1), PNG_SIDE)
       : encodeGif(GIF_SIDE, async (progress) => rasteriseRgba(await show(progress), GIF_SIDE), setDone);
 
   const making = useMutation({
-    mutationFn: async (format: ExportFormat) => ({
+    mutationFn: async (format: PictureFormat) => ({
       format,
       fileName: `${baseName}.${format}`,
       bytes: await makeBytes(format),
@@ -43,11 +41,4 @@ export function usePictureMaker(baseName: string): PictureMaker {
     gcTime: 0,
   });
   return { preview, making, done };
-}
-
-/** "echo-BTC-TSLA-2013-05-30". A ticker may hold characters that a path must not. */
-export function baseNameOf(subject: Findings['subject'], match: Match): string {
-  const source = subject.kind === 'window' ? tickerOf(subject.window.symbolId) : 'shape';
-  const day = new Date(match.endT).toISOString().slice(0, 10);
-  return `echo-${source}-${match.ticker}-${day}`.replace(/[^\w-]/g, '_');
 }

@@ -1,0 +1,2 @@
+export { RecordLink } from './RecordLink';
+export { RecordView } from './RecordView';
