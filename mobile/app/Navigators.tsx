@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { DoubleTapGuard } from '@/components/screens/DoubleTapGuard';
 import type { StackRoutes, TabRoutes } from '@/constants/routes';
 import { useIsWide } from '@/hooks/useIsWide';
 import { AlertWatch } from '@/src/features/alerts';
@@ -36,7 +37,12 @@ function OnceShown({ children }: { children: ReactNode }): ReactNode {
 
 type ScreenLayout = (screen: { children: ReactElement }) => ReactElement;
 const guarded: ScreenLayout = ({ children }) => <CrashBoundary>{children}</CrashBoundary>;
-const onceShown: ScreenLayout = ({ children }) => <OnceShown>{children}</OnceShown>;
+const onceShown: ScreenLayout = ({ children }) => (
+  <DoubleTapGuard>
+    <OnceShown>{children}</OnceShown>
+  </DoubleTapGuard>
+);
+const stacked: ScreenLayout = (screen) => <DoubleTapGuard>{guarded(screen)}</DoubleTapGuard>;
 
 function MainTabs(): ReactElement {
   const tabBarPosition = useIsWide() ? 'left' : 'bottom';
@@ -64,7 +70,7 @@ export function MainStack(): ReactElement {
   return (
     // From iOS 26 a swipe anywhere goes back, which would take the drags meant for a chart.
     <Stack.Navigator
-      screenLayout={guarded}
+      screenLayout={stacked}
       screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
     >
       <Stack.Screen name="Tabs" component={MainTabs} />
