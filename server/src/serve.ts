@@ -8,6 +8,7 @@ import { followImports, startIndexer } from './market/generations';
 import { Market } from './market/market';
 import { distPath } from './paths';
 import type { Settings } from './settings';
+import { runSourcesWhenDue } from './sources/schedule';
 
 /** Serves until SIGTERM or SIGINT, then lets the requests under way finish. */
 export async function serve(settings: Settings, { unencrypted = false }): Promise<void> {
@@ -30,6 +31,7 @@ export async function serve(settings: Settings, { unencrypted = false }): Promis
   const app = await buildApp({ ...settings, market, alerts, log, https, webRoot });
   const address = await listen(app, settings);
   const stopFollowing = followImports(market, index, log);
+  void runSourcesWhenDue(settings.dataDir, () => market.archive, log);
 
   // The handlers stay: under npm, one Ctrl-C arrives twice.
   const stopRequested = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));

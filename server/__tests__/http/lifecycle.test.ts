@@ -11,7 +11,7 @@ import { generate } from 'selfsigned';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { apiOf, newestWindow } from '../../../testing/api';
 import { runEchoes, scratchFolder, startServer } from '../../../testing/product';
-import { seriesFolder } from '../../src/archive/seriesFile';
+import { seriesFolder } from '../../src/archive/manifest';
 import { eventually, freshSettings, importDays, windowEnding } from '../alerts/support';
 
 async function serve(env = {}) {

@@ -5,10 +5,11 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { zipSync } from 'fflate';
 import { expect, test, vi } from 'vitest';
-import { ECHOES, runEchoes, scratchFolder, startServer } from '../../../testing/product';
+import { ECHOES, scratchFolder, startServer } from '../../../testing/product';
 import { openArchive, toCandles, watchArchive, type Archive } from '../../src/archive';
 import { findPriceFiles } from '../../src/importing/files/priceFiles';
 import { threadsFor } from '../../src/importing/threads';
+import { newArchive } from '../archive/support';
 import { csvOf, folderWith, scaled, walk } from './support';
 
 // Each test starts several processes.
@@ -16,19 +17,6 @@ vi.setConfig({ testTimeout: 180_000 });
 
 const HISTORY = walk(200);
 const bytesOf = (text: string) => new TextEncoder().encode(text);
-
-function newArchive() {
-  const dataDir = scratchFolder();
-  const echoes = (...args: string[]) => runEchoes(args, { DATA_DIR: dataDir });
-  return {
-    dataDir,
-    echoes,
-    series: join(dataDir, 'archive/series'),
-    add: (files: Parameters<typeof folderWith>[0], ...args: string[]) =>
-      echoes('import', folderWith(files), ...args),
-    candles: async (id: string) => toCandles(await (await openArchive(dataDir)).readSeries(id, '1d')),
-  };
-}
 
 test('good files go in from folders, gzip, zips and UTF-16, and each bad one is named', async () => {
   const { dataDir, echoes, add, candles } = newArchive();

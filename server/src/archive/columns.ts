@@ -1,4 +1,4 @@
-import type { Candle } from '@echoes/core';
+import { timeText, type Candle, type Timeframe } from '@echoes/core';
 
 export const COLUMN_NAMES = ['t', 'o', 'h', 'l', 'c', 'v'] as const;
 type ColumnName = (typeof COLUMN_NAMES)[number];
@@ -24,6 +24,13 @@ export function toCandles({ t, o, h, l, c, v }: CandleColumns): Candle[] {
     c: c[i],
     v: Number.isNaN(v[i]) ? null : v[i],
   }));
+}
+
+export function candlesCsv(columns: CandleColumns, timeframe: Timeframe): string {
+  const rows = toCandles(columns).map(({ t, o, h, l, c, v }) =>
+    [timeText(t, timeframe), o, h, l, c, v].join(','),
+  );
+  return ['time,open,high,low,close,volume', ...rows, ''].join('\n');
 }
 
 /** Joins each run of candles with the same `periodStart` into one candle at that time. It is asked in order. */

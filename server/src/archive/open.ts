@@ -1,9 +1,9 @@
 import { kindOf, Refusal, tickerOf } from '@echoes/core';
 import { catalogueWith, type Catalogue } from './catalogue';
 import type { CandleColumns } from './columns';
-import { readManifest, type StoredSeries } from './manifest';
+import { readManifest, seriesFolder, type StoredSeries } from './manifest';
 import { readSeriesFile } from './seriesFile';
-import { entriesOf, type SeriesSummary, type SeriesTable } from './summary';
+import { coverageOf, entriesOf, type SeriesName, type SeriesSummary, type SeriesTable } from './summary';
 import { buildTimeframe, splitTimesOf } from './timeframes';
 import type { Archive, ArchiveOrigin, ArchiveSymbol } from './types';
 
@@ -16,7 +16,7 @@ export async function openArchive(dataDir: string): Promise<Archive> {
 
 /** While the manifest lists no series, the starter archive stands in. */
 export async function archiveFrom(origin: ArchiveOrigin): Promise<Archive> {
-  const { generation, series, listings, updatedAt } = origin.manifest;
+  const { generation, series, listings, updatedAt = null } = origin.manifest;
   if (Object.keys(series).length === 0) {
     const { readStarter, STARTER_LISTINGS } = await import('./starter');
     const contents = symbolsAndReader(await readStarter(), catalogueWith(STARTER_LISTINGS), ({ candles }) =>
@@ -27,9 +27,10 @@ export async function archiveFrom(origin: ArchiveOrigin): Promise<Archive> {
 
   // A file supplies several timeframes and pages, which are asked for together.
   const reads = new Map<StoredSeries, Promise<CandleColumns>>();
-  const readOnce = (stored: StoredSeries, label: string): Promise<CandleColumns> => {
+  const readOnce = (stored: StoredSeries, name: SeriesName): Promise<CandleColumns> => {
     const read =
-      reads.get(stored) ?? readSeriesFile(origin.dataDir, stored, label).finally(() => reads.delete(stored));
+      reads.get(stored) ??
+      readSeriesFile(seriesFolder(origin.dataDir), stored, name).finally(() => reads.delete(stored));
     reads.set(stored, read);
     return read;
   };
@@ -46,7 +47,7 @@ export async function archiveFrom(origin: ArchiveOrigin): Promise<Archive> {
 function symbolsAndReader<Series extends SeriesSummary>(
   table: SeriesTable<Series>,
   catalogue: Catalogue,
-  read: (series: Series, label: string) => Promise<CandleColumns>,
+  read: (series: Series, name: SeriesName) => Promise<CandleColumns>,
 ): Pick<Archive, 'symbols' | 'candles' | 'readSeries'> {
   const describe = (id: string): ArchiveSymbol => {
     const { '1h': hourly, '1d': daily } = table[id];
@@ -71,17 +72,14 @@ function symbolsAndReader<Series extends SeriesSummary>(
   };
   return {
     symbols: Object.keys(table).sort().map(describe),
-    candles: entriesOf(table).reduce(
-      (sum, { series, timeframe }) => sum + (series.coverage[timeframe]?.count ?? 0),
-      0,
-    ),
+    candles: entriesOf(table).reduce((sum, entry) => sum + coverageOf(entry).count, 0),
     async readSeries(id, timeframe) {
       if (!Object.hasOwn(table, id)) throw new Refusal('unknown_symbol', `There is no symbol ${id}.`);
       const from = (timeframe === '1d' || timeframe === '1w') && table[id]['1d'] ? '1d' : '1h';
       const series = table[id][from];
       if (!series?.coverage[timeframe])
         throw new Refusal('no_prices', `There are no ${timeframe} prices for ${tickerOf(id)}.`);
-      const stored = await read(series, `${id} ${from}`);
+      const stored = await read(series, { symbolId: id, timeframe: from });
       const candles = buildTimeframe(stored, kindOf(id), from, timeframe);
       if (candles.t.length !== series.coverage[timeframe].count) {
         throw new Error(`The archive's manifest.json is damaged: it miscounts ${id} ${timeframe}.`);

@@ -20,12 +20,24 @@ export interface SeriesName {
   timeframe: StoredTimeframe;
 }
 
+export interface SeriesEntry<Series = SeriesSummary> extends SeriesName {
+  series: Series;
+}
+
+/** Of the stored timeframe itself. */
+export function coverageOf({
+  series,
+  timeframe,
+}: Omit<SeriesEntry, 'symbolId'>): z.infer<typeof coverageSchema> {
+  return series.coverage[timeframe] ?? { firstT: 0, lastT: 0, count: 0 };
+}
+
 /** "stock:KO 1d" */
 export function nameText({ symbolId, timeframe }: SeriesName): string {
   return `${symbolId} ${timeframe}`;
 }
 
-export function entriesOf<Series>(table: SeriesTable<Series>): (SeriesName & { series: Series })[] {
+export function entriesOf<Series>(table: SeriesTable<Series>): SeriesEntry<Series>[] {
   return Object.entries(table).flatMap(([symbolId, stored]) =>
     STORED_TIMEFRAMES.flatMap((timeframe) =>
       stored[timeframe] ? [{ symbolId, timeframe, series: stored[timeframe] }] : [],

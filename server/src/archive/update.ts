@@ -1,118 +1,123 @@
 // The one way to change an archive: under a lock, by adding files and then swapping the manifest.
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
-import { lock } from 'proper-lockfile';
-import { archiveFolder, manifestPath, readManifest, type Manifest } from './manifest';
-import { seriesFolder } from './seriesFile';
+import pMap from 'p-map';
+import { flushFile, flushFolder, inTemporaryFolder, namesIn, TakenOver, withLock } from './files';
+import {
+  archiveFolder,
+  copiesFolder,
+  EMPTY_MANIFEST,
+  filesOf,
+  keepCopy,
+  manifestPath,
+  readManifest,
+  seriesFilesIn,
+  seriesFolder,
+  writeManifest,
+  type Manifest,
+} from './manifest';
 
-/** A lock that its holder has not touched for this long was left by a killed process. */
-const STALE_LOCK_MS = 5000;
-const LOCK_RETRY_MS = 100;
-/** Time for every server to move on, even when imports follow each other at once. */
+/** Time for every server to move on, even when changes follow each other at once. */
 const RETIRED_FILE_MS = 60_000;
-const FLUSHES_AT_ONCE = 64;
+const FILES_AT_ONCE = { concurrency: 64 };
 
-export type Contents = Pick<Manifest, 'series' | 'listings'>;
+export type Contents = Pick<Manifest, 'series' | 'listings' | 'updatedAt'>;
 
-/**
- * Runs `change` on a copy of the contents, and publishes the copy if it then differs. Files that `change`
- * wrote and did not list are deleted. Resolves to whether there is a new generation.
- */
-export async function updateArchive(
-  dataDir: string,
-  change: (contents: Contents) => void | Promise<void>,
-  onWait: () => void,
-): Promise<boolean> {
-  await mkdir(seriesFolder(dataDir), { recursive: true });
-  let held = true;
-  const release = await takeLock(dataDir, onWait, () => (held = false));
-  try {
+/** Edits `contents`, and writes any new series files to the folder `staging`. */
+export type Change = (
+  contents: Contents,
+  context: { staging: string; before: Manifest },
+) => void | Promise<void>;
+
+/** Publishes what `change` makes of the contents. Resolves to whether there is a new generation. */
+export async function updateArchive(dataDir: string, change: Change, onWait: () => void): Promise<boolean> {
+  await mkdir(archiveFolder(dataDir), { recursive: true });
+  return withLock(archiveFolder(dataDir), onWait, async (lost) => {
     const before = await readManifest(dataDir);
-    await deleteUnlisted(dataDir, before);
+    const staging = join(seriesFolder(dataDir), 'staging');
+    // What a killed import left may be what filled the disk.
+    await rm(staging, { recursive: true, force: true });
+    await mkdir(staging, { recursive: true });
     try {
-      const contents = structuredClone({ series: before.series, listings: before.listings });
-      await change(contents);
-      if (isDeepStrictEqual({ ...before, ...contents }, before)) return false;
+      const contents = await changed(before, change, staging);
+      if (!contents) return false;
+      // A process that has lost its lock may not have noticed yet.
+      const checkTurn = async (): Promise<void> => {
+        if (lost.aborted || (await readManifest(dataDir)).generation !== before.generation)
+          throw new TakenOver();
+      };
+      await checkTurn();
+      // Series files without a manifest mean damage, so the first import starts with one.
+      if (before === EMPTY_MANIFEST) await writeManifest(manifestPath(dataDir), before);
+      await keepCopy(dataDir, before);
       const after = nextGeneration(before, contents);
-      const draft = await writeDraft(dataDir, before, after);
-      // A process that was suspended for long loses its lock, and may not have noticed yet.
-      if (!held || (await readManifest(dataDir)).generation !== before.generation) {
-        throw new Error('Another import took over while this one was paused. Run this one again.');
-      }
-      await rename(draft, manifestPath(dataDir));
-      // Windows cannot flush a folder.
-      if (process.platform !== 'win32') await flush(archiveFolder(dataDir), 'r');
+      const listed = filesOf(after);
+      const present = new Set(await seriesFilesIn(dataDir));
+      const added = [...listed].filter((file) => !present.has(file));
+      await moveFiles(added, staging, seriesFolder(dataDir));
+      await checkTurn();
+      await publish(dataDir, after);
+      const expired = Object.keys(before.retired).filter(
+        (file) => !listed.has(file) && !(file in after.retired),
+      );
+      await deleteFiles(seriesFolder(dataDir), expired);
       return true;
     } finally {
-      if (held) await deleteUnlisted(dataDir, await readManifest(dataDir));
+      if (!lost.aborted) await rm(staging, { recursive: true, force: true });
     }
-  } finally {
-    if (held) await release();
-  }
+  });
 }
 
-async function takeLock(
-  dataDir: string,
-  onWait: () => void,
-  onLost: () => void,
-): Promise<() => Promise<void>> {
-  const options = { stale: STALE_LOCK_MS, update: 1000, onCompromised: onLost };
-  for (let tries = 0; ; tries++) {
-    try {
-      return await lock(archiveFolder(dataDir), options);
-    } catch (error) {
-      if ((error as NodeJS.ErrnoException).code !== 'ELOCKED') throw error;
-      if (tries === 0) onWait();
-      await sleep(LOCK_RETRY_MS);
-    }
-  }
+/** Runs `change` without writing in `dataDir`. Resolves to whether there would be a new generation. */
+export async function tryChange(dataDir: string, change: Change): Promise<boolean> {
+  const before = await readManifest(dataDir);
+  return (await inTemporaryFolder((staging) => changed(before, change, staging))) !== undefined;
 }
 
-function filesOf({ series }: Contents): Set<string> {
-  return new Set(Object.values(series).flatMap((stored) => Object.values(stored).map(({ file }) => file)));
+/** The contents after `change`, or undefined if they are as before. */
+async function changed(before: Manifest, change: Change, staging: string): Promise<Contents | undefined> {
+  const contents = structuredClone(before);
+  await change(contents, { staging, before });
+  return isDeepStrictEqual(contents, before) ? undefined : contents;
+}
+
+/** The caller holds the lock, and the manifest's files are on disk. */
+export async function publish(dataDir: string, manifest: Manifest): Promise<void> {
+  await keepCopy(dataDir, manifest);
+  await writeManifest(manifestPath(dataDir), manifest);
+  const kept = [manifest.generation, manifest.previous].map((generation) => `${generation}.json`);
+  const older = (await namesIn(copiesFolder(dataDir))).filter((name) => !kept.includes(name));
+  await deleteFiles(copiesFolder(dataDir), older);
 }
 
 function nextGeneration(before: Manifest, contents: Contents): Manifest {
   const now = Date.now();
-  const kept = filesOf(contents);
-  const retired = Object.fromEntries([
+  const listed = filesOf(contents);
+  const retired = [
     ...Object.entries(before.retired).filter(([, time]) => now - time < RETIRED_FILE_MS),
-    ...[...filesOf(before)].filter((file) => !kept.has(file)).map((file) => [file, now] as const),
-  ]);
+    ...[...filesOf(before)].map((file) => [file, now] as const),
+  ].filter(([file]) => !listed.has(file));
   return {
-    format: before.format,
-    generation: randomUUID(),
-    updatedAt: new Date(now).toISOString(),
+    ...before,
     ...contents,
-    retired,
+    generation: randomUUID(),
+    previous: before.generation,
+    retired: Object.fromEntries(retired),
   };
 }
 
-/** Puts the new files and a draft of the manifest safely on disk, and returns the draft's path. */
-async function writeDraft(dataDir: string, before: Manifest, after: Manifest): Promise<string> {
-  const draft = join(seriesFolder(dataDir), `${after.generation}.draft`);
-  await writeFile(draft, JSON.stringify(after));
-  const old = filesOf(before);
-  const added = [...filesOf(after)].filter((file) => !old.has(file));
-  const paths = [draft, ...added.map((file) => join(seriesFolder(dataDir), file))];
-  while (paths.length > 0) await Promise.all(paths.splice(-FLUSHES_AT_ONCE).map((path) => flush(path, 'r+')));
-  if (process.platform !== 'win32') await flush(seriesFolder(dataDir), 'r');
-  return draft;
+async function moveFiles(files: string[], from: string, to: string): Promise<void> {
+  const move = async (file: string): Promise<void> => {
+    await flushFile(join(from, file));
+    await rename(join(from, file), join(to, file));
+  };
+  await pMap(files, move, FILES_AT_ONCE);
+  await flushFolder(to);
 }
 
-async function flush(path: string, flags: string): Promise<void> {
-  const handle = await open(path, flags);
-  await handle.sync().finally(() => handle.close());
-}
-
-async function deleteUnlisted(dataDir: string, manifest: Manifest): Promise<void> {
-  const needed = filesOf(manifest);
-  const folder = seriesFolder(dataDir);
-  const unused = (await readdir(folder)).filter(
-    (file) => /\.(arrow|draft)$/.test(file) && !needed.has(file) && !(file in manifest.retired),
-  );
-  await Promise.all(unused.map((file) => rm(join(folder, file), { force: true })));
+/** The change is already published, so a file that cannot be deleted is no failure. */
+async function deleteFiles(folder: string, files: string[]): Promise<void> {
+  await Promise.allSettled(files.map((file) => rm(join(folder, file))));
 }

@@ -1,61 +1,91 @@
-import type { StoredSeries } from '../archive/manifest';
-import { updateArchive, type Contents } from '../archive/update';
+import { filesOf, type StoredSeries } from '../archive/manifest';
+import { coverageOf, nameText } from '../archive/summary';
+import { tryChange, updateArchive, type Change, type Contents } from '../archive/update';
 import { BadFile } from './badFile';
-import { findPriceFiles, type PriceFile } from './files/priceFiles';
 import { readFileText } from './files/text';
 import type { Joined, JoinTask, Piece, Staged } from './import.worker';
+import { findInputFiles, type ImportInput, type InputFile } from './inputs';
 import { isListings, readListings } from './listings';
-import type { ImportOptions } from './options';
 import type { ImportReport } from './report';
 import { addTally, emptyTally } from './tally';
 import { startImportThreads } from './threads';
 
-interface ImportProgress {
-  waiting(): void;
-  step(name: string, done: number, total: number): void;
+export interface ImportProgress {
+  waiting: () => void;
+  /** Reading counts bytes, and the other steps count files or series. */
+  step: (name: 'Fetching' | 'Reading' | 'Merging', done: number, total: number) => void;
+}
+
+export interface ImportRequest {
+  inputs: ImportInput[];
+  /** Names for symbols that have none yet. */
+  listings?: Contents['listings'];
+  replace?: boolean;
+  dryRun?: boolean;
+  /** When the prices were fetched. Candles that end after it are still open. */
+  now: number;
 }
 
 /** Adds all the good files as one new generation. It rejects, changing nothing, only when the archive cannot be written. */
 export async function importPrices(
   dataDir: string,
-  paths: readonly string[],
-  options: ImportOptions,
+  { inputs, listings, replace = false, dryRun = false, now }: ImportRequest,
   progress: ImportProgress,
 ): Promise<ImportReport> {
-  const { files, refused, passedOver } = await findPriceFiles(paths);
-  const report: ImportReport = { series: [], tally: emptyTally(), listings: 0, refused, passedOver };
+  const report: ImportReport = {
+    dryRun,
+    pieces: [],
+    series: [],
+    tally: emptyTally(),
+    listings: 0,
+    refused: [],
+    passedOver: 0,
+  };
+  let files: InputFile[] = [];
+  for (const input of inputs) {
+    const found = await findInputFiles(input);
+    files = files.concat(found.files);
+    report.refused.push(...found.refused);
+    report.passedOver += found.passedOver;
+  }
   if (files.length === 0) return report;
-  const change = async (contents: Contents): Promise<void> => {
+
+  const change: Change = async (contents, { staging, before }) => {
+    contents.listings = { ...listings, ...contents.listings };
     await addListings(files.filter(isListings), contents, report);
     const prices = files.filter((file) => !isListings(file));
-    const setup = { dataDir, options, listings: contents.listings, now: Date.now() };
-    const pool = startImportThreads(setup, prices);
+    const pool = startImportThreads({ dataDir, staging, replace, listings: contents.listings, now }, prices);
     try {
       const reads = prices.map((file) => pool.run(file, { name: 'stage' }) as Promise<Staged>);
-      const staged = await withProgress('Reading', reads, progress);
+      const staged = await withProgress(progress, 'Reading', reads, (i) => prices[i].textBytes);
       const tasks = piecesBySeries(staged, report).map((pieces) => joinTask(pieces, contents));
       const joins = tasks.map((task) => pool.run(task, { name: 'join' }) as Promise<Joined>);
-      const joined = await withProgress('Merging', joins, progress);
+      const joined = await withProgress(progress, 'Merging', joins, () => 1);
       tasks.forEach((task, i) => recordJoined(task, joined[i], contents, report));
     } finally {
       await pool.destroy();
     }
+    report.firstImport = filesOf(before).size === 0 && report.series.length > 0;
   };
-  report.published = await updateArchive(dataDir, change, () => progress.waiting());
+  report.changed = await (dryRun
+    ? tryChange(dataDir, change)
+    : updateArchive(dataDir, change, progress.waiting));
   return report;
 }
 
 function withProgress<Result>(
-  step: string,
+  { step }: ImportProgress,
+  name: 'Reading' | 'Merging',
   work: Promise<Result>[],
-  progress: ImportProgress,
+  sizeOf: (index: number) => number,
 ): Promise<Result[]> {
+  const total = work.reduce((sum, _, i) => sum + sizeOf(i), 0);
   let done = 0;
-  progress.step(step, done, work.length);
-  return Promise.all(work.map((result) => result.finally(() => progress.step(step, ++done, work.length))));
+  step(name, done, total);
+  return Promise.all(work.map((result, i) => result.finally(() => step(name, (done += sizeOf(i)), total))));
 }
 
-async function addListings(files: PriceFile[], contents: Contents, report: ImportReport): Promise<void> {
+async function addListings(files: InputFile[], contents: Contents, report: ImportReport): Promise<void> {
   for (const file of files) {
     try {
       const listings = readListings(await readFileText(file));
@@ -69,7 +99,7 @@ async function addListings(files: PriceFile[], contents: Contents, report: Impor
 }
 
 function piecesBySeries(staged: Staged[], report: ImportReport): Piece[][] {
-  const groups = new Map<string, Piece[]>();
+  const groups: Record<string, Piece[]> = {};
   for (const file of staged) {
     if ('cause' in file) {
       report.refused.push(file);
@@ -77,34 +107,44 @@ function piecesBySeries(staged: Staged[], report: ImportReport): Piece[][] {
     }
     addTally(report.tally, file.tally);
     for (const piece of file.pieces) {
-      const key = `${piece.symbolId} ${piece.timeframe}`;
-      const group = groups.get(key) ?? [];
-      group.push(piece);
-      groups.set(key, group);
+      report.pieces.push(piece);
+      (groups[nameText(piece)] ??= []).push(piece);
     }
   }
-  return [...groups.values()];
+  return Object.values(groups);
 }
 
 /** Orders pieces so that each meets its neighbour: back in time from the stored series, then forward. */
 function joinTask(pieces: Piece[], contents: Contents): JoinTask {
   const { symbolId, timeframe } = pieces[0];
   const stored = contents.series[symbolId]?.[timeframe];
-  const startOf = ({ coverage }: StoredSeries): number => coverage[timeframe]?.firstT ?? 0;
+  const startOf = (series: StoredSeries): number => coverageOf({ series, timeframe }).firstT;
   const sorted = pieces.toSorted((a, b) => startOf(a.series) - startOf(b.series));
   const older = sorted.filter(({ series }) => stored && startOf(series) < startOf(stored));
   return { stored, pieces: [...older.toReversed(), ...sorted.slice(older.length)] };
 }
 
 /** Records a joined series in the archive's contents and in the report. */
-function recordJoined({ stored }: JoinTask, joined: Joined, contents: Contents, report: ImportReport): void {
-  const { series, accepted, refused, scales } = joined;
+function recordJoined(
+  { stored, pieces }: JoinTask,
+  joined: Joined,
+  contents: Contents,
+  report: ImportReport,
+): void {
+  const { series, refused, ...findings } = joined;
   report.refused.push(...refused);
-  if (!series || accepted.length === 0) return;
-  const { symbolId, timeframe } = accepted[0];
+  if (!series || refused.length === pieces.length) return;
+  const { symbolId, timeframe } = pieces[0];
   contents.series[symbolId] = { ...contents.series[symbolId], [timeframe]: series };
-  const state = !stored ? 'new' : series.file === stored.file ? 'unchanged' : 'updated';
+  const state = !stored
+    ? 'new'
+    : series.file === stored.file
+      ? 'unchanged'
+      : joined.dropped
+        ? 'replaced'
+        : 'updated';
+  if (state !== 'unchanged') contents.updatedAt = new Date().toISOString();
   const [before, candles] = [stored, series].map((one) => one?.coverage[timeframe]?.count ?? 0);
-  const jumps = state === 'unchanged' ? [] : accepted.flatMap((piece) => piece.jumps);
-  report.series.push({ symbolId, timeframe, state, candles, added: candles - before, scales, jumps });
+  const added = candles - before + (joined.dropped?.length ?? 0);
+  report.series.push({ symbolId, timeframe, state, candles, added, ...findings });
 }

@@ -1,51 +1,15 @@
-// The commands that change the archive.
-import { SingleBar } from 'cli-progress';
+// The commands that change the archive without adding prices.
+import { timeText } from '@echoes/core';
 import { openArchive } from '../../archive';
+import { repairArchive, unnamedFolder } from '../../archive/repair';
+import { coverageOf, nameText } from '../../archive/summary';
+import { undoLastChange } from '../../archive/undo';
 import { updateArchive } from '../../archive/update';
-import { importPrices } from '../../importing/importPrices';
-import type { ImportOptions } from '../../importing/options';
-import { describeImport } from '../../importing/report';
-import { zoneOffset } from '../../importing/series/openingTimes';
-import { checkTicker } from '../../importing/symbolNames';
+import { counted } from '../../counted';
+import { section } from '../../importing/report';
 import { readSettings } from '../../settings';
-import { asText } from '../asText';
 import { symbolNamed } from '../symbolNamed';
-
-export async function runImport(paths: string[], given: ImportOptions): Promise<void> {
-  const options = checked(given);
-  // With a listener, a limit on file size fails the write as a full disk does, instead of killing us.
-  process.on('SIGXFSZ', () => {});
-  // It draws on standard error, and only where that is a terminal.
-  const bar = new SingleBar({
-    format: '{name} [{bar}] {value}/{total}',
-    clearOnComplete: true,
-    linewrap: true,
-  });
-  const report = await importPrices(readSettings().dataDir, paths, options, {
-    waiting: printWaiting,
-    step(name, done, total) {
-      if (done === 0) bar.start(total, 0, { name });
-      else bar.update(done);
-    },
-  })
-    .catch((error: Error) => {
-      throw new Error(`The import stopped, and nothing was lost: ${error.message}`, { cause: error });
-    })
-    .finally(() => bar.stop());
-
-  console.log(describeImport(report).join('\n'));
-  for (const { label, cause } of report.refused) console.error(`Refused ${asText(label)}: ${asText(cause)}`);
-  if (report.refused.length > 0) process.exitCode = 1;
-}
-
-function checked(options: ImportOptions): ImportOptions {
-  const { zone, ticker } = options;
-  if (zone !== undefined && Number.isNaN(zoneOffset(zone, 0))) {
-    throw new Error('--zone must be a time zone such as America/New_York, or an offset such as +02:00.');
-  }
-  if (ticker === undefined) return options;
-  return { ...options, ticker: checkTicker(ticker.trim().toUpperCase().replace('/', '-')) };
-}
+import { printWaiting } from './output';
 
 export async function runRemove(name: string): Promise<void> {
   const { dataDir } = readSettings();
@@ -57,6 +21,35 @@ export async function runRemove(name: string): Promise<void> {
   console.log(`Removed ${id}.`);
 }
 
-function printWaiting(): void {
-  console.error('Waiting for another import to finish…');
+export async function runUndo(): Promise<void> {
+  const { restored, removed } = await undoLastChange(readSettings().dataDir, printWaiting);
+  const lines = [
+    'Took back the last change. Another "echoes undo" makes it again.',
+    ...section('As they were before:', restored),
+    ...section('No longer in the archive:', removed),
+  ];
+  console.log(lines.join('\n'));
+}
+
+export async function runRepair(): Promise<void> {
+  const { dataDir } = readSettings();
+  const { rebuilt, whole, recovered, lost, unnamed } = await repairArchive(dataDir, printWaiting);
+  const mended = rebuilt || recovered.length + lost.length > 0;
+  const lines = [
+    `${mended ? 'Repaired the archive' : 'Nothing to repair'}: ${whole.toLocaleString('en-US')} series checked and whole.`,
+    ...section(
+      'Recovered from other files, which may lack the newest prices:',
+      recovered.map(
+        (entry) => `${nameText(entry)}, to ${timeText(coverageOf(entry).lastT, entry.timeframe)}`,
+      ),
+      Infinity,
+    ),
+    ...section('Lost. Import them again, or run "echoes update":', lost.map(nameText), Infinity),
+  ];
+  if (unnamed > 0) {
+    lines.push(
+      `Wrote ${counted(unnamed, 'file')} of unknown symbols to ${unnamedFolder(dataDir)}. Import each with --ticker.`,
+    );
+  }
+  console.log(lines.join('\n'));
 }

@@ -1,6 +1,7 @@
 // The commands that only read the archive.
 import { TIMEFRAMES, timeText, type Timeframe } from '@echoes/core';
 import { openArchive, STARTER_NOTE, toCandles } from '../../archive';
+import { candlesCsv } from '../../archive/columns';
 import { readSettings } from '../../settings';
 import { asText } from '../asText';
 import { symbolNamed } from '../symbolNamed';
@@ -35,8 +36,6 @@ export interface CandlesOptions {
 
 export async function runCandles(name: string, { timeframe, json }: CandlesOptions): Promise<void> {
   const archive = await openArchive(readSettings().dataDir);
-  const candles = toCandles(await archive.readSeries(symbolNamed(archive, name).id, timeframe));
-  if (json) return console.log(JSON.stringify(candles));
-  const rows = candles.map(({ t, o, h, l, c, v }) => [timeText(t, timeframe), o, h, l, c, v].join(','));
-  console.log(['time,open,high,low,close,volume', ...rows].join('\n'));
+  const candles = await archive.readSeries(symbolNamed(archive, name).id, timeframe);
+  process.stdout.write(json ? `${JSON.stringify(toCandles(candles))}\n` : candlesCsv(candles, timeframe));
 }

@@ -1,11 +1,14 @@
 // Joins a file's candles to a stored series, provided that they are the same instrument.
-import { HOUR_MS, mean, quartiles, zScores, timeText } from '@echoes/core';
+import { countBefore, HOUR_MS, mean, quartiles, zScores, timeText } from '@echoes/core';
 import { COLUMN_NAMES, makeColumns, sliceColumns, type CandleColumns } from '../../archive/columns';
+import { counted } from '../../counted';
 import { BadFile } from '../badFile';
 
 const MIN_SHARED = 5;
 /** Two vendors of one share agree at 0.99, while different companies reach 0.91. */
 const MIN_CORRELATION = 0.97;
+/** One corrected close among ten lowers the correlation to 0.86, but the other closes keep one ratio. */
+const ONE_RATIO = { share: 0.8, tolerance: 0.001 };
 /** A three-for-two split, give or take that day's move. */
 const SPLIT_SIZED = 1.4;
 /** Closer than this, two prices differ only by the rounding of their files. */
@@ -17,7 +20,7 @@ interface Merged {
   scale: number;
 }
 
-/** The closes of both series at each time that they share. */
+/** One column of both series, at each time that they share. */
 interface Shared {
   times: Float64Array;
   earlier: Float64Array;
@@ -26,29 +29,55 @@ interface Shared {
 
 export function merge(stored: CandleColumns, incoming: CandleColumns): Merged {
   if (incoming.t.length === 0) return { candles: stored, scale: 1 };
-  const incomingWins = lastTime(incoming) >= lastTime(stored);
-  const [earlier, later] = incomingWins ? [stored, incoming] : [incoming, stored];
-  const shared = sharedCloses(earlier, later);
+  try {
+    return lastTime(incoming) >= lastTime(stored) ? join(stored, incoming) : join(incoming, stored);
+  } catch (error) {
+    if (!(error instanceof BadFile)) throw error;
+    const dropped = droppedTimes(stored, incoming).length;
+    const loss = dropped > 0 ? `, and drop ${counted(dropped, 'candle')} that this file lacks` : '';
+    throw new BadFile(`${error.message} --replace would overwrite the stored series${loss}.`);
+  }
+}
+
+/** The times of `stored` that `incoming` lacks. */
+export function droppedTimes(stored: CandleColumns, incoming: CandleColumns): Float64Array {
+  return stored.t.filter((time) => incoming.t[countBefore(incoming.t, time)] !== time);
+}
+
+function join(earlier: CandleColumns, later: CandleColumns): Merged {
+  const shared = sharedValues(earlier, later, 'c');
   // Each side's last candle was often still open when it was saved.
   const settled = shared.times.length - (shared.times.at(-1) === lastTime(earlier) ? 1 : 0);
   if (settled < MIN_SHARED) {
     checkJoin(earlier, later, shared);
-    return { candles: union(earlier, later, 1), scale: 1 };
+    return { candles: union(earlier, later), scale: 1 };
   }
-  const [before, after] = [shared.earlier.subarray(0, settled), shared.later.subarray(0, settled)];
-  checkSameInstrument(before, after);
-  // The median, so that one corrected close at the join rescales nothing.
-  const ratio = quartiles(Array.from({ length: MIN_SHARED }, (_, i) => after[i] / before[i])).median;
-  const scale = Math.abs(ratio - 1) < SAME_PRICE ? 1 : ratio;
+  checkSameInstrument(shared.earlier.subarray(0, settled), shared.later.subarray(0, settled));
   if (shared.times.length === earlier.t.length) return { candles: later, scale: 1 };
-  return { candles: union(earlier, later, scale), scale };
+  const scale = ratioAtJoin(shared);
+  if (Math.abs(scale - 1) < SAME_PRICE) return { candles: union(earlier, later), scale: 1 };
+  // A source that adjusts its volumes for a split too moves them by the inverse ratio.
+  const volumeRatio = ratioAtJoin(sharedValues(earlier, later, 'v'));
+  const volumeScale = Math.abs(volumeRatio * scale - 1) <= ONE_RATIO.tolerance ? volumeRatio : 1;
+  const factors = { t: 1, o: scale, h: scale, l: scale, c: scale, v: volumeScale };
+  const rescaled = makeColumns((name) => earlier[name].map((value) => value * factors[name]));
+  return { candles: union(rescaled, later), scale };
 }
 
 function lastTime({ t }: CandleColumns): number {
   return t[t.length - 1];
 }
 
-function sharedCloses(earlier: CandleColumns, later: CandleColumns): Shared {
+/** The median, so that one corrected close at the join rescales nothing. */
+function ratioAtJoin({ earlier, later }: Shared): number {
+  return quartiles(Array.from({ length: MIN_SHARED }, (_, i) => later[i] / earlier[i])).median;
+}
+
+function isSplitSized(ratio: number): boolean {
+  return Math.max(ratio, 1 / ratio) >= SPLIT_SIZED;
+}
+
+function sharedValues(earlier: CandleColumns, later: CandleColumns, column: 'c' | 'v'): Shared {
   const [times, before, after] = [0, 1, 2].map(
     () => new Float64Array(Math.min(earlier.t.length, later.t.length)),
   );
@@ -57,8 +86,8 @@ function sharedCloses(earlier: CandleColumns, later: CandleColumns): Shared {
     while (later.t[j] < earlier.t[i]) j++;
     if (later.t[j] !== earlier.t[i]) continue;
     times[count] = earlier.t[i];
-    before[count] = earlier.c[i];
-    after[count++] = later.c[j];
+    before[count] = earlier[column][i];
+    after[count++] = later[column][j];
   }
   return {
     times: times.subarray(0, count),
@@ -68,15 +97,28 @@ function sharedCloses(earlier: CandleColumns, later: CandleColumns): Shared {
 }
 
 function checkSameInstrument(before: Float64Array, after: Float64Array): void {
-  // Closes that stand still, as in a halt, have no correlation to show.
-  if (before.every((close, i) => Math.abs(after[i] / close - 1) < SAME_PRICE)) return;
+  const ratios = after.map((close, i) => close / before[i]);
+  const isNear = (ratio: number, usual: number): boolean =>
+    Math.abs(ratio / usual - 1) <= ONE_RATIO.tolerance;
+  if (ratios.every((ratio) => isNear(ratio, ratios[0]))) return;
   const correlation = returnCorrelation(before, after);
   if (correlation >= MIN_CORRELATION) return;
-  throw new BadFile(
-    `it looks like another instrument: over ${after.length} shared candles its returns correlate with the ` +
-      `stored ones at ${(Math.floor(correlation * 100) / 100).toFixed(2)}, below ${MIN_CORRELATION}. ` +
-      'Give it its own --ticker, or overwrite the stored series with --replace.',
-  );
+
+  const usual = quartiles([...ratios]).median;
+  if (ratios.filter((ratio) => isNear(ratio, usual)).length / ratios.length < ONE_RATIO.share) {
+    throw new BadFile(
+      `it looks like another instrument: over ${after.length} shared candles its returns correlate with the ` +
+        `stored ones at ${(Math.floor(correlation * 100) / 100).toFixed(2)}, below ${MIN_CORRELATION}. ` +
+        'Give it its own --ticker.',
+    );
+  }
+  // The later series wins, so a split that only it leaves unadjusted would put a cliff into prices that had none.
+  const parted = ratios.findLastIndex((ratio) => !isSplitSized(ratio / usual)) + 1;
+  if (parted < ratios.length - 1 && !isSplitSized(before[parted] / before[parted - 1])) {
+    throw new BadFile(
+      'it differs from the stored prices by a split that the newer of them leave unadjusted. Use adjusted prices.',
+    );
+  }
 }
 
 /** 0 where either series is flat. */
@@ -88,10 +130,10 @@ function returnCorrelation(left: Float64Array, right: Float64Array): number {
 /** Too few shared candles to rescale by, so the prices must already meet. */
 function checkJoin(earlier: CandleColumns, later: CandleColumns, shared: Shared): void {
   const check = (from: number, to: number, time: number): void => {
-    if (Math.max(to / from, from / to) < SPLIT_SIZED) return;
+    if (!isSplitSized(to / from)) return;
     throw new BadFile(
       `where it meets the stored prices, on ${timeText(time, '1d')}, the close jumps from ${from} to ${to}, as after ` +
-        `a split. Import a file that overlaps them by ${MIN_SHARED + 1} candles or more, or use --replace.`,
+        `a split. Import a file that overlaps them by ${MIN_SHARED + 1} candles or more.`,
     );
   };
   if (shared.times.length > 0) return check(shared.earlier[0], shared.later[0], shared.times[0]);
@@ -100,7 +142,7 @@ function checkJoin(earlier: CandleColumns, later: CandleColumns, shared: Shared)
     if (earlier.t[i + 1] < later.t[j]) continue;
     if (later.t[j] - earlier.t[i] < HOUR_MS) {
       throw new BadFile(
-        `its hours begin at other minutes than the stored ones, on ${timeText(later.t[j], '1d')}. Keep to one source, or use --replace.`,
+        `its hours begin at other minutes than the stored ones, on ${timeText(later.t[j], '1d')}. Keep to one source.`,
       );
     }
     check(earlier.c[i], later.c[j], later.t[j]);
@@ -108,25 +150,19 @@ function checkJoin(earlier: CandleColumns, later: CandleColumns, shared: Shared)
 }
 
 /** Every time of either series. On a shared one, `later` wins. */
-function union(earlier: CandleColumns, later: CandleColumns, scale: number): CandleColumns {
+function union(earlier: CandleColumns, later: CandleColumns): CandleColumns {
   const all = makeColumns(() => new Float64Array(earlier.t.length + later.t.length));
   let count = 0;
-  const copy = (from: CandleColumns, start: number, end: number, factor: number): void => {
-    for (const name of COLUMN_NAMES) {
-      const run = from[name].subarray(start, end);
-      all[name].set(
-        factor === 1 || name === 't' || name === 'v' ? run : run.map((price) => price * factor),
-        count,
-      );
-    }
+  const copy = (from: CandleColumns, start: number, end: number): void => {
+    for (const name of COLUMN_NAMES) all[name].set(from[name].subarray(start, end), count);
     count += end - start;
   };
   for (let i = 0, j = 0; j < later.t.length;) {
     const [earlierStart, laterStart] = [i, j];
     while (earlier.t[i] < later.t[j]) i++;
-    copy(earlier, earlierStart, i, scale);
+    copy(earlier, earlierStart, i);
     for (; j < later.t.length && !(earlier.t[i] < later.t[j]); j++) if (earlier.t[i] === later.t[j]) i++;
-    copy(later, laterStart, j, 1);
+    copy(later, laterStart, j);
   }
   return sliceColumns(all, 0, count);
 }
