@@ -16,6 +16,7 @@ export function SettingsTab(): ReactElement {
   const { t } = useTranslation();
   const scheme = usePreferences((preferences) => preferences.scheme);
   const [reading, setReading] = useState(false);
+  const close = (): void => setReading(false);
   return (
     <Page title={t('tabs.Settings')}>
       <SubscriptionGroup />
@@ -35,7 +36,7 @@ export function SettingsTab(): ReactElement {
           {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
         </Label>
       </Group>
-      {reading && <DisclaimerSheet onAccept={() => setReading(false)} />}
+      {reading && <DisclaimerSheet onAccept={close} onClose={close} />}
     </Page>
   );
 }

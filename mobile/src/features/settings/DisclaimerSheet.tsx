@@ -4,10 +4,17 @@ import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { Sheet } from '@/components/ui/Sheet';
 
-export function DisclaimerSheet({ onAccept }: { onAccept: () => void }): ReactElement {
+/** Without `onClose`, as on the first launch, only accepting dismisses it. */
+export function DisclaimerSheet({
+  onAccept,
+  onClose,
+}: {
+  onAccept: () => void;
+  onClose?: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('disclaimer.title')}>
+    <Sheet title={t('disclaimer.title')} onClose={onClose}>
       <Label>{t('disclaimer.purpose')}</Label>
       <Label>{t('disclaimer.warning')}</Label>
       <MainButton label={t('disclaimer.accept')} onPress={onAccept} />
