@@ -14,12 +14,6 @@ const expectEcho = (page: Page, position: number) =>
 const percentsIn = (label: string) =>
   label.match(/−?[\d.]+(?=%)/g).map((text) => Number(text.replace('−', '-')));
 
-async function figure(page: Page, name: string) {
-  return percentsIn(
-    await page.getByRole('button', { name: new RegExp(`^${name}: `) }).getAttribute('aria-label'),
-  );
-}
-
 /** Searches Bitcoin's newest window as a user does, and gives the server's answer. */
 async function findEchoes(page: Page) {
   await openApp(page);
@@ -43,9 +37,8 @@ test('check 5: up and down make 100, and the median lies between the quartiles',
   const { matches, stats } = await findEchoes(page);
   await rowsOf(page).nth(2).tap();
   await expectEcho(page, 3);
-  const [[up], [down], [median], [p25, p75], [move]] = await Promise.all(
-    ['Up', 'Down', 'Median', 'Middle half', 'Move'].map((name) => figure(page, name)),
-  );
+  const [up, down, median, p25, p75] = percentsIn(await page.getByTestId('statistics').innerText());
+  const [move] = percentsIn(await page.getByText(`${matches[2].ticker} moved`).innerText());
   expect(up + down).toBe(100);
   expect(median).toBeGreaterThanOrEqual(p25);
   expect(median).toBeLessThanOrEqual(p75);
@@ -93,6 +86,62 @@ test('swipes, buttons and arrow keys turn the page, and its address survives a r
     await expect.poll(async () => (await chart.boundingBox()).width > 500).toBe(size > 500);
     await expect(chart).toBeInViewport({ ratio: 0.99 });
     await expectEcho(page, 4);
+  }
+});
+
+test('the plot has 40% of the screen, and the candles 40% of the plot before a crash', async ({
+  page,
+  server,
+}) => {
+  const calm = { symbolId: 'stock:SPX', end: '2020-02-19', horizon: 40 } as const;
+  await openApp(page, searchAddress('echo', await frameWindow(server.url, calm)));
+  await expect(pagerOf(page)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText(/^\d+% rose/)).toBeInViewport({ ratio: 1 });
+  const plot = await pagerOf(page).boundingBox();
+  const candles = await page.getByTestId('own-chart').locator('g[transform]').boundingBox();
+  expect(plot.height / page.viewportSize().height).toBeGreaterThanOrEqual(0.4);
+  expect(candles.height / plot.height).toBeGreaterThanOrEqual(0.4);
+});
+
+test('a held finger reads both series without turning the page, and so does a mouse', async ({
+  page,
+  server,
+}) => {
+  await openApp(page, searchAddress('echo', await frameWindow(server.url, CRASH)));
+  const { x, y, width } = await pagerOf(page).boundingBox();
+  const readout = page.getByTestId('echo-readout');
+  const devtools = await page.context().newCDPSession(page);
+  const [first, ...rest] = straightLine({ x: x + width - 2, y: y + 80 }, { x: x + 2, y: y + 80 });
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [first] });
+  await expect(readout).toContainText('1 Dec 2008');
+  for (const point of rest)
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+  await expect(readout).toContainText(/SPX8 Sep 2008.*O .*\d{4}.*O /);
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect(readout).toBeHidden();
+  await expectEcho(page, 1);
+  await page.mouse.move(first.x, first.y);
+  await expect(readout).toContainText('1 Dec 2008');
+});
+
+test('an echo’s own chart is one tap away, and both kinds of Back return to that echo', async ({
+  page,
+  server,
+}) => {
+  await openApp(page, searchAddress('echo', await frameWindow(server.url, CRASH)));
+  await page.getByRole('radio', { name: 'Candles' }).tap();
+  const backs = [() => page.goBack(), () => page.getByRole('button', { name: 'Back', exact: true }).tap()];
+  for (const [turn, goBack] of backs.entries()) {
+    await page.getByRole('button', { name: 'Next echo' }).tap();
+    const candles = page.getByRole('group', { name: 'Candles of the echoes' }).getByRole('img', { name: 'Candles' });
+    const label = await candles.getAttribute('aria-label');
+    await page.getByRole('button', { name: /^Open the .* chart/ }).tap();
+    await expect(page.getByRole('button', { name: 'Find echoes' })).toBeVisible();
+    await expect(page.getByText(label.split(', ')[1]).filter({ visible: true })).toHaveCount(1);
+    await goBack();
+    await expectEcho(page, turn + 2);
+    await expect(candles).toHaveAttribute('aria-label', label);
+    await expect(candles).toBeInViewport({ ratio: 0.99 });
   }
 });
 
@@ -153,11 +202,13 @@ test('going back keeps the list’s place', async ({ page, server }) => {
 
 test('sort and filters survive a reload, and a damaged address is explained', async ({ page, server }) => {
   await openApp(page, searchAddress('matches', await frameWindow(server.url, CRASH)));
-  await page.getByRole('checkbox', { name: 'Earlier only' }).tap();
+  await page.getByRole('button', { name: /^Filters/ }).tap();
+  await page.getByRole('checkbox', { name: /^Earlier only/ }).tap();
+  await page.getByRole('button', { name: 'Show echoes' }).tap();
   await page.getByRole('radio', { name: 'Date' }).tap();
   await page.waitForURL(/sort=date/);
   await page.reload();
-  await expect(page.getByRole('checkbox', { name: 'Earlier only' })).toBeChecked();
+  await expect(page.getByRole('button', { name: 'Remove Earlier only' })).toBeVisible();
   await expect(rowsOf(page).nth(5)).toBeVisible();
   const years = (await rowsOf(page).allInnerTexts()).map((text) => Number(/– .*\s(\d{4})/.exec(text)[1]));
   expect(years).toEqual([...years].sort((a, b) => b - a));
@@ -175,7 +226,7 @@ for (const [scheme, width, textScale] of [
   ['light', 390, 1],
   ['dark', 1280, 1],
 ] as const) {
-  test(`Matches and Echo are accessible and unclipped: ${scheme}, ${width} wide, text ×${textScale}`, async ({
+  test(`Matches, Echo and the record are accessible and unclipped: ${scheme}, ${width} wide, text ×${textScale}`, async ({
     page,
     server,
   }) => {
@@ -203,7 +254,13 @@ for (const [scheme, width, textScale] of [
     await expectAccessible(page);
     expect(await clippedFigures()).toEqual([]);
     await expect(page.getByText('Not financial advice')).toBeInViewport({ ratio: 1 });
-    await page.getByRole('button', { name: /^Volatility/ }).tap();
+    await page.getByRole('button', { name: 'About market context' }).tap();
     await expect(page.getByText('average true range')).toBeVisible();
+    await page.getByRole('button', { name: 'Close' }).tap();
+
+    await page.getByRole('button', { name: /^Track record/ }).tap();
+    await expect(page.getByText(/past tests/)).toBeVisible();
+    await expectAccessible(page);
+    expect(await clippedFigures()).toEqual([]);
   });
 }

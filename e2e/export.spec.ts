@@ -27,7 +27,7 @@ test('check 11: the GIF draws the echo in, with the disclaimer on every frame', 
   for (const frame of frames) {
     expect(spellsInAmber(frame, 'Not financial advice')).toBe(true);
     // The chart's lower right corner, which is bare card.
-    const corner = 4 * (385 * frame.width + 505);
+    const corner = 4 * (355 * frame.width + 505);
     CARD.forEach((level, channel) =>
       expect(Math.abs(frame.pixels[corner + channel] - level)).toBeLessThan(4),
     );
@@ -40,7 +40,7 @@ test('check 11: the GIF draws the echo in, with the disclaimer on every frame', 
 test('the PNG is of the echo in view, and carries the disclaimer', async ({ page, server }) => {
   await openApp(page, await echoAddress(server.url, 'crypto:BTC'), { tier: 'premium' });
   await page.getByRole('button', { name: 'Next echo' }).tap();
-  const score = await page.getByRole('button', { name: /Rank 2/ }).innerText();
+  const score = await page.getByTestId('similarity').innerText();
   await page.getByRole('button', { name: 'Export' }).tap();
   await expect(page.getByRole('img', { name: 'Preview of the export' })).toContainText(
     /[\d.]+%/.exec(score)[0],

@@ -1,4 +1,4 @@
-import { rangeOf, TOP_MATCHES } from '@echoes/core';
+import { TOP_MATCHES } from '@echoes/core';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,10 +27,9 @@ export const OutcomeFigures = memo(function OutcomeFigures({
   recordLink,
 }: OutcomeFiguresProps): ReactElement {
   const { t } = useTranslation();
-  const { subject, matches, stats, frequency } = findings;
+  const { subject, matches, stats, range, frequency } = findings;
   const { up, down } = sharesOf(stats);
   const framed = subject.kind === 'window';
-  const range = framed && rangeOf(matches);
   const later = framed
     ? matches.slice(0, TOP_MATCHES).filter(({ endT }) => endT > subject.window.endT).length
     : 0;

@@ -1,4 +1,4 @@
-import { rangeOf, type Match } from '@echoes/core';
+import type { Match } from '@echoes/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Path, Rect, Text } from 'react-native-svg';
@@ -40,14 +40,13 @@ interface ExportCardProps {
 export function ExportCard({ findings, match, progress }: ExportCardProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { subject, stats, baseline } = findings;
+  const { subject, stats, baseline, range } = findings;
   const timeframe = timeframeOf(findings);
   const named = (ticker: string, { startT, endT }: Pick<Match, 'startT' | 'endT'>): string =>
     `${ticker} · ${formatDateRange(startT, endT, timeframe)}`;
   const name = subjectName(subject);
   const framed = subject.kind === 'window';
   const own = framed ? named(name, subject.window) : name;
-  const range = framed && rangeOf(findings.matches);
   const figures = [
     t('exporting.median', { move: formatSignedPct(stats.medianMovePct), horizon: horizonOf(match) }),
     range ? t('exporting.range', { name, span: spanText(range.p25, range.p75) }) : '',

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 import Svg, { Path, Text } from 'react-native-svg';
+import { scheduleOnRN } from 'react-native-worklets';
 import { CROSSHAIR_HOLD_MS, CrosshairArea } from '@/components/charts/Crosshair';
 import { fitPrices, priceToY } from '@/components/charts/scale';
 import { Panel } from '@/components/ui/Panel';
@@ -49,12 +50,12 @@ export function TrialChart({
   );
   const { origin, barSpacing, count } = plot;
   const trialAt = (index: number): Trial => trials[clamp(index, 0, count - 1)];
+  const openAt = (x: number): void => onOpen(trialAt(Math.floor((x - origin) / barSpacing)));
   const tap = Gesture.Tap()
     .withTestId('trial-tap')
-    .runOnJS(true)
     .maxDuration(CROSSHAIR_HOLD_MS)
     .maxDistance(SPACE.sm)
-    .onStart(({ x }) => onOpen(trialAt(Math.floor((x - origin) / barSpacing))));
+    .onStart(({ x }) => scheduleOnRN(openAt, x));
   return (
     <Panel flush>
       <TrialRow trial={trialAt(read)} timeframe={timeframe} onOpen={onOpen} />
