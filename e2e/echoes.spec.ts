@@ -133,7 +133,9 @@ test('an echo’s own chart is one tap away, and both kinds of Back return to th
   const backs = [() => page.goBack(), () => page.getByRole('button', { name: 'Back', exact: true }).tap()];
   for (const [turn, goBack] of backs.entries()) {
     await page.getByRole('button', { name: 'Next echo' }).tap();
-    const candles = page.getByRole('group', { name: 'Candles of the echoes' }).getByRole('img', { name: 'Candles' });
+    const candles = page
+      .getByRole('group', { name: 'Candles of the echoes' })
+      .getByRole('img', { name: 'Candles' });
     const label = await candles.getAttribute('aria-label');
     await page.getByRole('button', { name: /^Open the .* chart/ }).tap();
     await expect(page.getByRole('button', { name: 'Find echoes' })).toBeVisible();

@@ -15,15 +15,18 @@ interface SheetProps {
   onClose?: () => void;
   /** Holds typed text, so a stray tap outside must not close it. */
   holdsInput?: boolean;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet on phones and a dialog when wide. It is open while it is mounted. */
-export function Sheet({ title, onClose, holdsInput, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, holdsInput, footer, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
+  const bottomRoom = { paddingBottom: insets.bottom + SPACE.lg };
   const animation = useReducedMotion() ? 'none' : 'fade';
   return (
     <Modal
@@ -55,10 +58,11 @@ export function Sheet({ title, onClose, holdsInput, children }: SheetProps): Rea
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + SPACE.lg }]}
+            contentContainerStyle={[styles.body, footer === undefined && bottomRoom]}
           >
             {children}
           </ScrollView>
+          {footer !== undefined && <View style={[styles.body, bottomRoom]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>

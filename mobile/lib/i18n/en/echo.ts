@@ -117,7 +117,7 @@ export const echo = {
         ],
         [
           'Middle half, and 8 in 10',
-          'Half of the scaled moves ended within the first range, and 8 in 10 within the second. They show how far a price like this tends to move, not which way it will go.',
+          'Half of the scaled moves ended within the first range, and 8 in 10 within the second. They show how far a price like this tends to move, not which way it will go. The track record shows how often they held.',
         ],
       ],
     },

@@ -25,6 +25,9 @@ export const record = {
   calls_zero: 'In no test did {{share}}% of the echoes go the same way.',
   calls_one: 'In the 1 test where {{share}}% or more of the echoes went the same way.',
   calls_other: 'In the {{count}} tests where {{share}}% or more of the echoes went the same way.',
+  // Measured by `npm run bench -- calibration`.
+  overall:
+    'For comparison: on 3,000 past daily charts of stocks and coins, the middle half held 49% of the time. The echoes were right about up or down 55% of the time, and always saying “up” 56%.',
   each: 'Each test',
   method:
     'A test repeats your search on an earlier date, with only the echoes known by then, and sees what {{ticker}} did in the next {{horizon}} candles.',

@@ -74,7 +74,12 @@ export function FilterSheet({
     })();
 
   return (
-    <Sheet title={t('matches.filters.label')} holdsInput={isDirty || !!changes} onClose={onClose}>
+    <Sheet
+      footer={<MainButton label={t('matches.filters.apply')} onPress={apply} />}
+      title={t('matches.filters.label')}
+      holdsInput={isDirty || !!changes}
+      onClose={onClose}
+    >
       <SymbolChoice search={draft} onChange={change} />
       <View style={styles.years}>
         {(['from', 'to'] as const).map((name) => (
@@ -114,7 +119,6 @@ export function FilterSheet({
           />
         ))}
       </View>
-      <MainButton label={t('matches.filters.apply')} onPress={apply} />
     </Sheet>
   );
 }

@@ -122,6 +122,9 @@ function RecordFigures({ search, trials, summary }: RecordResponse & { search: S
           </Label>
         </Panel>
       </Group>
+      <Label variant="caption" tone="mutedText">
+        {t('record.overall')}
+      </Label>
       <Group title={t('record.each')}>
         <Label variant="caption" tone="mutedText">
           {t('record.method', { ticker, horizon: search.horizon })}
