@@ -6,6 +6,7 @@ import {
   matchFiltersSchema,
   outcomeStatsSchema,
   patternWindowSchema,
+  priceBreakSchema,
   type MatchResponse,
 } from './match';
 import { DAY_MS } from './time';
@@ -99,6 +100,7 @@ export const alertEventSchema = z.discriminatedUnion('type', [
   firingSchema.extend({
     type: z.literal('outcome'),
     realisedMovePct: z.number().nullable().describe('Null if a break in the prices lies in the horizon.'),
+    outcomeBreak: priceBreakSchema.nullish().describe('The first such break.'),
   }),
 ]);
 export type AlertEvent = z.infer<typeof alertEventSchema>;

@@ -6,7 +6,7 @@ import {
   formatSignedPct,
   formatSimilarity,
 } from '@/lib/format';
-import { formatHorizonDay } from '@/lib/horizonDate';
+import { formatHorizonDay } from '@/src/features/workspaces/horizonDate';
 
 it('keeps four significant digits of any price', () => {
   expect([0.00003124, 0.5, 3.14159, 242.84, 99920.7].map(formatPrice)).toEqual([

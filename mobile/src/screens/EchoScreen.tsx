@@ -23,7 +23,7 @@ export function EchoScreen({ route }: NativeStackScreenProps<StackRoutes, 'Echo'
             <>
               <SaveButton findings={findings} matchId={match.id} />
               <ExportButton findings={findings} match={match} />
-              <OutcomeAlertButton subject={findings.subject} />
+              <OutcomeAlertButton subject={findings.subject} matchId={match.id} />
             </>
           )}
         />

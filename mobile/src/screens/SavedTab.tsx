@@ -4,17 +4,20 @@ import { Page } from '@/components/screens/Page';
 import { QueryBoundary } from '@/components/screens/QueryBoundary';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAlertStore } from '@/src/features/alerts';
 import { useAccess } from '@/src/features/premium';
 import { SavedList, useWorkspaces } from '@/src/features/workspaces';
 
 export function SavedTab(): ReactElement {
   const { t } = useTranslation();
   const list = useWorkspaces();
+  const alerts = useAlertStore((store) => store.alerts);
+  const alertWindows = alerts.flatMap(({ active, window }) => (active && window ? [window] : []));
   const any = !!list.data && list.data.workspaces.length + list.data.unreadableIds.length > 0;
   return (
     <Page fixed={any} title={t('tabs.Saved')}>
       <QueryBoundary query={list} skeleton={null}>
-        {(stored) => (any ? <SavedList {...stored} /> : <NothingSaved />)}
+        {(stored) => (any ? <SavedList {...stored} alertWindows={alertWindows} /> : <NothingSaved />)}
       </QueryBoundary>
     </Page>
   );

@@ -8,15 +8,15 @@ import { Notice } from '@/components/ui/Notice';
 import type { StackRoutes } from '@/constants/routes';
 import type { Findings, FramedSubject } from '@/lib/findings';
 import { formatLocalDay } from '@/lib/format';
-import { formatHorizonDay } from '@/lib/horizonDate';
 import { ApiFailure, describeFailure } from '@/services/api/failure';
 import { OutcomeAlertButton } from '@/src/features/alerts';
 import { EchoView } from '@/src/features/echo';
 import { ExportButton } from '@/src/features/export';
 import {
   describeStatus,
-  useOpenSettling,
+  useDueText,
   useSavedFindings,
+  useSettling,
   useWorkspaces,
   withRealPath,
   type Workspace,
@@ -61,9 +61,10 @@ function OpenWorkspace({
   saved: Findings<FramedSubject>;
 }): ReactElement {
   const { t } = useTranslation();
-  const { error, refetch } = useOpenSettling(workspace);
+  const { error, refetch } = useSettling(workspace, 'screen');
   const findings = useMemo(() => withRealPath(saved, workspace), [saved, workspace]);
   const pending = workspace.status === 'pending';
+  const due = useDueText(workspace.window, pending);
   const asSaved = t('saved.asSaved', { date: formatLocalDay(workspace.savedAt) });
   const failure = describeFailure(error, () => void refetch());
   return (
@@ -73,11 +74,7 @@ function OpenWorkspace({
       initialMatchId={workspace.matchId}
       notice={
         <>
-          <Notice
-            calm
-            title={describeStatus(t, workspace)}
-            hint={pending ? t('saved.due', { day: formatHorizonDay(workspace.window), asSaved }) : asSaved}
-          />
+          <Notice calm title={describeStatus(workspace)} hint={due ? `${due}. ${asSaved}` : asSaved} />
           {error && (
             <Notice
               title={t('saved.uncheckedTitle')}
@@ -90,7 +87,9 @@ function OpenWorkspace({
       actions={(match) => (
         <>
           <ExportButton findings={findings} match={match} />
-          {pending && <OutcomeAlertButton subject={findings.subject} workspaceId={workspace.id} />}
+          {pending && (
+            <OutcomeAlertButton subject={findings.subject} matchId={match.id} workspaceId={workspace.id} />
+          )}
         </>
       )}
     />

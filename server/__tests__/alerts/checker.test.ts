@@ -44,7 +44,11 @@ function publish(
     symbols: ids.map((id) => ({ id, kind: 'crypto', ticker: id, name: id, rank: null, coverage })),
     readSeries: async () => ({ t, o: c, h: c, l: c, c, v: c }),
   };
-  return { archive, engine: { match, close: async () => {} } } as never;
+  const search = async ({ symbolId }) => {
+    const window = windowEnding(lastDay, { symbolId, horizon: 20 });
+    return { ...(await match(window)), window };
+  };
+  return { archive, engine: { match: search, threads: 1, close: async () => {} } } as never;
 }
 
 const checkerOver = (prices: Market) =>
@@ -117,13 +121,14 @@ describe('a projection alert', () => {
     expect((await device.events()).map(({ window }) => window.endT)).toEqual([dayT(201), dayT(203)]);
   });
 
-  it('shares one search of the newest candle with every alert on its series', async () => {
+  it('shares one background search of the newest candle with every alert on its series', async () => {
     const crowd = [device, new DeviceStore(database, randomUUID())];
     for (const store of crowd) for (let i = 0; i < 130; i++) await save({}, randomUUID(), store);
     const silent = [{ direction: 'bearish' }, { minStrength: 81 }, { active: false }];
     for (const change of silent) await save(change);
+    const queued = vi.spyOn(market, 'match');
     await advance(205);
-    expect(match.mock.calls.map(([window]) => window)).toEqual([windowEnding(205, { horizon: 20 })]);
+    expect(queued.mock.calls).toMatchObject([[{ ...RISE, length: 40, horizon: 20 }, { background: true }]]);
     for (const store of crowd) expect(await store.events()).toHaveLength(130);
     expect(await checker.dueGroups()).toEqual([]);
   });
@@ -201,7 +206,9 @@ describe('an outcome alert', () => {
     await save(outcome);
     await advance(150);
     await advance(400, { step: 20 });
-    expect(await device.events()).toMatchObject([{ realisedMovePct: null, alert: { state: 'triggered' } }]);
+    expect(await device.events()).toMatchObject([
+      { realisedMovePct: null, outcomeBreak: { kind: 'gap' }, alert: { state: 'triggered' } },
+    ]);
   });
 
   it('is expired for as long as its last candle is not in the series', async () => {

@@ -1,4 +1,4 @@
-import { indexAtOrBefore, outcomeAfter, shouldFire, type SeriesQuery } from '@echoes/core';
+import { firstBreak, indexAtOrBefore, outcomeAfter, shouldFire, type SeriesQuery } from '@echoes/core';
 import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
 import type { Archive } from '../archive/types';
 import type { Database, Tables } from '../db/database';
@@ -117,7 +117,8 @@ export class AlertChecker {
       if (prices.t[end] !== window.endT) return 'expired';
       if (!isOn(row, now)) return 'waiting';
       const outcome = outcomeAfter(prices, timeframe, end, window.horizon);
-      return { type, window, realisedMovePct: outcome?.forwardReturnPct ?? null };
+      const outcomeBreak = firstBreak(prices, timeframe, end, end + window.horizon);
+      return { type, window, realisedMovePct: outcome?.forwardReturnPct ?? null, outcomeBreak };
     };
   }
 }

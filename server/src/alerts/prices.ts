@@ -56,13 +56,11 @@ export async function projectNewest(
   market: Market,
   series: SeriesQuery,
 ): Promise<(Projection & { window: PatternWindow }) | null> {
-  const length = WINDOW_LENGTH.default;
-  const { candles } = await market.candles({ ...series, limit: length });
-  const [startT, endT] = [candles[0].t, candles[candles.length - 1].t];
-  const window: PatternWindow = { ...series, startT, endT, length, horizon: DEFAULT_HORIZON };
   try {
-    const projection = projectionOf(await market.engine.match(window));
-    return projection && { ...projection, window };
+    const request = { ...series, length: WINDOW_LENGTH.default, horizon: DEFAULT_HORIZON } as const;
+    const answer = await market.match(request, { device: 'alerts', background: true });
+    const projection = projectionOf(answer);
+    return projection && { ...projection, window: answer.window };
   } catch (error) {
     // A window that cannot be searched, such as a flat one, projects nothing.
     if (error instanceof Refusal && ERROR_STATUS[error.code] === 422) return null;

@@ -1,4 +1,4 @@
-import type { Alert } from '@echoes/core';
+import type { Alert, PatternWindow } from '@echoes/core';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,19 +13,24 @@ import { Tappable } from '@/components/ui/Tappable';
 import type { Palette } from '@/constants/palette';
 import { SPACE } from '@/constants/tokens';
 import { formatLocalDay } from '@/lib/format';
-import { formatHorizonDay } from '@/lib/horizonDate';
-import { describeFailure } from '@/services/api/failure';
 import { showToast } from '@/services/toast';
-import { oldestFirst } from './allowance';
-import { describeAlert } from './descriptions';
+import { useDueText } from '@/src/features/workspaces';
+import { isFinished, isPausedByLapse, oldestFirst } from './allowance';
+import { changeFailureText, describeAlert } from './descriptions';
 import { useAlertGate, useRemoveAlert, useSwitchAlert } from './hooks';
 
-type Status = Alert['state'] | 'paused';
+type Status = Alert['state'] | 'paused' | 'lapsed';
+
+function statusOf(alert: Alert): Status {
+  if (alert.active || isFinished(alert) || alert.state === 'expired') return alert.state;
+  return isPausedByLapse(alert) ? 'lapsed' : 'paused';
+}
 
 const TONES: Record<Status, keyof Palette> = {
   watching: 'accentText',
   triggered: 'mainText',
   paused: 'mutedText',
+  lapsed: 'mutedText',
   expired: 'cautionText',
 };
 
@@ -59,8 +64,7 @@ const AlertLine = memo(function AlertLine({ alert, onRemove }: AlertLineProps): 
   const { t } = useTranslation();
   const { title, body } = describeAlert(alert);
   const name = `${title}, ${body}`;
-  const finished = alert.type === 'outcome' && alert.state === 'triggered';
-  const status = alert.active || finished || alert.state === 'expired' ? alert.state : 'paused';
+  const status = statusOf(alert);
   return (
     <View role="listitem" style={styles.row}>
       <View style={styles.words}>
@@ -70,14 +74,10 @@ const AlertLine = memo(function AlertLine({ alert, onRemove }: AlertLineProps): 
         </Label>
         <Label variant="caption" strong tone={TONES[status]}>
           {t(`alerts.state.${status}`, { day: alert.lastFiredAt ? formatLocalDay(alert.lastFiredAt) : '' })}
-          {status === 'watching' && alert.window && (
-            <Label variant="caption" tone="mutedText">
-              {t('alerts.due', { day: formatHorizonDay(alert.window) })}
-            </Label>
-          )}
+          {status === 'watching' && alert.window && <DueDate window={alert.window} />}
         </Label>
       </View>
-      {!finished && <ActiveSwitch alert={alert} name={name} />}
+      {!isFinished(alert) && <ActiveSwitch alert={alert} name={name} />}
       <AppIconButton
         icon="trash-o"
         tone="mutedText"
@@ -88,6 +88,11 @@ const AlertLine = memo(function AlertLine({ alert, onRemove }: AlertLineProps): 
   );
 });
 
+function DueDate({ window }: { window: PatternWindow }): ReactElement | null {
+  const due = useDueText(window);
+  return due === null ? null : <Label variant="caption" tone="mutedText">{` · ${due}`}</Label>;
+}
+
 /** Shows the wanted position while the server is asked, and springs back if it does not agree. */
 function ActiveSwitch({ alert, name }: { alert: Alert; name: string }): ReactElement {
   const { t } = useTranslation();
@@ -96,7 +101,7 @@ function ActiveSwitch({ alert, name }: { alert: Alert; name: string }): ReactEle
   const on = change.isPending ? change.variables : alert.active;
   const turn = (active: boolean): void =>
     change.mutate(active, {
-      onError: (error) => showToast(t('alerts.notChanged', { reason: describeFailure(error).title })),
+      onError: (error) => showToast(changeFailureText(error, 'notChanged')),
     });
   const flip = (): void => (on ? turn(false) : gate(alert, () => turn(true)));
   return (

@@ -8,6 +8,7 @@ import {
   timeframeSchema,
   TOP_MATCHES,
   WINDOW_LENGTH,
+  type Alert,
 } from '@echoes/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
@@ -19,34 +20,52 @@ import { FieldFrame } from '@/components/form/FieldFrame';
 import { LabelledInput } from '@/components/form/LabelledInput';
 import { PillSwitch } from '@/components/form/PillSwitch';
 import { Page } from '@/components/screens/Page';
-import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Label } from '@/components/ui/Label';
 import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
 import { RADIUS } from '@/constants/tokens';
 import { showToast } from '@/services/toast';
 import { TimeframeSwitch } from '@/src/features/premium';
+import type { AddResult } from './changes';
+import { describeChangeFailure } from './descriptions';
 import { useAddAlert, useAlertGate } from './hooks';
 import { SymbolField } from './SymbolField';
+
+const strengthFieldSchema = z.string().transform(Number).pipe(alertStrengthSchema);
 
 const projectionFormSchema = z
   .object({
     symbol: marketSymbolSchema.nullable().pipe(marketSymbolSchema),
     timeframe: timeframeSchema,
     direction: alertDirectionSchema,
-    minStrength: z.string().transform(Number).pipe(alertStrengthSchema),
+    minStrength: strengthFieldSchema,
   })
   .refine(({ symbol, timeframe }) => symbol.coverage[timeframe] !== undefined, { path: ['timeframe'] });
 
 const RULE = { top: TOP_MATCHES, length: WINDOW_LENGTH.default, agreement: PROJECTION_AGREEMENT_PCT };
 const RANGE = { min: ALERT_STRENGTH.min, max: ALERT_STRENGTH.max };
 
+/** Percent of real daily stock windows that meet the rule, from `npm run bench -- alert-rates`. */
+const FIRING_PCT = [
+  { strength: 80, bullish: 30, bearish: 4 },
+  { strength: 85, bullish: 28, bearish: 3 },
+  { strength: 90, bullish: 23, bearish: 3 },
+  { strength: 92, bullish: 19, bearish: 2 },
+  { strength: 94, bullish: 14, bearish: 2 },
+  { strength: ALERT_STRENGTH.max, bullish: 11, bearish: 2 },
+];
+
+function daysPerFiring(direction: Alert['direction'], minStrength: number): number {
+  const { bullish, bearish } = FIRING_PCT.filter(({ strength }) => strength >= minStrength)[0];
+  return Math.round(100 / { bullish, bearish, either: bullish + bearish }[direction]);
+}
+
 /** The form for a projection alert. */
 export function NewAlertForm({ onAdded }: { onAdded: () => void }): ReactElement {
   const { t } = useTranslation();
   const alertGate = useAlertGate();
   const adding = useAddAlert();
-  const { control, handleSubmit, formState, subscribe } = useForm({
+  const { control, handleSubmit, formState, subscribe, watch } = useForm({
     resolver: zodResolver(projectionFormSchema),
     defaultValues: {
       symbol: null,
@@ -56,14 +75,16 @@ export function NewAlertForm({ onAdded }: { onAdded: () => void }): ReactElement
     },
   });
   const { errors } = formState;
+  const chosen = watch();
+  const strength = strengthFieldSchema.safeParse(chosen.minStrength).data;
   // A refusal is of the alert as it was sent, so a change to the form takes it away.
   const { isError: refused, reset } = adding;
   useEffect(() => {
     if (refused) return subscribe({ formState: { values: true }, callback: reset });
   }, [refused, subscribe, reset]);
 
-  const onSuccess = (): void => {
-    showToast(t('alerts.added'));
+  const onSuccess = (result: AddResult): void => {
+    showToast(t(`alerts.result.${result}`));
     onAdded();
   };
   const submit = handleSubmit(({ symbol, ...rule }) =>
@@ -76,7 +97,7 @@ export function NewAlertForm({ onAdded }: { onAdded: () => void }): ReactElement
       subtitle={t('alerts.form.subtitle')}
       footer={
         <>
-          {refused && <FailureNotice error={adding.error} />}
+          {refused && <Notice {...describeChangeFailure(adding.error)} />}
           <MainButton label={t('alerts.form.submit')} busy={adding.isPending} onPress={() => void submit()} />
         </>
       }
@@ -97,7 +118,13 @@ export function NewAlertForm({ onAdded }: { onAdded: () => void }): ReactElement
         <Controller
           control={control}
           name="timeframe"
-          render={({ field }) => <TimeframeSwitch value={field.value} onChange={field.onChange} />}
+          render={({ field }) => (
+            <TimeframeSwitch
+              symbol={chosen.symbol ?? undefined}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
         />
       </FieldFrame>
       <FieldFrame label={t('alerts.form.direction')}>
@@ -137,7 +164,13 @@ export function NewAlertForm({ onAdded }: { onAdded: () => void }): ReactElement
       <Label variant="caption" tone="mutedText">
         {t('alerts.form.rule', RULE)}
       </Label>
-      <Notice calm title={t('alerts.form.often')} hint={t('alerts.form.oftenHint')} />
+      {strength !== undefined && (
+        <Notice
+          calm
+          title={t(chosen.direction === 'bearish' ? 'alerts.form.sometimes' : 'alerts.form.often')}
+          hint={t('alerts.form.oftenHint', { strength, days: daysPerFiring(chosen.direction, strength) })}
+        />
+      )}
     </Page>
   );
 }

@@ -2,22 +2,28 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { FramedSubject } from '@/lib/findings';
-import { describeFailure } from '@/services/api/failure';
 import { showToast } from '@/services/toast';
 import { EchoAction } from '@/src/features/echo';
 import { useAlertStore } from './alertStore';
 import { findDuplicate, type AlertDraft } from './allowance';
+import { changeFailureText } from './descriptions';
 import { useAddAlert, useAlertGate } from './hooks';
 
 interface OutcomeAlertButtonProps {
   subject: FramedSubject;
+  /** The echo in view. */
+  matchId: string;
   /** The workspace that the window was opened from. */
   workspaceId?: string;
 }
 
 /** Adds an alert for how the window plays out, and afterwards leads to it. */
-export function OutcomeAlertButton({ subject, workspaceId }: OutcomeAlertButtonProps): ReactElement | null {
-  const { window, source } = subject;
+export function OutcomeAlertButton({
+  subject,
+  matchId,
+  workspaceId,
+}: OutcomeAlertButtonProps): ReactElement | null {
+  const { window, source, filters = {} } = subject;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const gate = useAlertGate();
@@ -27,15 +33,18 @@ export function OutcomeAlertButton({ subject, workspaceId }: OutcomeAlertButtonP
     symbolId: window.symbolId,
     timeframe: window.timeframe,
     window,
+    filters,
+    matchId,
     workspaceId: workspaceId ?? null,
   };
   const on = useAlertStore(({ alerts }) => findDuplicate(draft, alerts)?.active ?? false);
-  // Once the horizon has passed, Echo shows the outcome itself.
-  if (source.path.length >= window.length + window.horizon) return null;
+  // Once the horizon has passed or holds a break, there is nothing to wait for.
+  if (source.outcome || source.outcomeBreak) return null;
   const add = (): void =>
     adding.mutate(draft, {
-      onSuccess: () => showToast(t('alerts.echo.added', { horizon: window.horizon })),
-      onError: (error) => showToast(t('alerts.notAdded', { reason: describeFailure(error).title })),
+      onSuccess: (result) =>
+        showToast(`${t(`alerts.result.${result}`)} ${t('alerts.echo.when', { horizon: window.horizon })}`),
+      onError: (error) => showToast(changeFailureText(error, 'notAdded')),
     });
   return (
     <EchoAction

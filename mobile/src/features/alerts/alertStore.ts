@@ -1,5 +1,6 @@
 import { alertEventSchema, alertSchema, type Alert } from '@echoes/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 import { oneAtATime } from '@/lib/oneAtATime';
 import { createStoredState } from '@/services/storedState';
@@ -12,8 +13,12 @@ const storeSchema = z.object({
   events: z.array(alertEventSchema),
   /** Events whose notification must never be shown again. */
   notifiedIds: z.array(z.string()),
+  /** Events that the tab's badge counts. */
+  unseenIds: z.array(z.string()).default([]),
   /** A request went unanswered, so the server may hold an alert that is not listed here. */
   inDoubt: z.boolean(),
+  /** False after a reinstall too, when the keychain may have kept an installId whose alerts the server holds. */
+  everSynced: z.boolean().default(false),
   permissionAsked: z.boolean(),
   registeredToken: z.string().nullable(),
 });
@@ -26,15 +31,20 @@ export const useAlertStore = createStoredState('alerts', {
     alerts: [],
     events: [],
     notifiedIds: [],
+    unseenIds: [],
     inDoubt: false,
+    // A browser keeps or loses the installId together with this store.
+    everSynced: Platform.OS === 'web',
     permissionAsked: false,
     registeredToken: null,
   },
+  // A deletion makes a new installId, of which the server holds nothing.
+  kept: () => ({ everSynced: true }),
 });
 
 /** While this is false, the server is asked nothing about alerts. */
-export function hasAlerts({ alerts, inDoubt }: AlertStore): boolean {
-  return inDoubt || alerts.length > 0;
+export function mayHaveAlerts({ alerts, inDoubt, everSynced }: AlertStore): boolean {
+  return !everSynced || inDoubt || alerts.length > 0;
 }
 
 const queued = oneAtATime();
@@ -61,10 +71,23 @@ export async function writeAlertStore(change: Partial<AlertStore>): Promise<void
 }
 
 /** Adds the alert, or replaces the one of its id. */
-export function writeAlert(alert: Alert): Promise<void> {
-  const { alerts } = useAlertStore.getState();
+export function withAlert(alerts: Alert[], alert: Alert): Alert[] {
   const known = alerts.some(({ id }) => id === alert.id);
-  return writeAlertStore({
-    alerts: known ? alerts.map((other) => (other.id === alert.id ? alert : other)) : [...alerts, alert],
-  });
+  return known ? alerts.map((other) => (other.id === alert.id ? alert : other)) : [...alerts, alert];
+}
+
+export function writeAlert(alert: Alert): Promise<void> {
+  return writeAlertStore({ alerts: withAlert(useAlertStore.getState().alerts, alert) });
+}
+
+/** Takes one event, or all, off the tab's badge. If that cannot be stored, the badge only shows again. */
+export function markSeen(eventId?: string): void {
+  withAlertStore(() => {
+    const { unseenIds } = useAlertStore.getState();
+    return writeAlertStore({ unseenIds: eventId ? unseenIds.filter((id) => id !== eventId) : [] });
+  }).catch(() => undefined);
+}
+
+export function clearEvents(): Promise<void> {
+  return withAlertStore(() => writeAlertStore({ events: [], unseenIds: [] }));
 }

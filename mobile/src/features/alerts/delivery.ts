@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { hasAlerts, useAlertStore } from './alertStore';
+import { markSeen, useAlertStore } from './alertStore';
 import { defineBackgroundSync, syncInBackground } from './backgroundTask';
-import { useAlertSync } from './hooks';
+import { useAlertSync, useOpenEvent } from './hooks';
 import { push } from './push';
 import { receiveEvent } from './receive';
 import { systemNotifications } from './systemNotifications';
@@ -13,12 +12,23 @@ export function startAlerts(): void {
   defineBackgroundSync();
 }
 
-/** Keeps events arriving on every screen, and opens the Echo of a notification that is tapped. */
+/** Keeps events arriving on every screen, and opens a notification that is tapped. */
 export function AlertWatch(): null {
-  const navigation = useAppNavigation();
-  const watching = useAlertStore(hasAlerts);
+  const openEvent = useOpenEvent();
+  const watching = useAlertStore(({ alerts, inDoubt }) => inDoubt || alerts.length > 0);
   useAlertSync();
   useEffect(() => void syncInBackground(watching), [watching]);
-  useEffect(() => systemNotifications.onTap((window) => navigation.push('Echo', window)), [navigation]);
+  useEffect(
+    () =>
+      systemNotifications.onTap(({ id, alertId, window }) => {
+        const { alerts, events } = useAlertStore.getState();
+        markSeen(id);
+        void openEvent(
+          window,
+          [...alerts, ...events.map(({ alert }) => alert)].find((alert) => alert.id === alertId),
+        );
+      }),
+    [openEvent],
+  );
   return null;
 }

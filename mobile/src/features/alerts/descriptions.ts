@@ -1,6 +1,9 @@
 import { risenCount, tickerOf, type Alert, type AlertEvent } from '@echoes/core';
 import { t } from 'i18next';
 import { formatCandleDate, formatMove } from '@/lib/format';
+import { describeFailure, failureCode } from '@/services/api/failure';
+import { describeBreak } from '@/src/features/workspaces';
+import { UnconfirmedChange } from './changes';
 
 interface Wording {
   title: string;
@@ -29,10 +32,11 @@ export function describeEvent(event: AlertEvent): Wording {
   const series = seriesName(window);
   if (event.type === 'outcome') {
     const end = formatCandleDate(window.endT, window.timeframe);
-    const move =
-      event.realisedMovePct === null ? t('alerts.event.broken') : formatMove(event.realisedMovePct);
     return {
-      title: t('alerts.event.outcome', { series, move }),
+      title:
+        event.realisedMovePct === null
+          ? t('alerts.event.broken', { series, reason: describeBreak(event.outcomeBreak) })
+          : t('alerts.event.outcome', { series, move: formatMove(event.realisedMovePct) }),
       body: t('alerts.event.outcomeBody', { horizon: window.horizon, end }),
     };
   }
@@ -48,4 +52,17 @@ export function describeEvent(event: AlertEvent): Wording {
         ? tally
         : t('alerts.event.usually', { tally, usual: bullish ? usualUp : 100 - usualUp }),
   };
+}
+
+export function describeChangeFailure(error: unknown): { title: string; hint: string } {
+  if (error instanceof UnconfirmedChange)
+    return { title: t('alerts.unconfirmed'), hint: t('alerts.unconfirmedHint') };
+  const { title, hint } = describeFailure(error);
+  return { title, hint: failureCode(error) === 'not_enough_history' ? t('alerts.form.tooShort') : hint };
+}
+
+/** For a toast. It says that a change was not made only when that is known. */
+export function changeFailureText(error: unknown, textKey: 'notAdded' | 'notChanged'): string {
+  const { title, hint } = describeChangeFailure(error);
+  return error instanceof UnconfirmedChange ? `${title}. ${hint}` : t(`alerts.${textKey}`, { reason: title });
 }

@@ -1,33 +1,32 @@
-import { ACCESS, type Alert } from '@echoes/core';
+import { ACCESS, type Alert, type PatternWindow } from '@echoes/core';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useSingleMutation } from '@/hooks/useSingleMutation';
 import { useGate, useSubscription } from '@/src/features/premium';
-import { hasAlerts, useAlertStore } from './alertStore';
+import { hasWorkspace } from '@/src/features/workspaces';
+import { mayHaveAlerts, useAlertStore } from './alertStore';
 import { upgradeNeeded, type AlertDraft } from './allowance';
-import { addAlert, removeAlert, switchAlert } from './changes';
-import { notificationsOffQuery } from './permission';
+import { addAlert, removeAlert, switchAlert, type AddResult } from './changes';
 import { syncAlerts } from './sync';
 
 const POLL_MS = 30_000;
 
-/** Syncs on mounting, on return to the foreground, on reconnecting, on a lapse and while the app is open. */
+/** Syncs on mounting, on return to the foreground, on reconnecting, on a change of plan and while the app is open. */
 export function useAlertSync(): UseQueryResult<null> {
+  const { tier, entitlement } = useSubscription();
   return useQuery({
-    queryKey: ['alertSync', useSubscription(({ tier }) => tier)],
+    queryKey: ['alertSync', tier, entitlement.expiresAt],
     queryFn: () => syncAlerts().then(() => null),
-    enabled: useAlertStore(hasAlerts),
+    enabled: useAlertStore(mayHaveAlerts),
     staleTime: 0,
     refetchInterval: POLL_MS,
     refetchIntervalInBackground: true,
   });
 }
 
-/** Asked again on return to the foreground, as from the system's settings. */
-export function useNotificationsOff(): boolean {
-  return useQuery(notificationsOffQuery).data ?? false;
-}
-
-export function useAddAlert(): UseMutationResult<void, Error, AlertDraft> {
-  return useMutation({ mutationFn: addAlert });
+export function useAddAlert(): UseMutationResult<AddResult, Error, AlertDraft> {
+  return useSingleMutation(addAlert);
 }
 
 export function useSwitchAlert(id: string): UseMutationResult<void, Error, boolean> {
@@ -48,4 +47,17 @@ export function useAlertGate(): AlertGate {
     const reason = upgradeNeeded(alert, useAlertStore.getState().alerts, access);
     gate(reason === null, reason ?? 'alerts', turnOn);
   };
+}
+
+/** Opens what an alert was added on: its workspace while that exists, or else its echo, with its filters. */
+export function useOpenEvent(): (window: PatternWindow, alert?: Alert) => Promise<void> {
+  const navigation = useAppNavigation();
+  return useCallback(
+    async (window, alert) => {
+      const id = alert?.workspaceId;
+      if (id && (await hasWorkspace(id).catch(() => false))) navigation.push('Workspace', { id });
+      else navigation.push('Echo', { ...window, ...alert?.filters, matchId: alert?.matchId ?? undefined });
+    },
+    [navigation],
+  );
 }

@@ -4,12 +4,13 @@ import { useAlertStore, writeAlertStore } from './alertStore';
 import { push } from './push';
 import { systemNotifications } from './systemNotifications';
 
-/** True when only the system's settings can turn notifications on, since the app asks just once. */
-export const notificationsOffQuery = queryOptions({
-  queryKey: ['notificationsOff'],
+/** Asked again on return to the foreground, as from the system's settings. */
+export const permissionQuery = queryOptions({
+  queryKey: ['notificationPermission'],
   async queryFn() {
     const permission = await systemNotifications.permission();
-    return permission === 'denied' || (permission === 'askable' && useAlertStore.getState().permissionAsked);
+    // The app asks just once. After that only the system's settings can turn notifications on.
+    return permission === 'askable' && useAlertStore.getState().permissionAsked ? 'denied' : permission;
   },
   staleTime: 0,
 });
@@ -19,6 +20,6 @@ export async function askPermissionOnce(): Promise<void> {
   if (useAlertStore.getState().permissionAsked) return;
   await writeAlertStore({ permissionAsked: true });
   void Promise.allSettled([push.requestPermission()]).then(() =>
-    queryCache.invalidateQueries({ queryKey: notificationsOffQuery.queryKey }),
+    queryCache.invalidateQueries({ queryKey: permissionQuery.queryKey }),
   );
 }

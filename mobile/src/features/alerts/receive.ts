@@ -1,7 +1,7 @@
 import type { Alert, AlertEvent } from '@echoes/core';
 import { queryCache } from '@/services/queryCache';
 import { settleFromEvent } from '@/src/features/workspaces';
-import { hasAlerts, useAlertStore, withAlertStore, writeAlertStore } from './alertStore';
+import { mayHaveAlerts, useAlertStore, withAlertStore, writeAlertStore } from './alertStore';
 import { describeEvent } from './descriptions';
 import { systemNotifications } from './systemNotifications';
 
@@ -22,9 +22,9 @@ function afterFiring(alert: Alert, { alert: fired }: AlertEvent): Alert {
 export function receiveEvent(event: AlertEvent): Promise<void> {
   return withAlertStore(async () => {
     const store = useAlertStore.getState();
-    const { alerts, events, notifiedIds } = store;
+    const { alerts, events, notifiedIds, unseenIds } = store;
     // With no alerts, this event was on its way while the user deleted them.
-    if (!hasAlerts(store) || notifiedIds.includes(event.id)) return;
+    if (!mayHaveAlerts(store) || notifiedIds.includes(event.id)) return;
     if (event.type === 'outcome') {
       // A cached search of this window would open its Echo with no outcome.
       void queryCache.invalidateQueries({ queryKey: ['matches', event.window] });
@@ -36,10 +36,15 @@ export function receiveEvent(event: AlertEvent): Promise<void> {
       alerts: alerts.map((alert) => afterFiring(alert, event)),
       events: [event, ...events.filter(({ id }) => id !== event.id)].slice(0, EVENTS_KEPT),
       notifiedIds: [event.id, ...notifiedIds].slice(0, IDS_KEPT),
+      unseenIds: [...new Set([event.id, ...unseenIds])].slice(0, EVENTS_KEPT),
     });
     try {
       if (allowed)
-        await systemNotifications.show({ id: event.id, window: event.window, ...describeEvent(event) });
+        await systemNotifications.show(describeEvent(event), {
+          id: event.id,
+          alertId: event.alert.id,
+          window: event.window,
+        });
     } catch (error) {
       // It was not shown, so the next delivery may try again.
       await writeAlertStore({ notifiedIds });

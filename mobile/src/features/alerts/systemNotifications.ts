@@ -2,15 +2,19 @@ import { patternWindowSchema, type PatternWindow } from '@echoes/core';
 import { openSettings } from 'expo-linking';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
+import { z } from 'zod';
+import { windowOf } from '@/lib/findings';
 import * as Notifications from 'expo-notifications';
 
-interface NotificationMessage {
+/** What a notification keeps of its event, since it may be tapped after the app has dropped that. */
+export interface EventLink {
   id: string;
-  title: string;
-  body: string;
-  /** What a tap opens. */
+  /** Missing from a notification that an earlier release showed. */
+  alertId?: string;
   window: PatternWindow;
 }
+
+const dataSchema = patternWindowSchema.safeExtend({ alertId: z.string().optional() });
 
 /** The platform's own notifications. */
 export interface SystemNotifications {
@@ -19,10 +23,10 @@ export interface SystemNotifications {
   requestPermission(): Promise<void>;
   /** Null where the platform lets no app open them. */
   openSettings: (() => Promise<void>) | null;
-  show(message: NotificationMessage): Promise<void>;
+  show(words: { title: string; body: string }, link: EventLink): Promise<void>;
   clear(): Promise<void>;
   /** Also reports the tap that launched the app. Returns a function that unsubscribes. */
-  onTap(handler: (window: PatternWindow) => void): () => void;
+  onTap(handler: (link: EventLink) => void): () => void;
 }
 
 const CHANNEL_ID = 'alerts';
@@ -51,7 +55,7 @@ export const systemNotifications: SystemNotifications = {
 
   openSettings,
 
-  async show({ id, title, body, window }) {
+  async show({ title, body }, { id, alertId, window }) {
     // Without a handler, a notification that arrives while the app is in front is dropped.
     Notifications.setNotificationHandler({
       handleNotification: () =>
@@ -65,7 +69,7 @@ export const systemNotifications: SystemNotifications = {
     await openChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, data: window },
+      content: { title, body, sound: true, data: { ...window, alertId } },
       trigger: { channelId: CHANNEL_ID },
     });
   },
@@ -76,8 +80,9 @@ export const systemNotifications: SystemNotifications = {
     const take = (response: Notifications.NotificationResponse | null): void => {
       if (response === null) return;
       Notifications.clearLastNotificationResponse();
-      const { data: window } = patternWindowSchema.safeParse(response.notification.request.content.data);
-      if (window) handler(window);
+      const { identifier, content } = response.notification.request;
+      const { data } = dataSchema.safeParse(content.data);
+      if (data) handler({ id: identifier, alertId: data.alertId, window: windowOf(data) });
     };
     take(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(take);

@@ -1,11 +1,10 @@
-import type { PatternWindow } from '@echoes/core';
 import { showToast } from '@/services/toast';
-import type { SystemNotifications } from './systemNotifications';
+import type { EventLink, SystemNotifications } from './systemNotifications';
 
 // Safari on an iPhone has no notifications in a tab.
 const supported = 'Notification' in globalThis;
 const shown = new Set<Notification>();
-const tapHandlers = new Set<(window: PatternWindow) => void>();
+const tapHandlers = new Set<(link: EventLink) => void>();
 
 export const systemNotifications: SystemNotifications = {
   permission() {
@@ -19,15 +18,15 @@ export const systemNotifications: SystemNotifications = {
 
   openSettings: null,
 
-  show({ id, title, body, window }) {
+  show({ title, body }, link) {
     try {
-      const notification = new Notification(title, { body, tag: id });
+      const notification = new Notification(title, { body, tag: link.id });
       shown.add(notification);
       notification.onclose = () => shown.delete(notification);
       notification.onclick = () => {
         focus();
         notification.close();
-        for (const handler of tapHandlers) handler(window);
+        for (const handler of tapHandlers) handler(link);
       };
     } catch {
       // Chrome on Android grants the permission, then lets only a service worker use it.

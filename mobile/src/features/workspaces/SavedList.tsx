@@ -1,3 +1,4 @@
+import type { PatternWindow } from '@echoes/core';
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
@@ -8,18 +9,24 @@ import { SPACE } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAccess, useGate } from '@/src/features/premium';
+import { haveSameHorizon } from './settling';
 import type { Workspace } from './workspace';
 import { UnreadableRow, WorkspaceRow } from './WorkspaceRows';
 import { DeleteSheet, RenameSheet } from './WorkspaceSheets';
 import type { WorkspaceList } from './workspaceStore';
 
-export function SavedList({ workspaces, unreadableIds }: WorkspaceList): ReactElement {
+interface SavedListProps extends WorkspaceList {
+  /** The windows that an active outcome alert follows. */
+  alertWindows: PatternWindow[];
+}
+
+export function SavedList({ workspaces, unreadableIds, alertWindows }: SavedListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const gate = useGate();
   const writable = useAccess().workspaces === 'write';
   const [renaming, setRenaming] = useState<Workspace | null>(null);
-  const [deleting, setDeleting] = useState<Pick<Workspace, 'id' | 'name'> | null>(null);
+  const [deleting, setDeleting] = useState<{ id: string; name: string; window?: PatternWindow } | null>(null);
   const rows = useMemo(() => [...unreadableIds, ...workspaces], [unreadableIds, workspaces]);
 
   // A browser measures a covered screen's rows as 0 high, and FlashList would then mount every one of them.
@@ -60,7 +67,16 @@ export function SavedList({ workspaces, unreadableIds }: WorkspaceList): ReactEl
       {renaming && writable && (
         <RenameSheet id={renaming.id} name={renaming.name} onClose={() => setRenaming(null)} />
       )}
-      {deleting && <DeleteSheet id={deleting.id} name={deleting.name} onClose={() => setDeleting(null)} />}
+      {deleting && (
+        <DeleteSheet
+          id={deleting.id}
+          name={deleting.name}
+          hasAlert={alertWindows.some(
+            (window) => deleting.window && haveSameHorizon(window, deleting.window),
+          )}
+          onClose={() => setDeleting(null)}
+        />
+      )}
     </>
   );
 }

@@ -10,7 +10,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { toneOfMove } from '@/constants/palette';
 import { SPACE } from '@/constants/tokens';
 import { formatLocalDay } from '@/lib/format';
-import { useRowSettling } from './queries';
+import { useSettling } from './queries';
 import { describeStatus, type Workspace } from './workspace';
 
 interface WorkspaceRowProps {
@@ -67,10 +67,10 @@ export function WorkspaceRow({
 function WorkspaceStatus({ workspace }: { workspace: Workspace }): ReactElement {
   const { t } = useTranslation();
   const { status, realisedMovePct: move } = workspace;
-  const unchecked = useRowSettling(workspace).isError && status === 'pending';
+  const unchecked = useSettling(workspace, 'row').isError && status === 'pending';
   return (
     <Label strong={move !== null} tone={toneOfMove(move ?? 0)}>
-      {unchecked ? t('saved.unchecked') : describeStatus(t, workspace)}
+      {unchecked ? t('saved.unchecked') : describeStatus(workspace)}
     </Label>
   );
 }

@@ -32,7 +32,12 @@ export function RenameSheet({ id, name, onClose }: SheetProps): ReactElement {
   );
 }
 
-export function DeleteSheet({ id, name, onClose }: SheetProps): ReactElement {
+export function DeleteSheet({
+  id,
+  name,
+  hasAlert,
+  onClose,
+}: SheetProps & { hasAlert: boolean }): ReactElement {
   const { t } = useTranslation();
   const removal = useDeleteWorkspace(id);
   return (
@@ -44,6 +49,7 @@ export function DeleteSheet({ id, name, onClose }: SheetProps): ReactElement {
       onConfirm={() => removal.mutate(undefined, { onSuccess: onClose })}
       onClose={onClose}
     >
+      {hasAlert && <Notice calm title={t('saved.alertStays')} hint={t('saved.alertStaysHint')} />}
       {removal.isError && <Notice title={t('saved.deleteFailed')} />}
     </ConfirmSheet>
   );
@@ -64,9 +70,7 @@ export function NameSheet({ title, name, write, onWritten, onClose }: NameSheetP
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { name } });
   const { field, fieldState } = useController({ control, name: 'name' });
-  const submit = (): void => {
-    if (!write.isPending) void handleSubmit((form) => write.mutate(form.name, { onSuccess: onWritten }))();
-  };
+  const submit = (): void => void handleSubmit((form) => write.mutate(form.name, { onSuccess: onWritten }))();
   return (
     <Sheet holdsInput title={title} onClose={onClose}>
       <LabelledInput

@@ -1,7 +1,7 @@
-export { useOpenSettling, useSavedFindings, useWorkspaces } from './queries';
+export { useSettling, useSavedFindings, useWorkspaces } from './queries';
 export { SaveButton } from './SaveButton';
 export { SavedList } from './SavedList';
 export { settleFromEvent } from './settling';
-export { describeStatus } from './workspace';
-export { withRealPath, type Workspace } from './workspace';
-export { eraseWorkspaces } from './workspaceStore';
+export { useDueText } from './horizonDate';
+export { describeBreak, describeStatus, withRealPath, type Workspace } from './workspace';
+export { eraseWorkspaces, hasWorkspace } from './workspaceStore';

@@ -2,9 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useDebounce } from '@/hooks/useDebounce';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useSingleMutation } from '@/hooks/useSingleMutation';
 import type { Findings, FramedSubject } from '@/lib/findings';
 import { settleFromPrices } from './settling';
-import type { Workspace } from './workspace';
+import { hasMove, type Workspace } from './workspace';
 import {
   changeWorkspaces,
   deleteWorkspace,
@@ -31,48 +32,29 @@ export function useSavedFindings(id: string): UseQueryResult<Findings<FramedSubj
 }
 
 /**
- * Settles a row's series while the row is in view. Rows of one series share a request, and a row that is
- * scrolled past makes none, so the requests grow with the screen and not with the list.
+ * Checks a workspace against today's prices while it is in view. Those of one series that have no move yet share
+ * a request. One that has is checked for corrections by itself, since its candles may lie decades back.
  */
-export function useRowSettling(workspace: Workspace): UseQueryResult<null> {
+export function useSettling(workspace: Workspace, place: 'row' | 'screen'): UseQueryResult<null> {
   const { symbolId, timeframe } = workspace.window;
+  const groupOf = (one: Workspace): string => (hasMove(one) ? one.id : 'no move');
+  const group = groupOf(workspace);
+  // A row that is scrolled past asks nothing, so requests grow with the screen and not with the list.
   const atRest = useDebounce(workspace.id, SCROLL_PAUSE_MS) === workspace.id;
-  const shownOnline = useIsShownOnline();
-  return useQuery({
-    queryKey: ['settling', symbolId, timeframe],
-    async queryFn() {
-      await settleFromPrices({ symbolId, timeframe }, ({ status }) => status === 'pending');
-      return null;
-    },
-    enabled: shownOnline && atRest && workspace.status === 'pending',
-  });
-}
-
-/** Also tries a horizon that held a break, which a later import may have mended. */
-export function useOpenSettling({ id, window, outcome }: Workspace): UseQueryResult<null> {
-  const { symbolId, timeframe } = window;
-  const shownOnline = useIsShownOnline();
-  return useQuery({
-    queryKey: ['settling', symbolId, timeframe, id],
-    async queryFn() {
-      await settleFromPrices({ symbolId, timeframe }, (workspace) => workspace.id === id);
-      return null;
-    },
-    enabled: shownOnline && outcome === null,
-    gcTime: 0,
-  });
-}
-
-function useIsShownOnline(): boolean {
   const online = useIsOnline();
-  return useIsFocused() && online;
+  return useQuery({
+    queryKey: ['settling', symbolId, timeframe, group],
+    queryFn: () => settleFromPrices(workspace.window, (other) => groupOf(other) === group).then(() => null),
+    enabled: useIsFocused() && online && atRest,
+    ...(place === 'screen' && { staleTime: 0 }),
+  });
 }
 
 export function useSaveWorkspace(
   findings: Findings<FramedSubject>,
   matchId: string,
 ): UseMutationResult<void, Error, string> {
-  return useMutation({ mutationFn: (name: string) => saveWorkspace(name, findings, matchId) });
+  return useSingleMutation((name: string) => saveWorkspace(name, findings, matchId));
 }
 
 export function useRenameWorkspace(id: string): UseMutationResult<void, Error, string> {

@@ -26,6 +26,10 @@ async function readWorkspaces(ids: string[]): Promise<(Workspace | null)[]> {
   });
 }
 
+export async function hasWorkspace(id: string): Promise<boolean> {
+  return (await readWorkspaces([id]))[0] !== null;
+}
+
 export interface WorkspaceList {
   /** Newest first. */
   workspaces: Workspace[];
