@@ -10,6 +10,7 @@ import type { TabRoutes } from '@/constants/routes';
 import { RADIUS, SPACE, TYPE } from '@/constants/tokens';
 import { useIsWide } from '@/hooks/useIsWide';
 import { themedStyles } from '@/hooks/usePalette';
+import { useAlertStore } from '@/src/features/alerts';
 
 /** Five labels share the bar's width. Where they do not fit, the one of two words takes two lines. */
 const MOST_TEXT_SCALE = 1.2;
@@ -31,6 +32,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): Re
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useIsWide();
+  const unseenEvents = useAlertStore(({ unseenIds }) => unseenIds.length);
   return (
     <View
       role="tablist"
@@ -44,12 +46,14 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): Re
         const name = route.name as keyof TabRoutes;
         const current = index === state.index;
         const tone = current ? 'accentText' : 'mutedText';
+        const tab = t(`tabs.${name}`);
+        const badged = name === 'Alerts' && unseenEvents > 0;
         return (
           <Tappable
             key={route.key}
             role={TAB_ROLE}
             aria-selected={current}
-            aria-label={t(`tabs.${name}`)}
+            aria-label={badged ? t('alerts.unseen', { tab, total: unseenEvents }) : tab}
             onPress={() => navigation.navigate(name)}
             style={
               wide
@@ -59,6 +63,17 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): Re
           >
             <View style={[styles.pill, current && !wide && styles.current]}>
               <AppIcon name={ICONS[name]} size={18} tone={tone} />
+              {badged && (
+                <Label
+                  variant="caption"
+                  strong
+                  tone="onAccent"
+                  maxFontSizeMultiplier={1}
+                  style={[styles.barLabel, styles.badge]}
+                >
+                  {unseenEvents}
+                </Label>
+              )}
             </View>
             <Label
               variant={wide ? 'body' : 'caption'}
@@ -67,7 +82,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): Re
               maxFontSizeMultiplier={MOST_TEXT_SCALE}
               style={!wide && styles.barLabel}
             >
-              {t(`tabs.${name}`)}
+              {tab}
             </Label>
           </Tappable>
         );
@@ -119,6 +134,15 @@ const useStyles = themedStyles((palette) =>
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: RADIUS.pill,
+    },
+    badge: {
+      position: 'absolute',
+      top: 0,
+      left: '55%',
+      minWidth: SPACE.md,
+      paddingHorizontal: SPACE.xs,
+      borderRadius: RADIUS.pill,
+      backgroundColor: palette.accentFill,
     },
     current: { backgroundColor: palette.accentTint },
   }),

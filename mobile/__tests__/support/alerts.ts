@@ -20,6 +20,7 @@ export async function serverWith(...changes) {
     lastFiredAt: null,
     createdAt: new Date(Date.UTC(2024, 0, 1) + index * DAY_MS).toISOString(),
     window: null,
+    pauseAt: null,
     ...change,
   }));
   for (const alert of alerts) server.alerts.held.set(alert.id, alert);

@@ -12,6 +12,7 @@ import { ApiFailure, describeFailure } from '@/services/api/failure';
 import { OutcomeAlertButton } from '@/src/features/alerts';
 import { EchoView } from '@/src/features/echo';
 import { ExportButton } from '@/src/features/export';
+import { RecordLink } from '@/src/features/record';
 import {
   describeStatus,
   useDueText,
@@ -72,6 +73,7 @@ function OpenWorkspace({
       findings={findings}
       title={workspace.name}
       initialMatchId={workspace.matchId}
+      recordLink={<RecordLink search={{ ...workspace.window, ...saved.subject.filters }} />}
       notice={
         <>
           <Notice calm title={describeStatus(workspace)} hint={due ? `${due}. ${asSaved}` : asSaved} />

@@ -119,11 +119,7 @@ export function NewAlertForm({ onAdded }: { onAdded: () => void }): ReactElement
           control={control}
           name="timeframe"
           render={({ field }) => (
-            <TimeframeSwitch
-              symbol={chosen.symbol ?? undefined}
-              value={field.value}
-              onChange={field.onChange}
-            />
+            <TimeframeSwitch symbol={chosen.symbol} value={field.value} onChange={field.onChange} />
           )}
         />
       </FieldFrame>
