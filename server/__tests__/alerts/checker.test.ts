@@ -41,6 +41,7 @@ function publish(
   latest = randomUUID();
   const archive = {
     generation: latest,
+    origin: { manifest: { listings: [] } },
     symbols: ids.map((id) => ({ id, kind: 'crypto', ticker: id, name: id, rank: null, coverage })),
     readSeries: async () => ({ t, o: c, h: c, l: c, c, v: c }),
   };
