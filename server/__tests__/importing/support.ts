@@ -6,6 +6,7 @@ import { catalogueWith } from '../../src/archive/catalogue';
 import { makeColumns, toCandles } from '../../src/archive/columns';
 import { BadFile } from '../../src/importing/badFile';
 import type { ImportOptions } from '../../src/importing/options';
+import { readTables } from '../../src/importing/formats/tables';
 import { readPrices } from '../../src/importing/readPrices';
 import { SymbolNamer } from '../../src/importing/symbolNames';
 
@@ -15,12 +16,14 @@ export function namerWith(options: ImportOptions = {}) {
   return new SymbolNamer(catalogue, options);
 }
 
+type ReadOptions = ImportOptions & { stem?: string; now?: number };
+
 export function read(
-  text: string,
-  { stem = 'TEST', now = Date.now(), ...options }: ImportOptions & { stem?: string; now?: number } = {},
+  content: Parameters<typeof readPrices>[0],
+  { stem = 'TEST', now = Date.now(), ...options }: ReadOptions = {},
 ) {
   const { series, tally } = readPrices(
-    text,
+    content,
     { stem, folders: [] },
     { options, namer: namerWith(options), now },
   );
@@ -30,6 +33,22 @@ export function read(
     candles: series[0] ? toCandles(series[0].candles) : [],
     timeframe: series[0]?.timeframe,
   };
+}
+
+/** Reads a file of any format. What is not text or bytes is written as JSON. */
+export async function readAny(content: unknown, options: ReadOptions = {}) {
+  const isFile = typeof content === 'string' || content instanceof Uint8Array;
+  return read(
+    await readTables(Buffer.from(isFile ? content : JSON.stringify(content)), options.decimal),
+    options,
+  );
+}
+
+/** A walk that trades from Monday to Friday. */
+export function weekdayWalk(count: number, start = at('2024-01-15'), seed = 1): Candle[] {
+  return walk(2 * count + 2, { start, seed })
+    .filter(({ t }) => new Date(t).getUTCDay() % 6 !== 0)
+    .slice(0, count);
 }
 
 /** What `reading` gives, or the message of a refusal. Any other error fails the test. */

@@ -44,17 +44,49 @@ test.each(
     '^GSPC': 'stock:^GSPC',
     'GC=F': 'stock:GC=F',
     D: 'stock:D',
+    'NSE-TATAGLOBAL': 'stock:TATAGLOBAL',
+    'nse-tataglobal': 'stock:TATAGLOBAL',
+    'XETR_DLY_SAP, 1D': 'stock:SAP',
+    'NEWBOURSE_ACME, 60_a45be': 'stock:ACME',
+    'OKX_BTCUSDT, 1D': 'crypto:BTC',
+    'BYBIT_ETHUSDT.P, 60': 'crypto:ETH',
+    NEWSITE_BTCUSDT_1h: 'crypto:BTC',
+    'BTC_USD, 1D': 'crypto:BTC',
+    'ASX_DLY_SOL, 1D': 'stock:SOL',
+    'TSE_7203, 1D': 'stock:7203',
+    'NSE_BAJAJ_AUTO, 1D': 'stock:BAJAJ-AUTO',
+    SSE_600000: 'stock:600000',
+    'MSFT.USUSD_Candlestick_1_D_BID_01.01.2019-31.12.2019': 'stock:MSFT',
+    'BTCUSD_Candlestick_1_Hour_ASK_01.01.2019-31.12.2019': 'crypto:BTC',
+    MacroTrends_Data_Download_AAPL: 'stock:AAPL',
+    Somesite_AAPL: 'stock:AAPL',
+    'Quote-Equity-ACME-EQ-15-01-2024-to-26-01-2024': 'stock:ACME',
+    '15-01-2024-TO-26-01-2024-ACME-ALL-N': 'stock:ACME',
+    'Acme Corporation (ACME) Stock Price': 'stock:ACME',
+    'Прошлые данные - SBER': 'stock:SBER',
+    'XRP_USDT_USDT-1h-futures': 'crypto:XRP',
+    ACME_train: 'stock:ACME',
+    AAPL_TRAIN: 'stock:AAPL',
+    BRK_B: 'stock:BRK.B',
+    CME_daily: 'stock:CME',
+    MOEX: 'stock:MOEX',
   }),
 )('%s is %s', (path, id) => {
   expect(idOf(path)).toBe(id);
 });
 
-test.each(['prices', 'HistoricalData_1749', 'On Holding Stock Price History'])(
-  '%s names no ticker',
-  (stem) => {
-    expect(() => idOf(stem)).toThrow(/--ticker/);
-  },
-);
+test.each([
+  'prices',
+  'HistoricalData_1749',
+  'On Holding Stock Price History',
+  'NSE_daily',
+  'NEWBOURSE-ACME',
+  'AAPL_MSFT',
+  'HDFC Bank Stock Price History',
+  'Siemens AG Stock Price History',
+])('%s names no ticker', (stem) => {
+  expect(() => idOf(stem)).toThrow(/--ticker/);
+});
 
 test('options come before a column, and a column before the name', () => {
   expect(idOf('MSFT', {}, 'AAPL')).toBe('stock:AAPL');

@@ -9,10 +9,13 @@ export function notUnicode(line: number): BadFile {
   return new BadFile('it is not UTF-8 text; save it as CSV in UTF-8.', line);
 }
 
-const QUOTED_LENGTH = 40;
-
 /** A file's own text, short enough for a message. */
-export function quoted(text: string): string {
+export function quoted(text: string, length = 40): string {
   const trimmed = text.trim();
-  return `“${trimmed.length > QUOTED_LENGTH ? `${trimmed.slice(0, QUOTED_LENGTH)}…` : trimmed}”`;
+  return `“${trimmed.length > length ? `${trimmed.slice(0, length)}…` : trimmed}”`;
+}
+
+/** What a service said in place of prices, on one line. */
+export function quotedMessage(text: string): string {
+  return quoted(text.replace(/\s+/g, ' '), 200);
 }

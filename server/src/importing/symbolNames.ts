@@ -2,6 +2,7 @@
 import { kindOf, tickerOf, toSymbolId, type SymbolKind } from '@echoes/core';
 import type { Catalogue } from '../archive/catalogue';
 import { BadFile, quoted } from './badFile';
+import { isExchange, wordsOfName } from './fileNames';
 import type { PriceFile } from './files/priceFiles';
 import type { ImportOptions } from './options';
 
@@ -19,14 +20,6 @@ const KRAKEN_TICKERS = new Map([
   ['XBT', 'BTC'],
   ['XDG', 'DOGE'],
 ]);
-
-/** Words in file names that name no instrument. */
-const STOP_WORD = new RegExp(
-  '^(HISTORICAL(DATA|PRICES|QUOTES)?|HISTORY|DATA|PRICES?|QUOTES?|STOCKS?|SHARES?|CANDLES|KLINES|OHLCV?|EXPORT|' +
-    'DOWNLOAD|TABLE|CHART|DAILY|HOURLY|INTRADAY|ADJUSTED|COPY|OF|UPDATE|STDIN|BINANCE(US)?|BITSTAMP|BITFINEX|' +
-    'COINBASE|GEMINI|KRAKEN|BYBIT|COINMARKETCAP|YAHOO|NASDAQ|NYSE|AMEX|BATS|DLY|\\d+(M|MIN|H|D)|\\(\\d+\\))$',
-  'i',
-);
 
 interface ParsedTicker {
   ticker: string;
@@ -48,19 +41,30 @@ export class SymbolNamer {
     private readonly options: Pick<ImportOptions, 'kind' | 'ticker'>,
   ) {}
 
-  /** `label` is the ticker as the file's rows or header write it, or ''. */
-  symbolId(file: Pick<PriceFile, 'stem' | 'folders'>, label: string, line?: number): string {
+  /** `label` is the ticker as the file's rows or header write it, or ''. `tableKind` is what its columns show. */
+  symbolId(
+    file: Pick<PriceFile, 'stem' | 'folders'>,
+    label: string,
+    line?: number,
+    tableKind?: SymbolKind,
+  ): string {
     const [stated, written, named] = [
       this.stated(),
       label ? this.read(label) : undefined,
       this.fromName(file.stem),
     ];
     const reading = stated ?? written ?? named;
-    if (!reading) throw new BadFile('neither a column nor its name gives a ticker. Give one with --ticker.');
+    if (!reading)
+      throw new BadFile('neither a column nor its name gives one clear ticker. Give it with --ticker.');
     // What the file's name shows holds for another ticker only where that was given in its place.
     const shownByName = stated || named?.ticker === reading.ticker ? named?.kind : undefined;
     const shown =
-      this.options.kind ?? reading.kind ?? written?.kind ?? shownByName ?? kindOfFolders(file.folders);
+      this.options.kind ??
+      tableKind ??
+      reading.kind ??
+      written?.kind ??
+      shownByName ??
+      kindOfFolders(file.folders);
     // Stooq marks its coins with .V, which elsewhere is the Venture exchange.
     const ticker = shown === 'crypto' ? reading.ticker.replace(/\.V$/, '') : reading.ticker;
     const kind = shown ?? (this.lists('crypto', ticker) && !this.lists('stock', ticker) ? 'crypto' : 'stock');
@@ -70,6 +74,32 @@ export class SymbolNamer {
   /** Whether `--ticker` picks this one of a file's several instruments. */
   isChosen(label: string): boolean {
     return label === this.options.ticker || this.read(label).ticker === this.stated()?.ticker;
+  }
+
+  /** The ticker of a sheet's name, a key or a file's name, if it is listed, a pair or in capitals, and not just a word. */
+  clearTickerIn(name: string): string | undefined {
+    const parsed = this.fromName(name);
+    if (!parsed || /^(\d{1,3}|(19|20)\d\d)$/.test(name)) return undefined;
+    return this.isKnown(parsed) || name.includes(parsed.ticker) ? parsed.ticker : undefined;
+  }
+
+  /** One unlisted word above the prices may be their ticker or an unknown name for a close. The file's name tells. */
+  checkLoneTicker(label: string, stem: string): void {
+    const [written, named] = [this.read(label), this.clearTickerIn(stem)];
+    if (
+      this.options.ticker !== undefined ||
+      this.isKnown(written) ||
+      (named ?? written.ticker) === written.ticker
+    )
+      return;
+    throw new BadFile(
+      `its name gives the ticker ${named}, and its only prices stand under ${quoted(label)}. ` +
+        'If they are closes, give their ticker with --ticker.',
+    );
+  }
+
+  private isKnown({ ticker, kind }: ParsedTicker): boolean {
+    return kind !== undefined || this.isListed(ticker);
   }
 
   private lists(kind: SymbolKind, ticker: string): boolean {
@@ -89,7 +119,10 @@ export class SymbolNamer {
   }
 
   private read(label: string): ParsedTicker {
-    const text = label.replace(/^[A-Z]+:/, '');
+    // Less an exchange, a spreadsheet's mark for text, the .P of a perpetual future and Kraken's X and Z.
+    const text = label
+      .replace(/^[A-Z]+:|^'|(?<=USD[TC]?)\.P$/g, '')
+      .replace(/^X([A-Z]{3})Z(USD|EUR|GBP|CAD|JPY)$/, '$1/$2');
     if (this.isListed(text) || DOLLAR_COINS.includes(text)) return { ticker: text };
     const pair = this.options.kind === 'stock' ? undefined : this.asPair(text);
     if (pair) return pair;
@@ -122,17 +155,42 @@ export class SymbolNamer {
   }
 
   private fromName(stem: string): ParsedTicker | undefined {
-    const name = stem.replace(/_us_[dh]$/i, '.us');
-    const whole = name.toUpperCase();
-    if (this.isListed(whole) || /^\d+(\.[A-Z]+)?$/.test(whole)) return this.read(whole);
-    const [word, ...others] = significantWords(name);
-    if (word === undefined) return undefined;
-    const reading = this.read(word.toUpperCase().replace(/(?<=^[A-Z]{6})(1440|60|30|15|5|1)$|\(\d+\)$/, ''));
+    const whole = stem.toUpperCase();
+    if (this.isListed(whole) || isExchange(whole) || /^\d+(\.[A-Z]+)?$/.test(whole)) return this.read(whole);
+    const { words, isStock } = wordsOfName(stem, (word) => QUOTES.includes(word));
+    const parsed = this.amongWords(words);
+    return parsed && isStock ? { kind: parsed.kind ?? 'stock', ticker: parsed.ticker } : parsed;
+  }
+
+  /** Undefined where two words could each be the ticker: a wrong guess would splice two companies into one series. */
+  private amongWords(words: string[]): ParsedTicker | undefined {
+    const parse = (word: string): ParsedTicker =>
+      this.read(word.toUpperCase().replace(/(?<=^[A-Z]{6})(1440|60|30|15|5|1)$|\(\d+\)$|[()]/g, ''));
+    if (words.length === 0) return undefined;
+    const first = parse(words[0]);
+    if (words.length === 1 && this.isKnown(first)) return first;
+    const named = this.withName(words.join(' ').toUpperCase());
+    if (named || words.length === 1) return named ?? (isExchange(words[0]) ? undefined : first);
+
+    const bracketed = words.find(
+      (word) => /^\([A-Z][A-Z.]*\)$/.test(word) && !QUOTES.includes(word.slice(1, -1)),
+    );
+    if (bracketed) return parse(bracketed);
     // "On Holding" is a company's name, and not the ticker ON.
-    const inProse = others.length > 0 && /^[A-Z][a-z]/.test(word);
-    if (!inProse && (reading.kind || this.isListed(reading.ticker))) return reading;
-    const named = this.withName([word, ...others].join(' ').toUpperCase());
-    return named ?? (others.length === 0 || word === word.toUpperCase() ? reading : undefined);
+    const isProse = (word: string): boolean => /^[A-Z][a-z]/.test(word);
+    const marked = words
+      .filter((word) => !isProse(word))
+      .map(parse)
+      .filter(({ kind }) => kind);
+    if (marked.length > 0) return marked.length === 1 ? marked[0] : undefined;
+
+    const inCapitals = (word: string): boolean => /^[^a-z]*[A-Z][^a-z]*$/.test(word);
+    const rivals = words.slice(1).filter(inCapitals).map(parse);
+    const listed = rivals.filter(({ ticker }) => this.isListed(ticker));
+    if (!isProse(words[0]) && this.isListed(first.ticker)) return listed.length === 0 ? first : undefined;
+    if (inCapitals(words[0])) return rivals.length === 0 && !isProse(words[1]) ? first : undefined;
+    // A letter or two after a name is more often a share class or a legal form.
+    return rivals.length === 1 && listed[0]?.ticker.length > 2 ? listed[0] : undefined;
   }
 
   /** As in "Bitcoin Historical Data.csv". */
@@ -143,23 +201,6 @@ export class SymbolNamer {
     }
     return undefined;
   }
-}
-
-/** The words of a file's name, less dates and stop words. */
-function significantWords(name: string): string[] {
-  const words: string[] = [];
-  for (const [, mark, word] of name.matchAll(/(^|[-_ ,]+)([^-_ ,]+)/g)) {
-    // A pair (BTC_USD) is one word, and so is a share with its class or exchange (BRK-B, BAJAJ-AUTO.NS).
-    const pair = mark.length === 1 && QUOTES.includes(word.toUpperCase());
-    const suffix = mark === '-' && /^([a-z]|[A-Z]{1,2})$|[A-Za-z]\.[A-Za-z]+$/.test(word);
-    const last = words.length - 1;
-    if ((pair || suffix) && last >= 0 && !STOP_WORD.test(words[last])) words[last] += `-${word}`;
-    else words.push(word);
-  }
-  const isTimeframe = (word: string, at: number): boolean => at > 0 && /^[DHM]\d*$/i.test(word);
-  return words
-    .filter((word) => !STOP_WORD.test(word) && !/^[\d.]+$/.test(word))
-    .filter((word, at) => !isTimeframe(word, at));
 }
 
 function kindOfFolders(folders: string[]): SymbolKind | undefined {

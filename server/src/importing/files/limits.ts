@@ -6,6 +6,8 @@ export const MAX_LINE_LENGTH = 65_536;
 /** A file's text must fit in one JavaScript string. */
 export const MAX_FILE_BYTES = 500 * MB;
 export const MAX_ROWS = 10_000_000;
+/** For the formats whose cells are all in memory at once. */
+export const MAX_CELLS = 60_000_000;
 export const MAX_TICKERS = 100_000;
 export const MAX_ZIP_BYTES = 20_000 * MB;
 

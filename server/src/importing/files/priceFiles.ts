@@ -11,7 +11,7 @@ export interface PriceFile {
   label: string;
   path: string;
   entry?: ZipEntry;
-  /** How much text it holds: a guess if it is gzipped. */
+  /** How much text it holds: a guess unless it is plain text. */
   textBytes: number;
   /** The file's own name, without `.gz` or an extension such as `.csv`. */
   stem: string;
@@ -31,9 +31,15 @@ interface Found {
   passedOver: number;
 }
 
-const PRICE_FILE = /\.(csv|tsv|txt)(\.gz)?$|^[^.]+\.gz$/i;
+const EXTENSIONS = 'csv|tsv|txt|json|jsonl|ndjson|xlsx|parquet';
+const PRICE_FILE = new RegExp(`\\.(${EXTENSIONS})(\\.gz)?$|^[^.]+\\.gz$`, 'i');
+const ENDING = new RegExp(`(\\.(${EXTENSIONS}))?(\\.gz)?$`, 'i');
+/** These take several times the memory that plain text of their size does. */
+const HEAVY_FILE = /\.(gz|json|jsonl|ndjson|xlsx|parquet)$/i;
 const ZIP_FILE = /\.zip$/i;
-const NOT_PRICES = /^(\.|~\$|(readme|licen[cs]e)\b)/i;
+const NOT_PRICES =
+  /^(\.|~\$|(readme|licen[cs]e)\b|((data)?package|(dataset-)?meta(data)?|manifest|config|symbols)\.json$)/i;
+const NO_PRICE_FILE = 'it holds no .csv, .tsv, .txt, .json, .xlsx or .parquet file.';
 
 export async function findPriceFiles(paths: readonly string[]): Promise<Found> {
   const found: Found = { files: [], refused: [], passedOver: 0 };
@@ -41,8 +47,8 @@ export async function findPriceFiles(paths: readonly string[]): Promise<Found> {
 
   const add = (label: string, path: string, around: string, size: number, entry?: ZipEntry): void => {
     const [name, ...folders] = around.split(/[/\\]/).reverse();
-    const textBytes = /\.gz$/i.test(name) ? USUAL_PACKING_RATIO * size : size;
-    const stem = name.replace(/(\.(csv|tsv|txt))?(\.gz)?$/i, '');
+    const textBytes = HEAVY_FILE.test(name) ? USUAL_PACKING_RATIO * size : size;
+    const stem = name.replace(ENDING, '');
     found.files.push({ label, path, entry, textBytes, stem, folders });
   };
 
@@ -52,7 +58,7 @@ export async function findPriceFiles(paths: readonly string[]): Promise<Found> {
     if (!ZIP_FILE.test(path)) return add(path, path, around, size);
     const entries = await listZip(path);
     const wanted = entries.filter(({ fileName, uncompressedSize }) => isWanted(fileName, uncompressedSize));
-    if (wanted.length === 0) throw new BadFile('it holds no .csv, .tsv or .txt file.');
+    if (wanted.length === 0) throw new BadFile(NO_PRICE_FILE);
     found.passedOver += entries.length - wanted.length;
     for (const entry of wanted)
       add(`${path}/${entry.fileName}`, path, `${around}/${entry.fileName}`, entry.uncompressedSize, entry);
@@ -77,7 +83,7 @@ export async function findPriceFiles(paths: readonly string[]): Promise<Found> {
       });
     }
     if (found.passedOver === passedOver && !names.some((name) => ZIP_FILE.test(name))) {
-      throw new BadFile('it holds no .csv, .tsv, .txt, .gz or .zip file.');
+      throw new BadFile(NO_PRICE_FILE);
     }
   };
 

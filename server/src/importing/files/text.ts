@@ -8,25 +8,27 @@ import { MAX_FILE_BYTES, tooLarge, unpackedLimit } from './limits';
 import { unreadable, type PriceFile } from './priceFiles';
 import { readZipEntry } from './zip';
 
-const OTHER_FORMAT = /\.(xls[xmb]?|ods|numbers|json|parquet|pdf)(\.gz)?$/i;
+type Location = Pick<PriceFile, 'label' | 'path' | 'entry'>;
 
 /** UTF-8, or whatever its byte-order mark says. */
-export async function readFileText({
-  label,
-  path,
-  entry,
-}: Pick<PriceFile, 'label' | 'path' | 'entry'>): Promise<string> {
-  if (OTHER_FORMAT.test(label)) throw new BadFile('only delimited text is read; save it as CSV.');
+export function decodeText(bytes: Buffer): string {
+  return legacyHookDecode(bytes);
+}
+
+export async function readFileText(file: Location): Promise<string> {
+  return decodeText(await readUnpacked(file));
+}
+
+export async function readUnpacked({ label, path, entry }: Location): Promise<Buffer> {
   if (/\.zip$/i.test(label)) throw new BadFile('a zip inside a zip is not read; unpack the outer one.');
   try {
     const bytes = await (entry ? readZipEntry(path, entry) : readBytes(path));
-    return legacyHookDecode(/\.gz$/i.test(label) ? gunzip(bytes) : bytes);
+    const isGzip = /\.gz$/i.test(entry?.fileName ?? path) || (bytes[0] === 0x1f && bytes[1] === 0x8b);
+    return isGzip ? gunzip(bytes) : bytes;
   } catch (error) {
     throw unreadable(error as Error);
   }
 }
-
-export { readFileText as readText };
 
 async function readBytes(path: string): Promise<Buffer> {
   const info = await stat(path);

@@ -1,7 +1,7 @@
 // Entries are only ever read into memory, so their names reach no file system.
 import { buffer } from 'node:stream/consumers';
 import { crc32 } from 'node:zlib';
-import yauzl, { type Entry } from 'yauzl';
+import yauzl, { type Entry, type ZipFile } from 'yauzl';
 import { BadFile } from '../badFile';
 import { MAX_ZIP_BYTES, tooLarge, unpackedLimit } from './limits';
 
@@ -32,16 +32,32 @@ export async function listZip(path: string): Promise<ZipEntry[]> {
   return entries;
 }
 
-/** yauzl stops an entry that outgrows its stated size. */
 export async function readZipEntry(path: string, entry: ZipEntry): Promise<Buffer> {
   const limit = unpackedLimit(entry.compressedSize);
   if (entry.uncompressedSize > limit) throw tooLarge('unpacks to', limit);
   const zip = await yauzl.openPromise(path, { autoClose: false });
   try {
-    const bytes = await buffer(await zip.openReadStreamPromise(Object.assign(new yauzl.Entry(), entry)));
-    if (crc32(bytes) !== entry.crc32) throw new BadFile('it is damaged inside its zip; download it again.');
-    return bytes;
+    return await unpack(zip, Object.assign(new yauzl.Entry(), entry));
   } finally {
     zip.close();
   }
+}
+
+/** The name and bytes of each entry of a zip that is one file, as a workbook is, within the limit for a file. */
+export async function* unpackAll(packed: Buffer): AsyncGenerator<[string, Buffer]> {
+  const zip = await yauzl.fromBufferPromise(packed);
+  const limit = unpackedLimit(packed.length);
+  let bytes = 0;
+  for await (const entry of zip.eachEntry()) {
+    bytes += entry.uncompressedSize;
+    if (bytes > limit) throw tooLarge('unpacks to', limit);
+    yield [entry.fileName, await unpack(zip, entry)];
+  }
+}
+
+/** yauzl stops an entry that outgrows its stated size. */
+async function unpack(zip: ZipFile, entry: Entry): Promise<Buffer> {
+  const bytes = await buffer(await zip.openReadStreamPromise(entry));
+  if (crc32(bytes) !== entry.crc32) throw new BadFile('it is damaged inside its zip; download it again.');
+  return bytes;
 }

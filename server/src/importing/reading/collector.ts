@@ -5,12 +5,17 @@ import type { WrittenTime } from './times';
 
 const FIELDS = ['wall', 'offset', 'line', 'open', 'high', 'low', 'close', 'adjusted', 'volume'] as const;
 const FIRST_CAPACITY = 8;
+const PROGRESS_ROWS = 65_536;
 
 /** One instrument's rows in file order, as they are written. A missing value is NaN. */
 export type Rows = Record<(typeof FIELDS)[number], Float64Array>;
 
 function makeRows(make: (field: keyof Rows, index: number) => Float64Array): Rows {
   return Object.fromEntries(FIELDS.map((field, index) => [field, make(field, index)])) as Rows;
+}
+
+export function filterRows(rows: Rows, keep: (row: number) => boolean): Rows {
+  return makeRows((field) => rows[field].filter((_, row) => keep(row)));
 }
 
 function allocate(capacity: number): Rows {
@@ -36,6 +41,7 @@ export class RowCollector {
   constructor(
     private readonly layout: Layout,
     private readonly lines: number,
+    private readonly onProgress?: (share: number) => void,
   ) {
     this.numbers = new Float64Array(layout.width);
   }
@@ -46,6 +52,7 @@ export class RowCollector {
       const list = this.listOf(layout.ticker < 0 ? (ticker ?? '') : label, line);
       if (++this.count > MAX_ROWS)
         throw new BadFile(`it passes the limit of ${MAX_ROWS} rows in a file; split it.`, line);
+      if (this.count % PROGRESS_ROWS === 0) this.onProgress?.(line / this.lines);
       const at = list.count++;
       if (at === list.rows.wall.length) {
         const grown = allocate(Math.ceil(1.5 * at));

@@ -8,6 +8,10 @@ import { looksLikeClock, looksLikeTime } from './times';
 
 const TICKER_LIKE = /^\^?(?=.*[A-Z])[A-Z\d][A-Z\d./=-]*$/;
 
+/** Figures that stand beside prices and are written as tickers are. */
+const NOT_A_TICKER =
+  /^(BID|ASK|MID|SPREAD|VWAP|OI|CHG|CHANGE|RETURNS?|RATE|YIELD|AMOUNT|TOTAL|COUNT|INDEX|ID|RSI|MACD|[SE]?MA\d+)$/;
+
 export function noLayout(row: CsvRow | undefined): BadFile {
   if (!row) return new BadFile('it is empty, or begins with nothing but blank lines.');
   const text = row.cells.join(', ');
@@ -27,7 +31,8 @@ export function headerLayout(
   const at = findHeader(rows);
   if (at < 0) return undefined;
   const header = rows[at];
-  const { names, tickers } = splitHeader(header.cells);
+  const wide = tickerHeader(header.cells);
+  const { names, tickers } = wide ?? splitHeader(header.cells);
   const first = rows.findIndex((row, i) => i > at && row.cells.some(looksLikeTime));
   const sample = first < 0 ? rows.at(at + 1) : rows[first];
   if (!sample) throw fault ?? new BadFile('it has a header and no prices.');
@@ -39,9 +44,15 @@ export function headerLayout(
   // pandas writes the date as an index, whose name is missing or on a row of its own.
   const named = findColumn(names, 'date');
   const unnamed = sample.cells.findIndex((cell) => looksLikeTime(cell) && !looksNumeric(cell));
-  const date = named >= 0 ? named : Math.max(unnamed, 0);
-  if (named < 0 && !looksLikeTime(sample.cells[date])) throw noLayout(header);
-  if (named < 0 && date < names.length) names[date] = '';
+  const ticker = findColumn(names, 'ticker');
+  // A list of one day has tickers and no dates, though a numeric ticker can look like one.
+  const undated =
+    named < 0 && unnamed < 0 && ticker >= 0 && (isKnownName(names[0]) || !looksLikeTime(sample.cells[0]));
+  const date = named >= 0 || undated ? named : Math.max(unnamed, 0);
+  if (named < 0 && !undated) {
+    if (!looksLikeTime(sample.cells[date])) throw noLayout(header);
+    if (date < names.length) names[date] = '';
+  }
   if (date >= names.length || !namesClose(names)) throw noLayout(header);
 
   const neighbours = [...rows.slice(at + 1, Math.max(first, 0)), ...rows.slice(Math.max(at - 1, 0), at)];
@@ -50,16 +61,19 @@ export function headerLayout(
   const clock = findColumn(names, 'clock');
   const clockCell = clock === date ? '' : (sample.cells[clock] ?? '');
   const name = findColumn(names, 'name');
-  const ticker = findColumn(names, 'ticker');
   const lastHeaderLine = Math.max(header.line, tickerRow?.line ?? 0);
   return {
     delimiter,
     firstLine: lastHeaderLine + 1,
     width: header.cells.length,
-    hasHeader: true,
+    header: header.cells,
+    namesClose: !wide,
+    // CoinGecko's download, and its service's answer as people save it.
+    snapshots: names.includes('snappedat') || /^\w*,prices?,marketcaps?,totalvolumes?$/.test(names.join()),
     date: !looksLikeClock(clockCell) && looksLikeTime(clockCell) ? clock : date,
     clock: looksLikeClock(clockCell) ? clock : -1,
     ticker: ticker < 0 && TICKER_LIKE.test(sample.cells[name] ?? '') ? name : ticker,
+    series: findColumn(names, 'series'),
     prices,
   };
 }
@@ -68,7 +82,7 @@ function namesClose(names: string[]): boolean {
   return findColumn(names, 'close') >= 0 || findColumn(names, 'adjusted') >= 0;
 }
 
-/** The row with the most known names, among those that name a close. */
+/** The row with the most known names, among those that name a close; or else a row of tickers. */
 function findHeader(rows: CsvRow[]): number {
   const scores = rows.map(({ cells }) => {
     if (cells.some(looksNumeric)) return 0;
@@ -77,15 +91,53 @@ function findHeader(rows: CsvRow[]): number {
     return new Set(names.filter((name, i) => isKnownName(name) || (i === 0 && name === ''))).size;
   });
   const best = Math.max(...scores);
-  return best >= 2 ? scores.indexOf(best) : -1;
+  if (best >= 2) return scores.indexOf(best);
+  return rows.findIndex(
+    ({ cells }, i) =>
+      rows[i + 1]?.cells.length === cells.length &&
+      tickerHeader(cells) &&
+      rows[i + 1].cells.some(looksLikeTime),
+  );
 }
 
-/** Parts the ticker from names such as `AAPL.Close` and `Close_AAPL`, where there is no plain close. */
-function splitHeader(cells: string[]): { names: string[]; tickers: string[] } {
+interface HeaderNames {
+  names: string[];
+  /** For each column, where the header gives tickers. */
+  tickers: string[];
+}
+
+/** A date and then only tickers, each above its closes. FRED's older files have VALUE in place of the one ticker. */
+function tickerHeader(cells: string[]): HeaderNames | undefined {
+  const plain = cells.map(plainName);
+  // T and DAY are tickers too.
+  const date = plain[0] === '' && !/date|time/.test(plain[1] ?? '') ? 0 : findColumn(plain, 'date');
+  const isLabel = (i: number): boolean => i !== date && plain[i] !== '';
+  const labels = cells.filter((_, i) => isLabel(i));
+  if (date < 0 || labels.length === 0) return undefined;
+  const names = plain.map((name, i) => (isLabel(i) ? 'close' : name));
+  if (labels.length === 1 && /^(value|nav)$/i.test(labels[0])) return { names, tickers: [] };
+  // C, V and LOW are tickers among other tickers, and columns among their like.
+  const known = plain.filter((name, i) => isLabel(i) && isKnownName(name));
+  const areTickers =
+    labels.every((label) => TICKER_LIKE.test(label) && !NOT_A_TICKER.test(label)) &&
+    known.length <= labels.length / 2 &&
+    !known.some((name) => name.length > 4 || name === 'last' || name === 'high') &&
+    !['o', 'h', 'l', 'c'].every((name, i) => known[i] === name) &&
+    splitHeader(cells).tickers.length === 0;
+  return areTickers ? { names, tickers: cells.map((cell, i) => (isLabel(i) ? cell : '')) } : undefined;
+}
+
+/** Parts the ticker from names such as `AAPL.Close`, `Close_AAPL` and `('Close', 'AAPL')`, where there is no plain close. */
+function splitHeader(cells: string[]): HeaderNames {
   const plain = { names: cells.map(plainName), tickers: [] };
   if (findColumn(plain.names, 'close') >= 0) return plain;
   const parts = cells.map((cell, i) => {
-    const ways = [/^(?<ticker>.+)[._](?<name>[^._]+)$/, /^(?<name>[^._]+)[._](?<ticker>.+)$/];
+    const ways = [
+      /^(?<ticker>.+)[._](?<name>[^._]+)$/,
+      /^(?<name>[^._]+)[._](?<ticker>.+)$/,
+      /^\('(?<name>.+)', '(?<ticker>.+)'\)$/,
+      /^\('(?<ticker>.+)', '(?<name>.+)'\)$/,
+    ];
     const way = ways
       .map((pattern) => (cell.length < 64 ? pattern.exec(cell)?.groups : undefined))
       .find((part) => part && TICKER_LIKE.test(part.ticker) && isKnownName(plainName(part.name)));

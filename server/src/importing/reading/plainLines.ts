@@ -3,6 +3,7 @@
 import { MAX_LINE_LENGTH } from '../files/limits';
 import type { DecimalMark } from '../options';
 import type { RowCollector } from './collector';
+import { isShareSeries } from './columnNames';
 import { numberColumns, type Layout } from './layout';
 import type { Cursor, FastPath } from './rows';
 import type { TimeReader } from './timeReader';
@@ -33,13 +34,14 @@ export class PlainLines implements FastPath {
 
   advance(text: string, cursor: Cursor): void {
     const { starts, times } = this;
-    const { width, date, clock, ticker, firstLine } = this.layout;
-    if (cursor.line < firstLine) return;
+    const { width, date, clock, ticker, series, firstLine } = this.layout;
+    if (cursor.line < firstLine || date < 0) return;
     if (this.nextQuote < cursor.start) this.nextQuote = indexOrEnd(text, '"', cursor.start);
     for (;;) {
       const end = text.indexOf('\n', cursor.start);
       if (end < this.resumeAt || end > this.nextQuote || end - cursor.start > MAX_LINE_LENGTH) return;
       if (!this.scan(text, cursor.start, end)) return;
+      if (series >= 0 && !isShareSeries(text.slice(starts[series], starts[series + 1] - 1))) return;
       let time = times.date(text, starts[date], starts[date + 1] - 1);
       if (time && clock >= 0) time = times.withClock(time, text.slice(starts[clock], starts[clock + 1] - 1));
       if (!time) return;

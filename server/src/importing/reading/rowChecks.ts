@@ -4,7 +4,7 @@ import type { DecimalMark } from '../options';
 import type { Rows } from './collector';
 import { NUMBER_ROLES, numberColumns, type Layout } from './layout';
 import { looksNumeric, readNumberCell } from './numbers';
-import { isBlank, type CsvRow } from './rows';
+import { firstRows, isBlank, type CsvRow } from './rows';
 import { looksLikeTime, type TimeNotation } from './times';
 
 const SUMMARY = /^\s?(grand )?(totals?|sum|summe|average|avg|mean|count|minimum|maximum|highest|lowest)\b/i;
@@ -69,7 +69,7 @@ export function checkUndated(row: CsvRow, layout: Layout, { dateOrder }: TimeNot
       line,
     );
   }
-  if (!looksLikeTime(cell) || /^[\d\s]+$/.test(cell))
+  if (!looksLikeTime(cell) || /^(\d{5}|[\d\s]{8,})$/.test(cell))
     throw new BadFile(`${quoted(cell)} is not a date.`, line);
   const fault = dateOrder
     ? `does not fit the ${dateOrder} order that the file is read in.`
@@ -77,12 +77,29 @@ export function checkUndated(row: CsvRow, layout: Layout, { dateOrder }: TimeNot
   throw new BadFile(`${quoted(cell)} ${fault}`, line);
 }
 
-/** A download that broke off leaves a short last row, whose last number may have lost digits. */
-export function checkEnding({ cells, line }: CsvRow, layout: Layout): void {
-  const lastRead = numberColumns(layout).at(-1) ?? 0;
-  if (cells.length < layout.width && cells.length - 1 <= lastRead) {
-    throw new BadFile('the file ends in the middle of this row; download it again.', line);
-  }
+/** Rows of one ticker and time that differ in a word, such as an exchange or an expiry, are two securities. */
+export function sameSecurityCheck(text: string, layout: Layout): (line: number, later: number) => void {
+  const read = new Set([layout.date, layout.clock, layout.ticker, ...numberColumns(layout)]);
+  // A count or the moment of download may change in a correction.
+  const isWord = (cell = ''): boolean =>
+    cell !== '' && !looksNumeric(cell.replace('%', '')) && !/\d:\d\d|^(true|false)$/i.test(cell);
+  const lineStarts = [0, 0];
+  const cellsAt = (line: number): string[] => {
+    while (lineStarts.length <= line) lineStarts.push(text.indexOf('\n', lineStarts.at(-1)) + 1);
+    return firstRows(text.slice(lineStarts[line]), layout.delimiter, 1).rows[0]?.cells ?? [];
+  };
+  const others = [...layout.header.keys()].filter((column) => !read.has(column));
+  return (line, later) => {
+    if (others.length === 0) return;
+    const [first, second] = [cellsAt(line), cellsAt(later)];
+    const column = others.find((at) => first[at] !== second[at] && isWord(first[at]) && isWord(second[at]));
+    if (column === undefined) return;
+    throw new BadFile(
+      `it has the time of line ${line} and another close, and its ${quoted(layout.header[column])} is ` +
+        `${quoted(second[column])}, not ${quoted(first[column])}. Keep one of the two securities, or give each its own ticker.`,
+      later,
+    );
+  };
 }
 
 /** Without a header the order of the columns is an assumption, which the prices must bear out. */

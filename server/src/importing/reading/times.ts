@@ -1,12 +1,12 @@
 // Reads one time as a file writes it. What a single cell cannot show comes settled in the notation.
 import { HOUR_MS, MINUTE_MS } from '@echoes/core';
-import type { DateOrder } from '../options';
+import { DATE_ORDERS, type DateOrder } from '../options';
 
 export interface TimeNotation {
   /** Undefined where nothing shows it; a date that depends on it is then unreadable. */
   dateOrder: DateOrder | undefined;
-  /** How to take a bare number: as 20240131, a spreadsheet's day count, or time since 1970. */
-  numbers: 'compact' | 'serial' | 'seconds' | 'milliseconds';
+  /** How to take a bare number: as 20240131, as 240131 in the date order, a spreadsheet's day count, or time since 1970. */
+  numbers: 'compact' | 'packed' | 'serial' | 'seconds' | 'milliseconds';
 }
 
 export interface WrittenTime {
@@ -25,7 +25,9 @@ export const MAX_EPOCH_SECONDS = 5e9;
 export const BARE_NUMBER = /^-?\d+([.,]\d+)?$/;
 export const COMPACT_DATE =
   /^((?:19|20)\d\d)(0[1-9]|1[0-2])([0-3]\d)(?:[T ]?(\d\d)(\d\d)(\d\d)?Z?)?(?:\.0)?$/;
-const YEAR_FIRST = /^(\d{4})[-/.] ?(\d\d?)[-/.] ?(\d\d?)\.?(?!\d)/;
+/** 230103 or 03012023, in any order, perhaps with a clock. A spreadsheet drops the leading zero. */
+const PACKED_DATE = /^(?:(\d{5,8})(?:\.0$)?(?![\d.,])|(\d{6})(?=\d{4}$|\d{6}$))/;
+const YEAR_FIRST = /^(\d{4})[-/.年년] ?(\d\d?)[-/.月월] ?(\d\d?)[.日일]?(?!\d)/;
 export const SHORT_FIRST = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)(?![\d:])/;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* /i;
 const NAMED_MONTHS = [
@@ -46,7 +48,7 @@ let monthNumbers: Map<string, number> | undefined;
 
 function monthNamed(name: string): number {
   monthNumbers ??= new Map(
-    ['en-US', 'en-GB', 'es', 'de', 'fr', 'it', 'pt', 'nl', 'pl'].flatMap((locale) =>
+    ['en-US', 'en-GB', 'es', 'de', 'fr', 'it', 'pt', 'nl', 'pl', 'ru'].flatMap((locale) =>
       (['short', 'long'] as const).flatMap((month) => {
         const names = new Intl.DateTimeFormat(locale, { month, timeZone: 'UTC' });
         return Array.from({ length: 12 }, (_, i) => {
@@ -117,7 +119,8 @@ export function readClock(rest: string): WrittenTime | undefined {
 }
 
 export function readCount(count: number, numbers: TimeNotation['numbers']): WrittenTime | undefined {
-  if (numbers === 'compact' || (numbers === 'serial' && count < 10_000)) return undefined;
+  if (numbers === 'compact' || numbers === 'packed' || (numbers === 'serial' && count < 10_000))
+    return undefined;
   let wall = count;
   // A spreadsheet's fraction of a day is seldom exact to the second.
   if (numbers === 'serial') wall = Math.round((count - SERIAL_OF_1970) * 1440) * MINUTE_MS;
@@ -137,18 +140,37 @@ export function plainTime(cell: string): string {
     .replace(/^\d{1,3}([,. ]\d{3}){2,}$/, (number) => number.replace(/\D/g, ''));
 }
 
+export function isPackedDate(text: string): boolean {
+  return PACKED_DATE.test(text) && !COMPACT_DATE.test(text.slice(0, 8));
+}
+
+/** Turns 230103 1030 into 23-01-03 10:30. */
+function withDateMarks(text: string): string {
+  const packed = PACKED_DATE.exec(text);
+  if (!packed) return text;
+  const digits = packed[1] ?? packed[2];
+  const date = digits.padStart(digits.length > 6 ? 8 : 6, '0').replace(/^(\d\d)(\d\d)/, '$1-$2-');
+  const rest = text.slice(packed[0].length);
+  return date + rest.replace(/^[T ]?(\d{4}|\d{6})$/, (_, clock: string) => ` ${withColons(clock)}`);
+}
+
+function withColons(clock: string): string {
+  return clock.replace(/\d\d(?=\d)/g, '$&:');
+}
+
 export function readTime(cell: string, { dateOrder, numbers }: TimeNotation): WrittenTime | undefined {
   if (cell.length > MAX_LENGTH) return undefined;
   let text = plainTime(cell);
-  if (numbers !== 'compact' && BARE_NUMBER.test(text))
+  if (numbers !== 'compact' && numbers !== 'packed' && BARE_NUMBER.test(text))
     return readCount(Number(text.replace(',', '.')), numbers);
-  const compact = COMPACT_DATE.exec(text) ?? COMPACT_DATE.exec(text.slice(0, 8));
+  const compact =
+    numbers === 'packed' ? null : (COMPACT_DATE.exec(text) ?? COMPACT_DATE.exec(text.slice(0, 8)));
   if (compact) {
     const [{ length }, year, month, day, hours, minutes, seconds = '00'] = compact;
     const clock = hours ? ` ${hours}:${minutes}:${seconds}${text.endsWith('Z') ? 'Z' : ''}` : '';
     if (/^\d/.test(text.slice(length))) return undefined;
     text = `${year}-${month}-${day}${clock}${text.slice(length)}`;
-  }
+  } else if (numbers === 'packed') text = withDateMarks(text);
   const date = readDate(text, dateOrder);
   if (!date || Number.isNaN(date.day)) return undefined;
   const clock = readClock(text.slice(date.length));
@@ -161,7 +183,7 @@ export function readClockCell(cell: string): WrittenTime | undefined {
   if (!/^\d{1,6}$/.test(text)) return text.length > MAX_LENGTH ? undefined : readClock(text);
   // 9 may be an hour, or the minutes of 0009.
   if (text.length < 3 && Number(text) > 0) return undefined;
-  return readClock(text.padStart(text.length > 4 ? 6 : 4, '0').replace(/\d\d(?=\d)/g, '$&:'));
+  return readClock(withColons(text.padStart(text.length > 4 ? 6 : 4, '0')));
 }
 
 export function looksLikeClock(cell: string): boolean {
@@ -171,6 +193,7 @@ export function looksLikeClock(cell: string): boolean {
 export function looksLikeTime(cell: string): boolean {
   if (cell.length > MAX_LENGTH) return false;
   const text = plainTime(cell);
-  if (BARE_NUMBER.test(text)) return /^(\d{5}|-?\d{8,19})([.,]\d+)?$/.test(text);
-  return (['dmy', 'mdy'] as const).some((dateOrder) => readTime(text, { dateOrder, numbers: 'compact' }));
+  if (/^(\d{5}|-?\d{8,19})([.,]\d+)?$/.test(text)) return true;
+  const numbers = isPackedDate(text) ? 'packed' : 'compact';
+  return DATE_ORDERS.some((dateOrder) => readTime(text, { dateOrder, numbers }));
 }

@@ -1,13 +1,16 @@
 // Makes sound candles of one instrument's rows: in order, once each, closed, and repaired.
-import { DAY_MS, HOUR_MS, type SymbolKind } from '@echoes/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type SymbolKind } from '@echoes/core';
 import { makeColumns, sliceColumns, type CandleColumns } from '../../archive/columns';
-import type { StoredTimeframe } from '../../archive/timeframes';
+import { floorTo, type StoredTimeframe } from '../../archive/timeframes';
 import { BadFile } from '../badFile';
 import type { Rows } from '../reading/collector';
+import type { PriceTable } from '../reading/table';
 import type { Tally } from '../tally';
+import { withoutFillers } from './fillers';
 import { foldOffGrid, rollUpToHours } from './hours';
-import { checkWeekdays, instants, tradingDates } from './openingTimes';
+import { instants } from './openingTimes';
 import { isFinerThanHours, spacingOf } from './spacing';
+import { tradingDates } from './tradingDates';
 
 /** Beyond this share of times with two different closes, the rows are not one series with corrections. */
 const MAX_CORRECTED_SHARE = 0.1;
@@ -19,6 +22,9 @@ interface SeriesFacts {
   timeframe: StoredTimeframe;
   zone: string | undefined;
   now: number;
+  /** The table that the rows come from, and its longest series. */
+  table: PriceTable;
+  longest: Rows;
 }
 
 export interface FileCandles {
@@ -28,21 +34,37 @@ export interface FileCandles {
 }
 
 export function toFileCandles(rows: Rows, facts: SeriesFacts, tally: Tally): FileCandles {
-  const { kind, timeframe, zone, now } = facts;
-  const { wall: walls, offset: offsets } = rows;
-  if (timeframe === '1d' && kind === 'stock' && zone === undefined) checkWeekdays(walls, offsets);
-  const times = (timeframe === '1d' ? tradingDates : instants)(walls, offsets, zone);
-  let candles = repaired(rows, times, usableRows(rows, times, tally), tally);
+  const { kind, timeframe, now, table } = facts;
+  const length = timeframe === '1d' ? DAY_MS : HOUR_MS;
+  const times = openingTimes(rows, facts, length, tally);
+  const usable = usableRows(rows, times, table, tally);
+  const traded = kind === 'stock' ? withoutFillers(rows, times, usable, timeframe) : usable;
+  tally.filler += usable.length - traded.length;
+  let candles = repaired(rows, times, traded, tally);
   const firstRow = candles.t[0];
   if (timeframe === '1h' && candles.t.length > 0) {
     const spacing = spacingOf(times);
     const finer = isFinerThanHours(spacing) && !isOneStrayBar(times);
     candles = finer ? rollUpToHours(candles, spacing, kind, tally) : foldOffGrid(candles, tally);
+    if (candles.t.length === 0 && rows === facts.longest && firstRow + DAY_MS < now)
+      throw new BadFile('its rows do not fill one hour.');
   }
-  const length = timeframe === '1d' ? DAY_MS : HOUR_MS;
   const closed = candles.t.findLastIndex((time) => time + length <= now) + 1;
   tally.stillOpen += candles.t.length - closed;
   return { candles: sliceColumns(candles, 0, closed), partialStart: firstRow > candles.t[0] };
+}
+
+function openingTimes(rows: Rows, facts: SeriesFacts, length: number, tally: Tally): Float64Array {
+  const { timeframe, zone, table } = facts;
+  if (timeframe === '1d' && !table.layout.snapshots) return tradingDates(rows, facts, tally);
+  const times = instants(rows.wall, rows.offset, zone);
+  if (!table.layout.snapshots) return times;
+  // A snapshot's volume is that of the last 24 hours.
+  if (timeframe === '1h') rows.volume.fill(NaN);
+  if (isFinerThanHours(spacingOf(times))) return times;
+  tally.snapshot += times.length;
+  // One taken as a period begins, or a little late, closes the period before.
+  return times.map((time) => floorTo(time - length / 6, length));
 }
 
 /** A few hourly rows that end on a stray bar have a short gap too, but only the one. */
@@ -51,7 +73,7 @@ function isOneStrayBar(times: Float64Array): boolean {
 }
 
 /** The rows with a positive close, oldest first. Of those with the same time, the last in the file counts. */
-function usableRows(rows: Rows, times: Float64Array, tally: Tally): Uint32Array {
+function usableRows(rows: Rows, times: Float64Array, table: PriceTable, tally: Tally): Uint32Array {
   let order = new Uint32Array(rows.wall.length);
   let count = 0;
   let ascending = true;
@@ -61,6 +83,7 @@ function usableRows(rows: Rows, times: Float64Array, tally: Tally): Uint32Array 
     order[count++] = row;
   }
   tally.noClose += rows.wall.length - count;
+  if (count < rows.wall.length) checkSigns(rows, table);
   order = order.subarray(0, count);
   if (ascending) return order;
 
@@ -69,19 +92,34 @@ function usableRows(rows: Rows, times: Float64Array, tally: Tally): Uint32Array 
   const kept = order.filter((row, i) => {
     const next = order[i + 1];
     if (times[next] !== times[row]) return true;
-    if (rows.close[next] !== rows.close[row]) corrections.push(i);
+    if (rows.close[next] === rows.close[row]) return false;
+    table.checkSameSecurity(rows.line[row], rows.line[next]);
+    corrections.push(i);
     return false;
   });
   if (corrections.length > Math.max(1, MAX_CORRECTED_SHARE * kept.length)) {
     const [first, second] = [0, 1].map((step) => rows.line[order[corrections[0] + step]]);
     throw new BadFile(
       `it has the time of line ${first} and another close, as do ${corrections.length - 1} more rows. ` +
-        'Several instruments need a ticker column, and intraday candles need their time of day.',
+        (spacingOf(times) < MINUTE_MS
+          ? 'These look like single trades; import candles.'
+          : 'Several instruments need a ticker column, and intraday candles need their time of day.'),
       second,
     );
   }
   tally.repeated += count - kept.length;
   return kept;
+}
+
+/** Adjusting for dividends by subtraction can take early closes below zero, but returns are negative all along. */
+function checkSigns({ close, line }: Rows, { layout }: PriceTable): void {
+  const negative = close.filter((price) => price < 0).length;
+  if (negative > (layout.namesClose ? Math.max(1, close.length / 2) : close.length / 10)) {
+    throw new BadFile(
+      `${negative} of its ${close.length} closes are below zero, like this one, so they are not prices.`,
+      line[close.findIndex((price) => price < 0)],
+    );
+  }
 }
 
 function repaired(rows: Rows, times: Float64Array, order: Uint32Array, tally: Tally): CandleColumns {

@@ -2,6 +2,7 @@
 import { DAY_MS, HOUR_MS, type SymbolKind } from '@echoes/core';
 import { rollUp, sliceColumns, type CandleColumns } from '../../archive/columns';
 import { floorTo, tradingDateOf } from '../../archive/timeframes';
+import { BadFile } from '../badFile';
 import type { Tally } from '../tally';
 
 const QUARTER_HOUR_MS = HOUR_MS / 4;
@@ -18,6 +19,10 @@ export function foldOffGrid(bars: CandleColumns, tally: Tally): CandleColumns {
     const stray = gap < MAX_PAUSE_MS && gap % HOUR_MS !== 0 && t[i + 1] - t[i] !== HOUR_MS;
     return stray ? start : (start = t[i]);
   });
+  if (t.length - hours.t.length > Math.max(2, t.length / 3))
+    throw new BadFile(
+      'its candles do not fit into hours. Import hourly ones, or ones of 30 minutes or less.',
+    );
   tally.offGrid += t.length - hours.t.length;
   return hours;
 }

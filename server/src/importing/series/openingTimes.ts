@@ -1,8 +1,7 @@
 // Turns times as written into candles' opening times.
 import { tzOffset } from '@date-fns/tz/tzOffset';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@echoes/core';
+import { DAY_MS, MINUTE_MS } from '@echoes/core';
 import { floorTo } from '../../archive/timeframes';
-import { BadFile } from '../badFile';
 
 /** Minutes; NaN for a zone that does not exist. */
 export function zoneOffset(zone: string, time: number): number {
@@ -12,7 +11,7 @@ export function zoneOffset(zone: string, time: number): number {
 }
 
 /** Asks for the offset only where it differs between the two ends of a day. */
-function offsetsIn(zone: string): (time: number) => number {
+export function offsetsIn(zone: string): (time: number) => number {
   const byDay = new Map<number, number>();
   const atMidnight = (day: number): number => {
     if (!byDay.has(day)) byDay.set(day, zoneOffset(zone, day));
@@ -24,34 +23,6 @@ function offsetsIn(zone: string): (time: number) => number {
       MINUTE_MS * (atMidnight(day) === atMidnight(day + DAY_MS) ? atMidnight(day) : zoneOffset(zone, time))
     );
   };
-}
-
-/** Midnight UTC of each date as written. A zone moves only times in UTC, which write no local date. */
-export function tradingDates(walls: Float64Array, offsets: Float64Array, zone?: string): Float64Array {
-  const offsetAt = zone === undefined ? undefined : offsetsIn(zone);
-  const dates = new Float64Array(walls.length);
-  for (let i = 0; i < dates.length; i++) {
-    const wall = walls[i];
-    dates[i] = floorTo(
-      offsetAt && offsets[i] === 0 && wall % DAY_MS !== 0 ? wall + offsetAt(wall) : wall,
-      DAY_MS,
-    );
-  }
-  return dates;
-}
-
-/** A market east of Greenwich begins its day on UTC's evening before, which puts its week on Sunday to Thursday. */
-export function checkWeekdays(walls: Float64Array, offsets: Float64Array): void {
-  const weekdays = new Array<number>(7).fill(0);
-  for (let i = 0; i < walls.length; i++) {
-    if (offsets[i] !== 0 || walls[i] - floorTo(walls[i], DAY_MS) < 11 * HOUR_MS) return;
-    weekdays[new Date(walls[i]).getUTCDay()]++;
-  }
-  if (weekdays[0] > 0 && weekdays[5] === 0) {
-    throw new BadFile(
-      "in UTC its days fall on Sundays and not on Fridays. Give the market's zone with --zone.",
-    );
-  }
 }
 
 export function instants(walls: Float64Array, offsets: Float64Array, zone?: string): Float64Array {

@@ -1,0 +1,65 @@
+import { MINUTE_MS } from '@echoes/core';
+import {
+  parquetMetadata,
+  parquetRead,
+  parquetSchema,
+  type FileMetaData,
+  type SchemaElement,
+} from 'hyparquet';
+import { compressors } from 'hyparquet-compressors';
+import { z } from 'zod';
+import { tooLarge, unpackedLimit } from '../files/limits';
+import { offsetsIn, zoneOffset } from '../series/openingTimes';
+import { checkGridSize, wallText, type Grid } from './grid';
+
+const pandasSchema = z.object({
+  columns: z.array(
+    z.object({
+      field_name: z.string().nullish(),
+      metadata: z.object({ timezone: z.string().nullish() }).nullish(),
+    }),
+  ),
+});
+
+export async function parquetGrid(bytes: Buffer): Promise<Grid> {
+  const file = new Uint8Array(bytes).buffer;
+  const metadata = parquetMetadata(file);
+  const columns = parquetSchema(metadata).children.map(({ element }) => element);
+  checkSize(metadata, bytes.length);
+
+  let rows: unknown[][] = [];
+  await parquetRead({ file, metadata, compressors, onComplete: (all) => (rows = all) });
+  columns.forEach((column, at) => {
+    const write = timeWriter(column, metadata);
+    for (const row of rows) {
+      const cell = row[at];
+      if (cell instanceof Date) row[at] = write(cell.getTime());
+    }
+  });
+  return { name: '', header: columns.map(({ name }) => name.replace(/^__index_level_\d+__$/, '')), rows };
+}
+
+function checkSize({ row_groups: groups }: FileMetaData, packedBytes: number): void {
+  const sum = (counts: (bigint | undefined)[]): number =>
+    counts.reduce((total, count) => total + Number(count ?? 0), 0);
+  const chunks = groups.flatMap(({ columns }) => columns.map((column) => column.meta_data));
+  checkGridSize(sum(groups.map((group) => group.num_rows)), sum(chunks.map((chunk) => chunk?.num_values)));
+  const limit = unpackedLimit(packedBytes);
+  if (sum(chunks.map((chunk) => chunk?.total_uncompressed_size)) > limit) throw tooLarge('unpacks to', limit);
+}
+
+/** Parquet stores a zoned time in UTC. pandas notes the zone, in which a daily candle has its true date. */
+function timeWriter(column: SchemaElement, metadata: FileMetaData): (time: number) => string {
+  const { name, logical_type: logical, converted_type: converted } = column;
+  const inUtc = logical?.type === 'TIMESTAMP' ? logical.isAdjustedToUTC : converted?.startsWith('TIMESTAMP');
+  if (!inUtc) return wallText;
+  const pandas = metadata.key_value_metadata?.find(({ key }) => key === 'pandas')?.value ?? 'null';
+  const noted = pandasSchema.safeParse(JSON.parse(pandas)).data?.columns;
+  const zone = noted?.find(({ field_name }) => field_name === name)?.metadata?.timezone;
+  if (!zone || zone === 'UTC' || Number.isNaN(zoneOffset(zone, 0))) return (time) => `${wallText(time)}Z`;
+  const offsetAt = offsetsIn(zone);
+  return (time) => {
+    const offset = Math.round(offsetAt(time) / MINUTE_MS) * MINUTE_MS;
+    return `${wallText(time + offset)}${offset < 0 ? '-' : '+'}${wallText(Math.abs(offset)).slice(11, 16)}`;
+  };
+}
