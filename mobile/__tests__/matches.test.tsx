@@ -6,7 +6,14 @@ import { filterNames, searchLink } from '@/src/features/matches';
 import { createFakeServer, FAKE_CANDLES, fakeMatches } from '../../testing/fake-server';
 import { launchApp, press } from './support/app';
 
-const WINDOW = { symbolId: 'crypto:BTC', timeframe: '1d', startT: FAKE_CANDLES[560].t, endT: FAKE_CANDLES[599].t, length: 40, horizon: 20 };
+const WINDOW = {
+  symbolId: 'crypto:BTC',
+  timeframe: '1d',
+  startT: FAKE_CANDLES[560].t,
+  endT: FAKE_CANDLES[599].t,
+  length: 40,
+  horizon: 20,
+};
 const YEARS = { fromT: Date.parse('1998-01-01'), toT: Date.parse('2002-12-31T23:59:59.999Z') };
 const NOTHING = { matches: [], stats: null, range: null };
 
@@ -22,8 +29,10 @@ function openMatches(params = {}, alter = () => ({})) {
   return launchApp({ server, at: link.slice(link.indexOf('app/')) });
 }
 
-const ranksShown = () => screen.getAllByRole('button', { name: / similar/ }).map(({ props }) => parseInt(props.accessibilityLabel));
-const filtersSent = (server) => server.requests.filter(({ path }) => path === '/match').map(({ body }) => body.filters);
+const ranksShown = () =>
+  screen.getAllByRole('button', { name: / similar/ }).map(({ props }) => parseInt(props.accessibilityLabel));
+const filtersSent = (server) =>
+  server.requests.filter(({ path }) => path === '/match').map(({ body }) => body.filters);
 const type = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 const stored = async () => JSON.parse(await AsyncStorage.getItem('echoes.search'))?.state;
 
@@ -61,7 +70,9 @@ describe('the summary', () => {
 describe('the list', () => {
   it('ranks its rows, and marks those far calmer or wilder than the window', async () => {
     const scales = [6.7, 0.3, 1.9, 0.6];
-    await openMatches({}, ({ matches }) => ({ matches: scales.map((scale, i) => ({ ...matches[i], scale })) }));
+    await openMatches({}, ({ matches }) => ({
+      matches: scales.map((scale, i) => ({ ...matches[i], scale })),
+    }));
     await screen.findByLabelText(/^1\. AAPL, 2 Mar – 10 Apr 2023, 97\.0% similar, then [+−].*, 7× calmer/);
     await screen.findByLabelText(/^4\. /);
     expect(screen.getByLabelText(/^2\. .*3× wilder/)).toBeOnTheScreen();
@@ -91,7 +102,11 @@ describe('the list', () => {
 });
 
 describe('filters', () => {
-  const ALL = { symbolIds: ['stock:AAPL', 'crypto:BTC'], ...YEARS, ...Object.fromEntries(FLAG_FILTERS.map((flag) => [flag, true])) };
+  const ALL = {
+    symbolIds: ['stock:AAPL', 'crypto:BTC'],
+    ...YEARS,
+    ...Object.fromEntries(FLAG_FILTERS.map((flag) => [flag, true])),
+  };
 
   it('are set in one sheet, searched once, remembered, and removed one by one', async () => {
     const server = await openMatches();
@@ -103,7 +118,8 @@ describe('filters', () => {
     }
     await type('From year', '1998');
     await type('To year', '2002');
-    for (const flag of FLAG_FILTERS) await press(new RegExp(`^${t(`matches.filters.${flag}.name`)}`), 'checkbox');
+    for (const flag of FLAG_FILTERS)
+      await press(new RegExp(`^${t(`matches.filters.${flag}.name`)}`), 'checkbox');
     await press('Show echoes');
     await screen.findByText('8 echoes');
     expect(filtersSent(server)).toEqual([{}, ALL]);
@@ -168,7 +184,10 @@ describe('with no echoes', () => {
     ['No close echoes', {}],
     ['No prices lie within these filters', { symbols: 0, candles: 0, firstT: null, lastT: null }],
   ])('says "%s" and offers to clear the filters', async (title, searched) => {
-    await openMatches({ scope: 'crypto' }, (answer, { scope }) => scope && { ...NOTHING, searched: { ...answer.searched, ...searched } });
+    await openMatches(
+      { scope: 'crypto' },
+      (answer, { scope }) => scope && { ...NOTHING, searched: { ...answer.searched, ...searched } },
+    );
     expect(await screen.findByText(title)).toBeOnTheScreen();
     await press('Clear filters');
     expect(await screen.findByText('8 echoes')).toBeOnTheScreen();

@@ -58,7 +58,12 @@ it('opens the window that a row describes, whatever was remembered', async () =>
   await screen.findAllByText(FIGURES);
   await press(/^AAPL/);
   await press('Find echoes');
-  expect(server.requests.findLast(({ path }) => path === '/match').body).toMatchObject({ symbolId: AAPL.id, endT: LAST_T, length: 40, horizon: 20 });
+  expect(server.requests.findLast(({ path }) => path === '/match').body).toMatchObject({
+    symbolId: AAPL.id,
+    endT: LAST_T,
+    length: 40,
+    horizon: 20,
+  });
 });
 
 it('shows rows before their figures, and gives a symbol that cannot be searched its own reason', async () => {
@@ -132,5 +137,7 @@ it.each([
   expect(priceAge(LAST_T)).toBe(age);
   await launchApp();
   await screen.findAllByText(FIGURES);
-  expect(screen.queryAllByText(new RegExp(`Stock prices through 22 Aug 2024${age ? ` · ${age}` : ''}`))).toHaveLength(age ? 1 : 0);
+  expect(
+    screen.queryAllByText(new RegExp(`Stock prices through 22 Aug 2024${age ? ` · ${age}` : ''}`)),
+  ).toHaveLength(age ? 1 : 0);
 });
