@@ -31,3 +31,20 @@ test('offline, Market shows a banner and only recent symbols', async ({ page, co
   await context.setOffline(false);
   await expect(page.getByRole('button', { name: /AAPL/ })).toBeVisible();
 });
+
+test('a starred symbol has its figures after a restart, and they are those of the search that it opens', async ({
+  page,
+}) => {
+  await openApp(page);
+  await page.getByRole('searchbox').fill('apple');
+  await page.getByRole('checkbox', { name: 'Watch AAPL' }).tap();
+  await expectAccessible(page);
+  await page.reload();
+  const rows = page.getByRole('button', { name: /^AAPL.*Best echo/ });
+  await expect(rows).toHaveCount(2);
+  const [, similarity, rose] = /Best echo (\S+) · (\d+) of 20/.exec(await rows.first().innerText());
+  await rows.first().tap();
+  await page.getByRole('button', { name: 'Find echoes' }).tap();
+  await expect(page.getByText(`(${rose} of 20)`)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^1\. / })).toContainText(similarity);
+});

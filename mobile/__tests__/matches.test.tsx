@@ -51,7 +51,7 @@ describe('the summary', () => {
 
   it('gives the range, the frequency and what was searched', async () => {
     await openMatches({}, () => ({ range: { p10: -30, p25: -12, median: 2, p75: 28, p90: 50 } }));
-    expect(await screen.findByText(/Middle half at BTC’s size: −12.0% to \+28.0%/)).toBeOnTheScreen();
+    expect(await screen.findByText('−12.0% to +28.0%')).toBeOnTheScreen();
     expect(screen.getByText(/About 1 chart in 340 looks like this/)).toBeOnTheScreen();
     expect(screen.getByText(/Searched 2 symbols · 1,200 candles · 2023–2024/)).toBeOnTheScreen();
   });
@@ -114,7 +114,7 @@ describe('filters', () => {
     await press('Coins', 'radio');
     for (const name of ['Apple', 'Bitcoin']) {
       await type('Search by ticker or name', name);
-      await press(new RegExp(`${name} ?(Stock|Coin)`));
+      await press(new RegExp(`^${name}$`));
     }
     await type('From year', '1998');
     await type('To year', '2002');

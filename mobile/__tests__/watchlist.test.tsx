@@ -1,6 +1,6 @@
 import { DAY_MS, Refusal } from '@echoes/core';
 import { onlineManager } from '@tanstack/react-query';
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { priceAge } from '@/lib/priceAge';
 import { rememberSymbol } from '@/services/preferences';
 import { queryCache } from '@/services/queryCache';
@@ -57,7 +57,7 @@ it('opens the window that a row describes, whatever was remembered', async () =>
   const server = await launchApp();
   await screen.findAllByText(FIGURES);
   await press(/^AAPL/);
-  await press('Find echoes');
+  await waitFor(() => expect(server.requests.map(({ path }) => path)).toContain('/match'));
   expect(server.requests.findLast(({ path }) => path === '/match').body).toMatchObject({
     symbolId: AAPL.id,
     endT: LAST_T,
@@ -95,7 +95,7 @@ it('shows the last figures with their date after a restart offline', async () =>
   await screen.findAllByText(FIGURES);
   expect(screen.queryByText(/As of/)).toBeNull();
   await act(() => jest.advanceTimersByTimeAsync(3000));
-  cleanup();
+  await screen.unmountAsync();
   queryCache.clear();
 
   onlineManager.setOnline(false);
@@ -137,7 +137,20 @@ it.each([
   expect(priceAge(LAST_T)).toBe(age);
   await launchApp();
   await screen.findAllByText(FIGURES);
-  expect(
-    screen.queryAllByText(new RegExp(`Stock prices through 22 Aug 2024${age ? ` · ${age}` : ''}`)),
-  ).toHaveLength(age ? 1 : 0);
+  expect(screen.getByText(`Daily prices to 22 Aug 2024${age ? ` · ${age}` : ''}`)).toBeOnTheScreen();
+});
+
+it('dates a row whose prices stopped before the others', async () => {
+  const server = createFakeServer();
+  const summarise = server.routes['GET /summaries'];
+  server.routes['GET /summaries'] = (request) => {
+    const { summaries } = summarise(request);
+    summaries.find(({ symbolId }) => symbolId === AAPL.id).window.endT -= 10 * DAY_MS;
+    return { summaries };
+  };
+  jest.setSystemTime(LAST_T + DAY_MS);
+  await launchApp({ server });
+  await screen.findAllByText(FIGURES);
+  expect(rowsOf('AAPL')[0]).toHaveTextContent(/As of 12 Aug 2024 · 11 days old/);
+  expect(rowsOf('BTC')[0]).not.toHaveTextContent(/As of/);
 });

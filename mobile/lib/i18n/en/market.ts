@@ -31,13 +31,14 @@ export const market = {
     flat_window: 'Its newest prices are flat',
     broken_window: 'Its newest prices have a gap or a jump',
   },
+  through: 'Daily prices to {{day}}',
   asOf: 'As of {{day}}',
   age: '{{span}} old',
   archive: {
     title: 'Price archive',
     size_one: '1 symbol · {{candles}} candles',
     size_other: '{{count}} symbols · {{candles}} candles',
-    through: { stock: 'Stock prices through {{day}}', crypto: 'Coin prices through {{day}}' },
+    newest: { stock: 'Newest stock price: {{day}}', crypto: 'Newest coin price: {{day}}' },
     updated: 'Prices last came in on {{day}}',
   },
 } as const;

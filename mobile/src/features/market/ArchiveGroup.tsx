@@ -7,30 +7,16 @@ import { Label } from '@/components/ui/Label';
 import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import { Panel } from '@/components/ui/Panel';
 import { useArchiveState } from '@/hooks/queries/symbols';
-import { formatCandleDate, formatDecimal, formatLocalDay } from '@/lib/format';
-import { priceAge } from '@/lib/priceAge';
+import { formatDecimal, formatLocalDay } from '@/lib/format';
+import { dateWithAge } from '@/lib/priceAge';
 
-/** "Stock prices through 6 Dec 2024 · 2 years old", for each kind that the archive holds. */
-function newestDates({ newestT }: ArchiveState, onlyOld = false): string {
-  const lines = symbolKindSchema.options.flatMap((kind) => {
+function detailsOf({ newestT, updatedAt, starter }: ArchiveState): string {
+  const dates = symbolKindSchema.options.map((kind) => {
     const time = newestT[kind];
-    if (time === null) return [];
-    const line = t(`market.archive.through.${kind}`, { day: formatCandleDate(time, '1d') });
-    const age = priceAge(time);
-    if (age) return `${line} · ${age}`;
-    return onlyOld ? [] : line;
+    return time !== null && t(`market.archive.newest.${kind}`, { day: dateWithAge(time) });
   });
-  return lines.join('\n');
-}
-
-/** Says nothing while prices are recent. */
-export function ArchiveAge({ archive }: { archive: ArchiveState }): ReactElement | null {
-  const dates = newestDates(archive, true);
-  return dates === '' ? null : (
-    <Label variant="caption" tone="cautionText">
-      {dates}
-    </Label>
-  );
+  const updated = updatedAt && t('market.archive.updated', { day: formatLocalDay(updatedAt) });
+  return [...dates, updated, starter && t('market.starter')].filter(Boolean).join('\n');
 }
 
 /** What the server's archive holds, for Settings. */
@@ -44,10 +30,7 @@ export function ArchiveGroup(): ReactElement {
             {t('market.archive.size', { count: archive.symbols, candles: formatDecimal(archive.candles) })}
           </Label>
           <Label variant="caption" tone="mutedText">
-            {newestDates(archive)}
-            {archive.updatedAt !== null &&
-              `\n${t('market.archive.updated', { day: formatLocalDay(archive.updatedAt) })}`}
-            {archive.starter && `\n${t('market.starter')}`}
+            {detailsOf(archive)}
           </Label>
         </Panel>
       ) : error ? (

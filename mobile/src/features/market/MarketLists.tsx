@@ -12,10 +12,10 @@ import { Notice } from '@/components/ui/Notice';
 import { RuledPanel } from '@/components/ui/RuledPanel';
 import { SymbolRows } from '@/components/ui/SymbolRows';
 import { useSummaries } from '@/hooks/queries/summaries';
-import { useArchiveState, useSymbolSearch } from '@/hooks/queries/symbols';
+import { useSymbolSearch } from '@/hooks/queries/symbols';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { dateWithAge, priceAge } from '@/lib/priceAge';
 import { usePreferences } from '@/services/preferences';
-import { ArchiveAge } from './ArchiveGroup';
 import { SymbolSummaryRow } from './SymbolSummaryRow';
 import { StarButton, useStarredSymbols } from './watchlist';
 
@@ -35,7 +35,6 @@ export function MarketLists({ onOpen }: MarketListsProps): ReactElement {
   );
   const picks = useSymbolSearch('');
   const popular = (online && picks.data?.symbols) || [];
-  const archive = useArchiveState();
   const summaries = useSummaries([starred, recents, popular].map(idsOf), useIsFocused());
   // The watchlist as it was when editing began, so that a star tapped by mistake can be tapped again.
   const [edited, setEdited] = useState<MarketSymbol[] | null>(null);
@@ -43,11 +42,16 @@ export function MarketLists({ onOpen }: MarketListsProps): ReactElement {
   const error = picks.error ?? summaries.error;
   const retry = (): void => {
     void picks.refetch();
-    void archive.refetch();
     summaries.retry();
   };
   const summaryOf = ({ id }: MarketSymbol): SymbolSummary | undefined =>
     summaries.latest.find(({ symbolId }) => symbolId === id);
+  const stale = !online || summaries.error !== null;
+  // The archive's own newest date may be that of an hourly series, which no row shows.
+  const endTimes = [...starred, ...recents, ...popular]
+    .map(summaryOf)
+    .flatMap((summary) => (summary && 'window' in summary ? summary.window.endT : []));
+  const newestT = Math.max(...endTimes);
   const rows = (symbols: MarketSymbol[]): ReactElement => (
     <RuledPanel>
       {symbols.map((symbol) => (
@@ -55,8 +59,8 @@ export function MarketLists({ onOpen }: MarketListsProps): ReactElement {
           key={symbol.id}
           symbol={symbol}
           summary={summaryOf(symbol)}
-          stale={!online || summaries.error !== null}
-          newestT={archive.data?.newestT[symbol.kind]}
+          stale={stale}
+          newestT={newestT}
           onOpen={onOpen}
         />
       ))}
@@ -76,7 +80,11 @@ export function MarketLists({ onOpen }: MarketListsProps): ReactElement {
       {online && picks.data?.starter && (
         <Notice calm title={t('market.starter')} hint={t('market.starterHint')} />
       )}
-      {online && archive.data && <ArchiveAge archive={archive.data} />}
+      {!stale && endTimes.length > 0 && (
+        <Label variant="caption" tone={priceAge(newestT) ? 'cautionText' : 'mutedText'}>
+          {t('market.through', { day: dateWithAge(newestT) })}
+        </Label>
+      )}
       {edited || starred.length > 0 ? (
         <Group title={t('market.watchlist')}>
           {edited ? <SymbolRows symbols={edited} onPick={onOpen} Accessory={StarButton} /> : rows(starred)}

@@ -1,5 +1,6 @@
 import {
   compareWithBaseline,
+  DAY_MS,
   percentChange,
   risenCount,
   type MarketSymbol,
@@ -7,15 +8,15 @@ import {
 } from '@echoes/core';
 import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/ui/Label';
 import { SymbolName } from '@/components/ui/SymbolName';
 import { Tappable } from '@/components/ui/Tappable';
 import { toneOfMove } from '@/constants/palette';
-import { SIZE, SPACE } from '@/constants/tokens';
+import { SPACE } from '@/constants/tokens';
 import { useTextScale } from '@/hooks/useTextScale';
-import { formatCandleDate, formatMove, formatPrice, formatSimilarity } from '@/lib/format';
-import { priceAge } from '@/lib/priceAge';
+import { formatMove, formatPrice, formatSimilarity } from '@/lib/format';
+import { dateWithAge, priceAge } from '@/lib/priceAge';
 import { RangeSparkline } from '@/src/features/matches';
 
 const NO_MOVE = { p10: 0, p25: 0, median: 0, p75: 0, p90: 0 };
@@ -27,8 +28,8 @@ interface SymbolSummaryRowProps {
   summary: SymbolSummary | undefined;
   /** The server has not answered, so any figures are the last that it gave. */
   stale: boolean;
-  /** The archive's newest date for this kind of symbol. */
-  newestT: number | null | undefined;
+  /** The date that Market gives above its rows. */
+  newestT: number;
   onOpen: (symbol: MarketSymbol, summary?: SymbolSummary) => void;
 }
 
@@ -41,7 +42,6 @@ export const SymbolSummaryRow = memo(function SymbolSummaryRow({
   onOpen,
 }: SymbolSummaryRowProps): ReactElement {
   const textScale = useTextScale();
-  const room = Math.min(useWindowDimensions().width, SIZE.column) - 80 - 200 * textScale;
   const figures = summary && !('error' in summary) ? summary : undefined;
   return (
     <Tappable onPress={() => onOpen(symbol, summary)} style={styles.row}>
@@ -49,12 +49,11 @@ export const SymbolSummaryRow = memo(function SymbolSummaryRow({
         <View style={styles.names}>
           <SymbolName symbol={summary?.symbol ?? symbol} />
         </View>
-        {figures && room > 0 && (
+        {figures && (
           <RangeSparkline
             closes={figures.closes}
             steps={figures.range ? [NO_MOVE, figures.range] : []}
             horizon={figures.window.horizon}
-            width={Math.max(72, Math.min(200, room))}
             height={38}
           />
         )}
@@ -62,7 +61,9 @@ export const SymbolSummaryRow = memo(function SymbolSummaryRow({
       </View>
       <Label variant="caption" tone="mutedText">
         {summary ? summaryText(summary) : t(stale ? 'market.noFigures' : 'market.searching')}
-        {figures && (stale || figures.window.endT < (newestT ?? -Infinity)) && `\n${dateText(figures)}`}
+        {figures &&
+          (stale || lags(figures.window.endT, newestT)) &&
+          `\n${t('market.asOf', { day: dateWithAge(figures.window.endT) })}`}
       </Label>
     </Tappable>
   );
@@ -102,10 +103,9 @@ function summaryText(summary: SymbolSummary): string {
   );
 }
 
-function dateText({ window: { endT } }: Figures): string {
-  return [t('market.asOf', { day: formatCandleDate(endT, '1d') }), priceAge(endT)]
-    .filter(Boolean)
-    .join(' · ');
+/** Whether prices are old in a way that the date above the rows does not tell. */
+function lags(endT: number, newestT: number): boolean {
+  return priceAge(newestT) === null ? priceAge(endT) !== null : newestT - endT > 7 * DAY_MS;
 }
 
 const styles = StyleSheet.create({

@@ -33,7 +33,7 @@ const yearSchema = z
 const resolver = zodResolver(
   z
     .object({ from: yearSchema, to: yearSchema })
-    .refine(({ from, to }) => !to || Number(from) <= Number(to), { path: ['to'] }),
+    .refine(({ from, to }) => !(to && Number(from) > Number(to)), { path: ['to'] }),
 );
 const yearText = (time: number | undefined): string => (time === undefined ? '' : `${yearOf(time)}`);
 

@@ -22,15 +22,15 @@ import { SORTS, type Sort } from './searchParams';
 import { rememberSearch } from './searchSettings';
 import { frequencyText } from './Verdict';
 
-const SKELETON = [170, 56, 56, 56, 56, 56, 56, 56];
+const SKELETON = [230, 56, 56, 56, 56, 56, 56, 56];
 const NONE: Match[] = [];
 
 interface MatchesViewProps {
   search: SearchParams;
   /** For the page's header. */
-  shareButton?: (answer: MatchResponse | undefined) => ReactNode;
+  shareButton: (answer: MatchResponse | undefined) => ReactNode;
   /** For the foot of the summary. */
-  recordLink?: ReactNode;
+  recordLink: ReactNode;
 }
 
 export function MatchesView({ search, shareButton, recordLink }: MatchesViewProps): ReactElement {
@@ -51,7 +51,7 @@ export function MatchesView({ search, shareButton, recordLink }: MatchesViewProp
       fixed
       title={t('matches.title', { ticker: tickerOf(search.symbolId) })}
       subtitle={`${formatCandleCount(length, timeframe)} · ${formatDateRange(startT, endT, timeframe)}`}
-      aside={shareButton?.(answer)}
+      aside={shareButton(answer)}
     >
       <View style={styles.toolbar}>
         <FiltersButton search={search} onChange={setFilters} />
@@ -104,22 +104,18 @@ function SearchSummary({ search, answer, closes, recordLink }: SearchSummaryProp
   const { horizon, symbolId } = search;
   const steps = useMemo(() => rangeByStep(matches), [matches]);
   if (!stats) return <SearchedLine searched={searched} />;
-  const notes = [
-    range &&
-      t('matches.range', {
-        ticker: tickerOf(symbolId),
-        low: formatSignedPct(range.p25),
-        high: formatSignedPct(range.p75),
-      }),
-    frequencyText(frequency),
-    isMostlyTrend(closes) ? t('matches.mostlyTrend') : null,
-  ];
+  const middleHalf = range && {
+    label: t('matches.range', { ticker: tickerOf(symbolId) }),
+    value: t('matches.rangeValue', { low: formatSignedPct(range.p25), high: formatSignedPct(range.p75) }),
+  };
+  const notes = [frequencyText(frequency), isMostlyTrend(closes) && t('matches.mostlyTrend')];
   return (
     <>
       <OutcomeSummary
         {...{ stats, baseline, searched, horizon }}
-        picture={<RangeSparkline {...{ closes, steps, horizon }} width={96} height={56} />}
-        notes={notes.filter((note) => note !== null)}
+        picture={<RangeSparkline {...{ closes, steps, horizon }} height={60} />}
+        figure={middleHalf}
+        note={notes.flatMap((note) => (note ? `${note}.` : [])).join(' ')}
         footer={recordLink}
       />
       <View style={styles.columns}>

@@ -1,32 +1,16 @@
-import { risenCount, type Baseline, type OutcomeStats, type Searched } from '@echoes/core';
-import type { TFunction } from 'i18next';
+import type { Baseline, OutcomeStats, Searched } from '@echoes/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/ui/Label';
 import { Panel } from '@/components/ui/Panel';
 import { SPACE } from '@/constants/tokens';
-import { useTextScale } from '@/hooks/useTextScale';
 import { abbreviateVolume, formatDecimal, formatSignedPct, formatYears } from '@/lib/format';
 import { Verdict } from './Verdict';
 
-/** "12 of 20 rose" and ", usually 57%": a share of rises never appears without its count and baseline. */
-export function riseCountText(t: TFunction, stats: OutcomeStats, { upPct }: Baseline): [string, string] {
-  return [
-    t('matches.rose', { risen: risenCount(stats), total: stats.count }),
-    upPct === null ? '' : t('matches.usually', { baseline: Math.round(upPct) }),
-  ];
-}
-
-export function RiseCount({ stats, baseline }: { stats: OutcomeStats; baseline: Baseline }): ReactElement {
-  const { t } = useTranslation();
-  const [rose, usually] = riseCountText(t, stats, baseline);
-  return (
-    <Label variant="heading">
-      {rose}
-      <Label tone="mutedText">{usually}</Label>
-    </Label>
-  );
+interface Figure {
+  label: string;
+  value: string;
 }
 
 interface OutcomeSummaryProps {
@@ -36,41 +20,42 @@ interface OutcomeSummaryProps {
   searched: Searched;
   /** A small drawing of the shape that was searched for. */
   picture?: ReactNode;
-  /** More lines, under the median. */
-  notes?: string[];
+  /** Stands beside the median. */
+  figure?: Figure | null;
+  note?: string;
+  /** A row that can be tapped. */
   footer?: ReactNode;
 }
 
-export function OutcomeSummary({
-  stats,
-  baseline,
-  horizon,
-  searched,
-  picture,
-  notes = [],
-  footer,
-}: OutcomeSummaryProps): ReactElement {
+export function OutcomeSummary(props: OutcomeSummaryProps): ReactElement {
+  const { stats, baseline, horizon, searched, picture, figure, note, footer } = props;
   const { t } = useTranslation();
-  const textScale = useTextScale();
-  const median = t('matches.median', {
-    count: stats.count,
-    move: formatSignedPct(stats.medianMovePct),
-    horizon,
-  });
+  const median = { label: t('matches.median'), value: formatSignedPct(stats.medianMovePct) };
   return (
-    <Panel>
+    <Panel style={footer !== undefined && styles.overFooter}>
       <View style={styles.row}>
-        {picture}
-        <View style={[styles.words, { flexBasis: 140 * textScale }]}>
+        <View style={styles.verdict}>
+          <Label variant="caption" tone="mutedText">
+            {t('matches.counted', { count: stats.count, horizon })}
+          </Label>
           <Verdict stats={stats} baseline={baseline} />
         </View>
+        {picture}
+      </View>
+      <View style={styles.figures}>
+        {(figure ? [median, figure] : [median]).map(({ label, value }) => (
+          <View key={label} accessible style={styles.figure}>
+            <Label variant="caption" tone="mutedText">
+              {label}
+            </Label>
+            <Label strong figures>
+              {value}
+            </Label>
+          </View>
+        ))}
       </View>
       <View style={styles.notes}>
-        {[median, ...notes].map((note) => (
-          <Label key={note} variant="caption" tone="mutedText">
-            {note}
-          </Label>
-        ))}
+        {!!note && <Label variant="caption">{note}</Label>}
         <SearchedLine searched={searched} />
       </View>
       {footer}
@@ -95,13 +80,10 @@ export function SearchedLine({ searched }: { searched: Searched }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACE.md,
-    rowGap: SPACE.sm,
-  },
-  words: { flexGrow: 1, flexShrink: 1 },
-  notes: { gap: SPACE.xs },
+  overFooter: { paddingBottom: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  verdict: { flex: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, rowGap: SPACE.sm },
+  figure: { flexGrow: 1, flexShrink: 1 },
+  notes: { gap: SPACE.hair },
 });

@@ -1,9 +1,9 @@
 export { frameOf, readSearch, searchParamParsers, searchParamWriters, type Sort } from './searchParams';
 export { MatchesView } from './MatchesView';
-export { inOrder, MatchList, type Ranked } from './MatchList';
+export { inOrder, MatchList } from './MatchList';
 export { NoEchoes } from './NoEchoes';
-export { OutcomeSummary, RiseCount, riseCountText } from './OutcomeSummary';
-export { fanOf, fitOnto, forwardMoves, horizonOf, pricesFrom, windowCloses, type Fan } from './paths';
+export { OutcomeSummary } from './OutcomeSummary';
+export { fitOnto, horizonOf, windowCloses } from './paths';
 export { SearchGate } from './SearchGate';
 export { TickerAndName } from './TickerAndName';
 export { FilterChips, FiltersButton } from './FilterChips';
