@@ -43,7 +43,7 @@ function publish(
     generation: latest,
     origin: { manifest: { listings: [] } },
     symbols: ids.map((id) => ({ id, kind: 'crypto', ticker: id, name: id, rank: null, coverage })),
-    readSeries: async () => ({ t, o: c, h: c, l: c, c, v: c }),
+    readSeries: async () => ({ t, o: c, h: c, l: c, c, v: c, splitTimes: [] }),
   };
   const search = async ({ symbolId }) => {
     const window = windowEnding(lastDay, { symbolId, horizon: 20 });

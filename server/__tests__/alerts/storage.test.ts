@@ -82,6 +82,8 @@ describe.skipIf(POSTGRES)('a damaged embedded database', () => {
     ['global/pg_control', 'emptied'],
     ['pg_wal', 'removed'],
     ['pg_class', 'garbled'],
+    ['pg_authid', 'zeroed'],
+    ['pg_trigger', 'zeroed'],
     ['alerts', 'emptied'],
     ['alerts', 'zeroed'],
     ['devices', 'garbled'],
