@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { IconButton } from 'react-native-paper';
 import type { Palette } from '@/constants/palette';
 import { SIZE } from '@/constants/tokens';
 import { AppIcon, type AppIconName } from './AppIcon';
+import { useStablePress } from './useStablePress';
 
 interface AppIconButtonProps {
   icon: AppIconName;
@@ -14,7 +15,11 @@ interface AppIconButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function AppIconButton({ icon, label, tone, style, ...button }: AppIconButtonProps): ReactElement {
+export function AppIconButton(button: AppIconButtonProps): ReactElement {
+  return <PaperIconButton {...button} onPress={useStablePress(button.onPress)} />;
+}
+
+const PaperIconButton = memo(({ icon, label, tone, style, ...button }: AppIconButtonProps) => {
   return (
     <IconButton
       accessibilityLabel={label}
@@ -24,7 +29,7 @@ export function AppIconButton({ icon, label, tone, style, ...button }: AppIconBu
       style={[styles.button, button.disabled && styles.disabled, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { width: SIZE.touch, height: SIZE.touch, margin: 0 },

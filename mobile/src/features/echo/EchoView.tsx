@@ -22,7 +22,7 @@ const SIDE_COLUMN = 380;
 const MIN_CHART_COLUMN = 480;
 /** The plot's share of the window's height, in one column and in two. */
 const PLOT_SHARE = { stacked: 0.41, beside: 0.48 };
-const SWIPING_PAUSE_MS = 500;
+const SWIPING_PAUSE_MS = 1500;
 
 interface EchoViewProps {
   /** Keep it the same object between renders, or every chart is drawn again. */
