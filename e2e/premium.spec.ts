@@ -1,8 +1,32 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { HOUR_MS } from '@echoes/core';
+import { runEchoes, scratchFolder, startServer } from '../testing/product';
+import { dayT, risingClose } from '../testing/rising-prices';
 import { echoAddress, saveAs } from '../testing/workspaces';
-import { expect, goBack, openApp, test } from './support/fixtures';
+import { expect, goBack, openApp, test as base } from './support/fixtures';
 import { leaveAndReturn } from './support/notifications';
 
-const FRAME = '/app/frame?symbolId=stock:URTH';
+// The starter archive has no hours, so this server has made-up ones beside it.
+const test = base.extend({
+  server: [
+    async ({}, use) => {
+      const [folder, DATA_DIR] = [scratchFolder(), scratchFolder()];
+      const rows = Array.from(
+        { length: 2000 },
+        (_, hour) => `${dayT(0) + hour * HOUR_MS},${risingClose(hour)}`,
+      );
+      writeFileSync(join(folder, 'HOUR-USD.csv'), ['time,close', ...rows, ''].join('\n'));
+      expect(await runEchoes(['import', folder, '--starter'], { DATA_DIR })).toMatchObject({ exitCode: 0 });
+      const server = await startServer({ DATA_DIR });
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+});
+
+const FRAME = '/app/frame?symbolId=crypto:HOUR';
 const timeframe = (page, name) => page.getByRole('radio', { name, exact: true });
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -17,8 +41,8 @@ function changeBilling(page, change) {
 }
 
 for (const [symbolId, frame] of [
-  ['stock:URTH', '1h'],
-  ['stock:URTH', '4h'],
+  ['crypto:HOUR', '1h'],
+  ['crypto:HOUR', '4h'],
   ['stock:SPX', '1w'],
 ]) {
   test(`Premium opens ${frame} through Frame, Matches and Echo`, async ({ page }) => {
@@ -54,7 +78,7 @@ test('a refused purchase changes nothing, and the next one opens the timeframe',
 });
 
 test('a lapse locks the timeframes again, and leaves workspaces read-only', async ({ page, server }) => {
-  const hourly = await echoAddress(server.url, 'stock:URTH', { timeframe: '1h' });
+  const hourly = await echoAddress(server.url, 'crypto:HOUR', { timeframe: '1h' });
   await openApp(page, hourly, { tier: 'premium' });
   await saveAs(page, 'Hourly');
   await page.goto(`${FRAME}&timeframe=1h`);

@@ -48,9 +48,13 @@ test.each([
   [`http://me:${encodeURIComponent(KEY)}@127.0.0.1/a`],
   ['http://127.0.0.1/a', `Authorization: Bearer ${KEY}`],
 ])('the key of %s %s is never shown, whole or cut short', (location, ...headers) => {
-  const text = `“${KEY}”, “${encodeURIComponent(KEY)}”, “${KEY.slice(0, 8)}…”`;
+  const text = `“${KEY.toUpperCase()}”, “${encodeURIComponent(KEY)}”, “${KEY.slice(0, 8)}…”`;
   expect(withoutKeys(text, requestOf(location, ...headers))).toBe('“***”, “***”, “***”');
   expect(originOf(location)).toBe('http://127.0.0.1/…');
+});
+
+test('a key in place of a file name does not become a ticker', () => {
+  expect(requestOf('http://127.0.0.1/{env:K}.csv').fileName).toBe('download');
 });
 
 test('headers follow a redirect within the source, and no key follows one to another host', async () => {
@@ -144,7 +148,7 @@ test('import takes URLs, named as files are, and stores no bad answer', async ()
     ...paths.map((path) => `${source.origin}${path}?token=hush-hush`),
   );
   expect([exitCode, await ids()]).toEqual([1, ['crypto:ETH', 'crypto:STX']]);
-  expect(stderr).toMatch(/Refused download from 127.*--ticker/);
-  for (const name of bad) expect(stderr).toContain(`Refused ${name}.csv from 127`);
+  expect(stderr).toMatch(/Refused 127.*download: .*--ticker/);
+  for (const name of bad) expect(stderr).toContain(`/${name}.csv: `);
   expect(stderr).not.toContain('hush');
 });

@@ -29,7 +29,7 @@ const manifestSchema = z.object({
   series: z.record(symbolIdSchema, z.partialRecord(z.enum(STORED_TIMEFRAMES), storedSeriesSchema)),
   /** Rows of the `symbols.csv` files that were imported. */
   listings: z.record(symbolIdSchema, listingSchema),
-  /** Files that changes replaced, and when. No other series file is ever deleted. */
+  /** Files that changes replaced, and when. No other file that was once listed is ever deleted. */
   retired: z.record(fileNameSchema, z.number()),
 });
 export type Manifest = z.infer<typeof manifestSchema>;

@@ -21,7 +21,9 @@ import {
 
 /** Time for every server to move on, even when changes follow each other at once. */
 const RETIRED_FILE_MS = 60_000;
-const FILES_AT_ONCE = { concurrency: 64 };
+const FLUSHES_AT_ONCE = 64;
+
+const stagingFolder = (dataDir: string): string => join(seriesFolder(dataDir), 'staging');
 
 export type Contents = Pick<Manifest, 'series' | 'listings' | 'updatedAt'>;
 
@@ -36,34 +38,14 @@ export async function updateArchive(dataDir: string, change: Change, onWait: () 
   await mkdir(archiveFolder(dataDir), { recursive: true });
   return withLock(archiveFolder(dataDir), onWait, async (lost) => {
     const before = await readManifest(dataDir);
-    const staging = join(seriesFolder(dataDir), 'staging');
+    const staging = stagingFolder(dataDir);
     // What a killed import left may be what filled the disk.
     await rm(staging, { recursive: true, force: true });
     await mkdir(staging, { recursive: true });
     try {
       const contents = await changed(before, change, staging);
-      if (!contents) return false;
-      // A process that has lost its lock may not have noticed yet.
-      const checkTurn = async (): Promise<void> => {
-        if (lost.aborted || (await readManifest(dataDir)).generation !== before.generation)
-          throw new TakenOver();
-      };
-      await checkTurn();
-      // Series files without a manifest mean damage, so the first import starts with one.
-      if (before === EMPTY_MANIFEST) await writeManifest(manifestPath(dataDir), before);
-      await keepCopy(dataDir, before);
-      const after = nextGeneration(before, contents);
-      const listed = filesOf(after);
-      const present = new Set(await seriesFilesIn(dataDir));
-      const added = [...listed].filter((file) => !present.has(file));
-      await moveFiles(added, staging, seriesFolder(dataDir));
-      await checkTurn();
-      await publish(dataDir, after);
-      const expired = Object.keys(before.retired).filter(
-        (file) => !listed.has(file) && !(file in after.retired),
-      );
-      await deleteFiles(seriesFolder(dataDir), expired);
-      return true;
+      if (contents) await commit(dataDir, before, nextGeneration(before, contents), lost);
+      return contents !== undefined;
     } finally {
       if (!lost.aborted) await rm(staging, { recursive: true, force: true });
     }
@@ -81,6 +63,38 @@ async function changed(before: Manifest, change: Change, staging: string): Promi
   const contents = structuredClone(before);
   await change(contents, { staging, before });
   return isDeepStrictEqual(contents, before) ? undefined : contents;
+}
+
+async function commit(
+  dataDir: string,
+  before: Manifest,
+  after: Manifest,
+  lockLost: AbortSignal,
+): Promise<void> {
+  const [folder, staging] = [seriesFolder(dataDir), stagingFolder(dataDir)];
+  const isCurrent = async ({ generation }: Manifest): Promise<boolean> =>
+    (await readManifest(dataDir)).generation === generation;
+  const [listed, present] = [filesOf(after), new Set(await seriesFilesIn(dataDir))];
+  const added = [...listed].filter((file) => !present.has(file));
+  await pMap(added, (file) => flushFile(join(staging, file)), { concurrency: FLUSHES_AT_ONCE });
+  await keepCopy(dataDir, before);
+
+  // A process that has lost its lock may not have noticed yet.
+  if (lockLost.aborted || !(await isCurrent(before))) throw new TakenOver();
+  // Series files without a manifest mean damage, so the first import starts with one.
+  if (before === EMPTY_MANIFEST) await writeManifest(manifestPath(dataDir), before);
+  try {
+    await Promise.all(added.map((file) => rename(join(staging, file), join(folder, file))));
+    await flushFolder(folder);
+    await publish(dataDir, after);
+  } catch (error) {
+    if (await isCurrent(before)) await deleteFiles(folder, added);
+    throw error;
+  }
+  await deleteFiles(
+    folder,
+    Object.keys(before.retired).filter((file) => !listed.has(file) && !(file in after.retired)),
+  );
 }
 
 /** The caller holds the lock, and the manifest's files are on disk. */
@@ -108,16 +122,7 @@ function nextGeneration(before: Manifest, contents: Contents): Manifest {
   };
 }
 
-async function moveFiles(files: string[], from: string, to: string): Promise<void> {
-  const move = async (file: string): Promise<void> => {
-    await flushFile(join(from, file));
-    await rename(join(from, file), join(to, file));
-  };
-  await pMap(files, move, FILES_AT_ONCE);
-  await flushFolder(to);
-}
-
-/** The change is already published, so a file that cannot be deleted is no failure. */
+/** A file that cannot be deleted only takes up room, which is no reason to fail. */
 async function deleteFiles(folder: string, files: string[]): Promise<void> {
   await Promise.allSettled(files.map((file) => rm(join(folder, file))));
 }

@@ -37,7 +37,7 @@ export function section(title: string, lines: string[], limit = MAX_LISTED): str
 }
 
 function factor(ratio: number): string {
-  return `×${Number(ratio.toPrecision(4))}`;
+  return `×${Number(ratio.toPrecision(Math.abs(ratio - 1) < 0.001 ? 7 : 4))}`;
 }
 
 export function describeTotals({ series, dryRun }: ImportReport): string {

@@ -46,8 +46,11 @@ export function requestFor(
     .split('/')
     .map((part) => unescape(part))
     .reverse();
-  // "/query" or "/v2/bars" names no instrument.
-  const named = /\.[a-z]\w*$|^[A-Z][A-Z\d-]{0,9}$/.test(last) && !/\.(php|aspx?|jsp|cgi)$/.test(last);
+  // "/query" or "/v2/bars" names no instrument, and a key must not become a ticker.
+  const named =
+    /\.[a-z]\w*$|^[A-Z][A-Z\d-]{0,9}$/.test(last) &&
+    !/\.(php|aspx?|jsp|cgi)$/.test(last) &&
+    !keys.some((key) => last.includes(key));
   const fileName = named ? last.replace(/[\\/:*?"<>|\p{Cc}]/gu, '_').slice(-100) : 'download';
   return { url, headers: Object.fromEntries(headers), keys, fileName, folders };
 }
@@ -66,12 +69,18 @@ function parseHeader(line: string): [string, string] {
 /** A source's own messages often quote the key, and ours may cut that quotation short. */
 export function withoutKeys(text: string, { url, keys }: PriceRequest): string {
   const aroundFileName = url.pathname.replace(/[^/]*\.\w+$/, '') + url.search;
-  for (const key of [...keys, ...keys.map(encodeURIComponent), ...(aroundFileName.match(LONG_WORD) ?? [])]) {
-    text = text.replaceAll(key, '***');
-    for (let end = key.length; end >= SHORTEST_KEY; end--)
-      text = text.replaceAll(`${key.slice(0, end)}…`, '***');
-  }
-  return text;
+  const forms = [
+    ...keys,
+    ...keys.map(encodeURIComponent),
+    ...(aroundFileName.match(LONG_WORD) ?? []),
+  ].flatMap((key) => [
+    key,
+    ...Array.from({ length: key.length - SHORTEST_KEY }, (_, i) => `${key.slice(0, SHORTEST_KEY + i)}…`),
+  ]);
+  return forms.reduce(
+    (masked, form) => masked.replace(new RegExp(form.replace(/\W/g, '\\$&'), 'gi'), '***'),
+    text,
+  );
 }
 
 /** A key may stand anywhere after the host, so nothing after it is shown. */

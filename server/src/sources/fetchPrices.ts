@@ -20,8 +20,8 @@ const AT_ONCE = 4;
 const LONGEST_PAUSE_MS = 120_000;
 /** After this many downloads in a row have failed for good, the fault is the source's: the rest get one try each. */
 const FAILURES_IN_A_ROW = 8;
-/** Sign-in pages and quota messages are smaller than this. */
-const LARGEST_MESSAGE_BYTES = 200_000;
+/** More than a symbol's whole daily history, and read in a few hundredths of a second. */
+const SMALL_ANSWER_BYTES = 4_000_000;
 const BAD_ANSWER_TRIES = 3;
 
 const catalogue = catalogueWith({});
@@ -105,7 +105,7 @@ export async function fetchPrices(downloads: PriceDownload[], { step }: ImportPr
 /** The import refuses whatever is not prices. A small answer is read here too, so that it can be asked for again. */
 async function checkAnswer(input: ImportInput): Promise<void> {
   const [path] = input.paths;
-  if ((await stat(path)).size > LARGEST_MESSAGE_BYTES) return;
+  if ((await stat(path)).size > SMALL_ANSWER_BYTES) return;
   try {
     const { files, refused } = await findInputFiles(input);
     if (refused.length > 0) throw new BadFile(refused[0].cause);
