@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { DAY_MS } from '@echoes/core';
 import { expect, test, vi } from 'vitest';
 import { openArchive } from '../../src/archive';
+import { importPrices } from '../../src/importing/importPrices';
 import { eventually, phone } from '../alerts/support';
 import { csvOf, folderWith, walk } from '../importing/support';
 import { movableClock } from '../sources/support';
@@ -63,6 +64,20 @@ test('a dry run shows each reading and what would change, and writes nothing', a
   expect(stdout).toContain('Would import 1 symbol with 200 candles, 50 of them new.');
   expect([exitCode, stderr]).toEqual([1, expect.stringContaining('BAD.csv')]);
   expect(await candles('crypto:BTC')).toHaveLength(150);
+});
+
+test('progress counts bytes, also within one long file', async () => {
+  const rows = Array.from(
+    { length: 200_000 },
+    (_, minute) => `${1_600_000_020 + 60 * minute},${100 + (minute % 7)}\n`,
+  );
+  const text = `time,close\n${rows.join('')}`;
+  const inputs = [{ paths: [folderWith({ 'BTC.csv': text })], options: {} }];
+  const step = vi.fn();
+  await importPrices(newArchive().dataDir, { inputs, now: Date.now() }, { waiting() {}, step });
+  const done = step.mock.calls.filter(([name]) => name === 'Reading').map(([, bytes]) => Math.round(bytes));
+  expect(done.length).toBeGreaterThan(2);
+  expect([done[0], done.at(-1)]).toEqual([0, text.length]);
 });
 
 test('the first import says that the starter leaves, and --starter keeps all of it', async () => {

@@ -1,4 +1,5 @@
 // The two steps of an import. Candles pass between them as files, so memory does not grow with the input.
+import { parentPort } from 'node:worker_threads';
 import { workerData } from 'piscina';
 import { catalogueWith, type Listing } from '../archive/catalogue';
 import { sliceColumns, type CandleColumns } from '../archive/columns';
@@ -29,7 +30,13 @@ export interface Piece extends SeriesEntry<StoredSeries> {
   jumps: Jump[];
 }
 
-export type Staged = { pieces: Piece[]; tally: Tally } | Refused;
+/** Sent while a long file is read. */
+export interface TaskProgress {
+  index: number;
+  share: number;
+}
+
+export type Staged = { label: string; pieces: Piece[]; tally: Tally } | Refused;
 
 export interface JoinTask {
   stored: StoredSeries | undefined;
@@ -50,10 +57,12 @@ export interface Joined {
 const { dataDir, staging, replace, listings, now } = workerData as WorkerSetup;
 const catalogue = catalogueWith(listings);
 
-export async function stage(file: InputFile): Promise<Staged> {
+export async function stage({ file, index }: { file: InputFile; index: number }): Promise<Staged> {
   const { label } = file;
+  const onProgress = (share: number): void =>
+    parentPort?.postMessage({ index, share } satisfies TaskProgress);
   try {
-    const { series, tally } = await readInputFile(file, catalogue, now);
+    const { series, tally } = await readInputFile(file, catalogue, now, onProgress);
     const pieces: Piece[] = [];
     for (const { candles, ...read } of series) {
       pieces.push({
@@ -64,7 +73,7 @@ export async function stage(file: InputFile): Promise<Staged> {
         series: await writeSeriesFile(staging, read, candles),
       });
     }
-    return { pieces, tally };
+    return { label, pieces, tally };
   } catch (error) {
     if (error instanceof BadFile) return { label, cause: error.message };
     throw error;

@@ -3,12 +3,12 @@ import { coverageOf, nameText } from '../archive/summary';
 import { tryChange, updateArchive, type Change, type Contents } from '../archive/update';
 import { BadFile } from './badFile';
 import { readFileText } from './files/text';
-import type { Joined, JoinTask, Piece, Staged } from './import.worker';
+import type { Joined, JoinTask, Piece, Staged, TaskProgress } from './import.worker';
 import { findInputFiles, type ImportInput, type InputFile } from './inputs';
 import { isListings, readListings } from './listings';
 import type { ImportReport } from './report';
 import { addTally, emptyTally } from './tally';
-import { startImportThreads } from './threads';
+import { runAll, startImportThreads } from './threads';
 
 export interface ImportProgress {
   waiting: () => void;
@@ -39,6 +39,7 @@ export async function importPrices(
     tally: emptyTally(),
     listings: 0,
     refused: [],
+    cutFiles: [],
     passedOver: 0,
   };
   let files: InputFile[] = [];
@@ -56,11 +57,25 @@ export async function importPrices(
     const prices = files.filter((file) => !isListings(file));
     const pool = startImportThreads({ dataDir, staging, replace, listings: contents.listings, now }, prices);
     try {
-      const reads = prices.map((file) => pool.run(file, { name: 'stage' }) as Promise<Staged>);
-      const staged = await withProgress(progress, 'Reading', reads, (i) => prices[i].textBytes);
+      const read = progressOf(
+        progress,
+        'Reading',
+        prices.map(({ textBytes }) => textBytes),
+      );
+      pool.on('message', read);
+      const staged = await runAll<Staged>(
+        pool,
+        'stage',
+        prices.map((file, index) => ({ file, index })),
+        read,
+      );
       const tasks = piecesBySeries(staged, report).map((pieces) => joinTask(pieces, contents));
-      const joins = tasks.map((task) => pool.run(task, { name: 'join' }) as Promise<Joined>);
-      const joined = await withProgress(progress, 'Merging', joins, () => 1);
+      const merged = progressOf(
+        progress,
+        'Merging',
+        tasks.map(() => 1),
+      );
+      const joined = await runAll<Joined>(pool, 'join', tasks, merged);
       tasks.forEach((task, i) => recordJoined(task, joined[i], contents, report));
     } finally {
       await pool.destroy();
@@ -73,16 +88,23 @@ export async function importPrices(
   return report;
 }
 
-function withProgress<Result>(
+/** Adds up the progress of tasks of these sizes. */
+function progressOf(
   { step }: ImportProgress,
   name: 'Reading' | 'Merging',
-  work: Promise<Result>[],
-  sizeOf: (index: number) => number,
-): Promise<Result[]> {
-  const total = work.reduce((sum, _, i) => sum + sizeOf(i), 0);
+  sizes: number[],
+): (task: TaskProgress) => void {
+  const total = sizes.reduce((sum, size) => sum + size, 0);
+  const shares = sizes.map(() => 0);
   let done = 0;
   step(name, done, total);
-  return Promise.all(work.map((result, i) => result.finally(() => step(name, (done += sizeOf(i)), total))));
+  return ({ index, share }) => {
+    // A task's last message may arrive after its result.
+    if (share <= shares[index]) return;
+    done += (share - shares[index]) * sizes[index];
+    shares[index] = share;
+    step(name, done, total);
+  };
 }
 
 async function addListings(files: InputFile[], contents: Contents, report: ImportReport): Promise<void> {
@@ -106,6 +128,7 @@ function piecesBySeries(staged: Staged[], report: ImportReport): Piece[][] {
       continue;
     }
     addTally(report.tally, file.tally);
+    if (file.tally.cutOff > 0) report.cutFiles.push(file.label);
     for (const piece of file.pieces) {
       report.pieces.push(piece);
       (groups[nameText(piece)] ??= []).push(piece);

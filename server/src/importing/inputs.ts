@@ -2,9 +2,8 @@
 import type { Catalogue } from '../archive/catalogue';
 import { BadFile } from './badFile';
 import { findPriceFiles, type PriceFile, type Refused } from './files/priceFiles';
-import { readFileText } from './files/text';
 import type { ImportOptions } from './options';
-import { readPrices } from './readPrices';
+import { readPriceFile } from './readPrices';
 import { SymbolNamer } from './symbolNames';
 
 export interface ImportInput {
@@ -43,14 +42,16 @@ export async function readInputFile(
   file: InputFile,
   catalogue: Catalogue,
   now: number,
-): Promise<ReturnType<typeof readPrices>> {
+  onProgress?: (share: number) => void,
+): ReturnType<typeof readPriceFile> {
   const { options } = file;
-  const read = readPrices(await readFileText(file), file, {
+  const read = await readPriceFile(file, {
     options,
     namer: new SymbolNamer(catalogue, options),
     now,
+    onProgress,
   });
-  if (file.downloaded && (read.tally as Record<string, number>).cutOff > 0)
+  if (file.downloaded && read.tally.cutOff > 0)
     throw new BadFile('the download ends in the middle of a row.');
   return read;
 }

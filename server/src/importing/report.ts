@@ -24,6 +24,8 @@ export interface ImportReport {
   tally: Tally;
   listings: number;
   refused: Refused[];
+  /** The labels of files that went in without their unfinished last row. */
+  cutFiles: string[];
   passedOver: number;
   changed?: boolean;
   /** These prices take the place of the starter archive. */

@@ -4,7 +4,7 @@ import { POOL_NICENESS } from '@echoes/engine';
 import { Piscina } from 'piscina';
 import { distPath } from '../paths';
 import type { PriceFile } from './files/priceFiles';
-import type { WorkerSetup } from './import.worker';
+import type { TaskProgress, WorkerSetup } from './import.worker';
 
 /** Beyond this many threads the disk sets the pace. */
 const MAX_THREADS = 8;
@@ -31,4 +31,17 @@ export function startImportThreads(setup: WorkerSetup, files: readonly PriceFile
     // One task computes while the other waits for the disk.
     concurrentTasksPerWorker: threads === 1 ? 1 : 2,
   });
+}
+
+export function runAll<Result>(
+  pool: Piscina,
+  name: 'stage' | 'join',
+  tasks: unknown[],
+  onDone: (task: TaskProgress) => void,
+): Promise<Result[]> {
+  return Promise.all(
+    tasks.map(
+      (task, index) => pool.run(task, { name }).finally(() => onDone({ index, share: 1 })) as Promise<Result>,
+    ),
+  );
 }

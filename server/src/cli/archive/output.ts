@@ -7,6 +7,9 @@ import { asText } from '../asText';
 /** Where standard error is a log and no terminal, a long step prints a line this often. */
 const LOG_EVERY_MS = 10_000;
 
+// With a listener, a limit on file size fails the write as a full disk does, instead of killing us.
+process.on('SIGXFSZ', () => {});
+
 export function printWaiting(): void {
   console.error('Waiting for another import to finish…');
 }
@@ -14,9 +17,6 @@ export function printWaiting(): void {
 export async function showingProgress<Result>(
   work: (progress: ImportProgress) => Promise<Result>,
 ): Promise<Result> {
-  // With a listener, a limit on file size fails the write as a full disk does, instead of killing us.
-  const ignore = (): void => {};
-  process.on('SIGXFSZ', ignore);
   const bar = new SingleBar({ format: '{name} [{bar}] {figures}', clearOnComplete: true, linewrap: true });
   let logAt = Date.now() + LOG_EVERY_MS;
   const step: ImportProgress['step'] = (name, done, total) => {
@@ -34,7 +34,6 @@ export async function showingProgress<Result>(
     return await work({ waiting: printWaiting, step });
   } finally {
     bar.stop();
-    process.off('SIGXFSZ', ignore);
   }
 }
 
@@ -43,6 +42,8 @@ export function printReport(report: ImportReport, { starter = false } = {}): voi
   if (report.firstImport && !starter) {
     console.log('The starter’s series leave with the first import. "echoes import --starter" keeps them.');
   }
+  for (const label of report.cutFiles)
+    console.error(`${asText(label)} looks cut off, so its last row was skipped.`);
   for (const { label, cause } of report.refused) console.error(`Refused ${asText(label)}: ${asText(cause)}`);
   if (report.refused.length > 0) process.exitCode = 1;
 }
