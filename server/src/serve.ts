@@ -43,7 +43,7 @@ export async function serve(settings: Settings, { unencrypted = false }): Promis
   stopFollowing();
   await drain(app);
   await alerts.close();
-  await market.engine.close();
+  await market.close();
 }
 
 function describePrices({ starter, symbols }: Archive, dataDir: string): string {

@@ -60,6 +60,10 @@ class Backlog {
     }
   }
 
+  hasOrdinaryJob(): boolean {
+    return [...this.devices.values()].some(({ jobs }) => jobs.some(({ cost }) => cost <= 1));
+  }
+
   /** The newest job of the device that has the most waiting. */
   mostExpendable(): Job {
     return [...this.devices.values()]
@@ -74,6 +78,7 @@ export class FairQueue {
   private readonly background = new Backlog();
   private readonly running: Job[] = [];
   private turns = 0;
+  private costlyPaused = false;
 
   constructor(private readonly limits: Limits) {}
 
@@ -110,13 +115,26 @@ export class FairQueue {
   }
 
   private async occupySlot<Result>(job: Job, work: () => Promise<Result>): Promise<Result> {
+    const began = performance.now();
     this.running.push(job);
     try {
       return await work();
     } finally {
       this.running.splice(this.running.indexOf(job), 1);
+      if (job.cost > 1 && this.limits.slots === 1 && this.foreground.hasOrdinaryJob()) {
+        this.pauseCostly(performance.now() - began);
+      }
       this.fillSlots();
     }
+  }
+
+  /** A single slot cannot be kept free, so ordinary jobs get it for as long as a costly one held them up. */
+  private pauseCostly(ms: number): void {
+    this.costlyPaused = true;
+    setTimeout(() => {
+      this.costlyPaused = false;
+      this.fillSlots();
+    }, ms);
   }
 
   private fillSlots(): void {
@@ -134,6 +152,7 @@ export class FairQueue {
   private readonly mayStart = ({ device, cost }: Job): boolean => {
     const { slots, slotsPerDevice } = this.limits;
     if (this.running.filter((job) => job.device === device).length >= slotsPerDevice) return false;
-    return cost <= 1 || this.running.filter((job) => job.cost > 1).length < Math.max(1, slots - 1);
+    if (cost <= 1) return true;
+    return !this.costlyPaused && this.running.filter((job) => job.cost > 1).length < Math.max(1, slots - 1);
   };
 }

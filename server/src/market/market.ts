@@ -44,8 +44,10 @@ interface Served extends Generation {
   calls: Set<Promise<unknown>>;
 }
 
-/** In framed searches. */
+/** In framed searches, which cost 1. */
 const WAITING_PER_THREAD = 128;
+
+/** It scans the archive at six lengths. */
 const HISTORY_SHAPE_COST = 4;
 
 /** About 24 MB. */
@@ -74,17 +76,16 @@ export class Market extends EventEmitter<{ generation: [Archive] }> {
     return this.current.archive;
   }
 
-  get engine(): SearchEngine {
-    return this.current.engine;
-  }
-
   /** New calls go to `next` at once; those under way finish on the engine that they began with. */
   async switchTo(next: Generation): Promise<void> {
-    const { engine, calls } = this.current;
+    const previous = this.current;
     this.current = toServed(next);
     this.emit('generation', next.archive);
-    await Promise.allSettled(calls);
-    await engine.close();
+    await closeWhenIdle(previous);
+  }
+
+  close(): Promise<void> {
+    return closeWhenIdle(this.current);
   }
 
   state(): ArchiveState {
@@ -228,6 +229,11 @@ function toServed({ archive, engine }: Generation): Served {
     summaries: new Map(),
     calls: new Set(),
   };
+}
+
+async function closeWhenIdle({ engine, calls }: Served): Promise<void> {
+  await Promise.allSettled(calls);
+  await engine.close();
 }
 
 function unknownSymbol(symbolId: string): Refusal {

@@ -73,28 +73,25 @@ async function runEach<Answer>(
   const { dataDir, searchThreads } = readSettings();
   const archive = await openArchive(dataDir);
   const settings = settingsOf(archive, options);
-  const symbols = await eachUnlessRefused(names, (name) => symbolNamed(archive, name));
-  if (symbols.length === 0) return;
+  const ids = await eachUnlessRefused(names, (name) => symbolNamed(archive, name).id);
+  if (ids.length === 0) return;
 
   const searched = options.scope === 'symbol' ? [] : settings.filters?.symbolIds;
   const engine = await indexArchive(archive, {
     threads: searchThreads,
     timeframes: [settings.timeframe],
-    symbolIds: searched && [...searched, ...symbols.map(({ id }) => id)],
+    symbolIds: searched && [...searched, ...ids],
   });
   const market = new Market({ archive, engine });
-  const results = await eachUnlessRefused(
-    symbols,
-    async (symbol) => {
-      // This engine has not met the symbols that lack its one timeframe, and would call them unknown.
-      if (!symbol.coverage[settings.timeframe]) {
-        throw new Refusal('no_prices', `There are no ${settings.timeframe} prices for ${symbol.ticker}.`);
-      }
-      const request = { symbolId: symbol.id, ...settings };
-      return { symbol, request, answer: await command.search(market, request) };
-    },
-    names.length > 1 ? ({ ticker }) => `${ticker}: ` : undefined,
-  ).finally(() => engine.close());
+  const results = await eachUnlessRefused(ids, async (symbolId) => {
+    const symbol = symbolNamed(archive, symbolId);
+    // This engine has not met the symbols that lack its one timeframe, and would call them unknown.
+    if (!symbol.coverage[settings.timeframe]) {
+      throw new Refusal('no_prices', `There are no ${settings.timeframe} prices for ${symbol.ticker}.`);
+    }
+    const request = { symbolId, ...settings };
+    return { symbol, request, answer: await command.search(market, request) };
+  }).finally(() => market.close());
   if (results.length === 0) return;
 
   if (options.csv) return console.log(command.csv(results));
@@ -119,18 +116,17 @@ function settingsOf(archive: Archive, options: SearchOptions): Omit<RecordReques
   };
 }
 
-async function eachUnlessRefused<Item, Value>(
-  items: readonly Item[],
-  act: (item: Item) => Value | Promise<Value>,
-  label: (item: Item) => string = () => '',
+async function eachUnlessRefused<Value>(
+  names: string[],
+  act: (name: string) => Value | Promise<Value>,
 ): Promise<Value[]> {
   const values: Value[] = [];
-  for (const item of items) {
+  for (const name of names) {
     try {
-      values.push(await act(item));
+      values.push(await act(name));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      console.error(`error: ${label(item)}${error.message}`);
+      console.error(`error: ${names.length > 1 ? `${name}: ` : ''}${error.message}`);
       process.exitCode = 1;
     }
   }

@@ -7,6 +7,7 @@ import {
   symbolsQuerySchema,
   symbolsResponseSchema,
 } from '@echoes/core';
+import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { FairQueue } from '../../market/fairQueue';
 import type { Market } from '../../market/market';
@@ -22,9 +23,10 @@ const READ_LIMITS = { slots: 32, slotsPerDevice: 2, capacity: 20_000 };
 
 export const marketRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (api, { market }) => {
   const reads = new FairQueue(READ_LIMITS);
+  const readPage = <Answer>(reply: FastifyReply, read: () => Promise<Answer>): Promise<Answer> =>
+    reads.run(callerOf(reply), 1, () => yieldIfSliceSpent().then(read));
   // These answers hold thousands of numbers that the types already vouch for, so zod does not check them again.
   api.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
-  api.addHook('preSerialization', yieldIfSliceSpent);
 
   api.get(
     '/archive',
@@ -60,7 +62,7 @@ export const marketRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (ap
     },
     async ({ query }, reply) => {
       const pages = Math.ceil(market.candlesAtMost(query) / PAGE_CANDLES);
-      if (pages <= 1) return reads.run(callerOf(reply), 1, () => market.candles(query));
+      if (pages <= 1) return readPage(reply, () => market.candles(query));
       await reads.run(callerOf(reply), pages, async () => {
         const json = streamCandles(await market.candlePage(query));
         void sendJson(reply, json);
@@ -79,7 +81,7 @@ export const marketRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (ap
         response: { 200: overviewResponseSchema },
       },
     },
-    ({ query }, reply) => reads.run(callerOf(reply), 1, () => market.overview(query)),
+    ({ query }, reply) => readPage(reply, () => market.overview(query)),
   );
 
   await api.register(searchRoutes, { market });

@@ -16,7 +16,7 @@ import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import type { Market } from '../../market/market';
 import { callerOf } from '../devices';
 import { toRefusal } from '../errors';
-import { sendJson } from '../timeSlices';
+import { sendJson, yieldIfSliceSpent } from '../timeSlices';
 
 const TRIALS_PER_PROGRESS_LINE = 5;
 
@@ -98,9 +98,11 @@ export const searchRoutes: FastifyPluginCallbackZod<{ market: Market }> = (api, 
         response: { 200: summariesResponseSchema },
       },
     },
-    async ({ query, installId }) => ({
-      summaries: await Promise.all(query.symbolIds.map((id) => market.summary(id, installId))),
-    }),
+    async ({ query, installId }) => {
+      const summaries = await Promise.all(query.symbolIds.map((id) => market.summary(id, installId)));
+      await yieldIfSliceSpent();
+      return { summaries };
+    },
   );
 
   done();
