@@ -66,9 +66,8 @@ class Backlog {
 
   /** The newest job of the device that has the most waiting. */
   mostExpendable(): Job {
-    return [...this.devices.values()]
-      .reduce((most, own) => (own.cost >= most.cost ? own : most))
-      .jobs.at(-1)!;
+    const { jobs } = [...this.devices.values()].reduce((most, own) => (own.cost >= most.cost ? own : most));
+    return jobs[jobs.length - 1];
   }
 }
 
