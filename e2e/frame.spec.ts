@@ -30,7 +30,7 @@ test('check 1: a new user finds Bitcoin and gets 40 daily candles framed', async
   await expect(page.getByRole('button', { name: /AAPL/ })).toHaveCount(0);
   await page.getByRole('button', { name: /Bitcoin/ }).tap();
   await expect(page.getByRole('radio', { name: '1d' })).toBeChecked();
-  await expect(text(page, /^Prices through 20 Sep 2025 · .+ old$/)).toBeVisible();
+  await expect(text(page, /^Prices through 20 Sep 2025 · .+old$/)).toBeVisible();
   await expect(text(page, '40 candles')).toBeVisible();
   await expect(text(page, '12 Aug – 20 Sep 2025')).toBeVisible();
   for (const colour of ['#16a34a', '#dc2626'])
@@ -109,16 +109,16 @@ for (const { name, drag, press, use } of DEVICES)
       const screen = await openFrame(page, SPX);
       const indexOf = async (part) => Number(await screen.handle(part).getAttribute('aria-valuenow'));
       // Trading days before 17 April 2020.
-const newest = await indexOf('end');
-const october = { start: newest - 2905, end: newest - 2883 };
+      const newest = await indexOf('end');
+      const october = { start: newest - 2905, end: newest - 2883 };
 
       await drag(page, straightLine(await screen.historyPoint(0.98), await screen.historyPoint(0.835)));
       await expect(screen.handle('start')).toHaveAttribute('aria-valuetext', /200[789]/);
-await button(page, 'Go to a date')[press]();
-await page.getByRole('textbox').fill('Nov 5th 2008');
-await button(page, 'Go')[press]();
-await expect(screen.handle('end')).toHaveAttribute('aria-valuetext', /^5 Nov 2008/);
-await expect(page.getByRole('dialog')).toHaveCount(0);
+      await button(page, 'Go to a date')[press]();
+      await page.getByRole('textbox').fill('Nov 5th 2008');
+      await button(page, 'Go')[press]();
+      await expect(screen.handle('end')).toHaveAttribute('aria-valuetext', /^5 Nov 2008/);
+      await expect(page.getByRole('dialog')).toHaveCount(0);
       const barSpacing = await barSpacingOf(page, 40);
       for (const [part, date] of [
         ['end', /^31 Oct 2008/],

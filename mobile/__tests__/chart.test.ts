@@ -1,4 +1,4 @@
-import { DAY_MS } from '@echoes/core';
+import { DAY_MS, HOUR_MS } from '@echoes/core';
 import fc from 'fast-check';
 import { candlePaths, emptyColumns, volumePaths, writeCandles } from '@/components/charts/candlePaths';
 import { fitPrices, priceTicks, priceToY, yToPrice } from '@/components/charts/scale';
@@ -177,6 +177,15 @@ it('labels dates by the roundest that fit', () => {
       .join(' ');
   expect(labels(330, 400, 10)).toBe('Dec 15 2024 15 Feb');
   expect(labels(80, 599, 80)).toBe('Apr Jul Oct 2024 Apr Jul');
+});
+
+it('labels hours only where every day has a label', () => {
+  const hours = Float64Array.from({ length: 400 }, (_, i) => i * HOUR_MS);
+  const hasHours = (gap) =>
+    timeTicks(hours, 0, 399, gap, '1h').some(({ t, weight }) =>
+      timeTickText(t, weight, '1h').text.includes(':'),
+    );
+  expect([6, 25, 50].map(hasHours)).toEqual([true, false, false]);
 });
 
 it('cuts pages that cover every older candle once', () =>

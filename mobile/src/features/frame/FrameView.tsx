@@ -127,7 +127,9 @@ function pricesThrough({ candles, timeframe, symbol }: Series): string {
   const date = timeframe === '1w' ? t('frame.weekOf', { date: day }) : day;
   // A week's candle is dated by its Monday, so the days that make it tell its age.
   const age = priceAge((timeframe === '1w' && symbol.coverage['1d']?.lastT) || lastT);
-  return age ? t('frame.throughAged', { date, age }) : t('frame.through', { date });
+  return age
+    ? t('frame.throughAged', { date, age: age.replaceAll(' ', '\u00a0') })
+    : t('frame.through', { date });
 }
 
 function LastPrice({ series }: { series: Series }): ReactElement {

@@ -75,12 +75,17 @@ function TickText({
 function AxisLabel(props: AxisLabelProps): ReactElement {
   const { marks, slots, slot, along, style } = props;
   const rendered = useSharedValue<Tick | null>(null);
-  const place = useAnimatedStyle(() => {
+  // A value of its own, so that a label that has not moved is not styled again.
+  const position = useDerivedValue(() => {
     const tick = slots.get()[slot];
+    if (!sameTick(tick, rendered.get())) return 'outdated';
+    return marks.get().find((mark) => sameTick(mark, tick))?.at ?? 'hidden';
+  });
+  const place = useAnimatedStyle(() => {
+    const at = position.get();
     // Old text stays as it was until the new has come, or the axis would flicker with each jump.
-    if (!sameTick(tick, rendered.get())) return {};
-    const at = marks.get().find((mark) => sameTick(mark, tick))?.at;
-    if (at === undefined) return { opacity: 0 };
+    if (at === 'outdated') return {};
+    if (at === 'hidden') return { opacity: 0 };
     return { opacity: 1, transform: [along === 'x' ? { translateX: at } : { translateY: at }] };
   });
   return (

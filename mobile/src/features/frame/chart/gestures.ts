@@ -4,6 +4,7 @@ import type { View } from 'react-native';
 import { Gesture, PointerType, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 import { cancelAnimation, clamp, useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { CROSSHAIR_HOLD_MS } from '@/components/charts/Crosshair';
 import { releaseWindow, revealWindow, setFramed, showView } from './actions';
 import {
   distanceMoved,
@@ -21,7 +22,6 @@ import {
 import { viewOf, type Chart } from './useChart';
 import { useSidewaysPan } from './useSidewaysPan';
 
-const LONG_PRESS_MS = 350;
 const BACK_SWIPE_WIDTH = 20;
 /** Points a second that the chart scrolls for each point that a drag has gone past the edge. */
 const EDGE_SCROLL_GAIN = 10;
@@ -89,7 +89,7 @@ function inspectIfHeldStill(chart: Chart, touch: SharedValue<TouchState | null>,
     touch.set({ ...began, does: 'inspect' });
     chart.crosshair.set({ x: began.x, y });
     scheduleOnRN(hapticTick);
-  }, LONG_PRESS_MS);
+  }, CROSSHAIR_HOLD_MS);
 }
 
 function dragGesture(

@@ -43,8 +43,13 @@ export function timeTicks(
     before = now;
   }
   const kept: TimeTick[] = [];
-  for (const candidate of candidates.sort((a, b) => b.weight - a.weight || a.index - b.index))
+  let daySkipped = false;
+  for (const candidate of candidates.sort((a, b) => b.weight - a.weight || a.index - b.index)) {
+    // An hour says nothing unless every day has its label.
+    if (daySkipped && candidate.weight < WEIGHT.day) break;
     if (kept.every(({ index }) => Math.abs(index - candidate.index) >= gap)) kept.push(candidate);
+    else daySkipped ||= candidate.weight >= WEIGHT.day;
+  }
   return kept.sort((a, b) => a.index - b.index);
 }
 
