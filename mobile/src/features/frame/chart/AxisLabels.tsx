@@ -108,5 +108,5 @@ export function AxisLabels(props: AxisLabelsProps): ReactElement[] {
 }
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute', opacity: 0, ...BROWSER_STYLES.moving, ...BROWSER_STYLES.contained },
+  label: { position: 'absolute', opacity: 0, ...BROWSER_STYLES.contained },
 });

@@ -8,7 +8,6 @@ import { SPACE } from '@/constants/tokens';
 import { themedStyles, usePalette } from '@/hooks/usePalette';
 import { formatDecimal, formatPrice } from '@/lib/format';
 import { AxisLabels, MOST_AXIS_GAPS } from './AxisLabels';
-import { BROWSER_STYLES } from './browser';
 import { TAG_TEXT, useTagStyle } from './CrosshairLayer';
 import { Contained } from './LiveLabel';
 import type { PlotProps } from './plotLayout';
@@ -54,7 +53,7 @@ export function PriceAxis({
           </>
         )}
       />
-      <Animated.View style={[row, BROWSER_STYLES.moving, lastPricePlace]}>
+      <Animated.View style={[row, lastPricePlace]}>
         <SvgPaths width={width} height={1} paths={[dotted]} />
         <Label {...TAG_TEXT} style={[useTagStyle(), styles.tag]}>
           {formatPrice(lastClose)}
