@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, Refusal } from '@echoes/core';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { formatCandleDate } from '@/lib/format';
 import { cacheStorage } from '@/services/cacheStorage';
 import { queryCache } from '@/services/queryCache';
@@ -117,6 +117,33 @@ it('ends a finer window with the day that was framed', async () => {
   expectFramed(461, 500);
 });
 
+it('goes to a day inside the last weekly candle', async () => {
+  const server = createFakeServer();
+  const candles = FAKE_CANDLES.slice(0, 200).map((candle, i) => ({
+    ...candle,
+    t: Date.UTC(2024, 7, 5 + 7 * (i - 199)),
+  }));
+  const coverage = { '1w': { firstT: candles[0].t, lastT: candles[199].t, count: 200 } };
+  server.routes['GET /candles'] = () => ({
+    symbol: { ...FAKE_SYMBOLS[0], coverage },
+    candles,
+    firstIndex: 0,
+    splitTimes: [],
+  });
+  server.routes['GET /overview'] = () => ({ points: candles.map((candle, index) => ({ index, ...candle })) });
+  await launchApp({
+    server,
+    tier: 'premium',
+    at: `app/frame?symbolId=crypto:BTC&timeframe=1w&endT=${candles[99].t}`,
+  });
+  await layOut();
+  await press('Go to a date');
+  fireEvent.changeText(screen.getByPlaceholderText('Oct 2008'), '8 Aug 2024');
+  await press('Go');
+  await wait(100);
+  expect(slider('Window end')).toHaveAccessibilityValue({ now: 199 });
+});
+
 it('reads out a candle in view after a pan', async () => {
   await openFrame();
   await drag(30, 100 * barSpacing());
@@ -183,7 +210,7 @@ describe('remembered settings', () => {
       horizon: 10,
       filters: { earlierOnly: true },
     });
-    expect(screen.getByRole('button', { name: 'Remove Earlier only' })).toBeOnTheScreen();
+    expect(screen.getByText('Earlier only')).toBeOnTheScreen();
 
     await press(/^Reset/);
     await wait(600);
