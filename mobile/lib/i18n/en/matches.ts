@@ -3,9 +3,9 @@ export const matches = {
   untitled: 'Echoes',
   verdict: {
     rose: '{{share}}% rose ({{risen}}\u00a0of\u00a0{{total}}).',
-    same: 'Normal\u00a0is\u00a0{{baseline}}%: no different.',
-    higher: 'Normal\u00a0is\u00a0{{baseline}}%: more than normal.',
-    lower: 'Normal\u00a0is\u00a0{{baseline}}%: fewer than normal.',
+    same: 'Normal\u00a0is\u00a0{{baseline}}%: no\u00a0different.',
+    higher: 'Normal\u00a0is\u00a0{{baseline}}%: more\u00a0than\u00a0normal.',
+    lower: 'Normal\u00a0is\u00a0{{baseline}}%: fewer\u00a0than\u00a0normal.',
   },
   counted_one: 'The only echo, after {{horizon}} candles',
   counted_other: 'Top {{count}}, after {{horizon}} candles',

@@ -10,7 +10,7 @@ import { MatchRow, ROW_HEIGHT, rowLayout } from './MatchRow';
 import type { Sort } from './searchParams';
 
 /** About this much of the window goes to the title and to whatever stands above the rows. */
-const HEADER_ROOM = 380;
+const HEADER_ROOM = 410;
 const ROWS_PER_STEP = 6;
 /** Long enough for the last step to have been painted. */
 const STEP_PAUSE_MS = 40;

@@ -1,5 +1,6 @@
 import type { Match } from '@echoes/core';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { lineThrough, pointsOf } from '@/components/charts/lines';
 import { fitPrices } from '@/components/charts/scale';
 import { SvgPaths, type SvgPath } from '@/components/charts/SvgPaths';
@@ -18,6 +19,9 @@ interface MatchThumbnailProps {
 /** A match at its own scale, with the user's shape fitted under it and what followed it dashed. */
 export function MatchThumbnail({ match, shape, width }: MatchThumbnailProps): ReactElement {
   const palette = usePalette();
+  // The picture follows its row's text by a frame, so that the list shows sooner.
+  const drawn = useDeferredValue(true, false);
+  if (!drawn) return <View style={{ width, height: HEIGHT }} />;
   const { path, length } = match;
   const closes = windowCloses(match);
   const fitted = fitOnto(shape, closes);
