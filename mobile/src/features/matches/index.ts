@@ -6,7 +6,7 @@ export { OutcomeSummary } from './OutcomeSummary';
 export { fitOnto, horizonOf, windowCloses } from './paths';
 export { SearchGate } from './SearchGate';
 export { TickerAndName } from './TickerAndName';
-export { FilterChips, FiltersButton } from './FilterChips';
+export { FiltersButton } from './FilterChips';
 export { filterNames } from './filters';
 export { bandTraces, RangeSparkline } from './RangeSparkline';
 export {
