@@ -11,7 +11,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTextScale } from '@/hooks/useTextScale';
 import type { Findings } from '@/lib/findings';
 import { formatCandleCount, formatCandleDate } from '@/lib/format';
-import { horizonOf, inOrder, Verdict, type Sort } from '@/src/features/matches';
+import { horizonOf, inOrder, RiseVerdict, type Sort } from '@/src/features/matches';
 import { ChartCard } from './ChartCard';
 import { ContextTable } from './ContextTable';
 import { OutcomeFigures } from './OutcomeFigures';
@@ -164,7 +164,7 @@ const Summary = memo(function Summary({ findings }: { findings: Findings }): Rea
       <Label variant="caption" tone="mutedText">
         {t('echo.verdict', { count: stats.count, horizon: horizonOf(matches[0]) })}
       </Label>
-      <Verdict stats={stats} baseline={baseline} />
+      <RiseVerdict stats={stats} baseline={baseline} />
       {filters !== null && (
         <Label variant="caption" tone="accentText">
           {filters}

@@ -20,7 +20,7 @@ import { OutcomeSummary, SearchedLine } from './OutcomeSummary';
 import { RangeSparkline } from './RangeSparkline';
 import { SORTS, type Sort } from './searchParams';
 import { rememberSearch } from './searchSettings';
-import { frequencyText } from './Verdict';
+import { frequencyText } from './RiseVerdict';
 
 const SKELETON = [230, 56, 56, 56, 56, 56, 56, 56];
 const NONE: Match[] = [];

@@ -6,7 +6,7 @@ import { Label } from '@/components/ui/Label';
 import { Panel } from '@/components/ui/Panel';
 import { SPACE } from '@/constants/tokens';
 import { abbreviateVolume, formatDecimal, formatSignedPct, formatYears } from '@/lib/format';
-import { Verdict } from './Verdict';
+import { RiseVerdict } from './RiseVerdict';
 
 interface Figure {
   label: string;
@@ -38,7 +38,7 @@ export function OutcomeSummary(props: OutcomeSummaryProps): ReactElement {
           <Label variant="caption" tone="mutedText">
             {t('matches.counted', { count: stats.count, horizon })}
           </Label>
-          <Verdict stats={stats} baseline={baseline} />
+          <RiseVerdict stats={stats} baseline={baseline} />
         </View>
         {picture}
       </View>

@@ -16,5 +16,5 @@ export {
   useRememberedSearch,
   useSearchSettings,
 } from './searchSettings';
-export { frequencyText, Verdict, verdictText } from './Verdict';
+export { frequencyText, RiseVerdict, verdictText } from './RiseVerdict';
 export { searchLink } from '@/hooks/queries/matches';

@@ -24,7 +24,7 @@ export function verdictText(stats: OutcomeStats, baseline: Baseline): [string, s
   ];
 }
 
-export function Verdict({ stats, baseline }: { stats: OutcomeStats; baseline: Baseline }): ReactElement {
+export function RiseVerdict({ stats, baseline }: { stats: OutcomeStats; baseline: Baseline }): ReactElement {
   const [rose, comparison] = verdictText(stats, baseline);
   return (
     <Label>
