@@ -61,6 +61,16 @@ describe('the overlay', () => {
     );
   });
 
+  it('holds one scale for every echo, and does not stretch it for a single wild one', () => {
+    const findings = framed(
+      [10, 20, 30],
+      3,
+      [33, 36, 90].map((end) => matchOf([10, 20, 30, end], 3)),
+    );
+    const scales = findings.matches.map((match) => layoutOf(findings, match).scale);
+    expect(scales).toMatchObject(Array(3).fill({ low: expect.closeTo(10), high: expect.closeTo(36) }));
+  });
+
   it('shows a shape under its name and in percentages, over echoes of any length with their real moves', () => {
     const longer = matchOf([5, 6, 7, 8, 10, 12, 15], 5);
     const subject = { kind: 'shape', points: [0, 0.25, 0.5, 0.75, 1], presetId: null };

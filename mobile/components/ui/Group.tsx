@@ -14,11 +14,11 @@ interface GroupProps {
 export function Group({ title, aside, children }: GroupProps): ReactElement {
   return (
     <View style={styles.group}>
-      <View style={[styles.heading, aside !== undefined && styles.withButton]}>
+      <View style={styles.heading}>
         <Label role="heading" aria-level={2} variant="caption" tone="mutedText" strong style={styles.title}>
           {title}
         </Label>
-        {aside}
+        <View style={styles.aside}>{aside}</View>
       </View>
       {children}
     </View>
@@ -28,6 +28,6 @@ export function Group({ title, aside, children }: GroupProps): ReactElement {
 const styles = StyleSheet.create({
   group: { gap: SPACE.sm },
   heading: { flexDirection: 'row', alignItems: 'center' },
-  withButton: { marginVertical: -SPACE.sm },
+  aside: { marginVertical: -SPACE.sm },
   title: { flex: 1, textTransform: 'uppercase', letterSpacing: 0.8 },
 });

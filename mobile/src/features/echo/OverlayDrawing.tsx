@@ -10,7 +10,7 @@ import { bandTraces } from '@/src/features/matches';
 import { GridLines, ValueAxis, WindowMarks } from './Axes';
 import { strokesOf, type Mark } from './Legend';
 import { echoValues } from './overlay';
-import { endTags, overlayLayouts, type Echo, type OverlayLayout } from './overlayLayout';
+import { endTags, layOutOverlay, type Echo, type OverlayLayout } from './overlayLayout';
 import type { ChartBox, Plot } from './plot';
 
 /** The share of `progress` spent on the echo. The rest draws what followed it. */
@@ -93,7 +93,7 @@ interface OverlayDrawingProps extends ChartBox {
 
 /** Every layer at once, as an export shows them. The tags wait for their lines. */
 export function OverlayDrawing({ findings, match, progress, ...box }: OverlayDrawingProps): ReactElement {
-  const layout = overlayLayouts(findings, box)(match);
+  const layout = layOutOverlay(findings, [match], box);
   return (
     <>
       <OwnLayer layout={layout} progress={progress} />

@@ -35,13 +35,13 @@ export interface OverlayLayout {
 
 /** Gives each echo's layout. A framed window has one for them all, so that its candles stand still. */
 export function overlayLayouts(findings: Findings, box: ChartBox): (match: Echo) => OverlayLayout {
-  if (findings.subject.kind === 'shape') return (match) => layOut(findings, [match], box);
-  const shared = layOut(findings, findings.matches.slice(0, TOP_MATCHES), box);
+  if (findings.subject.kind === 'shape') return (match) => layOutOverlay(findings, [match], box);
+  const shared = layOutOverlay(findings, findings.matches.slice(0, TOP_MATCHES), box);
   return () => shared;
 }
 
 /** Makes room for `echoes`, which are all of one length. */
-function layOut(findings: Findings, echoes: Echo[], box: ChartBox): OverlayLayout {
+export function layOutOverlay(findings: Findings, echoes: Echo[], box: ChartBox): OverlayLayout {
   const { subject, matches } = findings;
   const [first] = echoes;
   const framed = subject.kind === 'window';
@@ -58,7 +58,7 @@ function layOut(findings: Findings, echoes: Echo[], box: ChartBox): OverlayLayou
     [
       echoes.flatMap((match) => echoValues(subject, match)),
       reached([...steps.flatMap(({ p10, p90 }) => [p10, p90]), ...(realised?.moves ?? [])]),
-      reached(echoes.flatMap(scaledMoves)),
+      reached(movesToShow(echoes)),
     ],
   );
   const scale = fitPrices(low, high, margin, bottom - margin);
@@ -77,6 +77,14 @@ function layOut(findings: Findings, echoes: Echo[], box: ChartBox): OverlayLayou
       clamp(priceToY(scale, valueAfter(subject, movePct)), -10 * bottom, 10 * bottom),
     ],
   };
+}
+
+/** All of the first echo's, and as far as any two go, so that one wild echo does not leave the plot half empty. */
+function movesToShow(echoes: Echo[]): number[] {
+  const paths = echoes.map(scaledMoves);
+  const lows = paths.map((moves) => Math.min(...moves)).sort((a, b) => a - b);
+  const highs = paths.map((moves) => Math.max(...moves)).sort((a, b) => b - a);
+  return [...paths[0], lows[1] ?? 0, highs[1] ?? 0];
 }
 
 /** Widens the extent of `own` to take in each group in turn, until it is `most` times as large. */
