@@ -40,10 +40,10 @@ function changeBilling(page, change) {
   }, change);
 }
 
-for (const [symbolId, frame] of [
-  ['crypto:HOUR', '1h'],
-  ['crypto:HOUR', '4h'],
-  ['stock:SPX', '1w'],
+for (const [symbolId, frame, word] of [
+  ['crypto:HOUR', '1h', 'hourly'],
+  ['crypto:HOUR', '4h', 'four-hour'],
+  ['stock:SPX', '1w', 'weekly'],
 ]) {
   test(`Premium opens ${frame} through Frame, Matches and Echo`, async ({ page }) => {
     await openApp(page, `/app/frame?symbolId=${symbolId}`, { tier: 'premium' });
@@ -58,7 +58,7 @@ for (const [symbolId, frame] of [
     expect(best.id).toContain(`:${frame}:`);
     await page.getByRole('button', { name: new RegExp(`^1\\. ${best.ticker}`) }).tap();
     await expect(page.getByRole('heading', { name: /^Echo 1 of/ })).toBeVisible();
-    await expect(page.getByText(`40 × ${frame} to`)).toBeVisible();
+    await expect(page.getByText(`40 ${word} candles to`)).toBeVisible();
   });
 }
 
@@ -99,7 +99,7 @@ test('a lapse locks the timeframes again, and leaves workspaces read-only', asyn
   await expect(page.getByText('Read-only since Premium ended')).toBeVisible();
   await expect(button(page, 'Rename Hourly, Premium')).toBeVisible();
   await page.getByRole('button', { name: /^Hourly/ }).tap();
-  await expect(page.getByText('40 × 1h to')).toBeVisible();
+  await expect(page.getByText('40 hourly candles to')).toBeVisible();
   await button(page, 'Export, Premium').tap();
   await button(page, 'Get Premium for a month').tap();
   await expect(page.getByRole('heading', { name: 'Export this echo' })).toBeVisible();

@@ -8,12 +8,14 @@ import { HOUR_MS } from '@echoes/core';
 import pg from 'pg';
 import { extract } from 'tar';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { startServer } from '../../../testing/product';
+import { runEchoes, startServer } from '../../../testing/product';
+import { asReference, loadReference, referenceMatch } from '../../../testing/reference';
 import { openArchive, toCandles } from '../../src/archive';
 import { Database } from '../../src/db/database';
 import { EmbeddedPostgres } from '../../src/db/embedded';
 import { embeddedFolder } from '../../src/db/location';
 import { devices } from '../../src/db/schema';
+import { seriesOf } from '../../src/market/series';
 import {
   dayT,
   eventually,
@@ -65,6 +67,13 @@ describe.each([
         return { t, o: 10 + i, h: 12 + i, l: 9 + i, c: 11 + i, v: i === 2 ? null : 100 };
       }),
     );
+  });
+
+  it('is searched as the reference does', async () => {
+    const answer = JSON.parse((await runEchoes(['match', 'RISE', '--json'], { DATA_DIR: release })).stdout);
+    const expected = referenceMatch(await loadReference(seriesOf(await openArchive(release))), answer.window);
+    expect(answer.matches).not.toEqual([]);
+    expect(asReference(answer, expected)).toEqual(expected);
   });
 
   it('gives a device its alerts and events, and goes on judging them', async () => {
