@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { BadFile } from '../../src/importing/badFile';
 import { at, read, readAny, refusalOr, seeded, walk, weekdayWalk } from './support';
-import { parallelOf, parquetOf, recordsOf, workbookOf } from './writers';
+import { parallelOf, parquetOf, recordsOf, workbookOf } from '../../../testing/price-formats';
 
 const NOW = at('2026-06-01');
 const HEADER = ['date', 'open', 'high', 'low', 'close', 'volume'];
@@ -131,4 +131,19 @@ test('a file cut at any character gives only candles that the whole file gives',
       }
     }
   }
+});
+
+test('damaged JSON, Excel and Parquet give candles or a refusal, and never another error', async () => {
+  const table = [HEADER, ...walk(12).map(({ t, o, h, l, c, v }) => [new Date(t), o, h, l, c, v])];
+  const json = ['wrappedArrays', 'namedArrays', 'wrappedRecords', 'parallel'].map((format) =>
+    Buffer.from(JSON.stringify(FORMATS[format](table))),
+  );
+  const file = fc.constantFrom(...json, parquetOf(table), await workbookOf({ Sheet1: table }));
+  await fc.assert(
+    fc.asyncProperty(file, fc.noBias(fc.nat()), fc.nat(127), async (bytes, place, byte) => {
+      const result = await readAny(bytes.with(place % bytes.length, byte)).catch((error) => error);
+      if (result instanceof Error) expect(result).toBeInstanceOf(BadFile);
+    }),
+    seeded(600),
+  );
 });

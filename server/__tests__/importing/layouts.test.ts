@@ -17,6 +17,7 @@ describe('rows of one ticker and date', () => {
       `Date,Symbol,Close,Other\n2024-01-15,A,100,${first}\n2024-01-15,A,101,${second}\n`;
     expect(() => read(text('NYSE', 'XETRA'))).toThrow(/line 3: .*“Other” is “XETRA”, not “NYSE”/);
     expect(() => read(text('25-Jan-2024', '29-Feb-2024'))).toThrow(/two securities/);
+    expect(() => read('Date,Close\n2024-01-15,100\n2024-01-15,50\n')).toThrow(/need a ticker column/);
     expect(closes(text(17, 18))).toEqual({ 'stock:A': [101] });
   });
 });
@@ -31,6 +32,14 @@ describe('closes under their tickers', () => {
       'stock:T': [3, 3],
       'crypto:BTC': [4, 4],
     });
+    expect(closes(under('date,aapl,msft,Remarks', '1,2,fine'))).toEqual({
+      'stock:AAPL': [1, 1],
+      'stock:MSFT': [2, 2],
+    });
+    expect(closes(under('Price,Close,,Open,\nTicker,A,B,A,B', '1,2,3,4'))).toEqual({
+      'stock:A': [1, 1],
+      'stock:B': [2, 2],
+    });
     expect(closes(under(',AAA,BBB', '1,'))).toEqual({ 'stock:AAA': [1, 1] });
     expect(closes(under('observation_date,IDX', '1'), { stem: 'fredgraph' })).toEqual({
       'stock:IDX': [1, 1],
@@ -44,6 +53,7 @@ describe('closes under their tickers', () => {
     expect(() => read(under('DATE,OPEN,HIGH,LOW,SETTLE,QTY,TRADES', '1,2,1,2,5,6'))).toThrow(
       /no date and close columns/,
     );
+    expect(() => read(under('date,temp,wind', '1,2'))).toThrow(/write them in capitals/);
     expect(() => read(under('DATE,KURS', '1'))).toThrow(/ticker TEST.*under “KURS”/);
     expect(() => read(under('Date,AAA,BBB', '0.01,-0.02'))).toThrow(/below zero/);
     expect(() => read(under('Date,AAA,BBB', '500,700'), { stem: 'volumes' })).toThrow(

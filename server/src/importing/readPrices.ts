@@ -66,9 +66,9 @@ function tableSeries(source: TextTable, file: FileName, context: ReadContext, ta
   const { layout } = table;
   const instruments = withoutFuture(chosen(table.instruments, context), now, tally);
   if (instruments.length === 0) throw new BadFile('it has no row with a date.');
-  const { ticker: aboveCloses } = layout.prices[0];
-  if (!layout.namesClose && aboveCloses) {
-    if (layout.prices.length === 1) namer.checkLoneTicker(aboveCloses, file.stem);
+  const tickersAbove = layout.prices.flatMap(({ ticker }) => ticker ?? []);
+  if (!layout.namesClose && tickersAbove.length > 0) {
+    namer.checkTickersAbove(tickersAbove, file.stem);
     const figure = /(?<![a-z])(volume|return|weight|dividend|market.?cap)s?(?![a-z])/i.exec(
       `${file.stem} ${source.name}`,
     );

@@ -83,8 +83,17 @@ export class SymbolNamer {
     return this.isKnown(parsed) || name.includes(parsed.ticker) ? parsed.ticker : undefined;
   }
 
-  /** One unlisted word above the prices may be their ticker or an unknown name for a close. The file's name tells. */
-  checkLoneTicker(label: string, stem: string): void {
+  /** Words above numbers, with no column named as a close, may be tickers or the unknown names of other figures. */
+  checkTickersAbove(labels: string[], stem: string): void {
+    const isTicker = (label: string): boolean =>
+      label === label.toUpperCase() || this.isListed(label.toUpperCase());
+    if (labels.filter(isTicker).length <= labels.length / 2) {
+      throw new BadFile(
+        `found no close column in ${quoted(labels.join(', '))}. If these are tickers, write them in capitals.`,
+      );
+    }
+    if (labels.length > 1) return;
+    const label = labels[0].toUpperCase();
     const [written, named] = [this.read(label), this.clearTickerIn(stem)];
     if (
       this.options.ticker !== undefined ||

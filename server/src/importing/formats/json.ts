@@ -24,7 +24,9 @@ const isColumn = (value: unknown): value is unknown[] =>
   isList(value) && value.length > 0 && isScalar(value[0]);
 
 /** One document, or one on each line. */
-export function parseJson(text: string): unknown {
+export function parseJson(fileText: string): unknown {
+  // Python writes a missing number as NaN.
+  const text = fileText.replace(/(?<=[:,[\s])NaN(?=\s*[,\]}])/g, 'null');
   // Checked first, since parsing builds every value at once. A row may take two lists or objects.
   if (text.length > MAX_ROWS)
     checkGridSize((countOf(text, '[') + countOf(text, '{')) / 2, countOf(text, ','));
@@ -167,10 +169,12 @@ function coinGeckoChart({ prices, total_volumes: volumes }: JsonObject): Cells |
   return { header: ['snapped_at', 'price', 'total_volume'], rows };
 }
 
-/** { "2024-01-15": { open, … }, … }, or with a close alone for each date. */
+/** { "2024-01-15": { open, … }, … }, or with a close alone for each date, or by row numbers. */
 function rowsByDate(object: JsonObject): Cells | undefined {
   const dates = Object.keys(object);
-  if (dates.length === 0 || !looksLikeTime(dates[0]) || holdsList(object[dates[0]], 0)) return undefined;
+  if (dates.length === 0 || holdsList(object[dates[0]], 0)) return undefined;
+  if (dates[0] === '0') return listCells(Object.values(object));
+  if (!looksLikeTime(dates[0])) return undefined;
   return recordCells(
     Object.entries(object).map(([date, row]) => (isObject(row) ? { date, ...row } : { date, close: row })),
   );

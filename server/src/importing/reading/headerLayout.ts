@@ -1,16 +1,11 @@
 // Reads the layout of a file from its header.
 import { BadFile, notUnicode, quoted } from '../badFile';
-import { findColumn, isKnownName, plainName } from './columnNames';
+import { findColumn, isKnownName } from './columnNames';
+import { namesTickers, splitHeader, TICKER_LIKE, tickerHeader, withMergedCellsFilled } from './headerTickers';
 import type { Layout, InstrumentColumns } from './layout';
 import { looksNumeric } from './numbers';
 import type { CsvRow } from './rows';
 import { looksLikeClock, looksLikeTime } from './times';
-
-const TICKER_LIKE = /^\^?(?=.*[A-Z])[A-Z\d][A-Z\d./=-]*$/;
-
-/** Figures that stand beside prices and are written as tickers are. */
-const NOT_A_TICKER =
-  /^(BID|ASK|MID|SPREAD|VWAP|OI|CHG|CHANGE|RETURNS?|RATE|YIELD|AMOUNT|TOTAL|COUNT|INDEX|ID|RSI|MACD|[SE]?MA\d+)$/;
 
 export function noLayout(row: CsvRow | undefined): BadFile {
   if (!row) return new BadFile('it is empty, or begins with nothing but blank lines.');
@@ -24,14 +19,15 @@ export function noLayout(row: CsvRow | undefined): BadFile {
 }
 
 export function headerLayout(
-  rows: CsvRow[],
+  head: CsvRow[],
   delimiter: string,
   fault: BadFile | undefined,
 ): Layout | undefined {
+  const rows = withMergedCellsFilled(head);
   const at = findHeader(rows);
   if (at < 0) return undefined;
   const header = rows[at];
-  const wide = tickerHeader(header.cells);
+  const wide = tickerHeader(rows, at);
   const { names, tickers } = wide ?? splitHeader(header.cells);
   const first = rows.findIndex((row, i) => i > at && row.cells.some(looksLikeTime));
   const sample = first < 0 ? rows.at(at + 1) : rows[first];
@@ -69,7 +65,7 @@ export function headerLayout(
     header: header.cells,
     namesClose: !wide,
     // CoinGecko's download, and its service's answer as people save it.
-    snapshots: names.includes('snappedat') || /^\w*,prices?,marketcaps?,totalvolumes?$/.test(names.join()),
+    snapshots: names.includes('snappedat') || /^,?\w*,prices?,marketcaps?,totalvolumes?$/.test(names.join()),
     date: !looksLikeClock(clockCell) && looksLikeTime(clockCell) ? clock : date,
     clock: looksLikeClock(clockCell) ? clock : -1,
     ticker: ticker < 0 && TICKER_LIKE.test(sample.cells[name] ?? '') ? name : ticker,
@@ -92,74 +88,7 @@ function findHeader(rows: CsvRow[]): number {
   });
   const best = Math.max(...scores);
   if (best >= 2) return scores.indexOf(best);
-  return rows.findIndex(
-    ({ cells }, i) =>
-      rows[i + 1]?.cells.length === cells.length &&
-      tickerHeader(cells) &&
-      rows[i + 1].cells.some(looksLikeTime),
-  );
-}
-
-interface HeaderNames {
-  names: string[];
-  /** For each column, where the header gives tickers. */
-  tickers: string[];
-}
-
-/** A date and then only tickers, each above its closes. FRED's older files have VALUE in place of the one ticker. */
-function tickerHeader(cells: string[]): HeaderNames | undefined {
-  const plain = cells.map(plainName);
-  // T and DAY are tickers too.
-  const date = plain[0] === '' && !/date|time/.test(plain[1] ?? '') ? 0 : findColumn(plain, 'date');
-  const isLabel = (i: number): boolean => i !== date && plain[i] !== '';
-  const labels = cells.filter((_, i) => isLabel(i));
-  if (date < 0 || labels.length === 0) return undefined;
-  const names = plain.map((name, i) => (isLabel(i) ? 'close' : name));
-  if (labels.length === 1 && /^(value|nav)$/i.test(labels[0])) return { names, tickers: [] };
-  // C, V and LOW are tickers among other tickers, and columns among their like.
-  const known = plain.filter((name, i) => isLabel(i) && isKnownName(name));
-  const areTickers =
-    labels.every((label) => TICKER_LIKE.test(label) && !NOT_A_TICKER.test(label)) &&
-    known.length <= labels.length / 2 &&
-    !known.some((name) => name.length > 4 || name === 'last' || name === 'high') &&
-    !['o', 'h', 'l', 'c'].every((name, i) => known[i] === name) &&
-    splitHeader(cells).tickers.length === 0;
-  return areTickers ? { names, tickers: cells.map((cell, i) => (isLabel(i) ? cell : '')) } : undefined;
-}
-
-/** Parts the ticker from names such as `AAPL.Close`, `Close_AAPL` and `('Close', 'AAPL')`, where there is no plain close. */
-function splitHeader(cells: string[]): HeaderNames {
-  const plain = { names: cells.map(plainName), tickers: [] };
-  if (findColumn(plain.names, 'close') >= 0) return plain;
-  const parts = cells.map((cell, i) => {
-    const ways = [
-      /^(?<ticker>.+)[._](?<name>[^._]+)$/,
-      /^(?<name>[^._]+)[._](?<ticker>.+)$/,
-      /^\('(?<name>.+)', '(?<ticker>.+)'\)$/,
-      /^\('(?<ticker>.+)', '(?<name>.+)'\)$/,
-    ];
-    const way = ways
-      .map((pattern) => (cell.length < 64 ? pattern.exec(cell)?.groups : undefined))
-      .find((part) => part && TICKER_LIKE.test(part.ticker) && isKnownName(plainName(part.name)));
-    return way && !isKnownName(plain.names[i])
-      ? { name: plainName(way.name), ticker: way.ticker }
-      : { name: plain.names[i], ticker: '' };
-  });
-  const names = parts.map(({ name }) => name);
-  const tickers = parts.map(({ ticker }) => ticker);
-  const owner = tickers[findColumn(names, 'close')];
-  return owner && owner === tickers[findColumn(names, 'open')] ? { names, tickers } : plain;
-}
-
-/** Whether a row beside the header gives each price column its ticker. One of units, such as USD, does not. */
-function namesTickers(cells: string[], names: string[], date: number): boolean {
-  const labels = cells.filter((_, i) => i !== date && names[i]);
-  return (
-    cells.length === names.length &&
-    /^(|tickers?|symbols?)$/i.test(cells[date]) &&
-    labels.every((label) => TICKER_LIKE.test(label.toUpperCase()) || /^\d+\.\w+$/.test(label)) &&
-    !labels.some((label) => /^(USD|EUR|GBP)$/i.test(label))
-  );
+  return rows.findIndex((_, at) => tickerHeader(rows, at));
 }
 
 function instrumentColumns(names: string[], tickers: string[]): InstrumentColumns[] {

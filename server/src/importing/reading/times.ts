@@ -179,7 +179,7 @@ export function readTime(cell: string, { dateOrder, numbers }: TimeNotation): Wr
 
 /** A column of clocks beside the dates: 09:30, or 93000 for a file that drops the colons. */
 export function readClockCell(cell: string): WrittenTime | undefined {
-  const text = plainTime(cell);
+  const text = plainTime(cell).replace(/^(\d+)\.0$/, '$1');
   if (!/^\d{1,6}$/.test(text)) return text.length > MAX_LENGTH ? undefined : readClock(text);
   // 9 may be an hour, or the minutes of 0009.
   if (text.length < 3 && Number(text) > 0) return undefined;

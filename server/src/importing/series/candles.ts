@@ -97,10 +97,14 @@ function usableRows(rows: Rows, times: Float64Array, table: PriceTable, tally: T
     corrections.push(i);
     return false;
   });
-  if (corrections.length > Math.max(1, MAX_CORRECTED_SHARE * kept.length)) {
+  // With one time in all there is no series to correct, so only a small change can be a correction.
+  const ratio = rows.close[order[0]] / rows.close[kept[0]];
+  const allowed =
+    kept.length === 1 && Math.abs(ratio - 1) > 0.1 ? 0 : Math.max(1, MAX_CORRECTED_SHARE * kept.length);
+  if (corrections.length > allowed) {
     const [first, second] = [0, 1].map((step) => rows.line[order[corrections[0] + step]]);
     throw new BadFile(
-      `it has the time of line ${first} and another close, as do ${corrections.length - 1} more rows. ` +
+      `it has the time of line ${first} and another close${corrections.length > 2 ? `, as do ${corrections.length - 1} more rows` : ''}. ` +
         (spacingOf(times) < MINUTE_MS
           ? 'These look like single trades; import candles.'
           : 'Several instruments need a ticker column, and intraday candles need their time of day.'),

@@ -1,6 +1,6 @@
 // Some sources fill the time in which a market is shut with copies of the last close.
 import type { StoredTimeframe } from '../../archive/timeframes';
-import { SATURDAY, weekdayOf } from '../reading/calendar';
+import { SATURDAY, SUNDAY, weekdayOf } from '../reading/calendar';
 import type { Rows } from '../reading/collector';
 
 export function isFiller({ open, high, low, close, volume }: Rows, row: number): boolean {
@@ -18,7 +18,10 @@ export function withoutFillers(
   const fills = (row: number): boolean =>
     isFiller(rows, row) && (timeframe === '1h' || weekdayOf(times[row]) === SATURDAY);
   if (!rows.volume.includes(0) || !order.some(fills)) return order;
-  const traded = order.filter((row) => !isFiller(rows, row));
+  // Some weekend fillers are not quite flat.
+  const isIdleWeekend = (row: number): boolean =>
+    timeframe === '1d' && rows.volume[row] === 0 && [SATURDAY, SUNDAY].includes(weekdayOf(times[row]));
+  const traded = order.filter((row) => !isFiller(rows, row) && !isIdleWeekend(row));
   // An index given by its closes alone is flat and has no volume either, but it moves.
   const moved = order.filter(
     (row, i) => i > 0 && isFiller(rows, row) && rows.close[row] !== rows.close[order[i - 1]],

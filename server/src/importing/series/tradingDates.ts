@@ -8,8 +8,9 @@ import type { Tally } from '../tally';
 import { isFiller } from './fillers';
 import { offsetsIn } from './openingTimes';
 
-/** New Zealand's summer midnight in UTC. No earlier clock begins the next day anywhere. */
-const LATE_MS = 11 * HOUR_MS;
+/** The earliest hour of UTC at which each city's next day begins, and the hour by which markets close. */
+const HOURS = { auckland: 11, sydney: 13, tokyo: 15, shanghai: 16, evening: 18 };
+const LATE_MS = HOURS.auckland * HOUR_MS;
 const INDIAN_MIDNIGHT_MS = 18.5 * HOUR_MS;
 /** One weekday counts as absent when it is this many times rarer than another. */
 const RARER = 4;
@@ -67,8 +68,8 @@ function isStampedEarly(rows: Rows, { kind, zone }: Market): boolean | undefined
   const late = traded.filter((i) => clockOf(walls[i]) >= LATE_MS);
   const mostly = (test: (row: number) => boolean): boolean => late.filter(test).length > late.length / 2;
   // Daylight saving moves a day's start between 00:00 and 23:00. Other stray clocks are moments of download.
-  if (late.length < traded.length && traded.some((i) => clockOf(walls[i]) === 0))
-    return mostly((i) => clockOf(walls[i]) === DAY_MS - HOUR_MS);
+  const isHourEarly = (row: number): boolean => clockOf(walls[row]) === DAY_MS - HOUR_MS;
+  if (traded.some((i) => clockOf(walls[i]) === 0)) return mostly(isHourEarly);
   if (late.length <= traded.length / 2) return false;
 
   const [sundays, fridays, saturdays] = [SUNDAY, FRIDAY, SATURDAY].map((weekday) =>
@@ -77,28 +78,26 @@ function isStampedEarly(rows: Rows, { kind, zone }: Market): boolean | undefined
   if (fridays > RARER * (sundays + saturdays)) return false;
   const fromSunday = sundays > RARER * (fridays + saturdays);
   const inUtc = (row: number): boolean => rows.offset[row] === 0 && zone === undefined;
-  // Some markets do trade from Sunday to Thursday, but all have closed by these hours.
-  if (
-    fromSunday &&
-    mostly((i) => clockOf(walls[i]) >= 18 * HOUR_MS || mayBeginDay(walls[i], inUtc(i) ? 15 : 16))
-  )
-    return true;
-
   const hasNoZone = (row: number): boolean => Number.isNaN(rows.offset[row]);
+  // Some markets do trade from Sunday to Thursday, but none closes at these clocks.
+  const isNoClose = (i: number): boolean =>
+    clockOf(walls[i]) >= HOURS.evening * HOUR_MS ||
+    mayBeginDay(walls[i], inUtc(i) ? HOURS.tokyo : HOURS.shanghai);
+  if (fromSunday && mostly(isNoClose)) return true;
+
+  // A time in UTC may have lost its mark, as in a spreadsheet. In the afternoon it is more likely a local close.
+  const mayBeUtcMidnight = (i: number): boolean =>
+    hasNoZone(i) && mayBeginDay(walls[i], fromSunday ? HOURS.auckland : HOURS.evening);
   if (zone !== undefined) {
-    // A time in UTC that has lost its mark, as in a spreadsheet.
     const offsetAt = offsetsIn(zone);
-    return mostly(
-      (i) =>
-        hasNoZone(i) &&
-        clockOf(walls[i] + offsetAt(walls[i])) === 0 &&
-        (fromSunday || mayBeginDay(walls[i], 18)),
+    return mostly((i) =>
+      walls[i] === rows.wall[i]
+        ? mayBeUtcMidnight(i) && clockOf(walls[i] + offsetAt(walls[i])) === 0
+        : isHourEarly(i),
     );
   }
   const isOpen = (i: number): boolean =>
-    inUtc(i)
-      ? fromSunday || mayBeginDay(walls[i], 13)
-      : hasNoZone(i) && mayBeginDay(walls[i], fromSunday ? 11 : 18);
+    inUtc(i) ? fromSunday || mayBeginDay(walls[i], HOURS.sydney) : mayBeUtcMidnight(i) || isHourEarly(i);
   return mostly(isOpen) ? undefined : false;
 }
 

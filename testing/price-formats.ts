@@ -1,9 +1,10 @@
+// Writes a table, whose first row is its header, in the formats that the importer reads. Shared by tests and benchmarks.
 import { parquetWriteBuffer } from 'hyparquet-writer';
-import writeWorkbook from 'write-excel-file/node';
+import writeWorkbook, { type Cell } from 'write-excel-file/node';
 
 export function workbookOf(sheets: Record<string, unknown[][]>): Promise<Buffer> {
-  const cellOf = (value) =>
-    value instanceof Date ? { value, type: Date, format: 'yyyy-mm-dd hh:mm' } : value;
+  const cellOf = (value: unknown) =>
+    (value instanceof Date ? { value, type: Date, format: 'yyyy-mm-dd hh:mm' } : value) as Cell;
   return writeWorkbook(
     Object.entries(sheets).map(([sheet, rows]) => ({ sheet, data: rows.map((row) => row.map(cellOf)) })),
   ).toBuffer();
@@ -11,9 +12,9 @@ export function workbookOf(sheets: Record<string, unknown[][]>): Promise<Buffer>
 
 export function parquetOf([header, ...rows]: unknown[][], options = {}): Buffer {
   const columnData = header.map((name, i) => ({
-    name,
+    name: String(name),
     data: rows.map((row) => row[i]),
-    type: typeof rows[0][i] === 'number' ? 'DOUBLE' : undefined,
+    type: typeof rows[0][i] === 'number' ? ('DOUBLE' as const) : undefined,
   }));
   return Buffer.from(parquetWriteBuffer({ columnData, ...options }));
 }
