@@ -49,7 +49,7 @@ describe.each([
   it('keeps the recent symbols and the cached chart', async () => {
     await launchAt('');
     await press(/MADEUP/);
-    await expectTexts('Prices through 16 May 2015', '40 candles');
+    await expectTexts(/^Prices through 16 May 2015/, '40 candles');
   });
 
   it('keeps the cached search', async () => {
