@@ -95,7 +95,31 @@ test('imported candles bring one notification for each alert, and a tap opens it
   await server.stop();
 });
 
-test('with the server out of reach, alerts are listed and a change is shown as not made', async ({
+test('the server is told when Premium ends, and renewing wakes the alert that this paused', async ({
+  page,
+}) => {
+  await openApp(page, '/app/alerts', { tier: 'premium' });
+  await createAlert(page, 'BTC');
+  await createAlert(page, 'AAPL');
+  const installId = await installIdOf(page);
+  const expiresAt = new Date(Date.now() + HOUR_MS).toISOString();
+  await page.evaluate((expiry) => {
+    const record = localStorage.getItem('echoes.billing');
+    localStorage.setItem('echoes.billing', record.replace(/"expiresAt":[^,}]+/, `"expiresAt":"${expiry}"`));
+  }, expiresAt);
+  await page.reload();
+  const held = () => expect.poll(() => alertsOf(page, installId));
+  await held().toMatchObject([{ pauseAt: null }, { active: true, pauseAt: expiresAt }]);
+
+  await page.clock.setSystemTime(Date.now() + 2 * HOUR_MS);
+  await page.reload();
+  await expect(page.getByText('Paused until you have Premium')).toBeVisible();
+  await page.getByRole('button', { name: 'New alert' }).tap();
+  await page.getByRole('button', { name: 'Get Premium for a month' }).tap();
+  await held().toMatchObject([{ active: true }, { active: true }]);
+});
+
+test('with the server out of reach, alerts are listed and a change is shown as unconfirmed', async ({
   page,
 }) => {
   await openApp(page, '/app/alerts');
@@ -103,7 +127,7 @@ test('with the server out of reach, alerts are listed and a change is shown as n
   await page.route(/:\d+\/(alerts|events)/, (route) => route.abort());
   await page.reload();
   await page.getByRole('switch').press('Enter');
-  await expect(page.getByText('Alert not changed.')).toBeVisible();
+  await expect(page.getByText('No answer from the server.')).toBeVisible();
   await expect(page.getByRole('switch')).toBeChecked();
 });
 

@@ -344,8 +344,9 @@ it('describes the strength and direction that are chosen, and advises only what 
 it('says that prices have stopped, in a workspace and on its alert, and gives no date in the past', async () => {
   await saveEndingAt(FAKE_CANDLES.length - 1, 'Latest');
   await launchApp({ at: 'app/saved', tier: 'premium' });
+  await screen.findByText(/^Prices have stopped/);
   await press(/^Latest/);
-  await screen.findByText(/^Prices have stopped \(last on 22 Aug 2024\)/);
+  await screen.findByText(/^Prices have stopped \(last on 22 Aug 2024\)\. Echoes/);
   await press('Add alert');
   await press('Alert on');
   await screen.findByText(/^Watching · Prices have stopped/);

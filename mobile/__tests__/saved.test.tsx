@@ -227,7 +227,7 @@ describe('settling', () => {
     await screen.findByText('Pending · 19 of 20 candles');
     for (const ago of [20, 200])
       expect(screen.getByText(`Played out ${formatMove(moveAfter(LAST - ago))}`)).toBeOnTheScreen();
-    expect(candleRequests(server).filter(({ query }) => query.to === undefined)).toHaveLength(1);
+    expect(candleRequests(server).filter(({ query }) => query.from && !query.to)).toHaveLength(1);
   });
 
   it('takes both closes from today’s series after a split, when opened', async () => {

@@ -95,7 +95,6 @@ function DueDate({ window }: { window: PatternWindow }): ReactElement | null {
 
 /** Shows the wanted position while the server is asked, and springs back if it does not agree. */
 function ActiveSwitch({ alert, name }: { alert: Alert; name: string }): ReactElement {
-  const { t } = useTranslation();
   const gate = useAlertGate();
   const change = useSwitchAlert(alert.id);
   const on = change.isPending ? change.variables : alert.active;

@@ -10,6 +10,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { toneOfMove } from '@/constants/palette';
 import { SPACE } from '@/constants/tokens';
 import { formatLocalDay } from '@/lib/format';
+import { useDueText } from './horizonDate';
 import { useSettling } from './queries';
 import { describeStatus, type Workspace } from './workspace';
 
@@ -67,11 +68,19 @@ export function WorkspaceRow({
 function WorkspaceStatus({ workspace }: { workspace: Workspace }): ReactElement {
   const { t } = useTranslation();
   const { status, realisedMovePct: move } = workspace;
-  const unchecked = useSettling(workspace, 'row').isError && status === 'pending';
+  const check = useSettling(workspace, 'row');
+  const due = useDueText(workspace.window, status === 'pending' && check.isSuccess);
   return (
-    <Label strong={move !== null} tone={toneOfMove(move ?? 0)}>
-      {unchecked ? t('saved.unchecked') : describeStatus(workspace)}
-    </Label>
+    <>
+      <Label strong={move !== null} tone={toneOfMove(move ?? 0)}>
+        {status === 'pending' && check.isError ? t('saved.unchecked') : describeStatus(workspace)}
+      </Label>
+      {due !== null && (
+        <Label variant="caption" tone="mutedText">
+          {due}
+        </Label>
+      )}
+    </>
   );
 }
 
