@@ -54,7 +54,7 @@ async function findEchoes(call: ApiCall): Promise<MatchResponse> {
   return body;
 }
 
-/** An outcome alert whose horizon has passed goes through the job queue at once. */
+/** An outcome alert whose horizon has passed fires at once. */
 async function fireAlert(call: ApiCall): Promise<void> {
   const window = await newestWindow(call, 'crypto:BTC', { ago: 30 });
   assert.equal(

@@ -16,7 +16,8 @@ export const settings = {
   disclaimer: 'Read the disclaimer',
   version: 'Version {{version}}',
   data: 'Your data',
-  dataHint: 'There is no account. The server keeps only your alerts and their events, under a random id.',
+  dataHint:
+    'There is no account. The server keeps your alerts and their events under a random id, with a short code of your network to limit abuse.',
   erase: {
     request: 'Request data deletion',
     title: 'Delete all your data?',
