@@ -1,98 +1,16 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/screens/Page';
-import { QueryBoundary } from '@/components/screens/QueryBoundary';
-import { EmptyView } from '@/components/ui/EmptyView';
-import { Notice } from '@/components/ui/Notice';
+import type { ReactElement } from 'react';
 import type { StackRoutes } from '@/constants/routes';
-import type { Findings, FramedSubject } from '@/lib/findings';
-import { formatLocalDay } from '@/lib/format';
-import { ApiFailure, describeFailure } from '@/services/api/failure';
 import { OutcomeAlertButton } from '@/src/features/alerts';
-import { EchoView } from '@/src/features/echo';
-import { ExportButton } from '@/src/features/export';
-import { RecordLink } from '@/src/features/record';
-import {
-  describeStatus,
-  useDueText,
-  useSavedFindings,
-  useSettling,
-  useWorkspaces,
-  withRealPath,
-  type Workspace,
-} from '@/src/features/workspaces';
+import { WorkspaceView } from '@/src/features/workspaces';
 
 export function WorkspaceScreen({ route }: NativeStackScreenProps<StackRoutes, 'Workspace'>): ReactElement {
-  const { t } = useTranslation();
   const id = route.params?.id ?? '';
-  const list = useWorkspaces();
-  const findings = useSavedFindings(id);
-  const workspace = list.data?.workspaces.find((candidate) => candidate.id === id);
-  if (workspace && findings.data)
-    return <OpenWorkspace key={id} workspace={workspace} saved={findings.data} />;
   return (
-    <Page title={workspace?.name ?? t('saved.workspace')}>
-      <QueryBoundary query={list} skeleton={null}>
-        {({ unreadableIds }) => (
-          <QueryBoundary query={findings} skeleton={null}>
-            {() =>
-              workspace || unreadableIds.includes(id) ? (
-                <EmptyView
-                  icon="exclamation"
-                  title={t('saved.unreadable')}
-                  hint={t('saved.unreadableHint')}
-                />
-              ) : (
-                <EmptyView icon="bookmark" title={t('saved.gone')} hint={t('saved.goneHint')} />
-              )
-            }
-          </QueryBoundary>
-        )}
-      </QueryBoundary>
-    </Page>
-  );
-}
-
-function OpenWorkspace({
-  workspace,
-  saved,
-}: {
-  workspace: Workspace;
-  saved: Findings<FramedSubject>;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { error, refetch } = useSettling(workspace, 'screen');
-  const findings = useMemo(() => withRealPath(saved, workspace), [saved, workspace]);
-  const pending = workspace.status === 'pending';
-  const due = useDueText(workspace.window, pending);
-  const asSaved = t('saved.asSaved', { date: formatLocalDay(workspace.savedAt) });
-  const failure = describeFailure(error, () => void refetch());
-  return (
-    <EchoView
-      findings={findings}
-      title={workspace.name}
-      initialMatchId={workspace.matchId}
-      recordLink={<RecordLink search={{ ...workspace.window, ...saved.subject.filters }} />}
-      notice={
-        <>
-          <Notice calm title={describeStatus(workspace)} hint={due ? `${due}. ${asSaved}` : asSaved} />
-          {error && (
-            <Notice
-              title={t('saved.uncheckedTitle')}
-              hint={error instanceof ApiFailure ? failure.title : t('saved.writeFailedHint')}
-              action={failure.action}
-            />
-          )}
-        </>
-      }
-      actions={(match) => (
-        <>
-          <ExportButton findings={findings} match={match} />
-          {pending && (
-            <OutcomeAlertButton subject={findings.subject} matchId={match.id} workspaceId={workspace.id} />
-          )}
-        </>
+    <WorkspaceView
+      id={id}
+      alertButton={(subject, matchId) => (
+        <OutcomeAlertButton subject={subject} matchId={matchId} workspaceId={id} />
       )}
     />
   );

@@ -21,8 +21,6 @@ import { RangeSparkline } from '@/src/features/matches';
 
 const NO_MOVE = { p10: 0, p25: 0, median: 0, p75: 0, p90: 0 };
 
-type Figures = Exclude<SymbolSummary, { error: unknown }>;
-
 interface SymbolSummaryRowProps {
   symbol: MarketSymbol;
   summary: SymbolSummary | undefined;

@@ -10,6 +10,7 @@ import { Panel } from '@/components/ui/Panel';
 import { SPACE } from '@/constants/tokens';
 import { useClaimedSwipes } from '@/hooks/useClaimedSwipes';
 import { usePalette } from '@/hooks/usePalette';
+import { useTextScale } from '@/hooks/useTextScale';
 import type { StrokeFault, StrokePoint } from './stroke';
 
 /** A finger on the canvas draws, so a short screen must keep room beside it to scroll by. */
@@ -43,7 +44,11 @@ export function DrawingCanvas({ points, fault, onStroke }: DrawingCanvasProps): 
   const { t } = useTranslation();
   const palette = usePalette();
   const [width, setWidth] = useState(0);
-  const height = clamp(useWindowDimensions().height - HEIGHT.takenByTheRest, HEIGHT.least, HEIGHT.most);
+  const height = clamp(
+    useWindowDimensions().height - HEIGHT.takenByTheRest,
+    HEIGHT.least * useTextScale(),
+    HEIGHT.most,
+  );
   const [drawing, setDrawing] = useState(false);
   const stroke = useSharedValue<StrokePoint[]>([]);
   const surface = useRef<View>(null);

@@ -1,7 +1,8 @@
-export { useSettling, useSavedFindings, useWorkspaces } from './queries';
+export { useWorkspaces } from './queries';
 export { SaveButton } from './SaveButton';
 export { SavedList } from './SavedList';
 export { settleFromEvent } from './settling';
 export { useDueText } from './horizonDate';
-export { describeBreak, describeStatus, withRealPath, type Workspace } from './workspace';
+export { describeBreak } from './workspace';
 export { eraseWorkspaces, hasWorkspace } from './workspaceStore';
+export { WorkspaceView } from './WorkspaceView';
