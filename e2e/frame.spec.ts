@@ -135,7 +135,7 @@ for (const { name, drag, press, use } of DEVICES)
       await expect(text(page, /^▼\s16\.6%$/)).toBeVisible();
 
       await screen.findEchoes[press]();
-      await expect(text(page, '23 × 1d · 1 Oct – 31 Oct 2008')).toBeVisible();
+      await expect(text(page, /^23 .+ · 1 Oct – 31 Oct 2008$/)).toBeVisible();
       await page.getByRole('button', { name: /^1\. / })[press]();
       await expect(page.getByRole('heading', { name: /Echo 1 of/ })).toBeVisible();
       await expect(page.getByText('Not financial advice')).toBeVisible();

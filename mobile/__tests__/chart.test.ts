@@ -177,6 +177,7 @@ it('labels dates by the roundest that fit', () => {
       .join(' ');
   expect(labels(330, 400, 10)).toBe('Dec 15 2024 15 Feb');
   expect(labels(80, 599, 80)).toBe('Apr Jul Oct 2024 Apr Jul');
+  expect(labels(260, 470, 40)).toBe('Oct 2024 Apr');
 });
 
 it('labels hours only where every day has a label', () => {

@@ -3,6 +3,7 @@ import { candleClock, candleDateParts } from '@/lib/format';
 import type { LabelText } from './LiveLabel';
 
 const WEIGHT = { hour: 1, day: 4, month: 7, year: 10 };
+const UNIT_WEIGHTS = [WEIGHT.year, WEIGHT.month, WEIGHT.day];
 
 /** How round a moment this candle opens: a new year beats a new quarter, month, week, day and hour. */
 function weightOf(before: Date, now: Date): number {
@@ -43,12 +44,12 @@ export function timeTicks(
     before = now;
   }
   const kept: TimeTick[] = [];
-  let daySkipped = false;
+  let leastWeight = WEIGHT.hour;
   for (const candidate of candidates.sort((a, b) => b.weight - a.weight || a.index - b.index)) {
-    // An hour says nothing unless every day has its label.
-    if (daySkipped && candidate.weight < WEIGHT.day) break;
+    // An hour says nothing unless every day has its label, nor a day without its month, nor a month without its year.
+    if (candidate.weight < leastWeight) break;
     if (kept.every(({ index }) => Math.abs(index - candidate.index) >= gap)) kept.push(candidate);
-    else daySkipped ||= candidate.weight >= WEIGHT.day;
+    else leastWeight = UNIT_WEIGHTS.find((weight) => weight <= candidate.weight) ?? leastWeight;
   }
   return kept.sort((a, b) => a.index - b.index);
 }
