@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { isFlat, isUnbroken, resample, SHAPE_SPANS } from '@echoes/core';
+import { SEGMENT_WIDTHS } from '../src/indexing/quantised';
 import { clearRivals } from '../src/pruning/context';
 import { windowQuery } from '../src/pruning/query';
-import { scanBlocks } from '../src/pruning/scan';
+import { startScan } from '../src/pruning/scan';
 import { shapeQuery } from '../src/pruning/shapeQuery';
 import { scorerFor, unitPattern } from '../src/search/score';
 import { awkwardCloses, searcherOf, seriesOf, walk } from './fixtures';
@@ -15,10 +16,8 @@ function reported(context, query, threshold) {
   const highestScores = new Map();
   clearRivals(context);
   context.startRanges.set([0, COUNT]);
-  const job = { query, threshold, sizes: { min: 0, max: Infinity }, sparse: false, reach: query.length };
-  scanBlocks(context, { ...job, rows: context.quantised.rows['1d'] }, (_series, start, _lowest, score) =>
-    highestScores.set(start, score),
-  );
+  const report = (_series, start, _lowest, score) => highestScores.set(start, score);
+  startScan(context, { query, threshold, reach: query.length, report }, false)(context.index.rows['1d']);
   return highestScores;
 }
 
@@ -42,7 +41,7 @@ async function expectNoLoss(closes, length, offset, asShape) {
 
   // Each threshold is some span's own score, which leaves the bound no room.
   for (const rank of [0, 1, 5, 30, 200].filter((rank) => rank < spans.length)) {
-    for (query.width of [1, 2, 3, 4, 5, 6, 7, 8]) {
+    for (query.width of SEGMENT_WIDTHS) {
       const highestScores = reported(context, query, spans[rank].r);
       const lost = spans.slice(0, rank + 1).filter(({ start, r }) => !(highestScores.get(start) >= r));
       expect(lost, `width ${query.width}`).toEqual([]);

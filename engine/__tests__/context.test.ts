@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { rankVolatility, VOLATILITY_LEVELS } from '../src/indexing/volatility';
+import { flagWords, volatilityAt, writeFlags } from '../src/indexing/flags';
 import { searcherOf, seriesOf, windowOf } from './fixtures';
 
 test.each([
@@ -17,9 +17,9 @@ test.each([
 
 function labelsOf(rangeAt, closeAt) {
   const c = Float64Array.from({ length: 114 }, (_, i) => closeAt(i));
-  const levels = new Uint8Array(c.length);
-  rankVolatility({ t: c, c, l: c, h: c.map((close, i) => close + rangeAt(i)) }, levels);
-  return Array.from(levels.subarray(14), (level) => VOLATILITY_LEVELS[level]);
+  const flags = new Int32Array(flagWords(c.length));
+  writeFlags({ t: c, c, l: c, h: c.map((close, i) => close + rangeAt(i)) }, flags);
+  return Array.from(c, (_, i) => volatilityAt({ flags, count: c.length }, i)).slice(14);
 }
 
 test('volatility is low below the 33rd percentile and high above the 66th', () => {

@@ -1,33 +1,38 @@
 // AssemblyScript. It only ever rules spans out; docs/engine.md says why it cannot rule out a match.
-import { addToCounter, filterBySegments } from './segments';
-import { prefetchCloses, filterByCorrelation } from './correlation';
 import { listCandidates } from './candidates';
+import { filterByCorrelation, prefetchCloses } from './correlation';
 import * as layout from './layout';
+import { addToCounter, filterBySegments, filterOnePhase } from './segments';
 
-export { configureSegments, listClearBits, skipSegments } from './segments';
-export { configureCorrelation } from './correlation';
 export { addRival, configureCandidates, scoreToBeat } from './candidates';
+export { configureCorrelation } from './correlation';
+export { configureNormCache } from './norms';
 export { roughness, toSteps, toTotals, writeSegments } from './quantise';
+export { configureSegments, skipSegments } from './segments';
+export { listClearBits } from './vectors';
 
 /**
- * Scans the table's rows from `row` until one has candidates, and returns that row, or else `end`.
- * A span has a wanted start, and `reach` unbroken candles from there.
+ * Scans the table's rows from `row`, `stride` bytes apart, until one has candidates. Returns that row, or else
+ * one at or past `end`. A span has a selected start, and `reach` unbroken candles from there.
+ * With a `sample` of 0 or more, each block gives only the starts of one phase, and another for the next sample.
  */
-export function scan(scratch: usize, row: usize, end: usize, reach: i32): usize {
-  for (; row < end; row += layout.BLOCK_BYTES) {
+export function scan(scratch: usize, row: usize, end: usize, stride: usize, reach: i32, sample: i32): usize {
+  for (; row < end; row += stride) {
     const from = load<i32>(row, layout.BLOCK_FROM);
-    const startRanges = scratch + layout.START_RANGES + 8 * load<i32>(row, layout.BLOCK_SERIES);
-    const to = min(load<i32>(startRanges, 4), load<i32>(row, layout.BLOCK_STARTS_TO));
-    const first = max(0, load<i32>(startRanges) - from);
+    const selected = scratch + layout.START_RANGES + 8 * load<i32>(row, layout.BLOCK_SERIES);
+    const to = min(load<i32>(selected, 4), load<i32>(row, layout.BLOCK_STARTS_TO));
+    const first = max(0, load<i32>(selected) - from);
     const last = min(to - 1, load<i32>(row, layout.BLOCK_UNBROKEN_TO) - reach) - from;
     if (first > last) continue;
     const slot = load<u32>(row, layout.BLOCK_SLOT);
-    prefetchCloses(scratch, slot + first, last - first);
-    const starts = filterBySegments(scratch, slot, first, last, load<f32>(row, layout.BLOCK_ROUGHNESS));
-    addToCounter(scratch + layout.SCANNED_STARTS, last + 1 - first);
+    if (sample < 0) prefetchCloses(scratch, slot + first, last - first);
+    const starts =
+      sample < 0
+        ? filterBySegments(scratch, row, first, last)
+        : filterOnePhase(scratch, row, first, last, sample);
     addToCounter(scratch + layout.TESTED_STARTS, starts);
     if (starts == 0) continue;
-    const candidates = listCandidates(scratch, row, filterByCorrelation(scratch, slot, starts, first, last));
+    const candidates = listCandidates(scratch, row, filterByCorrelation(scratch, slot, starts));
     store<i32>(scratch, candidates, layout.CANDIDATE_COUNT);
     if (candidates > 0) break;
   }

@@ -8,15 +8,12 @@ export const MAX_STEPS = 2047;
 export const BLOCK_STARTS = 960;
 export const LONGEST_WINDOW = WINDOW_LENGTH.max;
 
-/** Beside its closes, a block has the means of segments of each width from 2 to this. */
-export const WIDEST_SEGMENT = 8;
-
 export const CACHE_LINE = 64;
 
 /** Resampling shares are whole numbers out of 2 to this power. */
 export const SHARE_BITS = 14;
 
-// The table of blocks. These are byte offsets into a row; all but the last two hold 32-bit integers.
+// The table of blocks. These are byte offsets into a row; all but two hold 32-bit integers.
 
 /** Its segments of width w begin at slot ÷ w, rounded down, among all the segments of that width. */
 export const BLOCK_SLOT = 0;
@@ -29,30 +26,32 @@ export const BLOCK_UNBROKEN_TO = 16;
 export const BLOCK_TIMES_AT = 20;
 /** Float32: the largest norm that one window's moves have, in steps. */
 export const BLOCK_ROUGHNESS = 24;
+/** How many closes it holds. */
+export const BLOCK_COUNT = 28;
 /** Float64: its centre, in steps. */
 export const BLOCK_CENTRE = 32;
 export const BLOCK_BYTES = 40;
 
 // Each search has a scratch area. These are byte offsets into it.
 
-/** Weights are kept as one vector of four pairs for each pair of segments. */
-export const CONE_BYTES = 8 * LONGEST_WINDOW;
-/** Two cones that between them hold the cones of every phase. Each repeats its pairs to fill the vectors. */
+/** Each pair of segments has two vectors of weights, and so eight columns. */
+export const CONES_BYTES = 16 * LONGEST_WINDOW;
+/** Two cones that between them hold the cones of every phase. Each fills four columns. */
 export const OUTER_CONES = 0;
-/** The cones of phases 0 to 3 side by side, then those of 4 to 7. */
-export const PHASE_CONES = OUTER_CONES + 2 * CONE_BYTES;
+/** The cone of each phase, a column each. */
+export const PHASE_CONES = OUTER_CONES + CONES_BYTES;
 /** A weight for each value that is compared, then zeros to the end of the vector. */
-export const PATTERN_WEIGHTS = PHASE_CONES + 2 * CONE_BYTES;
+export const PATTERN_WEIGHTS = PHASE_CONES + CONES_BYTES;
 /** For each four resampled points: the bytes to pick, their shares, and the offset to pick them from. */
 export const RESAMPLING = PATTERN_WEIGHTS + 2 * LONGEST_WINDOW;
 export const RESAMPLING_STEP_BYTES = 48;
 export const RESAMPLED = RESAMPLING + (SHAPE_POINTS / 4) * RESAMPLING_STEP_BYTES;
 export const RESAMPLED_BYTES = 2 * SHAPE_POINTS;
-/** For each byte, a vector that lists its clear bits. */
-export const CLEAR_BITS = RESAMPLED + RESAMPLED_BYTES;
+/** For each byte, the shuffle that packs the 16-bit lanes of its clear bits. */
+export const CLEAR_BITS = RESAMPLED + 2 * RESAMPLED_BYTES;
 /** Lists of one block, each with room for a vector past its end. */
 export const NORMS = CLEAR_BITS + 256 * 16;
-export const POSITIONS = NORMS + 4 * BLOCK_STARTS + 64;
+export const POSITIONS = NORMS + 2 * BLOCK_STARTS + 64;
 export const STARTS = POSITIONS + 2 * BLOCK_STARTS + 64;
 /** Counters of the work done: by the outer cones, by the phases' cones and by the correlation test. */
 export const SCANNED_STARTS = STARTS + 2 * BLOCK_STARTS + 256;

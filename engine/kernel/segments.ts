@@ -1,37 +1,24 @@
-// The segment test, on a piecewise aggregate approximation (PAA) of the closes.
-// Segments lie on a fixed grid, so the `width` starts that lead up to a segment (its phases) share
-// its position, and one norm. No loop branches on the prices: each pass packs what it keeps into a list.
-// Loops test last, or V8 would remake their constant vectors at every turn.
-import {
-  CLEAR_BITS,
-  CONE_BYTES,
-  NORMS,
-  OUTER_CONES,
-  PHASE_CONES,
-  POSITIONS,
-  STARTS,
-  TESTED_POSITIONS,
-} from './layout';
-import { measureNorms, normAddress } from './norms';
+// The segment test, on a piecewise aggregate approximation (PAA) of the closes. Segments lie on a fixed grid, so
+// the `width` starts that lead up to a segment (its phases) share its position, and one norm.
+// No loop branches on the prices: each pass packs what it keeps into a list. Loops test last, or V8 would
+// remake their constant vectors at every turn.
+import * as layout from './layout';
+import { normScale, normsOf } from './norms';
+import { addProducts, append } from './vectors';
+
+/** Types, since a generic function is compiled once for each. */
+type OneCone = i8;
+type TwoCones = i16;
 
 let allSegments: usize = 0;
 let width: u32 = 0;
 let segments = 0;
 let roundingError: f32 = 0;
 let errorPerRoughness: f32 = 0;
-let outerGain: f32 = 0;
+let outerGain = 0;
 let outerSlack: f32 = 0;
-let phaseGain: f32 = 0;
+let phaseGain = 0;
 let phaseSlack: f32 = 0;
-
-/** Readies a scratch area. */
-export function listClearBits(scratch: usize): void {
-  for (let byte = 0; byte < 256; byte++) {
-    for (let clear = byte ^ 255, at = scratch + 16 * byte; clear != 0; clear &= clear - 1, at += 2) {
-      store<i16>(at, <i16>ctz(clear), CLEAR_BITS);
-    }
-  }
-}
 
 /**
  * With segments that are off by a vector of norm `error`, a cone rules out those whose weighted sum is under
@@ -53,9 +40,8 @@ export function configureSegments(
   segments = segmentCount;
   roundingError = fixedError;
   errorPerRoughness = roughError;
-  // Norms are compared as squares, which are left multiplied by the number of segments.
-  outerGain = (gainOfOuter * gainOfOuter) / <f32>segments;
-  phaseGain = (gainOfPhases * gainOfPhases) / <f32>segments;
+  outerGain = <i32>(gainOfOuter / normScale(segments));
+  phaseGain = <i32>(gainOfPhases / normScale(segments));
   outerSlack = slackOfOuter;
   phaseSlack = slackOfPhases;
 }
@@ -65,119 +51,194 @@ export function skipSegments(): void {
   segments = 0;
 }
 
-/** Lists at STARTS a block's starts that pass, and returns their number. Some may lie outside `first` to `last`. */
-export function filterBySegments(scratch: usize, slot: u32, first: i32, last: i32, roughness: f32): i32 {
+/** Lists at STARTS those of a block's starts `first` to `last` that pass, and returns their number. */
+export function filterBySegments(scratch: usize, row: usize, first: i32, last: i32): i32 {
+  addToCounter(scratch + layout.SCANNED_STARTS, last + 1 - first);
   if (segments == 0) {
-    let starts = i16x8.add(i16x8.splat(<i16>first), v128.load(scratch, CLEAR_BITS));
-    for (let i = 0; i <= last - first; i += 8, starts = i16x8.add(starts, i16x8.splat(8))) {
-      v128.store(scratch + 2 * i, starts, STARTS);
-    }
-    return last - first + 1;
+    for (let i = 0; i <= last - first; i++) store<i16>(scratch + 2 * i, <i16>(first + i), layout.STARTS);
+    return last + 1 - first;
   }
-  const means = allSegments + 2 * (slot / width);
-  const end = means + 2 * ((last + width - 1) / width);
-  const error = roundingError + errorPerRoughness * roughness;
-  measureNorms(scratch, means, end, segments, error);
-  // Each pass is compiled twice, so that it does half the work where its early cones are all there are.
+  const means = allSegments + 2 * (load<u32>(row, layout.BLOCK_SLOT) / width);
+  const lastPosition: usize = (last + width - 1) / width;
+  const error = errorOf(row);
+  const norms = normsOf(scratch, row, means, width, segments, error);
   const listEnd =
     width > 1
-      ? inline.always(passOuterCones(scratch, means, end, error, true))
-      : inline.always(passOuterCones(scratch, means, end, error, false));
-  addToCounter(scratch + TESTED_POSITIONS, (<i32>(listEnd - scratch)) >> 1);
-  if (listEnd == scratch) return 0;
-  if (width > 4) return inline.always(passPhaseCones(scratch, means, listEnd, error, true));
-  return inline.always(passPhaseCones(scratch, means, listEnd, error, false));
+      ? passOuterCones<TwoCones>(scratch, means, norms, lastPosition, allowance(outerSlack, error), outerGain)
+      : passOuterCones<OneCone>(scratch, means, norms, lastPosition, allowance(outerSlack, error), outerGain);
+  const positions = (<i32>(listEnd - scratch - layout.POSITIONS)) >> 1;
+  if (positions == 0) return 0;
+  addToCounter(scratch + layout.TESTED_POSITIONS, positions);
+  // Pads the list with a position whose starts all lie past the last.
+  v128.store(listEnd, i16x8.splat(<i16>(lastPosition + 1)));
+  const slack = allowance(phaseSlack, error);
+  let starts = scratch + layout.STARTS;
+  for (let phase: u32 = 0; phase < width; phase += 4) {
+    starts = passPhaseCones(scratch, means, norms, listEnd, starts, phase, slack, first, last);
+  }
+  return (<i32>(starts - scratch - layout.STARTS)) >> 1;
 }
 
-/** Takes eight positions at a time: a vector holds a pair of segments for each even one, or for each odd one. */
-function passOuterCones(scratch: usize, means: usize, end: usize, error: f32, hasLate: bool): usize {
-  const gain = f32x4.splat(outerGain);
-  const slack = inline.always(allowance(outerSlack, error));
-  const weightsEnd = scratch + 16 * ((segments + 1) >> 1);
-  let at = means;
-  let norms = scratch;
-  let list = scratch;
+/** The same for one phase, whose cone takes the outer cone's place. The phase differs from block to block. */
+export function filterOnePhase(scratch: usize, row: usize, first: i32, last: i32, sample: u32): i32 {
+  const hash = ((load<u32>(row, layout.BLOCK_SERIES) + load<u32>(row, layout.BLOCK_FROM)) * 0x9e3779b1) >> 16;
+  const phase = <i32>((hash + sample) % width);
+  const firstPosition = (first + phase + <i32>width - 1) / <i32>width;
+  const lastPosition = (last + phase) / <i32>width;
+  addToCounter(scratch + layout.SCANNED_STARTS, lastPosition + 1 - firstPosition);
+  for (let at = scratch; at < scratch + 16 * segments; at += 32) {
+    v128.store(at, v128.load32_splat(at + 4 * phase, layout.PHASE_CONES), layout.OUTER_CONES);
+  }
+  const means = allSegments + 2 * (load<u32>(row, layout.BLOCK_SLOT) / width);
+  const error = errorOf(row);
+  const norms = normsOf(scratch, row, means, width, segments, error);
+  const listEnd = passOuterCones<OneCone>(
+    scratch,
+    means,
+    norms,
+    lastPosition,
+    allowance(phaseSlack, error),
+    phaseGain,
+  );
+  let starts = 0;
+  for (let list = scratch + layout.POSITIONS; list < listEnd; list += 2) {
+    const position = <i32>load<u16>(list);
+    store<i16>(scratch + 2 * starts, <i16>(position * width - phase), layout.STARTS);
+    starts += (<i32>(position >= firstPosition)) & (<i32>(position <= lastPosition));
+  }
+  return starts;
+}
+
+function errorOf(row: usize): f32 {
+  return roundingError + errorPerRoughness * load<f32>(row, layout.BLOCK_ROUGHNESS);
+}
+
+/** Takes sixteen positions at a time: a vector holds a pair of segments for four even ones, or four odd ones. */
+function passOuterCones<Cones>(
+  scratch: usize,
+  means: usize,
+  norms: usize,
+  lastPosition: usize,
+  allowed: i32,
+  gain: i32,
+): usize {
+  const hasLate = sizeof<Cones>() == sizeof<TwoCones>();
+  const slack = i32x4.splat(allowed);
+  const evenGain = i32x4.splat(gain);
+  const oddGain = i32x4.splat(gain << 16);
+  const step = i16x8.splat(8);
+  const weightsEnd = scratch + layout.OUTER_CONES + 32 * ((segments + 1) >> 1);
+  const end = means + 2 * lastPosition;
+  let positions = i16x8(0, 2, 4, 6, 1, 3, 5, 7);
+  let list = scratch + layout.POSITIONS;
   do {
-    let even = slack;
-    let odd = even;
-    let lateEven = even;
-    let lateOdd = even;
-    let pair = at;
-    let weights = scratch;
+    let a = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load(norms), evenGain));
+    let b = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load(norms), oddGain));
+    let c = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load(norms, 16), evenGain));
+    let d = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load(norms, 16), oddGain));
+    let lateA = a;
+    let lateB = b;
+    let lateC = c;
+    let lateD = d;
+    let pair = means;
+    let weights = scratch + layout.OUTER_CONES;
     do {
-      const evenPairs = v128.load(pair);
-      const oddPairs = v128.load(pair, 2);
-      const early = v128.load(weights, OUTER_CONES);
-      even = i32x4.add(even, i32x4.dot_i16x8_s(evenPairs, early));
-      odd = i32x4.add(odd, i32x4.dot_i16x8_s(oddPairs, early));
-      if (hasLate) {
-        const late = v128.load(weights, OUTER_CONES + CONE_BYTES);
-        lateEven = i32x4.add(lateEven, i32x4.dot_i16x8_s(evenPairs, late));
-        lateOdd = i32x4.add(lateOdd, i32x4.dot_i16x8_s(oddPairs, late));
-      }
+      const early = v128.load(weights);
+      const late = hasLate ? v128.load(weights, 16) : early;
+      let pairs = v128.load(pair);
+      a = addProducts(a, pairs, early);
+      if (hasLate) lateA = addProducts(lateA, pairs, late);
+      pairs = v128.load(pair, 2);
+      b = addProducts(b, pairs, early);
+      if (hasLate) lateB = addProducts(lateB, pairs, late);
+      pairs = v128.load(pair, 16);
+      c = addProducts(c, pairs, early);
+      if (hasLate) lateC = addProducts(lateC, pairs, late);
+      pairs = v128.load(pair, 18);
+      d = addProducts(d, pairs, early);
+      if (hasLate) lateD = addProducts(lateD, pairs, late);
       pair += 4;
-      weights += 16;
+      weights += 32;
     } while (weights < weightsEnd);
+    let low = i16x8.narrow_i32x4_s(a, b);
+    let high = i16x8.narrow_i32x4_s(c, d);
     if (hasLate) {
-      even = i32x4.max_s(even, lateEven);
-      odd = i32x4.max_s(odd, lateOdd);
+      low = v128.and(low, i16x8.narrow_i32x4_s(lateA, lateB));
+      high = v128.and(high, i16x8.narrow_i32x4_s(lateC, lateD));
     }
-    const evenOut = inline.always(isUnder(even, f32x4.mul(v128.load(norms, NORMS), gain)));
-    const oddOut = inline.always(isUnder(odd, f32x4.mul(v128.load(norms, NORMS + 16), gain)));
-    const outside = i16x8.bitmask(v128.shuffle<i16>(evenOut, oddOut, 0, 9, 2, 11, 4, 13, 6, 15));
-    const position = i16x8.splat(<i16>((at - means) >> 1));
-    v128.store(list, i16x8.add(position, v128.load(scratch + 16 * outside, CLEAR_BITS)), POSITIONS);
-    list += 16 - 2 * popcnt(outside);
+    const outside = i8x16.bitmask(i8x16.narrow_i16x8_s(low, high));
+    list = inline.always(append(scratch, list, positions, outside & 255));
+    positions = i16x8.add(positions, step);
+    list = inline.always(append(scratch, list, positions, outside >> 8));
+    positions = i16x8.add(positions, step);
     norms += 32;
-    at += 16;
-  } while (at <= end);
+    means += 32;
+  } while (means <= end);
   return list;
 }
 
-/** Takes one position at a time, with a phase in each lane. */
-function passPhaseCones(scratch: usize, means: usize, listEnd: usize, error: f32, hasLate: bool): i32 {
-  const phases = width;
-  const noPhases = 255 & (255 << phases);
-  const gain = f32x4.splat(phaseGain);
-  const slack = inline.always(allowance(phaseSlack, error));
-  const weightsEnd = scratch + 16 * ((segments + 1) >> 1);
-  let list = scratch;
-  let starts = scratch;
+/** Takes four positions at a time, with one of four phases in each lane. */
+function passPhaseCones(
+  scratch: usize,
+  means: usize,
+  norms: usize,
+  listEnd: usize,
+  starts: usize,
+  firstPhase: u32,
+  allowed: i32,
+  first: i32,
+  last: i32,
+): usize {
+  const slack = i32x4.splat(allowed);
+  const gain = i32x4.splat(phaseGain);
+  const widths = i16x8.splat(<i16>width);
+  let phases = i16x8.add(i16x8(0, 1, 2, 3, 0, 1, 2, 3), i16x8.splat(<i16>firstPhase));
+  // A lane with no phase gets a start far before the first.
+  phases = v128.or(phases, i16x8.shr_u(i16x8.ge_s(phases, widths), 2));
+  const firsts = i16x8.splat(<i16>first);
+  const lasts = i16x8.splat(<i16>last);
+  const pairBytes: usize = 2 * segments;
+  let list = scratch + layout.POSITIONS;
   do {
-    const position = <u32>load<u16>(list, POSITIONS);
-    let early = slack;
-    let late = early;
-    let pair = means + 2 * position;
-    let weights = scratch;
+    const atA: usize = 2 * <usize>load<u16>(list);
+    const atB: usize = 2 * <usize>load<u16>(list, 2);
+    const atC: usize = 2 * <usize>load<u16>(list, 4);
+    const atD: usize = 2 * <usize>load<u16>(list, 6);
+    let a = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load32_splat(norms + atA), gain));
+    let b = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load32_splat(norms + atB), gain));
+    let c = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load32_splat(norms + atC), gain));
+    let d = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load32_splat(norms + atD), gain));
+    let pair = means;
+    let weights = scratch + layout.PHASE_CONES + 4 * firstPhase;
     do {
-      const pairs = v128.load32_splat(pair);
-      early = i32x4.add(early, i32x4.dot_i16x8_s(pairs, v128.load(weights, PHASE_CONES)));
-      if (hasLate)
-        late = i32x4.add(late, i32x4.dot_i16x8_s(pairs, v128.load(weights, PHASE_CONES + CONE_BYTES)));
+      const cones = v128.load(weights);
+      a = addProducts(a, v128.load32_splat(pair + atA), cones);
+      b = addProducts(b, v128.load32_splat(pair + atB), cones);
+      c = addProducts(c, v128.load32_splat(pair + atC), cones);
+      d = addProducts(d, v128.load32_splat(pair + atD), cones);
       pair += 4;
-      weights += 16;
-    } while (weights < weightsEnd);
-    const norm = v128.load32_splat(inline.always(normAddress(scratch, position)));
-    const least = f32x4.mul(norm, gain);
-    let outside = noPhases | i32x4.bitmask(inline.always(isUnder(early, least)));
-    if (hasLate) outside |= i32x4.bitmask(inline.always(isUnder(late, least))) << 4;
-    const segmentStart = i16x8.splat(<i16>(position * phases));
-    v128.store(starts, i16x8.sub(segmentStart, v128.load(scratch + 16 * outside, CLEAR_BITS)), STARTS);
-    starts += 16 - 2 * popcnt(outside);
-    list += 2;
+      weights += 32;
+    } while (pair < means + pairBytes);
+    const four = i16x8.mul(v128.load(list), widths);
+    const twice = v128.shuffle<i16>(four, four, 0, 0, 1, 1, 2, 2, 3, 3);
+    const low = i16x8.sub(v128.shuffle<i32>(twice, twice, 0, 0, 1, 1), phases);
+    const high = i16x8.sub(v128.shuffle<i32>(twice, twice, 2, 2, 3, 3), phases);
+    const outside = i8x16.bitmask(
+      i8x16.narrow_i16x8_s(
+        v128.or(i16x8.narrow_i32x4_s(a, b), v128.or(i16x8.sub(low, firsts), i16x8.sub(lasts, low))),
+        v128.or(i16x8.narrow_i32x4_s(c, d), v128.or(i16x8.sub(high, firsts), i16x8.sub(lasts, high))),
+      ),
+    );
+    starts = inline.always(append(scratch, starts, low, outside & 255));
+    starts = inline.always(append(scratch, starts, high, outside >> 8));
+    list += 8;
   } while (list < listEnd);
-  return (<i32>(starts - scratch)) >> 1;
+  return starts;
 }
 
 /** An error that reaches the cap exceeds every norm, so nothing is ruled out with it. */
-function allowance(slack: f32, error: f32): v128 {
-  return i32x4.splat(<i32>min<f32>(ceil(slack * error), 1e9));
-}
-
-/** Never true of segments that move less than their error, whose least square is negative. */
-function isUnder(weighted: v128, leastSquare: v128): v128 {
-  const positive = f32x4.convert_i32x4_s(i32x4.max_s(weighted, i32x4.splat(0)));
-  return f32x4.lt(f32x4.mul(positive, positive), leastSquare);
+function allowance(slack: f32, error: f32): i32 {
+  return <i32>min<f32>(ceil(slack * error), 1e9);
 }
 
 export function addToCounter(counter: usize, amount: i32): void {

@@ -1,4 +1,5 @@
-export { buildIndex } from './indexing/build';
-export type { SharedIndex } from './indexing/types';
+export { buildIndex, finishIndex, indexSeries } from './indexing/build';
+export { reserveIndex, type QuantisedIndex } from './indexing/quantised';
+export type { IndexedSeries, SharedIndex } from './indexing/types';
 export { POOL_NICENESS, startEngine } from './pool/threads';
 export type * from './types';

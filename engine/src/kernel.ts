@@ -19,6 +19,7 @@ export interface Kernel {
     phaseGain: number,
     phaseSlack: number,
   ): void;
+  configureNormCache(tableAt: number, tagsAt: number, normsAt: number, tag: number): void;
   skipSegments(): void;
   configureCorrelation(closes: number, count: number, resampled: boolean, gain: number, slack: number): void;
   configureCandidates(
@@ -33,7 +34,7 @@ export interface Kernel {
   ): void;
   addRival(scratch: number, timesAt: number, length: number, lowestScore: number): void;
   scoreToBeat(scratch: number, timesAt: number, length: number): number;
-  scan(scratch: number, row: number, end: number, reach: number): number;
+  scan(scratch: number, row: number, end: number, stride: number, reach: number, sample: number): number;
 }
 
 export async function loadKernel(): Promise<WebAssembly.Module> {

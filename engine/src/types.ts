@@ -44,11 +44,7 @@ export interface SearchEngine {
   /**
    * Has the search's own thread write the answer out, which would otherwise be most of the caller's work.
    */
-  searchAsJson<Name extends keyof Searches>(
-    name: Name,
-    request: Searches[Name]['request'],
-    signal?: AbortSignal,
-  ): Promise<string>;
+  searchAsJson<Name extends keyof Searches>(name: Name, request: Searches[Name]['request']): Promise<string>;
   /** Lets accepted searches finish, then frees the threads and the index. */
   close(): Promise<void>;
 }

@@ -1,44 +1,79 @@
+// An index is built in three steps, so that several threads can share the second: `reserveIndex`, then
+// `indexSeries` for each part of the series, then `finishIndex`.
 import { Readable } from 'node:stream';
-import { findBreaks, rangesBetween, type Timeframe } from '@echoes/core';
+import { findBreaks, rangesBetween, TIMEFRAMES } from '@echoes/core';
+import { collectGarbage } from '../garbage';
 import type { PriceColumns, SeriesInput } from '../types';
 import { cutIntoBlocks } from './blocks';
-import { Calendars } from './calendars';
-import { quantiseBlocks, type SeriesBlock } from './quantised';
-import { riseWords, writeRises } from './rises';
-import type { Columns, SeriesEntry, SharedIndex } from './types';
-import { rankVolatility } from './volatility';
+import { Calendars, mergeCalendars } from './calendars';
+import { flagWords, writeFlags } from './flags';
+import { packPrices } from './prices';
+import { blockWriter, orderRows, reserveIndex, spreadEvenly, type QuantisedIndex } from './quantised';
+import type { IndexedSeries, SharedIndex } from './types';
 
-const READ_AHEAD = 16;
+const READ_AHEAD = 6;
+/** Files that pile up uncollected would leave the allocator holding their memory for good. */
+const CANDLES_PER_COLLECTION = 100_000;
 
-/** Holds its thread for a long time. The index serves `threads` searches at once, and can be posted to another thread. */
+/** Does all three steps on this thread. The index serves `threads` searches at once. */
 export async function buildIndex(inputs: readonly SeriesInput[], threads: number): Promise<SharedIndex> {
-  const columns = sharedColumns(inputs.reduce((sum, { count }) => sum + count, 0));
-  const calendars = new Calendars(columns.t);
-  const entries: SeriesEntry[] = [];
-  const blocks: Record<Timeframe, SeriesBlock[]> = { '1h': [], '4h': [], '1d': [], '1w': [] };
-  let pricesAt = 0;
+  const quantised = await reserveIndex(inputs, threads);
+  return finishIndex(quantised, await indexSeries(quantised, inputs));
+}
+
+/** Holds its thread for a long time. A series shares what has not changed with its `earlier` self. */
+export async function indexSeries(
+  quantised: QuantisedIndex,
+  inputs: readonly SeriesInput[],
+  earlier: readonly IndexedSeries[] = [],
+): Promise<IndexedSeries[]> {
+  const earlierByKey = new Map(earlier.map((one) => [keyOf(one), one]));
+  const calendars = new Calendars();
+  const writeBlocks = blockWriter(quantised);
+  const words = inputs.reduce((sum, { count }) => sum + flagWords(count), 0);
+  const allFlags = new Int32Array(new SharedArrayBuffer(4 * words));
+  const indexed: IndexedSeries[] = [];
+  let flagsAt = 0;
+  let uncollected = 0;
 
   for await (const { prices, ...symbol } of readLongestFirst(inputs)) {
     const { symbolId, timeframe, count, pegged } = symbol;
     if (prices.c.length !== count) {
       throw new Error(`${symbolId} has ${prices.c.length} ${timeframe} candles where ${count} were listed.`);
     }
-    for (const column of ['h', 'l', 'c'] as const) columns[column].set(prices[column], pricesAt);
-    rankVolatility(prices, columns.volatilityLevels.subarray(pricesAt, pricesAt + count));
-
-    const closes = columns.c.subarray(pricesAt, pricesAt + count);
-    const timesAt = calendars.place(prices.t);
+    const flags = allFlags.subarray(flagsAt, (flagsAt += flagWords(count)));
+    writeFlags(prices, flags);
     const breaks = findBreaks(prices, timeframe);
-    const ranges = rangesBetween(breaks, count);
-    for (const block of pegged ? [] : ranges.flatMap((range) => cutIntoBlocks(closes, range))) {
-      blocks[timeframe].push({ block, series: entries.length, timesAt, closes });
+    const blocks = pegged
+      ? []
+      : rangesBetween(breaks, count).flatMap((range) => cutIntoBlocks(prices.c, range));
+    const rows = writeBlocks(blocks, prices.c);
+    const exact = packPrices(prices, earlierByKey.get(keyOf(symbol)));
+    indexed.push({ ...symbol, ...exact, t: calendars.share(prices.t), breaks, flags, rows });
+    if ((uncollected += count) > CANDLES_PER_COLLECTION) {
+      uncollected = 0;
+      collectGarbage('minor');
     }
-    const rises = new Int32Array(riseWords(count));
-    writeRises(closes, rises);
-    entries.push({ ...symbol, timesAt, pricesAt, breaks, unbroken: ranges, rises });
-    pricesAt += count;
   }
-  return { threads, entries, columns, quantised: await quantiseBlocks(blocks, entries.length, threads) };
+  return indexed;
+}
+
+/** The result does not depend on how the series were divided between threads. */
+export function finishIndex(quantised: QuantisedIndex, indexed: readonly IndexedSeries[]): SharedIndex {
+  const ordered = TIMEFRAMES.flatMap((timeframe) =>
+    spreadEvenly(
+      indexed
+        .filter((one) => one.timeframe === timeframe)
+        .sort((a, b) => b.count - a.count || (a.symbolId < b.symbolId ? -1 : 1)),
+    ),
+  );
+  const times = mergeCalendars(ordered.map(({ t }) => t));
+  const entries = ordered.map((one, i) => Object.assign(one, times[i]));
+  return { entries, quantised, rows: orderRows(quantised, entries) };
+}
+
+function keyOf({ symbolId, timeframe }: Omit<SeriesInput, 'read'>): string {
+  return `${symbolId} ${timeframe}`;
 }
 
 /**
@@ -58,11 +93,4 @@ function readLongestFirst(
     async ({ read, ...symbol }: SeriesInput) => ({ ...symbol, prices: await read() }),
     { concurrency: READ_AHEAD },
   );
-}
-
-/** Pages that are never written, as most of `t` is not, take no memory. */
-function sharedColumns(count: number): Columns {
-  const floats = (): Float64Array => new Float64Array(new SharedArrayBuffer(count * 8));
-  const volatilityLevels = new Uint8Array(new SharedArrayBuffer(count));
-  return { t: floats(), h: floats(), l: floats(), c: floats(), volatilityLevels };
 }

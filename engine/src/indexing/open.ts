@@ -1,26 +1,21 @@
-import type { Columns, OpenIndex, Series, SeriesEntry, SharedIndex } from './types';
+import { rangesBetween } from '@echoes/core';
+import type { OpenIndex, Series, SeriesEntry, SharedIndex } from './types';
 
-export function openIndex({ entries, columns }: SharedIndex): OpenIndex {
-  const series = entries.map((entry, number) => openSeries(entry, number, columns));
+export function openIndex({ entries, rows }: SharedIndex): OpenIndex {
+  const series = entries.map(openSeries);
   const byTimeframe = { '1h': new Map(), '4h': new Map(), '1d': new Map(), '1w': new Map() };
   for (const one of series) byTimeframe[one.timeframe].set(one.symbolId, one);
-  return { series, byTimeframe };
+  return { series, byTimeframe, rows };
 }
 
-/** Not by spreading, which gives each object a layout of its own and slows every search that reads them. */
-function openSeries(entry: SeriesEntry, number: number, { t, h, l, c, volatilityLevels }: Columns): Series {
-  const { timesAt, pricesAt, count } = entry;
-  return Object.assign(
-    {
-      number,
-      firstT: t[timesAt],
-      lastT: t[timesAt + count - 1],
-      t: t.subarray(timesAt, timesAt + count),
-      h: h.subarray(pricesAt, pricesAt + count),
-      l: l.subarray(pricesAt, pricesAt + count),
-      c: c.subarray(pricesAt, pricesAt + count),
-      volatilityLevels: volatilityLevels.subarray(pricesAt, pricesAt + count),
-    },
-    entry,
-  );
+/** Field by field: V8 makes a dictionary of a copied object this large, which slows every search that reads it. */
+function openSeries(entry: SeriesEntry, number: number): Series {
+  const { symbolId, kind, ticker, name, timeframe, count, pegged, catalogued } = entry;
+  const { t, timesAt, breaks, flags, rows, historyCount, history, kept, recent } = entry;
+  const [firstT, lastT, unbroken] = [t[0], t[count - 1], rangesBetween(breaks, count)];
+  // prettier-ignore
+  return {
+    number, count, firstT, lastT, t, timesAt, unbroken, historyCount, history, flags,
+    pegged, kind, symbolId, ticker, name, timeframe, catalogued, breaks, rows, kept, recent,
+  };
 }

@@ -1,88 +1,141 @@
-import { TIMEFRAMES, type IndexRange, type Timeframe } from '@echoes/core';
+// The kernel's memory: a scratch area for each thread, the table of blocks, their segments by width, and the
+// cache of norms. It is reserved for the most that the series could need; pages never written take no memory.
+import { TIMEFRAMES, WINDOW_LENGTH, type IndexRange, type Timeframe } from '@echoes/core';
 import * as layout from '../../kernel/layout';
 import { instantiateKernel, loadKernel } from '../kernel';
 import type { Block } from './blocks';
+import { reserveNormCache, type NormCache } from './normCache';
 
-/** The kernel's view of the archive: scratch areas, then the table of blocks, then their segments by width. */
+/** Segments of width 1 are the closes. */
+export const SEGMENT_WIDTHS = [6, 4, 3, 2, 1];
+
 export interface QuantisedIndex {
   module: WebAssembly.Module;
   memory: WebAssembly.Memory;
+  threads: number;
   scratchBytes: number;
-  /** The addresses of each timeframe's rows. Any first part of them is an even sample of the whole. */
-  rows: Record<Timeframe, IndexRange>;
-  /** By width. Segments of width 1 are the closes. */
+  tableAt: number;
+  /** By width. */
   segmentsAt: number[];
+  normCache: NormCache;
+  /** How many rows and closes there is room for, and how many the indexing threads have taken. */
+  capacity: [rows: number, slots: number];
+  taken: Int32Array;
 }
 
-export interface SeriesBlock {
-  block: Block;
-  /** The series' number in the index. */
-  series: number;
-  timesAt: number;
-  closes: Float64Array;
-}
-
+const [ROWS, SLOTS] = [0, 1];
 const PAGE_BYTES = 65_536;
-/** Vector loads reach this far past the segments that they use. */
+/** Vector loads reach this far past the values that they use. */
 const OVERREACH = 512;
+/** What WebAssembly's 4 GiB can hold. */
+const MOST_SLOTS = 400e6;
 const GOLDEN_SHARE = (Math.sqrt(5) - 1) / 2;
 
-/** Segments are stored in the order that they are scanned, so that a search reads memory straight through. */
-export async function quantiseBlocks(
-  blocks: Record<Timeframe, SeriesBlock[]>,
-  seriesCount: number,
+export async function reserveIndex(
+  series: readonly { count: number }[],
   threads: number,
 ): Promise<QuantisedIndex> {
-  const scratchBytes =
-    Math.ceil((layout.START_RANGES + 8 * seriesCount) / layout.CACHE_LINE) * layout.CACHE_LINE;
-  let bytes = threads * scratchBytes;
-  const allocate = (size: number): IndexRange => ({ from: bytes, to: (bytes += size) });
-  const rows = Object.fromEntries(
-    TIMEFRAMES.map((timeframe) => [timeframe, allocate(blocks[timeframe].length * layout.BLOCK_BYTES)]),
-  ) as QuantisedIndex['rows'];
-  let slots = 0;
-  for (const { block } of Object.values(blocks).flat()) slots += block.count;
-  const segmentsAt = [0];
-  for (let width = 1; width <= layout.WIDEST_SEGMENT; width++) {
-    segmentsAt.push(allocate(2 * Math.floor(slots / width)).from);
-  }
+  const candles = series.reduce((sum, { count }) => sum + count, 0);
+  // Blocks overlap, but no close is in more than two. None has fewer closes of its own than the shortest window.
+  const slots = Math.min(2 * candles, MOST_SLOTS);
+  const rows = Math.ceil(slots / 2 / WINDOW_LENGTH.min);
+  let bytes = 0;
+  const allocate = (size: number): number => {
+    const at = bytes;
+    bytes += Math.ceil(size / layout.CACHE_LINE) * layout.CACHE_LINE;
+    return at;
+  };
+  for (let thread = 0; thread < threads; thread++) allocate(layout.START_RANGES + 8 * series.length);
+  const tableAt = allocate(rows * layout.BLOCK_BYTES);
+  const segmentsAt: number[] = [];
+  for (const width of SEGMENT_WIDTHS) segmentsAt[width] = allocate((2 * slots) / width);
+  const normCache = reserveNormCache({ candles, rows, slots, threads }, allocate);
 
   const pages = Math.ceil((bytes + OVERREACH) / PAGE_BYTES);
-  const memory = new WebAssembly.Memory({ initial: pages, maximum: pages, shared: true });
-  const module = await loadKernel();
-  const kernel = instantiateKernel(module, memory);
-  const table = new DataView(memory.buffer);
-  // No search uses the first scratch area yet.
-  const staging = new Float64Array(memory.buffer, 0, layout.BLOCK_STARTS + layout.LONGEST_WINDOW);
+  return {
+    module: await loadKernel(),
+    memory: new WebAssembly.Memory({ initial: pages, maximum: pages, shared: true }),
+    threads,
+    scratchBytes: tableAt / threads,
+    tableAt,
+    segmentsAt,
+    normCache,
+    capacity: [rows, slots],
+    taken: new Int32Array(new SharedArrayBuffer(8)),
+  };
+}
 
-  let slot = 0;
-  for (const timeframe of TIMEFRAMES) {
-    let row = rows[timeframe].from;
-    for (const { block, series, timesAt, closes } of spreadEvenly(blocks[timeframe])) {
-      const { from, count, centre, step } = block;
-      staging.set(closes.subarray(from, from + count));
+/** Returns a function that stores one series' blocks and says where their rows are. Any thread may have one. */
+export function blockWriter(index: QuantisedIndex): (blocks: Block[], closes: Float64Array) => IndexRange {
+  const table = new DataView(index.memory.buffer);
+  const stored = new Int16Array(index.memory.buffer);
+  // The kernel works on a block in a small memory of this thread's own.
+  const workspace = new WebAssembly.Memory({ initial: 1, maximum: 1, shared: true });
+  const kernel = instantiateKernel(index.module, workspace);
+  const input = new Float64Array(workspace.buffer, 0, layout.BLOCK_STARTS + layout.LONGEST_WINDOW);
+  const output = new Int16Array(workspace.buffer, input.byteLength);
+
+  const take = (what: number, amount: number): number => {
+    const first = Atomics.add(index.taken, what, amount);
+    if (first + amount > index.capacity[what])
+      throw new Error('The archive has more candles than an index can hold.');
+    return first;
+  };
+
+  return (blocks, closes) => {
+    const firstRow = index.tableAt + take(ROWS, blocks.length) * layout.BLOCK_BYTES;
+    let row = firstRow;
+    let slot = take(
+      SLOTS,
+      blocks.reduce((sum, { count }) => sum + count, 0),
+    );
+    for (const { from, startsTo, unbrokenTo, count, centre, step } of blocks) {
+      input.set(closes.subarray(from, from + count));
       kernel.toSteps(0, count, centre, step);
       table.setInt32(row + layout.BLOCK_SLOT, slot, true);
-      table.setInt32(row + layout.BLOCK_SERIES, series, true);
+      table.setInt32(row + layout.BLOCK_COUNT, count, true);
       table.setInt32(row + layout.BLOCK_FROM, from, true);
-      table.setInt32(row + layout.BLOCK_STARTS_TO, block.startsTo, true);
-      table.setInt32(row + layout.BLOCK_UNBROKEN_TO, block.unbrokenTo, true);
-      table.setInt32(row + layout.BLOCK_TIMES_AT, timesAt, true);
+      table.setInt32(row + layout.BLOCK_STARTS_TO, startsTo, true);
+      table.setInt32(row + layout.BLOCK_UNBROKEN_TO, unbrokenTo, true);
       table.setFloat32(row + layout.BLOCK_ROUGHNESS, kernel.roughness(0, count), true);
       table.setFloat64(row + layout.BLOCK_CENTRE, centre / step, true);
       kernel.toTotals(0, count);
-      for (let width = 1; width <= layout.WIDEST_SEGMENT; width++) {
-        kernel.writeSegments(0, count, width, segmentsAt[width] + 2 * Math.floor(slot / width));
+      for (const width of SEGMENT_WIDTHS) {
+        kernel.writeSegments(0, count, width, output.byteOffset);
+        stored.set(output.subarray(0, count / width), index.segmentsAt[width] / 2 + Math.floor(slot / width));
       }
       slot += count;
       row += layout.BLOCK_BYTES;
     }
-  }
-  return { module, memory, scratchBytes, rows, segmentsAt };
+    return { from: firstRow, to: row };
+  };
+}
+
+/** Puts the table in the order of the series, and returns each timeframe's rows. */
+export function orderRows(
+  { memory, tableAt, taken }: QuantisedIndex,
+  series: readonly { timeframe: Timeframe; timesAt: number; rows: IndexRange }[],
+): Record<Timeframe, IndexRange> {
+  const table = Buffer.from(memory.buffer, tableAt, taken[ROWS] * layout.BLOCK_BYTES);
+  const unordered = Buffer.from(table);
+  let at = 0;
+  const ranges = TIMEFRAMES.map((wanted) => {
+    const from = tableAt + at;
+    for (const [number, { timeframe, timesAt, rows }] of series.entries()) {
+      if (timeframe !== wanted) continue;
+      const end = at + unordered.copy(table, at, rows.from - tableAt, rows.to - tableAt);
+      for (; at < end; at += layout.BLOCK_BYTES) {
+        table.writeInt32LE(number, at + layout.BLOCK_SERIES);
+        table.writeInt32LE(timesAt, at + layout.BLOCK_TIMES_AT);
+      }
+    }
+    return [wanted, { from, to: tableAt + at }];
+  });
+  return Object.fromEntries(ranges) as Record<Timeframe, IndexRange>;
 }
 
 /** Orders the items by a golden-ratio sequence, so that any first few leave no wide gap. */
-function spreadEvenly<Item>(items: readonly Item[]): Item[] {
+export function spreadEvenly<Item>(items: readonly Item[]): Item[] {
   const place = (i: number): number => (i * GOLDEN_SHARE) % 1;
   return [...items.keys()].sort((a, b) => place(a) - place(b)).map((i) => items[i]);
 }

@@ -1,4 +1,3 @@
-import type { Volatility } from '@echoes/core';
 import quickselect from 'quickselect';
 import type { PriceColumns } from '../types';
 
@@ -7,10 +6,8 @@ export const ATR_CANDLES = 14;
 const LOW_BELOW_PCT = 33;
 const HIGH_ABOVE_PCT = 66;
 
-export const VOLATILITY_LEVELS: readonly Volatility[] = ['low', 'normal', 'high'];
-
-/** Writes the level of each candle from ATR_CANDLES on. */
-export function rankVolatility(prices: PriceColumns, levels: Uint8Array): void {
+/** Flags the candles from ATR_CANDLES on whose volatility is low, and those whose volatility is high. */
+export function rankVolatility(prices: PriceColumns, isLow: Uint8Array, isHigh: Uint8Array): void {
   if (prices.c.length <= ATR_CANDLES) return;
   const shares = atrShares(prices);
   const pool = shares.slice();
@@ -18,9 +15,9 @@ export function rankVolatility(prices: PriceColumns, levels: Uint8Array): void {
   const high = cutAt(pool, HIGH_ABOVE_PCT);
   for (let i = 0; i < shares.length; i++) {
     const share = shares[i];
-    const isLow = share === low.value ? low.percentile < LOW_BELOW_PCT : share < low.value;
-    const isHigh = share === high.value ? high.percentile > HIGH_ABOVE_PCT : share > high.value;
-    levels[ATR_CANDLES + i] = 1 - Number(isLow) + Number(isHigh);
+    isLow[ATR_CANDLES + i] = share === low.value ? +(low.percentile < LOW_BELOW_PCT) : +(share < low.value);
+    isHigh[ATR_CANDLES + i] =
+      share === high.value ? +(high.percentile > HIGH_ABOVE_PCT) : +(share > high.value);
   }
 }
 

@@ -2,8 +2,9 @@ import { Refusal, type ErrorCode } from '@echoes/core';
 import { workerData } from 'piscina';
 import { createContext, type WorkerContext } from '../pruning/context';
 import type { SharedIndex } from '../indexing/types';
-import { searchTrial, searchWindow } from '../search/match';
-import { searchShape } from '../search/shape';
+import { helpSearchWindow, searchTrial, searchWindow } from '../search/match';
+import { helpSearchShape, searchShape } from '../search/shape';
+import { SharedScan } from '../search/sharedScan';
 import type { Searches } from '../types';
 
 export interface Setup {
@@ -16,17 +17,29 @@ export interface Task<Name extends keyof Searches> {
   name: Name;
   request: Searches[Name]['request'];
   asJson: boolean;
+  /** The memory of a SharedScan, if the search has helpers. */
+  memory?: SharedArrayBuffer;
 }
 
 /** A thrown error loses its class and code between threads, so a refusal travels as data. */
 export type Reply<Answer> = { answer: Answer } | { refusal: { code: ErrorCode; message: string } };
 
+type Search<Name extends keyof Searches, Shared, Result> = (
+  context: WorkerContext,
+  request: Searches[Name]['request'],
+  shared: Shared,
+) => Result;
+
 const SEARCHES: {
-  [Name in keyof Searches]: (
-    context: WorkerContext,
-    request: Searches[Name]['request'],
-  ) => Searches[Name]['response'];
-} = { match: searchWindow, trial: searchTrial, shape: searchShape };
+  [Name in keyof Searches]: {
+    lead: Search<Name, SharedScan | undefined, Searches[Name]['response']>;
+    help?: Search<Name, SharedScan, void>;
+  };
+} = {
+  match: { lead: searchWindow, help: helpSearchWindow },
+  shape: { lead: searchShape, help: helpSearchShape },
+  trial: { lead: searchTrial },
+};
 
 const setup = workerData as Setup;
 const context = createContext(setup.index, setup.thread);
@@ -38,12 +51,18 @@ export function search<Name extends keyof Searches>({
   name,
   request,
   asJson,
+  memory,
 }: Task<Name>): Reply<Searches[Name]['response'] | string> {
   try {
-    const response = SEARCHES[name](context, request);
+    const response = SEARCHES[name].lead(context, request, memory && new SharedScan(memory));
     return { answer: asJson ? JSON.stringify(response) : response };
   } catch (error) {
     if (error instanceof Refusal) return { refusal: { code: error.code, message: error.message } };
     throw error;
   }
+}
+
+export function help<Name extends keyof Searches>({ name, request, memory }: Task<Name>): void {
+  const shared = new SharedScan(memory);
+  shared.asHelper(() => SEARCHES[name].help?.(context, request, shared));
 }

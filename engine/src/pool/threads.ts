@@ -1,10 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
-import { setFlagsFromString } from 'node:v8';
-import { runInNewContext } from 'node:vm';
 import { Refusal } from '@echoes/core';
 import { Piscina } from 'piscina';
+import { BLOCK_BYTES } from '../../kernel/layout';
+import { collectGarbage } from '../garbage';
 import type { SharedIndex } from '../indexing/types';
 import { builtFile } from '../kernel';
+import type { SharedScan } from '../search/sharedScan';
 import type { SearchEngine, Searches } from '../types';
 import { ThreadQueue } from './queue';
 import type { Reply, Setup, Task } from './search.worker';
@@ -14,6 +15,9 @@ import type { Reply, Setup, Task } from './search.worker';
  * Only Linux has a niceness for each thread.
  */
 export const POOL_NICENESS = process.platform === 'linux' ? 5 : 0;
+
+/** With less to scan than this, a helper costs more than it saves. */
+const BLOCKS_PER_HELPER = 1000;
 
 /** A pool of one, which replaces its thread if that crashes. */
 function startThread(setup: Setup): Piscina {
@@ -33,7 +37,7 @@ function startThread(setup: Setup): Piscina {
 /** Starts the threads that search an index. */
 export async function startEngine(index: SharedIndex): Promise<SearchEngine> {
   const threads: Piscina[] = [];
-  for (let thread = 0; thread < index.threads; thread++) {
+  for (let thread = 0; thread < index.quantised.threads; thread++) {
     threads.push(startThread({ index, thread }));
     // Starting one holds the event loop for about ten milliseconds.
     await setImmediate();
@@ -41,9 +45,21 @@ export async function startEngine(index: SharedIndex): Promise<SearchEngine> {
   await Promise.all(threads.map((thread) => thread.run(undefined)));
   const queue = new ThreadQueue(threads.length);
 
+  const { rows } = index;
+  const helpersFor = (request: Searches[keyof Searches]['request']): number => {
+    const { from, to } = rows['timeframe' in request ? request.timeframe : '1d'];
+    return Math.floor((to - from) / BLOCK_BYTES / BLOCKS_PER_HELPER);
+  };
   const search = async <Answer>(task: Task<keyof Searches>): Promise<Answer> => {
-    const run = (thread: number): Promise<Reply<Answer>> => threads[thread].run(task, { name: 'search' });
-    const reply = await queue.run(run);
+    const call =
+      (name: string) =>
+      (thread: number, shared?: SharedScan): Promise<Reply<Answer>> =>
+        threads[thread].run({ ...task, memory: shared?.memory }, { name });
+    const reply = await queue.run(
+      call('search'),
+      call('help'),
+      task.name === 'trial' ? 0 : helpersFor(task.request),
+    );
     if ('refusal' in reply) throw new Refusal(reply.refusal.code, reply.refusal.message);
     return reply.answer;
   };
@@ -57,13 +73,7 @@ export async function startEngine(index: SharedIndex): Promise<SearchEngine> {
       await Promise.all(threads.map((thread) => thread.destroy()));
       // Timers and handles can keep a stopped pool reachable for a while, and the index must not stay with it.
       for (const thread of threads) thread.options.workerData = undefined;
-      collectGarbage();
+      collectGarbage('major');
     },
   };
-}
-
-/** V8 does not count shared memory as pressure, so it could leave a dropped index in place indefinitely. */
-function collectGarbage(): void {
-  setFlagsFromString('--expose-gc');
-  (runInNewContext('gc') as () => void)();
 }

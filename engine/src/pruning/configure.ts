@@ -1,5 +1,6 @@
 // Writes a query's weights and limits where the kernel's tests read them.
 import * as layout from '../../kernel/layout';
+import { claimNorms } from '../indexing/normCache';
 import { enclosingCone, weighCones, type WeightedCones } from './cones';
 import type { WorkerContext } from './context';
 import { segmentCount, type Query } from './query';
@@ -9,17 +10,21 @@ import { angleBetween, norm, WEIGHTS_NORM, wholeWeights, type Vector } from './v
 /** The most that a stored value is off, in steps: half a step, and the rounding of float64 arithmetic. */
 const STORED_ERROR = 0.51;
 
+/** Taken off a threshold, since a score just under it may round up to it. */
+const SCORE_MARGIN = 1e-8;
+
 const OPEN_CONES: WeightedCones = { weights: [[]], gain: 0, slack: 0 };
 
-/** Sets the coarse test. Where segments of this width can rule out nothing, it turns it off and returns false. */
+/** Sets the segment test. Where segments of this width can rule out nothing, it turns it off and returns false. */
 export function configureSegmentTest(
   context: WorkerContext,
   query: Query,
   width: number,
   threshold: number,
+  cachesNorms = false,
 ): boolean {
   const view = query.viewAt(width);
-  const cones = view.conesAt(threshold);
+  const cones = view.conesAt(threshold - SCORE_MARGIN);
   const phases = weighCones(cones);
   if (phases === undefined) {
     context.kernel.skipSegments();
@@ -41,6 +46,11 @@ export function configureSegmentTest(
     phases.gain,
     phases.slack,
   );
+  const { normCache, tableAt } = context.quantised;
+  // A shape's norms are less its error, which depends on the length too.
+  const key = width | (segments << 8) | ((query.resampled ? query.length : 0) << 16);
+  const entry = width > 1 ? claimNorms(normCache, context.thread, key, cachesNorms) : undefined;
+  context.kernel.configureNormCache(tableAt, entry?.tagsAt ?? 0, entry?.normsAt ?? 0, entry?.tag ?? 0);
   return true;
 }
 
@@ -53,9 +63,9 @@ function writeCones(
 ): void {
   for (let column = 0; column < 8; column++) {
     const weights = weightsOf(column) ?? [];
-    const at = (offset + (column >> 2) * layout.CONE_BYTES) / 2 + 2 * (column & 3);
+    const at = offset / 2 + 2 * column;
     for (let segment = 0; segment < segments + (segments & 1); segment++) {
-      shorts[at + 8 * (segment >> 1) + (segment & 1)] = segment < weights.length ? weights[segment] : 0;
+      shorts[at + 16 * (segment >> 1) + (segment & 1)] = segment < weights.length ? weights[segment] : 0;
     }
   }
 }
@@ -88,7 +98,7 @@ export function configureCorrelationTest(
   if (resampled) writeResampling(context, length);
   // An error of norm e moves the product with a unit vector by at most e, and the norm by at most e.
   const slack = weightsNorm * 2 * valueError * Math.sqrt(count);
-  const gain = weightsNorm * (threshold - weightsAngle);
+  const gain = weightsNorm * (threshold - SCORE_MARGIN - weightsAngle);
   context.kernel.configureCorrelation(context.quantised.segmentsAt[1], count, resampled, gain, slack);
   context.kernel.configureCandidates(
     length,

@@ -6,6 +6,7 @@ import { instantiateKernel, type Kernel } from '../kernel';
 
 /** All that one thread searches with: its view of the index, a kernel instance and a scratch area. */
 export interface WorkerContext {
+  thread: number;
   index: OpenIndex;
   kernel: Kernel;
   quantised: QuantisedIndex;
@@ -26,6 +27,7 @@ export function createContext(shared: SharedIndex, thread: number): WorkerContex
   const scratch = thread * quantised.scratchBytes;
   kernel.listClearBits(scratch);
   return {
+    thread,
     index: openIndex(shared),
     kernel,
     quantised,

@@ -1,4 +1,4 @@
-import { WIDEST_SEGMENT } from '../../kernel/layout';
+import { SEGMENT_WIDTHS } from '../indexing/quantised';
 import { coneAround, type Cone } from './cones';
 import { centred, scaled, type Vector } from './vectors';
 
@@ -19,8 +19,12 @@ export interface Query {
   resampled: boolean;
   /** The segment widths worth trying, widest first. Narrower segments cost more and rule out more. */
   widths: number[];
+  /** The width that serves most patterns of this length best. */
+  usualWidth: number;
   /** The width that served best so far. */
   width: number;
+  /** The threshold at which the widths were last tried. */
+  triedAt: number;
   viewAt(width: number): SegmentView;
 }
 
@@ -41,12 +45,11 @@ export function queryOf(
   { length, pattern, resampled }: Pick<Query, 'length' | 'pattern' | 'resampled'>,
   makeView: (width: number) => SegmentView,
 ): Query {
-  const widths: number[] = [];
-  const widest = Math.min(WIDEST_SEGMENT, Math.round(0.7 * Math.sqrt(length)));
-  for (let width = widest; width >= 1; width = Math.floor(0.8 * width)) widths.push(width);
+  const widths = SEGMENT_WIDTHS.filter((width) => width <= 0.72 * Math.sqrt(length));
+  const usualWidth = widths.find((width) => width <= 0.58 * Math.sqrt(length))!;
   const views: SegmentView[] = [];
   const viewAt = (width: number): SegmentView => (views[width] ??= makeView(width));
-  return { length, pattern, resampled, widths, width: widths[1], viewAt };
+  return { length, pattern, resampled, widths, usualWidth, width: usualWidth, triedAt: 0, viewAt };
 }
 
 export function windowQuery(pattern: Vector): Query {

@@ -1,7 +1,7 @@
 import type { IndexRange } from '@echoes/core';
 import * as layout from '../../kernel/layout';
-import { configureCorrelationTest, configureSegmentTest, type Sizes } from './configure';
 import type { Series } from '../indexing/types';
+import { configureCorrelationTest, configureSegmentTest, type Sizes } from './configure';
 import type { WorkerContext } from './context';
 import { segmentCount, type Query } from './query';
 
@@ -9,19 +9,14 @@ export interface Scan {
   query: Query;
   threshold: number;
   sizes?: Sizes;
-  rows: IndexRange;
-  /** A span has a start that the context wants, and this many unbroken candles from there. */
+  /** A span has a selected start, and this many unbroken candles from there. */
   reach: number;
-  /** The segment tests take whole blocks, so they do not pay where few starts are wanted. */
-  sparse: boolean;
+  /** Hears of every span that scores the threshold and has no better rival, and of few others. */
+  report(series: Series, start: number, lowestScore: number, highestScore: number, row: number): void;
 }
 
-/** Taken off a threshold, since a score just under it may round up to it. */
-const SCORE_MARGIN = 1e-8;
-
-/** A scan of enough rows tries each promising segment width on a few, and keeps the one that did least work. */
+/** Each promising segment width is tried on this many rows, and the one that did least work is kept. */
 const TRIAL_BYTES = 24 * layout.BLOCK_BYTES;
-const FEWEST_BYTES_FOR_TRIALS = 8 * TRIAL_BYTES;
 
 export function rowsOf({ from, to }: IndexRange, fromShare: number, toShare: number): IndexRange {
   const rowAt = (share: number): number =>
@@ -29,69 +24,73 @@ export function rowsOf({ from, to }: IndexRange, fromShare: number, toShare: num
   return { from: rowAt(fromShare), to: rowAt(toShare) };
 }
 
-/** Reports every span of the rows that scores the threshold and has no better rival, and few others. Returns how many it scanned. */
-export function scanBlocks(
+/** Runs the kernel as it is configured, and returns how many starts it took. The kernel describes `sample`. */
+export function scanRows(
   context: WorkerContext,
   job: Scan,
-  report: (series: Series, start: number, lowestScore: number, highestScore: number, row: number) => void,
+  { from, to }: IndexRange,
+  stride = layout.BLOCK_BYTES,
+  sample = -1,
 ): number {
   const { kernel, scratch, ints, memory } = context;
-  const { query, rows, reach } = job;
-  const threshold = job.threshold - SCORE_MARGIN;
-  configureCorrelationTest(context, query, threshold, job.sizes);
-  let row = rows.from;
-  let scanned = 0;
-  const scanTo = (end: number): number => {
-    ints.fill(0, layout.SCANNED_STARTS / 4, layout.CANDIDATE_COUNT / 4);
-    for (; (row = kernel.scan(scratch, row, end, reach)) < end; row += layout.BLOCK_BYTES) {
-      const series = context.index.series[memory.getInt32(row + layout.BLOCK_SERIES, true)];
-      for (let i = 0; i < ints[layout.CANDIDATE_COUNT / 4]; i++) {
-        const at = scratch + layout.CANDIDATES + i * layout.CANDIDATE_BYTES;
-        report(
-          series,
-          memory.getInt32(at + 8, true),
-          memory.getFloat32(at + 12, true),
-          memory.getFloat64(at, true),
-          row,
-        );
-      }
+  ints.fill(0, layout.SCANNED_STARTS / 4, layout.CANDIDATE_COUNT / 4);
+  for (let row = from; (row = kernel.scan(scratch, row, to, stride, job.reach, sample)) < to; row += stride) {
+    const series = context.index.series[memory.getInt32(row + layout.BLOCK_SERIES, true)];
+    for (let i = 0; i < ints[layout.CANDIDATE_COUNT / 4]; i++) {
+      const at = scratch + layout.CANDIDATES + i * layout.CANDIDATE_BYTES;
+      const [lowest, highest] = [memory.getFloat32(at + 12, true), memory.getFloat64(at, true)];
+      job.report(series, memory.getInt32(at + 8, true), lowest, highest, row);
     }
-    return (scanned += ints[layout.SCANNED_STARTS / 4]);
-  };
+  }
+  return ints[layout.SCANNED_STARTS / 4];
+}
 
-  if (job.sparse) {
-    kernel.skipSegments();
-    return scanTo(rows.to);
-  }
+/**
+ * Configures the kernel, and returns a function that scans rows until it is configured for something else.
+ * A scan that `isLong` tries segment widths on its first rows, and has the norms of the best one cached.
+ */
+export function startScan(context: WorkerContext, job: Scan, isLong: boolean): (rows: IndexRange) => void {
+  const { ints } = context;
+  const { query, threshold } = job;
+  const untried = isLong && query.triedAt !== threshold ? [...query.widths] : [];
+  if (isLong) query.triedAt = threshold;
   let leastCost = correlationCost(query);
-  for (const width of rows.to - rows.from < FEWEST_BYTES_FOR_TRIALS ? [] : query.widths) {
-    const segments = segmentCount(query.length, width);
-    if (outerCost(width, segments) >= leastCost) break;
-    if (!configureSegmentTest(context, query, width, threshold)) continue;
-    scanTo(Math.min(rows.to, row + TRIAL_BYTES));
-    const laterCost =
-      ints[layout.TESTED_POSITIONS / 4] * phasesCost(width, segments) +
-      ints[layout.TESTED_STARTS / 4] * correlationCost(query);
-    const cost = outerCost(width, segments) + laterCost / Math.max(1, ints[layout.SCANNED_STARTS / 4]);
-    if (cost < leastCost) [leastCost, query.width] = [cost, width];
-  }
-  configureSegmentTest(context, query, query.width, threshold);
-  return scanTo(rows.to);
+  let isSettled = false;
+  configureCorrelationTest(context, query, threshold, job.sizes);
+
+  return ({ from, to }) => {
+    while (untried.length > 0 && from < to) {
+      const width = untried.shift()!;
+      const segments = segmentCount(query.length, width);
+      if (outerCost(width, segments) >= leastCost || !configureSegmentTest(context, query, width, threshold))
+        continue;
+      const scanned = scanRows(context, job, { from, to: (from = Math.min(to, from + TRIAL_BYTES)) });
+      const laterCost =
+        ints[layout.TESTED_POSITIONS / 4] * phasesCost(width, segments) +
+        ints[layout.TESTED_STARTS / 4] * correlationCost(query);
+      const cost = outerCost(width, segments) + laterCost / scanned;
+      if (cost < leastCost) [leastCost, query.width] = [cost, width];
+    }
+    if (from === to) return;
+    if (!isSettled) configureSegmentTest(context, query, query.width, threshold, isLong);
+    isSettled = true;
+    scanRows(context, job, { from, to });
+  };
 }
 
 // The measured cost of each test, about in nanoseconds. These steer the speed alone, never the result.
 
-/** For each start. */
+/** For each start. The norms of single closes are not cached. */
 function outerCost(width: number, segments: number): number {
-  return (1 + (width > 1 ? 0.075 : 0.04) * segments) / width;
+  return width > 1 ? (0.45 + 0.055 * segments) / width : 0.9 + 0.03 * segments;
 }
 
 /** For each position tested. */
 function phasesCost(width: number, segments: number): number {
-  return 3 + (width > 4 ? 0.45 : 0.3) * segments;
+  return (2 + 0.2 * segments) * Math.ceil(width / 4);
 }
 
 /** For each start tested. */
 function correlationCost({ pattern, resampled }: Query): number {
-  return 6 + 0.07 * pattern.length + (resampled ? 20 : 0);
+  return 5 + 0.08 * pattern.length + (resampled ? 20 : 0);
 }

@@ -1,11 +1,19 @@
-import { measureOutcome, type Horizon, type Match, type SourceWindow, type TodayMatch } from '@echoes/core';
+import {
+  percentChange,
+  type Horizon,
+  type Match,
+  type Outcome,
+  type SourceWindow,
+  type TodayMatch,
+} from '@echoes/core';
+import { closeAt, extremesIn } from '../indexing/prices';
 import { trendOf, volatilityOf } from './labels';
 import type { Candidate } from './ranking';
 import { toSimilarity } from './score';
 import { breakBetween, lastIndexOf, type Span } from './span';
 
 export function describeMatch(candidate: Candidate, horizon: Horizon): Match {
-  const outcome = measureOutcome(candidate.series, lastIndexOf(candidate), horizon);
+  const outcome = outcomeOf(candidate, horizon);
   return Object.assign(describeTodayMatch(candidate, horizon), outcome);
 }
 
@@ -39,14 +47,25 @@ export function describeWindow(window: Span, horizon: Horizon): SourceWindow {
   return {
     trend: trendOf(window),
     volatility: volatilityOf(window),
-    outcome: followed === horizon ? measureOutcome(series, end, horizon) : null,
+    outcome: followed === horizon ? outcomeOf(window, horizon) : null,
     outcomeBreak: broken ? { kind: broken.kind, t: series.t[broken.index] } : null,
     path: pathOf(window, followed),
   };
 }
 
+function outcomeOf(span: Span, horizon: Horizon): Outcome {
+  const end = lastIndexOf(span);
+  const close = closeAt(span.series, end);
+  const { high, low } = extremesIn(span.series, end + 1, end + 1 + horizon);
+  return {
+    forwardReturnPct: percentChange(close, closeAt(span.series, end + horizon)),
+    maxUpPct: percentChange(close, Math.max(close, high)),
+    maxDownPct: percentChange(close, Math.min(close, low)),
+  };
+}
+
 function pathOf({ series, start, length }: Span, following: number): number[] {
   const path: number[] = [];
-  for (let i = start; i < start + length + following; i++) path.push(series.c[i]);
+  for (let i = start; i < start + length + following; i++) path.push(closeAt(series, i));
   return path;
 }

@@ -1,22 +1,27 @@
 import { MAX_MATCHES } from '@echoes/core';
 import type { WorkerContext } from '../pruning/context';
 import { MIN_SCORE, rankEpisodes, type Candidate } from './ranking';
-import { createScanner, type Criteria, type Part } from './scanner';
+import { createScanner, PARTS, type Batch, type Criteria } from './scanner';
 import { spanScorerFor } from './score';
+import type { SharedScan } from './sharedScan';
 
 /**
- * Once each share of the archive is scanned, the score of the episode of this rank is the next threshold.
- * The ranks are well above the share's part of the final 50, so that a guess is seldom too high.
+ * Once so many parts of the archive are scanned, the score of the episode of this rank is the next threshold.
+ * The ranks are well above those parts' share of a final 50, so that a guess is seldom too high.
  */
 const STAGES = [
-  { share: 0.0001, rank: 2 },
-  { share: 0.001, rank: 3 },
-  { share: 0.008, rank: 6 },
-  { share: 0.04, rank: 10 },
-  { share: 0.15, rank: 20 },
-  { share: 0.4, rank: 38 },
-  { share: 1, rank: MAX_MATCHES },
+  { end: 1, rank: 2 },
+  { end: 10, rank: 3 },
+  { end: 80, rank: 6 },
+  { end: 400, rank: 10 },
+  { end: 1500, rank: 20 },
+  { end: 4000, rank: 38 },
+  { end: PARTS, rank: MAX_MATCHES },
 ];
+
+/** Helpers begin once this many parts have given a threshold, and then all threads take a few at a time. */
+const PARTS_BEFORE_HELP = 80;
+const PARTS_PER_TURN = 100;
 
 /** How much further from 1 a threshold may move from one stage to the next. */
 const STAGE_LOOSENING = 1.2;
@@ -24,17 +29,16 @@ const STAGE_LOOSENING = 1.2;
 const FIRST_LOOSENING = 1.5;
 const LEAST_DISTANCE = 0.01;
 
-interface Batch {
-  part: Part;
-  threshold: number;
-  candidates: Candidate[];
-}
-
 /**
  * Ranks the whole archive exactly. Thresholds are guesses, and are checked: the ranking stands only when no
  * part was scanned above the last match's score (or above the floor, if there are too few matches).
  */
-export function findEpisodes(context: WorkerContext, criteria: Criteria, wanted: number): Candidate[] {
+export function findEpisodes(
+  context: WorkerContext,
+  criteria: Criteria,
+  wanted: number,
+  shared?: SharedScan,
+): Candidate[] {
   const scanner = createScanner(context, criteria);
   const scoreOf = spanScorerFor(criteria.pattern);
   const batches: Batch[] = [];
@@ -52,11 +56,18 @@ export function findEpisodes(context: WorkerContext, criteria: Criteria, wanted:
     Math.max(cutOff, 1 - Math.max(LEAST_DISTANCE, 1 - threshold) * loosening);
 
   let threshold = MIN_SCORE;
-  for (const { share, rank } of STAGES) {
-    const part = { fromShare: batches.at(-1)?.part.toShare ?? 0, toShare: share };
-    batches.push({ part, threshold, candidates: scanner.scan(part, threshold) });
+  for (const { end, rank } of STAGES) {
+    if (shared) {
+      for (let parts; (parts = shared.takeParts(PARTS_PER_TURN, end));)
+        batches.push(scanner.scan(parts, threshold));
+      if (end === PARTS) shared.finish();
+      batches.push(...shared.collect(context.index));
+    }
+    if (!shared || end === PARTS)
+      batches.push(...partsLeft(batches, end).map((parts) => scanner.scan(parts, threshold)));
     rankTo(Math.max(2, Math.ceil((rank * wanted) / MAX_MATCHES)));
     threshold = towardsCutOff(threshold, STAGE_LOOSENING);
+    if (end >= PARTS_BEFORE_HELP) shared?.setThreshold(threshold);
   }
 
   for (let loosening = FIRST_LOOSENING; ; loosening **= 2) {
@@ -68,10 +79,28 @@ export function findEpisodes(context: WorkerContext, criteria: Criteria, wanted:
     const inGaps = lowered > cutOff && scanner.scanGaps(settled);
     if (inGaps) return rankEpisodes([...settled, ...inGaps.filter(scanner.isUnbeaten)], wanted, scoreOf);
 
-    for (const batch of batches.filter(({ threshold }) => threshold > lowered)) {
-      batch.threshold = lowered;
-      batch.candidates = scanner.scan(batch.part, lowered);
+    for (const [i, { parts, threshold }] of batches.entries()) {
+      if (threshold > lowered) batches[i] = scanner.scan(parts, lowered);
     }
     rankTo(wanted);
   }
+}
+
+/** A helper's side of `findEpisodes`. */
+export function helpFindEpisodes(context: WorkerContext, criteria: Criteria, shared: SharedScan): void {
+  const scanner = createScanner(context, criteria);
+  for (
+    let threshold, parts;
+    (threshold = shared.threshold()) && (parts = shared.takeParts(PARTS_PER_TURN));
+  ) {
+    if (!shared.report(scanner.scan(parts, threshold))) return;
+  }
+}
+
+/** The parts before `end` that no batch covers. */
+function partsLeft(batches: readonly Batch[], end: number): Batch['parts'][] {
+  const covered = batches.map(({ parts }) => parts).sort((a, b) => a.from - b.from);
+  return [...covered, { from: end }]
+    .map((next, i) => ({ from: i === 0 ? 0 : covered[i - 1].to, to: next.from }))
+    .filter(({ from, to }) => from < to);
 }

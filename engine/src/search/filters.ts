@@ -12,7 +12,7 @@ import { closesOf, shareTime, type Span } from './span';
 const SIZE_FACTOR = 2;
 
 /** Makes the test that a candidate must pass. `earlierOnly` is not here, since it narrows the dates instead. */
-const SPAN_FILTERS: Record<string, (window: Span) => Criteria['accepts']> = {
+const SPAN_FILTERS: Record<Exclude<FlagFilter, 'earlierOnly'>, (window: Span) => Criteria['accepts']> = {
   sameEnding(window) {
     const score = scorerFor(closesOf(window, ENDING.candles));
     return (span) => score(closesOf(span, ENDING.candles)) >= ENDING.minR;

@@ -1,6 +1,6 @@
 // A span's context. Each label is null where too few candles lead up to the span's end.
 import { TREND_CANDLES, type Trend, type Volatility } from '@echoes/core';
-import { ATR_CANDLES, VOLATILITY_LEVELS } from '../indexing/volatility';
+import { volatilityAt } from '../indexing/flags';
 import { closesOf, lastIndexOf, type Span } from './span';
 
 const FLAT_SLOPE_PCT = 0.05;
@@ -20,6 +20,5 @@ export function trendOf(span: Span): Trend | null {
 }
 
 export function volatilityOf(span: Span): Volatility | null {
-  const end = lastIndexOf(span);
-  return end < ATR_CANDLES ? null : VOLATILITY_LEVELS[span.series.volatilityLevels[end]];
+  return volatilityAt(span.series, lastIndexOf(span));
 }

@@ -18,29 +18,42 @@ import type { OpenIndex } from '../indexing/types';
 import type { WorkerContext } from '../pruning/context';
 import type { TrialResult } from '../types';
 import { describeMatch, describeWindow } from './describe';
-import { findEpisodes } from './episodes';
+import { findEpisodes, helpFindEpisodes } from './episodes';
 import { criteriaFor } from './filters';
 import { estimateFrequency } from './frequency';
 import type { Criteria } from './scanner';
 import { baselineOf, describeSearched } from './selection';
+import type { SharedScan } from './sharedScan';
 import { breakBetween, closesOf, lastIndexOf, spanOf, type Span } from './span';
 
-export function searchWindow(context: WorkerContext, request: MatchRequest): MatchResponse {
+export function searchWindow(
+  context: WorkerContext,
+  request: MatchRequest,
+  shared?: SharedScan,
+): MatchResponse {
   const startedAt = performance.now();
   const { horizon, filters } = request;
   const { window, span } = locateWindow(context.index, request);
   const criteria = criteriaFor(context.index, span, horizon, filters);
-  const matches = findMatches(context, criteria, MAX_MATCHES);
+  const matches = findMatches(context, criteria, MAX_MATCHES, shared);
+  const sharePct = shared?.frequency() ?? estimateFrequency(context, criteria, span);
   return {
     window,
     matches,
     stats: outcomeStats(matches),
     range: rangeOf(matches),
-    frequency: estimateFrequency(context, criteria, span),
+    frequency: { sharePct: Number.isNaN(sharePct) ? null : sharePct },
     baseline: baselineOf(criteria.slices, horizon),
     source: describeWindow(span, horizon),
     searched: describeSearched(criteria.slices, startedAt),
   };
+}
+
+export function helpSearchWindow(context: WorkerContext, request: MatchRequest, shared: SharedScan): void {
+  const { span } = locateWindow(context.index, request);
+  const criteria = criteriaFor(context.index, span, request.horizon, request.filters);
+  shared.offerFrequency(() => estimateFrequency(context, criteria, span));
+  helpFindEpisodes(context, criteria, shared);
 }
 
 export function searchTrial(context: WorkerContext, request: MatchRequest): TrialResult {
@@ -51,8 +64,15 @@ export function searchTrial(context: WorkerContext, request: MatchRequest): Tria
   return { window, stats: outcomeStats(matches), range: rangeOf(matches), outcome };
 }
 
-function findMatches(context: WorkerContext, criteria: Criteria, limit: number): ScaledMatch[] {
-  const matches = findEpisodes(context, criteria, limit).map((one) => describeMatch(one, criteria.horizon));
+function findMatches(
+  context: WorkerContext,
+  criteria: Criteria,
+  limit: number,
+  shared?: SharedScan,
+): ScaledMatch[] {
+  const matches = findEpisodes(context, criteria, limit, shared).map((one) =>
+    describeMatch(one, criteria.horizon),
+  );
   return withScale(matches, criteria.pattern);
 }
 

@@ -1,8 +1,9 @@
 import type { Horizon, IndexRange, Timeframe } from '@echoes/core';
-import type { Sizes } from '../pruning/configure';
+import type { Series } from '../indexing/types';
+import { configureCorrelationTest, type Sizes } from '../pruning/configure';
 import { clearRivals, type WorkerContext } from '../pruning/context';
 import type { Query } from '../pruning/query';
-import { rowsOf, scanBlocks } from '../pruning/scan';
+import { rowsOf, scanRows, startScan, type Scan } from '../pruning/scan';
 import { gapsIn } from './gaps';
 import { MIN_SCORE, type Candidate } from './ranking';
 import { startsIn, type SeriesSlice } from './selection';
@@ -24,20 +25,26 @@ export interface Criteria {
   sizes?: Sizes;
 }
 
-/** A part of the archive, in shares of the whole. Each is an even sample. */
-export interface Part {
-  fromShare: number;
-  toShare: number;
+/** The archive is scanned in so many parts. Any first few are an even sample of it. */
+export const PARTS = 10_000;
+
+/** Holds every span of its parts that scores the threshold and could be a match, and a few more. */
+export interface Batch {
+  parts: IndexRange;
+  threshold: number;
+  candidates: Candidate[];
 }
 
 export interface Scanner {
-  /** Lists every span of a part that scores `threshold` and could be a match, and a few more. */
-  scan(part: Part, threshold: number): Candidate[];
+  scan(parts: IndexRange, threshold: number): Batch;
   /** Lists every span that could be a match beside these. Undefined if the gaps are too wide for that. */
   scanGaps(matches: readonly Span[]): Candidate[] | undefined;
   /** False once a scan has found a better span on the very same times. */
   isUnbeaten: (candidate: Candidate) => boolean;
 }
+
+/** By this far into a search, its threshold is steady enough to choose a segment width for. */
+const LONG_SCAN_CANDLES = 300_000;
 
 /** Of all starts, the most that it pays to put straight to the correlation test. */
 const WIDEST_GAPS = 0.25;
@@ -57,44 +64,61 @@ export function selectStarts(
   });
 }
 
+export function candidateOf(series: Series, start: number, length: number, highestScore: number): Candidate {
+  const { t } = series;
+  return {
+    series,
+    start,
+    length,
+    startT: t[start],
+    endT: t[start + length - 1],
+    score: highestScore,
+    exact: false,
+  };
+}
+
 export function createScanner(context: WorkerContext, criteria: Criteria): Scanner {
   const { kernel, scratch } = context;
   const { slices, queries, horizon, accepts, window, sizes } = criteria;
-  const allRows = context.quantised.rows[criteria.timeframe];
+  const allRows = context.index.rows[criteria.timeframe];
+  const candles = slices.reduce((sum, { from, to }) => sum + to - from, 0);
+  let found: Candidate[] = [];
+  /** What the kernel is configured for. */
+  let current:
+    { query: Query; threshold: number; isLong: boolean; scan: (rows: IndexRange) => void } | undefined;
   clearRivals(context);
 
-  const collect = (
-    query: Query,
-    threshold: number,
-    rows: IndexRange,
-    sparse: boolean,
-    found: Candidate[],
-  ): void => {
-    const { length } = query;
-    const job = { query, threshold, rows, sparse, sizes, reach: length + horizon };
-    scanBlocks(context, job, (series, start, lowest, score) => {
-      const [startT, endT] = [series.t[start], series.t[start + length - 1]];
-      const candidate = { series, start, length, startT, endT, score, exact: false };
+  const jobFor = (query: Query, threshold: number): Scan => ({
+    query,
+    threshold,
+    sizes,
+    reach: query.length + horizon,
+    report(series, start, lowestScore, highestScore) {
+      const candidate = candidateOf(series, start, query.length, highestScore);
       if (!accepts(candidate)) return;
-      kernel.addRival(scratch, series.timesAt + start, length, lowest);
+      kernel.addRival(scratch, series.timesAt + start, query.length, lowestScore);
       found.push(candidate);
-    });
-  };
+    },
+  });
 
   return {
-    scan({ fromShare, toShare }, threshold) {
-      const found: Candidate[] = [];
-      const rows = rowsOf(allRows, fromShare, toShare);
-      if (rows.from === rows.to) return found;
-      for (const query of queries) {
-        selectStarts(context, slices, (slice) => startsIn(slice, query.length, horizon));
-        collect(query, threshold, rows, false, found);
+    scan(parts, threshold) {
+      found = [];
+      const rows = rowsOf(allRows, parts.from / PARTS, parts.to / PARTS);
+      const isLong = (candles * parts.to) / PARTS >= LONG_SCAN_CANDLES;
+      for (const query of rows.from < rows.to ? queries : []) {
+        if (current?.query !== query)
+          selectStarts(context, slices, (slice) => startsIn(slice, query.length, horizon));
+        if (current?.query !== query || current.threshold !== threshold || current.isLong !== isLong) {
+          current = { query, threshold, isLong, scan: startScan(context, jobFor(query, threshold), isLong) };
+        }
+        current.scan(rows);
       }
-      return found;
+      return { parts, threshold, candidates: found };
     },
 
     scanGaps(matches) {
-      let room = WIDEST_GAPS * queries.length * slices.reduce((sum, { from, to }) => sum + to - from, 0);
+      let room = WIDEST_GAPS * queries.length * candles;
       const gapsByQuery = queries.map((): IndexRange[][] => []);
       for (const slice of slices) {
         for (const [q, { length }] of queries.entries()) {
@@ -105,12 +129,15 @@ export function createScanner(context: WorkerContext, criteria: Criteria): Scann
         if (room < 0) return undefined;
       }
 
-      const found: Candidate[] = [];
+      found = [];
+      current = undefined;
+      kernel.skipSegments();
       for (const [q, query] of queries.entries()) {
+        configureCorrelationTest(context, query, MIN_SCORE, sizes);
         // A scan takes one range of each series.
         for (let turn = 0; gapsByQuery[q].some((gaps) => turn < gaps.length); turn++) {
           selectStarts(context, slices, (_, i) => gapsByQuery[q][i].at(turn));
-          collect(query, MIN_SCORE, allRows, true, found);
+          scanRows(context, jobFor(query, MIN_SCORE), allRows);
         }
       }
       return found;

@@ -1,6 +1,6 @@
 // The symbols and dates that a search covers, and what can be counted over them without scoring anything.
 import { TREND_CANDLES, type Baseline, type Horizon, type IndexRange, type Searched } from '@echoes/core';
-import { risesBefore } from '../indexing/rises';
+import { countRises } from '../indexing/flags';
 import type { Series } from '../indexing/types';
 import { candlesBefore } from './span';
 
@@ -48,7 +48,7 @@ export function baselineOf(slices: readonly SeriesSlice[], horizon: Horizon): Ba
       const to = Math.min(slice.to, unbroken.to) - horizon;
       if (from >= to) continue;
       spans += to - from;
-      risen += risesBefore(series, horizon, to) - risesBefore(series, horizon, from);
+      risen += countRises(series, horizon, from, to);
     }
   }
   return { upPct: spans === 0 ? null : (100 * risen) / spans };
@@ -60,8 +60,8 @@ export function describeSearched(slices: readonly SeriesSlice[], startedAt: numb
   let lastT = -Infinity;
   for (const { series, from, to } of slices) {
     candles += to - from;
-    firstT = Math.min(firstT, series.t[from]);
-    lastT = Math.max(lastT, series.t[to - 1]);
+    firstT = Math.min(firstT, from === 0 ? series.firstT : series.t[from]);
+    lastT = Math.max(lastT, to === series.count ? series.lastT : series.t[to - 1]);
   }
   const times = candles === 0 ? { firstT: null, lastT: null } : { firstT, lastT };
   return { symbols: slices.length, candles, ...times, ms: performance.now() - startedAt };

@@ -10,28 +10,33 @@ import {
   type ShapeRequest,
   type ShapeResponse,
 } from '@echoes/core';
-import type { Series } from '../indexing/types';
+import type { OpenIndex, Series } from '../indexing/types';
 import type { WorkerContext } from '../pruning/context';
 import { shapeQuery } from '../pruning/shapeQuery';
 import { describeMatch, describeTodayMatch } from './describe';
-import { findEpisodes } from './episodes';
+import { findEpisodes, helpFindEpisodes } from './episodes';
 import { byRank, MIN_SCORE, type Candidate } from './ranking';
 import type { Criteria } from './scanner';
 import { spanScorerFor, unitPattern } from './score';
 import { baselineOf, describeSearched, sliceByDates } from './selection';
+import type { SharedScan } from './sharedScan';
 import { breakBetween, spanOf, type Span } from './span';
 
 const CURRENT_WITHIN_MS = 7 * DAY_MS;
 
-export function searchShape(context: WorkerContext, { points, mode, spans }: ShapeRequest): ShapeResponse {
+export function searchShape(
+  context: WorkerContext,
+  request: ShapeRequest,
+  shared?: SharedScan,
+): ShapeResponse {
   const startedAt = performance.now();
-  if (isFlat(points)) throw new Refusal('flat_shape', 'This shape is flat. Draw one that rises or falls.');
-  const pattern = Float64Array.from(points);
-  const lengths = SHAPE_SPANS.filter((length) => spans?.includes(length) ?? true);
-  const daily = [...context.index.byTimeframe['1d'].values()];
+  const { mode } = request;
+  const criteria = criteriaForShape(context.index, request);
+  const { pattern, queries, slices, horizon } = criteria;
 
   if (mode === 'today') {
-    const series = currentSeries(daily);
+    const series = currentSeries([...context.index.byTimeframe['1d'].values()]);
+    const lengths = queries.map(({ length }) => length);
     const scoreOf = spanScorerFor(pattern);
     const best = series.flatMap((one) => bestEndingToday(one, lengths, scoreOf)).sort(byRank);
     const matches = best.slice(0, MAX_MATCHES).map((one) => describeTodayMatch(one));
@@ -39,18 +44,34 @@ export function searchShape(context: WorkerContext, { points, mode, spans }: Sha
     return { mode, matches, stats: null, baseline: null, searched };
   }
 
-  const slices = sliceByDates(daily.filter(({ pegged }) => !pegged));
-  const horizon = DEFAULT_HORIZON;
-  const unit = unitPattern(pattern);
-  const queries = lengths.map((length) => shapeQuery(unit, length));
-  const criteria: Criteria = { timeframe: '1d', horizon, pattern, queries, slices, accepts: () => true };
-  const matches = findEpisodes(context, criteria, MAX_MATCHES).map((one) => describeMatch(one, horizon));
+  const matches = findEpisodes(context, criteria, MAX_MATCHES, shared).map((one) =>
+    describeMatch(one, horizon),
+  );
   return {
     mode,
     matches,
     stats: outcomeStats(matches),
     baseline: baselineOf(slices, horizon),
     searched: describeSearched(slices, startedAt),
+  };
+}
+
+export function helpSearchShape(context: WorkerContext, request: ShapeRequest, shared: SharedScan): void {
+  if (request.mode === 'history') helpFindEpisodes(context, criteriaForShape(context.index, request), shared);
+}
+
+function criteriaForShape(index: OpenIndex, { points, spans }: ShapeRequest): Criteria {
+  if (isFlat(points)) throw new Refusal('flat_shape', 'This shape is flat. Draw one that rises or falls.');
+  const pattern = Float64Array.from(points);
+  const unit = unitPattern(pattern);
+  const lengths = SHAPE_SPANS.filter((length) => spans?.includes(length) ?? true);
+  return {
+    timeframe: '1d',
+    horizon: DEFAULT_HORIZON,
+    pattern,
+    queries: lengths.map((length) => shapeQuery(unit, length)),
+    slices: sliceByDates([...index.byTimeframe['1d'].values()].filter(({ pegged }) => !pegged)),
+    accepts: () => true,
   };
 }
 

@@ -1,4 +1,5 @@
 import { countBefore } from '@echoes/core';
+import { closesIn } from '../indexing/prices';
 import type { Series } from '../indexing/types';
 
 /** Consecutive candles of one series. */
@@ -20,7 +21,7 @@ export function lastIndexOf({ start, length }: Span): number {
 
 /** The `count` closes up to the span's end. */
 export function closesOf({ series, start, length }: Span, count = length): Float64Array {
-  return series.c.subarray(start + length - count, start + length);
+  return closesIn(series, start + length - count, start + length);
 }
 
 export function candlesBefore({ t, count, firstT, lastT }: Series, time: number): number {

@@ -1,28 +1,70 @@
-import type { Timeframe } from '@echoes/core';
-import { buildIndex, POOL_NICENESS, startEngine, type SearchEngine, type SharedIndex } from '@echoes/engine';
+import { availableParallelism } from 'node:os';
+import {
+  buildIndex,
+  finishIndex,
+  POOL_NICENESS,
+  reserveIndex,
+  startEngine,
+  type IndexedSeries,
+  type SearchEngine,
+  type SharedIndex,
+} from '@echoes/engine';
 import type { Logger } from 'pino';
 import { Piscina } from 'piscina';
 import { watchArchive, type Archive } from '../archive';
 import { distPath } from '../paths';
+import type { IndexTask } from './index.worker';
 import type { Generation, Market } from './market';
-import { seriesOf } from './series';
+import { seriesOf, type SeriesChoice } from './series';
 
 type Indexer = (archive: Archive) => Promise<Generation>;
 
-/**
- * Indexes on a thread of its own, so that no request waits for it. The thread is kept: the allocator holds on
- * to each thread's peak, so a new one at every import would make the server grow.
- */
-export function startIndexer(threads: number): Indexer {
-  const thread = new Piscina({
+/** A thread takes about as long to start as this many candles take to index. */
+const CANDLES_PER_THREAD = 1_500_000;
+const MOST_THREADS = 8;
+
+function indexingThreadsFor(series: readonly { count: number }[]): number {
+  const wanted = Math.ceil(series.reduce((sum, { count }) => sum + count, 1) / CANDLES_PER_THREAD);
+  return Math.min(wanted, availableParallelism(), MOST_THREADS);
+}
+
+/** Reads and indexes on threads of its own, so that no request waits for it. */
+async function indexInParallel(
+  archive: Archive,
+  searchThreads: number,
+  choice: SeriesChoice,
+  earlier: readonly IndexedSeries[] = [],
+): Promise<SharedIndex> {
+  const series = seriesOf(archive, choice);
+  const count = indexingThreadsFor(series);
+  const quantised = await reserveIndex(series, searchThreads);
+  const pool = new Piscina<IndexTask, IndexedSeries[]>({
     filename: distPath('server/index.worker.js'),
-    minThreads: 1,
-    maxThreads: 1,
+    minThreads: count,
+    maxThreads: count,
     niceIncrement: POOL_NICENESS,
   });
-  thread.on('error', (error: Error) => process.emitWarning(error));
+  pool.on('error', (error: Error) => process.emitWarning(error));
+  const ids = [...new Set(series.toSorted((a, b) => b.count - a.count).map(({ symbolId }) => symbolId))];
+  const parts = Array.from({ length: count }, (_, part) => {
+    const own = new Set(ids.filter((_, i) => i % count === part));
+    return pool.run({
+      origin: archive.origin,
+      quantised,
+      timeframes: choice.timeframes,
+      symbolIds: [...own],
+      earlier: earlier.filter(({ symbolId }) => own.has(symbolId)),
+    });
+  });
+  return finishIndex(quantised, (await Promise.all(parts).finally(() => pool.destroy())).flat());
+}
+
+/** Each generation shares its unchanged prices with the one before. */
+export function startIndexer(threads: number): Indexer {
+  let earlier: IndexedSeries[] = [];
   return async (archive) => {
-    const index = (await thread.run({ origin: archive.origin, threads })) as SharedIndex;
+    const index = await indexInParallel(archive, threads, {}, earlier);
+    earlier = index.entries;
     return { archive, engine: await startEngine(index) };
   };
 }
@@ -30,12 +72,13 @@ export function startIndexer(threads: number): Indexer {
 /** An engine for one command, over only the series that it will search. */
 export async function indexArchive(
   archive: Archive,
-  { threads, timeframes, symbolIds }: { threads: number; timeframes?: Timeframe[]; symbolIds?: string[] },
+  { threads, ...choice }: SeriesChoice & { threads: number },
 ): Promise<SearchEngine> {
-  const series = seriesOf(archive, timeframes).filter(
-    ({ symbolId }) => symbolIds?.includes(symbolId) ?? true,
+  const series = seriesOf(archive, choice);
+  const isSmall = indexingThreadsFor(series) === 1;
+  return startEngine(
+    await (isSmall ? buildIndex(series, threads) : indexInParallel(archive, threads, choice)),
   );
-  return startEngine(await buildIndex(series, threads));
 }
 
 /** Moves the market to each newly imported generation once that is indexed. Returns a function that stops it. */

@@ -1,7 +1,18 @@
-import { buildIndex, type SharedIndex } from '@echoes/engine';
+import { indexSeries, type IndexedSeries, type QuantisedIndex } from '@echoes/engine';
 import { archiveFrom, type ArchiveOrigin } from '../archive';
-import { seriesOf } from './series';
+import { seriesOf, type SeriesChoice } from './series';
 
-export default async function index(task: { origin: ArchiveOrigin; threads: number }): Promise<SharedIndex> {
-  return buildIndex(seriesOf(await archiveFrom(task.origin)), task.threads);
+export interface IndexTask extends SeriesChoice {
+  origin: ArchiveOrigin;
+  quantised: QuantisedIndex;
+  earlier: IndexedSeries[];
+}
+
+export default async function index({
+  origin,
+  quantised,
+  earlier,
+  ...choice
+}: IndexTask): Promise<IndexedSeries[]> {
+  return indexSeries(quantised, seriesOf(await archiveFrom(origin), choice), earlier);
 }

@@ -1,0 +1,20 @@
+import { CLEAR_BITS } from './layout';
+
+export function addProducts(sums: v128, values: v128, weights: v128): v128 {
+  return i32x4.add(sums, i32x4.dot_i16x8_s(values, weights));
+}
+
+/** Readies a scratch area for `append`. */
+export function listClearBits(scratch: usize): void {
+  for (let byte = 0; byte < 256; byte++) {
+    for (let clear = byte ^ 255, at = scratch + 16 * byte; clear != 0; clear &= clear - 1, at += 2) {
+      store<i16>(at, <i16>(0x0100 + 0x0202 * ctz(clear)), CLEAR_BITS);
+    }
+  }
+}
+
+/** Adds to a list those of eight 16-bit values whose bit is clear, and returns its new end. */
+export function append(scratch: usize, list: usize, values: v128, bits: i32): usize {
+  v128.store(list, i8x16.swizzle(values, v128.load(scratch + 16 * bits, CLEAR_BITS)));
+  return list + 16 - 2 * popcnt(bits);
+}
