@@ -31,7 +31,7 @@ describe('a span that a filter refuses beats no rival on its dates', () => {
     const { context } = await searcherOf([SOURCE, copy, close]);
     const window = spanOf(context.index.byTimeframe['1d'].get(SOURCE.symbolId), 100, 40);
     const accepts = ({ series }) => series.ticker === 'B';
-    const [best] = findEpisodes(context, { ...criteriaFor(context.index, window, 20), accepts }, 50);
+    const [best] = findEpisodes(context, { ...criteriaFor(context.index, window, 20), accepts }, 50).episodes;
     expect([best.series.ticker, best.start]).toEqual(['B', 100]);
   });
 });

@@ -23,21 +23,13 @@ export function configureCorrelation(
   allowance = slack;
 }
 
-/**
- * Reads one value in each cache line of a block's closes, so that the waits for memory overlap. The test's own
- * scattered reads would wait one after another. WebAssembly has no prefetch, and drops a read that is not used.
- */
-export function prefetchCloses(scratch: usize, slot: u32, last: i32): void {
-  const closes = allCloses + 2 * slot;
-  const end = closes + 2 * (last + length);
-  let used = 0;
-  for (let at = closes; at < end; at += layout.CACHE_LINE) used ^= load<i16>(at);
-  store<i32>(scratch, used, layout.PREFETCHED);
+export function closesOf(row: usize): usize {
+  return allCloses + 2 * load<u32>(row, layout.BLOCK_SLOT);
 }
 
 /** Tests the starts at STARTS two at a time, lists at SURVIVORS those that pass, and returns their number. */
-export function filterByCorrelation(scratch: usize, slot: u32, starts: i32): i32 {
-  const closes = allCloses + 2 * slot;
+export function filterByCorrelation(scratch: usize, row: usize, starts: i32): i32 {
+  const closes = closesOf(row);
   const lastVector: usize = 16 * ((length - 1) >> 3);
   const lastMask = i16x8.lt_s(i16x8(0, 1, 2, 3, 4, 5, 6, 7), i16x8.splat(<i16>(((length - 1) & 7) + 1)));
   const lastWeights = v128.load(scratch + lastVector, layout.PATTERN_WEIGHTS);

@@ -1,12 +1,12 @@
 // AssemblyScript. It only ever rules spans out; docs/engine.md says why it cannot rule out a match.
 import { listCandidates } from './candidates';
-import { filterByCorrelation, prefetchCloses } from './correlation';
+import { filterByCorrelation } from './correlation';
 import * as layout from './layout';
 import { addToCounter, filterBySegments, filterOnePhase } from './segments';
 
 export { addRival, configureCandidates, scoreToBeat } from './candidates';
 export { configureCorrelation } from './correlation';
-export { configureNormCache } from './norms';
+export { configureNormCache, configureSmoothing } from './norms';
 export { roughness, toSteps, toTotals, writeSegments } from './quantise';
 export { configureSegments, skipSegments } from './segments';
 export { listClearBits } from './vectors';
@@ -24,15 +24,13 @@ export function scan(scratch: usize, row: usize, end: usize, stride: usize, reac
     const first = max(0, load<i32>(selected) - from);
     const last = min(to - 1, load<i32>(row, layout.BLOCK_UNBROKEN_TO) - reach) - from;
     if (first > last) continue;
-    const slot = load<u32>(row, layout.BLOCK_SLOT);
-    if (sample < 0) prefetchCloses(scratch, slot + first, last - first);
     const starts =
       sample < 0
         ? filterBySegments(scratch, row, first, last)
         : filterOnePhase(scratch, row, first, last, sample);
     addToCounter(scratch + layout.TESTED_STARTS, starts);
     if (starts == 0) continue;
-    const candidates = listCandidates(scratch, row, filterByCorrelation(scratch, slot, starts));
+    const candidates = listCandidates(scratch, row, filterByCorrelation(scratch, row, starts));
     store<i32>(scratch, candidates, layout.CANDIDATE_COUNT);
     if (candidates > 0) break;
   }

@@ -50,7 +50,8 @@ export const RESAMPLED_BYTES = 2 * SHAPE_POINTS;
 /** For each byte, the shuffle that packs the 16-bit lanes of its clear bits. */
 export const CLEAR_BITS = RESAMPLED + 2 * RESAMPLED_BYTES;
 /** Lists of one block, each with room for a vector past its end. */
-export const NORMS = CLEAR_BITS + 256 * 16;
+export const MIDPOINTS = CLEAR_BITS + 256 * 16;
+export const NORMS = MIDPOINTS + 2 * (BLOCK_STARTS + LONGEST_WINDOW) + 64;
 export const POSITIONS = NORMS + 2 * BLOCK_STARTS + 64;
 export const STARTS = POSITIONS + 2 * BLOCK_STARTS + 64;
 /** Counters of the work done: by the outer cones, by the phases' cones and by the correlation test. */

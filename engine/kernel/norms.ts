@@ -10,6 +10,14 @@ let table: usize = 0;
 let cachedTags: usize = 0;
 let cachedNorms: usize = 0;
 let tag = 0;
+let smooths = false;
+let lossPerRoughness: f32 = 0;
+
+/** With `smoothed`, a norm is that of the midpoints between neighbours, and its error grows by `loss` × roughness. */
+export function configureSmoothing(smoothed: bool, loss: f32): void {
+  smooths = smoothed;
+  lossPerRoughness = loss;
+}
 
 /** A block's norms are in the cache once it has this tag there. A tag of 0 turns the cache off. */
 export function configureNormCache(tableAt: usize, tagsAt: usize, normsAt: usize, currentTag: i32): void {
@@ -40,7 +48,12 @@ export function normsOf(
     load<u32>(row, layout.BLOCK_COUNT) / width - segments,
     layout.BLOCK_STARTS / width,
   );
-  measureNorms(scratch + layout.NORMS, means, means + 2 * lastPosition, segments, error);
+  const scale = normScale(segments);
+  if (smooths) {
+    means = writeMidpoints(scratch + layout.MIDPOINTS, means, lastPosition + --segments);
+    error += lossPerRoughness * load<f32>(row, layout.BLOCK_ROUGHNESS);
+  }
+  measureNorms(scratch + layout.NORMS, means, means + 2 * lastPosition, segments, error, scale);
   if (tag != 0) {
     memory.copy(cached, scratch + layout.NORMS, 2 * lastPosition + 2);
     atomic.store<i32>(tagAt, tag);
@@ -48,12 +61,19 @@ export function normsOf(
   return scratch + layout.NORMS;
 }
 
+function writeMidpoints(midpoints: usize, values: usize, count: usize): usize {
+  for (let at: usize = 0; at < 2 * count; at += 16) {
+    v128.store(midpoints + at, i16x8.shr_s(i16x8.add(v128.load(values + at), v128.load(values + at, 2)), 1));
+  }
+  return midpoints;
+}
+
 /**
  * Writes √(norm² − error²), scaled and rounded down, for each position from `means` to `end`. Segments that move
  * less than their error get the lowest 16-bit value, with which they pass every cone. Sums slide from one position
  * to the next, exactly, in integers.
  */
-function measureNorms(norms: usize, means: usize, end: usize, segments: i32, error: f32): void {
+function measureNorms(norms: usize, means: usize, end: usize, segments: i32, error: f32, scale: f32): void {
   const windowBytes: usize = 2 * segments;
   let firstSum = 0;
   let firstSquares = 0;
@@ -68,7 +88,7 @@ function measureNorms(norms: usize, means: usize, end: usize, segments: i32, err
   let sum = i32x4.splat(firstSum);
   let squares = i32x4.splat(firstSquares - <i32>min<f32>(ceil(error * error), 1e9));
   let at = means;
-  const factor = f32x4.splat((normScale(segments) * normScale(segments)) / <f32>segments);
+  const factor = f32x4.splat((scale * scale) / <f32>segments);
   const rounder = f32x4.splat(ROUNDER - 1);
   do {
     const leaving = v128.load(at);

@@ -2,9 +2,10 @@
 // the `width` starts that lead up to a segment (its phases) share its position, and one norm.
 // No loop branches on the prices: each pass packs what it keeps into a list. Loops test last, or V8 would
 // remake their constant vectors at every turn.
+import { closesOf } from './correlation';
 import * as layout from './layout';
 import { normScale, normsOf } from './norms';
-import { addProducts, append } from './vectors';
+import { addProducts, append, prefetch, prefetchRange } from './vectors';
 
 /** Types, since a generic function is compiled once for each. */
 type OneCone = i8;
@@ -64,8 +65,24 @@ export function filterBySegments(scratch: usize, row: usize, first: i32, last: i
   const norms = normsOf(scratch, row, means, width, segments, error);
   const listEnd =
     width > 1
-      ? passOuterCones<TwoCones>(scratch, means, norms, lastPosition, allowance(outerSlack, error), outerGain)
-      : passOuterCones<OneCone>(scratch, means, norms, lastPosition, allowance(outerSlack, error), outerGain);
+      ? passOuterCones<TwoCones>(
+          scratch,
+          row,
+          means,
+          norms,
+          lastPosition,
+          allowance(outerSlack, error),
+          outerGain,
+        )
+      : passOuterCones<OneCone>(
+          scratch,
+          row,
+          means,
+          norms,
+          lastPosition,
+          allowance(outerSlack, error),
+          outerGain,
+        );
   const positions = (<i32>(listEnd - scratch - layout.POSITIONS)) >> 1;
   if (positions == 0) return 0;
   addToCounter(scratch + layout.TESTED_POSITIONS, positions);
@@ -92,8 +109,11 @@ export function filterOnePhase(scratch: usize, row: usize, first: i32, last: i32
   const means = allSegments + 2 * (load<u32>(row, layout.BLOCK_SLOT) / width);
   const error = errorOf(row);
   const norms = normsOf(scratch, row, means, width, segments, error);
+  prefetchRange(scratch, means, 2 * (lastPosition + segments));
+  prefetchRange(scratch, norms, 2 * lastPosition);
   const listEnd = passOuterCones<OneCone>(
     scratch,
+    row,
     means,
     norms,
     lastPosition,
@@ -104,6 +124,7 @@ export function filterOnePhase(scratch: usize, row: usize, first: i32, last: i32
   for (let list = scratch + layout.POSITIONS; list < listEnd; list += 2) {
     const position = <i32>load<u16>(list);
     store<i16>(scratch + 2 * starts, <i16>(position * width - phase), layout.STARTS);
+    prefetch(scratch, closesOf(row) + 2 * position * width);
     starts += (<i32>(position >= firstPosition)) & (<i32>(position <= lastPosition));
   }
   return starts;
@@ -116,6 +137,7 @@ function errorOf(row: usize): f32 {
 /** Takes sixteen positions at a time: a vector holds a pair of segments for four even ones, or four odd ones. */
 function passOuterCones<Cones>(
   scratch: usize,
+  row: usize,
   means: usize,
   norms: usize,
   lastPosition: usize,
@@ -131,7 +153,15 @@ function passOuterCones<Cones>(
   const end = means + 2 * lastPosition;
   let positions = i16x8(0, 2, 4, 6, 1, 3, 5, 7);
   let list = scratch + layout.POSITIONS;
+  let closes = closesOf(row) + 2 * layout.LONGEST_WINDOW;
+  const closesStep: usize = 16 * width;
   do {
+    if (hasLate) {
+      // For the correlation test, whose own scattered reads would wait one after another.
+      prefetch(scratch, closes);
+      prefetch(scratch, closes + closesStep);
+      closes += 2 * closesStep;
+    }
     let a = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load(norms), evenGain));
     let b = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load(norms), oddGain));
     let c = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load(norms, 16), evenGain));

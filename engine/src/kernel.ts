@@ -20,6 +20,7 @@ export interface Kernel {
     phaseSlack: number,
   ): void;
   configureNormCache(tableAt: number, tagsAt: number, normsAt: number, tag: number): void;
+  configureSmoothing(smoothed: boolean, lossPerRoughness: number): void;
   skipSegments(): void;
   configureCorrelation(closes: number, count: number, resampled: boolean, gain: number, slack: number): void;
   configureCandidates(

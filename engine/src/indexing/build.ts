@@ -1,6 +1,5 @@
 // An index is built in three steps, so that several threads can share the second: `reserveIndex`, then
 // `indexSeries` for each part of the series, then `finishIndex`.
-import { Readable } from 'node:stream';
 import { findBreaks, rangesBetween, TIMEFRAMES } from '@echoes/core';
 import { collectGarbage } from '../garbage';
 import type { PriceColumns, SeriesInput } from '../types';
@@ -11,9 +10,8 @@ import { packPrices } from './prices';
 import { blockWriter, orderRows, reserveIndex, spreadEvenly, type QuantisedIndex } from './quantised';
 import type { IndexedSeries, SharedIndex } from './types';
 
-const READ_AHEAD = 6;
-/** Files that pile up uncollected would leave the allocator holding their memory for good. */
-const CANDLES_PER_COLLECTION = 100_000;
+/** Series are read in groups, and each is freed before the next: the allocator never gives back its peak. */
+const GROUP_CANDLES = 60_000;
 
 /** Does all three steps on this thread. The index serves `threads` searches at once. */
 export async function buildIndex(inputs: readonly SeriesInput[], threads: number): Promise<SharedIndex> {
@@ -32,11 +30,9 @@ export async function indexSeries(
   const writeBlocks = blockWriter(quantised);
   const words = inputs.reduce((sum, { count }) => sum + flagWords(count), 0);
   const allFlags = new Int32Array(new SharedArrayBuffer(4 * words));
-  const indexed: IndexedSeries[] = [];
   let flagsAt = 0;
-  let uncollected = 0;
 
-  for await (const { prices, ...symbol } of readLongestFirst(inputs)) {
+  const indexOne = ({ read: _, ...symbol }: SeriesInput, prices: PriceColumns): IndexedSeries => {
     const { symbolId, timeframe, count, pegged } = symbol;
     if (prices.c.length !== count) {
       throw new Error(`${symbolId} has ${prices.c.length} ${timeframe} candles where ${count} were listed.`);
@@ -49,11 +45,15 @@ export async function indexSeries(
       : rangesBetween(breaks, count).flatMap((range) => cutIntoBlocks(prices.c, range));
     const rows = writeBlocks(blocks, prices.c);
     const exact = packPrices(prices, earlierByKey.get(keyOf(symbol)));
-    indexed.push({ ...symbol, ...exact, t: calendars.share(prices.t), breaks, flags, rows });
-    if ((uncollected += count) > CANDLES_PER_COLLECTION) {
-      uncollected = 0;
-      collectGarbage('minor');
-    }
+    return Object.assign(symbol, exact, { t: calendars.share(prices.t), breaks, flags, rows });
+  };
+  const indexGroup = async (group: SeriesInput[]): Promise<IndexedSeries[]> =>
+    (await Promise.all(group.map(({ read }) => read()))).map((prices, i) => indexOne(group[i], prices));
+
+  const indexed: IndexedSeries[] = [];
+  for (const group of groupLongestFirst(inputs)) {
+    indexed.push(...(await indexGroup(group)));
+    collectGarbage('minor');
   }
   return indexed;
 }
@@ -80,17 +80,22 @@ function keyOf({ symbolId, timeframe }: Omit<SeriesInput, 'read'>): string {
  * Shorter series then find their calendar already stored. A symbol's timeframes stay together, since they may
  * come from one file.
  */
-function readLongestFirst(
-  inputs: readonly SeriesInput[],
-): AsyncIterable<Omit<SeriesInput, 'read'> & { prices: PriceColumns }> {
+function groupLongestFirst(inputs: readonly SeriesInput[]): SeriesInput[][] {
   const longest = new Map<string, number>();
   for (const { symbolId, count } of inputs)
     longest.set(symbolId, Math.max(count, longest.get(symbolId) ?? 0));
   const ordered = inputs
     .filter(({ count }) => count > 0)
     .sort((a, b) => longest.get(b.symbolId)! - longest.get(a.symbolId)!);
-  return Readable.from(ordered).map(
-    async ({ read, ...symbol }: SeriesInput) => ({ ...symbol, prices: await read() }),
-    { concurrency: READ_AHEAD },
-  );
+  const groups: SeriesInput[][] = [];
+  let candles = Infinity;
+  for (const [i, input] of ordered.entries()) {
+    if (candles >= GROUP_CANDLES && input.symbolId !== ordered[i - 1]?.symbolId) {
+      groups.push([]);
+      candles = 0;
+    }
+    groups.at(-1)!.push(input);
+    candles += input.count;
+  }
+  return groups;
 }

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { countBefore } from '@echoes/core';
 
 const CALENDARS_TRIED = 32;
@@ -15,7 +16,7 @@ export class Calendars {
     for (const [i, calendar] of this.recent.entries()) {
       const at = countBefore(calendar, times[0]);
       const part = calendar.subarray(at, at + times.length);
-      if (bytesOf(part).equals(bytesOf(times))) {
+      if (isDeepStrictEqual(part, times)) {
         this.recent.unshift(...this.recent.splice(i, 1));
         return part;
       }
@@ -48,8 +49,4 @@ export function mergeCalendars(all: readonly Float64Array[]): { t: Float64Array;
     const t = merged.get(buffer)!.subarray(byteOffset / 8, byteOffset / 8 + length);
     return { t, timesAt: (offsets.get(t.buffer)! + t.byteOffset) / 8 };
   });
-}
-
-function bytesOf({ buffer, byteOffset, byteLength }: Float64Array): Buffer {
-  return Buffer.from(buffer, byteOffset, byteLength);
 }

@@ -1,7 +1,9 @@
 // A series' exact prices, which are most of the index. All but the last few candles are its history, which the
 // next generation takes over if it has not changed. Of the history's highs and lows, only those that can be a
 // horizon's extreme are kept: about a third.
+import { isDeepStrictEqual } from 'node:util';
 import { HORIZONS } from '@echoes/core';
+import { temporaryArray } from '../garbage';
 import type { PriceColumns } from '../types';
 import { flagsFor, rankOf, wordsFor, writeBits } from './bits';
 
@@ -27,45 +29,52 @@ const [CLOSE, HIGH, LOW] = [0, 1, 2];
 export function packPrices(prices: PriceColumns, earlier?: ExactPrices): ExactPrices {
   const { h, l, c } = prices;
   const settled = Math.max(0, c.length - RECENT_CANDLES);
-  const isReusable =
-    earlier &&
-    earlier.historyCount <= c.length &&
-    earlier.historyCount * (1 + MOST_GROWTH) >= settled &&
-    Buffer.from(earlier.history.buffer).equals(
-      Buffer.from(packHistory(prices, earlier.historyCount, ArrayBuffer).history.buffer),
-    );
-  const { historyCount, history, kept } = isReusable
-    ? earlier
-    : packHistory(prices, settled, SharedArrayBuffer);
+  const mayFit =
+    earlier && earlier.historyCount <= c.length && earlier.historyCount * (1 + MOST_GROWTH) >= settled;
+  const { historyCount, history, kept } =
+    mayFit && isSameHistory(earlier, packHistory(prices, earlier.historyCount))
+      ? earlier
+      : toShared(packHistory(prices, settled));
   const recent: number[] = [];
   for (let i = historyCount; i < c.length; i++) recent.push(c[i], h[i], -l[i]);
   return { historyCount, history, kept, recent: new Float64Array(recent) };
 }
 
-function packHistory(
-  { h, l, c }: PriceColumns,
-  count: number,
-  Memory: new (bytes: number) => ArrayBufferLike,
-): Omit<ExactPrices, 'recent'> {
+type History = Omit<ExactPrices, 'recent'>;
+
+function packHistory({ h, l, c }: PriceColumns, count: number): History {
   const flags = flagsFor(2 * count);
-  const highs = markMaxima(h.subarray(0, count), 1, flags);
-  const lows = markMaxima(l.subarray(0, count), -1, flags.subarray(count));
-  const values = count + highs.length + lows.length;
-  const buffer = new Memory(8 * values + 4 * wordsFor(2 * count));
-  const [history, kept] = [new Float64Array(buffer, 0, values), new Int32Array(buffer, 8 * values)];
-  history.set(c.subarray(0, count));
-  history.set(highs, count);
-  history.set(lows, count + highs.length);
+  const values = temporaryArray(3 * count);
+  values.set(c.subarray(0, count));
+  let end = count;
+  end += markMaxima(h.subarray(0, count), 1, flags, values.subarray(end));
+  end += markMaxima(l.subarray(0, count), -1, flags.subarray(count), values.subarray(end));
+  const kept = new Int32Array(wordsFor(2 * count));
   writeBits(flags, kept, 0);
-  return { historyCount: count, history, kept };
+  return { historyCount: count, history: values.subarray(0, end), kept };
+}
+
+function isSameHistory(a: History, b: History): boolean {
+  return isDeepStrictEqual(a.history, b.history) && isDeepStrictEqual(a.kept, b.kept);
+}
+
+function toShared({ historyCount, history, kept }: History): History {
+  const buffer = new SharedArrayBuffer(history.byteLength + kept.byteLength);
+  const shared = {
+    historyCount,
+    history: new Float64Array(buffer, 0, history.length),
+    kept: new Int32Array(buffer, history.byteLength),
+  };
+  shared.history.set(history);
+  shared.kept.set(kept);
+  return shared;
 }
 
 /**
- * Flags and returns the largest signed value of each run as long as the shortest horizon, and of each shorter
- * one at the end. A longer horizon's largest is the largest of one of its runs.
+ * Flags, lists and counts the largest signed value of each run as long as the shortest horizon, and of each
+ * shorter one at the end. A longer horizon's largest is the largest of one of its runs.
  */
-function markMaxima(values: Float64Array, sign: number, flags: Uint8Array): Float64Array {
-  const maxima = new Float64Array(values.length);
+function markMaxima(values: Float64Array, sign: number, flags: Uint8Array, maxima: Float64Array): number {
   let count = 0;
   let best = -1;
   let largest = 0;
@@ -81,7 +90,7 @@ function markMaxima(values: Float64Array, sign: number, flags: Uint8Array): Floa
     flags[best] = 1;
     maxima[count++] = largest;
   }
-  return maxima.subarray(0, count);
+  return count;
 }
 
 export function closeAt({ historyCount, history, recent }: ExactPrices, index: number): number {

@@ -1,19 +1,13 @@
 // Writes a query's weights and limits where the kernel's tests read them.
 import * as layout from '../../kernel/layout';
 import { claimNorms } from '../indexing/normCache';
-import { enclosingCone, weighCones, type WeightedCones } from './cones';
 import type { WorkerContext } from './context';
-import { segmentCount, type Query } from './query';
+import { segmentCount, STORED_ERROR, type Query } from './query';
 import { resamplingOf } from './resampling';
 import { angleBetween, norm, WEIGHTS_NORM, wholeWeights, type Vector } from './vectors';
 
-/** The most that a stored value is off, in steps: half a step, and the rounding of float64 arithmetic. */
-const STORED_ERROR = 0.51;
-
 /** Taken off a threshold, since a score just under it may round up to it. */
 const SCORE_MARGIN = 1e-8;
-
-const OPEN_CONES: WeightedCones = { weights: [[]], gain: 0, slack: 0 };
 
 /** Sets the segment test. Where segments of this width can rule out nothing, it turns it off and returns false. */
 export function configureSegmentTest(
@@ -23,15 +17,12 @@ export function configureSegmentTest(
   threshold: number,
   cachesNorms = false,
 ): boolean {
-  const view = query.viewAt(width);
-  const cones = view.conesAt(threshold - SCORE_MARGIN);
-  const phases = weighCones(cones);
-  if (phases === undefined) {
+  const test = query.viewAt(width)(threshold - SCORE_MARGIN);
+  if (test === undefined) {
     context.kernel.skipSegments();
     return false;
   }
-  const halves = [cones.slice(0, (width + 1) >> 1), cones.slice(width >> 1)];
-  const outer = weighCones(halves.map(enclosingCone)) ?? OPEN_CONES;
+  const { outer, phases, smoothingLoss } = test;
   const segments = segmentCount(query.length, width);
   writeCones(context, layout.OUTER_CONES, segments, (column) => outer.weights.at(column < 4 ? 0 : -1));
   writeCones(context, layout.PHASE_CONES, segments, (column) => phases.weights.at(column));
@@ -39,13 +30,14 @@ export function configureSegmentTest(
     context.quantised.segmentsAt[width],
     width,
     segments,
-    STORED_ERROR * Math.sqrt(segments),
-    view.errorPerRoughness,
+    test.fixedError,
+    test.errorPerRoughness,
     outer.gain,
     outer.slack,
     phases.gain,
     phases.slack,
   );
+  context.kernel.configureSmoothing(smoothingLoss !== undefined, smoothingLoss ?? 0);
   const { normCache, tableAt } = context.quantised;
   // A shape's norms are less its error, which depends on the length too.
   const key = width | (segments << 8) | ((query.resampled ? query.length : 0) << 16);
@@ -54,7 +46,20 @@ export function configureSegmentTest(
   return true;
 }
 
-/** Each pair of segments has two vectors, and so eight columns, of weights. */
+/** Sets the test of the widest segments, up to `widest`, that can rule something out. Returns their width. */
+export function configureWidestTest(
+  context: WorkerContext,
+  query: Query,
+  widest: number,
+  threshold: number,
+  cachesNorms = false,
+): number {
+  const works = (width: number): boolean =>
+    configureSegmentTest(context, query, width, threshold, cachesNorms);
+  // Single closes always can, at any threshold that a match may have.
+  return query.widths.find((width) => width <= widest && works(width))!;
+}
+
 function writeCones(
   { shorts }: WorkerContext,
   offset: number,

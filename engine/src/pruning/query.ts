@@ -1,14 +1,25 @@
 import { SEGMENT_WIDTHS } from '../indexing/quantised';
-import { coneAround, type Cone } from './cones';
+import { coneAround, enclosingCone, weighCones, type WeightedCones } from './cones';
 import { centred, scaled, type Vector } from './vectors';
 
-/** A pattern as seen through segments of one width. */
-export interface SegmentView {
-  /** For each phase, the cone in which a span's segments must lie for it to score `threshold`. */
-  conesAt(threshold: number): Cone[];
-  /** How far a span's segments may lie from those that it is compared by, for each unit of its roughness. */
+/** The most that a stored value is off, in steps: half a step, and the rounding of float64 arithmetic. */
+export const STORED_ERROR = 0.51;
+
+/** What a span's segments must pass for it to score a threshold. */
+export interface SegmentTest {
+  phases: WeightedCones;
+  outer: WeightedCones;
+  /** The segments may be off by a vector whose norm is the first, plus the second for each unit of roughness. */
+  fixedError: number;
   errorPerRoughness: number;
+  /** If given, the norm is that of the midpoints between closes, with this further error per unit of roughness. */
+  smoothingLoss?: number;
 }
+
+/** A pattern as seen through segments of one width. It has no test where they can rule out nothing. */
+export type SegmentView = (threshold: number) => SegmentTest | undefined;
+
+const OPEN_CONES: WeightedCones = { weights: [[]], gain: 0, slack: 0 };
 
 /** What the kernel needs to look for a pattern among the spans of one length. */
 export interface Query {
@@ -35,9 +46,19 @@ export function segmentCount(length: number, width: number): number {
 
 /** Each phase's target is the pattern's centred segments, scaled so that their residual is part of the whole one. */
 export function viewOf(targets: Vector[], errorPerRoughness: number): SegmentView {
-  return {
-    conesAt: (threshold) => targets.map((target) => coneAround(target, threshold)),
-    errorPerRoughness,
+  const width = targets.length;
+  const fixedError = STORED_ERROR * Math.sqrt(targets[0].length);
+  return (threshold) => {
+    const cones = targets.map((target) => coneAround(target, threshold));
+    const phases = weighCones(cones);
+    if (phases === undefined) return undefined;
+    const halves = [cones.slice(0, (width + 1) >> 1), cones.slice(width >> 1)];
+    return {
+      phases,
+      outer: weighCones(halves.map(enclosingCone)) ?? OPEN_CONES,
+      fixedError,
+      errorPerRoughness,
+    };
   };
 }
 

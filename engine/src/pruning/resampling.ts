@@ -35,8 +35,21 @@ export function ontoCloses({ points, diagonal }: Resampling, weights: Vector): n
   return closes;
 }
 
-/** A lower bound on R's smallest singular value, by Gershgorin's circles. 0 where closes outnumber points. */
-export function smallestSingularValue({ diagonal, beside }: Resampling): number {
-  const reaches = diagonal.map((value, i) => value - beside[i] - (beside[i - 1] ?? 0));
-  return Math.sqrt(Math.max(0, Math.min(...reaches)));
+/**
+ * The largest c for which |Rx|² + `movesWeight` × |Dx|² ≥ c × |Sx|² whatever x is, where Dx are the moves between
+ * closes and Sx their midpoints. The difference is a tridiagonal form, positive just when its pivots all are.
+ */
+export function midpointFactor({ diagonal, beside }: Resampling, movesWeight: number): number {
+  const holds = (factor: number): boolean => {
+    let pivot = Infinity;
+    return diagonal.every((value, i) => {
+      const neighbours = i === 0 || i === diagonal.length - 1 ? 1 : 2;
+      const before = (beside[i - 1] ?? 0) - movesWeight - factor / 4;
+      pivot = value + neighbours * (movesWeight - factor / 4) - before ** 2 / pivot;
+      return pivot > 0;
+    });
+  };
+  let factor = 0;
+  for (let step = 2; step > 1e-3; step /= 2) if (holds(factor + step)) factor += step;
+  return factor * (1 - 1e-3);
 }

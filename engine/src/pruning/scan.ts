@@ -1,7 +1,7 @@
 import type { IndexRange } from '@echoes/core';
 import * as layout from '../../kernel/layout';
 import type { Series } from '../indexing/types';
-import { configureCorrelationTest, configureSegmentTest, type Sizes } from './configure';
+import { configureCorrelationTest, configureSegmentTest, configureWidestTest, type Sizes } from './configure';
 import type { WorkerContext } from './context';
 import { segmentCount, type Query } from './query';
 
@@ -72,7 +72,7 @@ export function startScan(context: WorkerContext, job: Scan, isLong: boolean): (
       if (cost < leastCost) [leastCost, query.width] = [cost, width];
     }
     if (from === to) return;
-    if (!isSettled) configureSegmentTest(context, query, query.width, threshold, isLong);
+    if (!isSettled) configureWidestTest(context, query, query.width, threshold, isLong);
     isSettled = true;
     scanRows(context, job, { from, to });
   };
@@ -82,7 +82,7 @@ export function startScan(context: WorkerContext, job: Scan, isLong: boolean): (
 
 /** For each start. The norms of single closes are not cached. */
 function outerCost(width: number, segments: number): number {
-  return width > 1 ? (0.45 + 0.055 * segments) / width : 0.9 + 0.03 * segments;
+  return width > 1 ? (0.45 + 0.055 * segments) / width : 0.8 + 0.035 * segments;
 }
 
 /** For each position tested. */

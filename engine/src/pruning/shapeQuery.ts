@@ -1,8 +1,8 @@
 // A shape is compared with a span's resampled points, but the kernel holds segments of its closes. So each segment
 // is estimated by a weighted mean of the points. The bound holds for any such estimator, good or bad.
-import { segmentCount, queryOf, viewOf, type SegmentView, type Query } from './query';
-import { smallestSingularValue, ontoCloses, resamplingOf, type Resampling } from './resampling';
-import { centred, dot, norm, scaled, type Vector } from './vectors';
+import { segmentCount, queryOf, STORED_ERROR, viewOf, type SegmentView, type Query } from './query';
+import { midpointFactor, ontoCloses, resamplingOf, type Resampling } from './resampling';
+import { centred, dot, norm, scaled, WEIGHTS_NORM, wholeWeights, type Vector } from './vectors';
 
 export function shapeQuery(pattern: Vector, length: number): Query {
   return queryOf({ length, pattern, resampled: true }, (width) =>
@@ -19,17 +19,29 @@ function viewOfEstimators(pattern: Vector, length: number, width: number): Segme
 }
 
 /**
- * The closes give a score's numerator exactly, and its denominator is at least R's smallest singular value
- * times their norm.
- * This still rules out most spans where a scribble's low threshold leaves the estimators no cone.
+ * The closes give a score's numerator exactly, and the norm of their midpoints bounds its denominator closely.
+ * This rules out nearly all spans even where a scribble's low threshold leaves the estimators no cone.
  */
 function viewOfCloses(pattern: Vector, length: number): SegmentView {
   const resampling = resamplingOf(length);
   const axis = ontoCloses(resampling, pattern);
-  const cosinePerScore = smallestSingularValue(resampling) / norm(axis);
-  return {
-    conesAt: (threshold) => [{ axis, angle: Math.acos(Math.min(1, threshold * cosinePerScore)) }],
-    errorPerRoughness: 0,
+  // Where closes outnumber points, some moves fall between the points, and only the roughness bounds those.
+  const movesWeight = length > pattern.length ? 0.1 : 0;
+  const factor = midpointFactor(resampling, movesWeight);
+  const scale = WEIGHTS_NORM / Math.max(norm(axis), Math.sqrt(factor));
+  const weights = [wholeWeights(axis, scale * norm(axis))];
+  // The error counts once in the weighted sum, and at most twice in the norm.
+  const slack = 3 * WEIGHTS_NORM;
+  return (threshold) => {
+    const cone = { weights, gain: scale * threshold * Math.sqrt(factor), slack };
+    return {
+      phases: cone,
+      outer: cone,
+      // A midpoint is rounded down, and each running total of the weights is off by up to a half.
+      fixedError: (STORED_ERROR + 0.25) * Math.sqrt(length),
+      errorPerRoughness: (0.5 * Math.sqrt(length)) / slack,
+      smoothingLoss: Math.sqrt(movesWeight / factor),
+    };
   };
 }
 

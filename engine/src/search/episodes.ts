@@ -38,7 +38,7 @@ export function findEpisodes(
   criteria: Criteria,
   wanted: number,
   shared?: SharedScan,
-): Candidate[] {
+): { episodes: Candidate[]; similar: number } {
   const scanner = createScanner(context, criteria);
   const scoreOf = spanScorerFor(criteria.pattern);
   const batches: Batch[] = [];
@@ -70,14 +70,18 @@ export function findEpisodes(
     if (end >= PARTS_BEFORE_HELP) shared?.setThreshold(threshold);
   }
 
+  const similar = batches.reduce((sum, batch) => sum + batch.similar, 0);
   for (let loosening = FIRST_LOOSENING; ; loosening **= 2) {
     const highest = Math.max(...batches.map(({ threshold }) => threshold));
-    if (highest <= cutOff) return kept;
+    if (highest <= cutOff) return { episodes: kept, similar };
     const lowered = towardsCutOff(highest, loosening);
     // A cut-off that is far below may also mean that the matches so far leave little time for others.
     const settled = kept.filter(({ score }) => score >= highest);
     const inGaps = lowered > cutOff && scanner.scanGaps(settled);
-    if (inGaps) return rankEpisodes([...settled, ...inGaps.filter(scanner.isUnbeaten)], wanted, scoreOf);
+    if (inGaps) {
+      const candidates = [...settled, ...inGaps.filter(scanner.isUnbeaten)];
+      return { episodes: rankEpisodes(candidates, wanted, scoreOf), similar };
+    }
 
     for (const [i, { parts, threshold }] of batches.entries()) {
       if (threshold > lowered) batches[i] = scanner.scan(parts, lowered);

@@ -1,89 +1,131 @@
-// How common a window's shape is. Counting every similar span would take longer than the search itself, so a
-// sample is counted, in a fixed order, until its estimate is close enough. A rare shape is counted in full.
-import { FREQUENT_SIMILARITY, type IndexRange } from '@echoes/core';
+// How common a window's shape is. Counting every span that is similar to a common shape would take far longer than
+// the search, so a sample is counted, in a fixed order, until its estimate is close enough. A rare shape would
+// need most of the archive in its sample, so the search itself counts that one in full.
+import type { Frequency, IndexRange } from '@echoes/core';
 import { BLOCK_BYTES } from '../../kernel/layout';
 import { spreadEvenly } from '../indexing/quantised';
 import type { Series } from '../indexing/types';
-import { configureCorrelationTest, configureSegmentTest } from '../pruning/configure';
+import { configureCorrelationTest, configureWidestTest } from '../pruning/configure';
 import { clearRivals, type WorkerContext } from '../pruning/context';
 import { scanRows, type Scan } from '../pruning/scan';
-import { selectStarts, type Criteria } from './scanner';
+import { selectStarts, SIMILAR_SCORE, type Criteria } from './scanner';
 import { scorerFor } from './score';
 import { startsIn } from './selection';
 import { candlesBefore, closesOf, shareTime, spanOf, type Span } from './span';
-
-const THRESHOLD = FREQUENT_SIMILARITY / 100;
 
 /** Against the estimate. The promised error of a fifth is four of these. */
 const STANDARD_ERROR = 0.05;
 /** The error cannot be judged from fewer blocks with a similar span in them. */
 const FEWEST_BLOCKS = 30;
+/** A shape is rare if a pilot sample of this size suggests fewer similar spans than this in all. */
+const PILOT = { share: 0.005, starts: 8000 };
+const RARE_BELOW = 5000;
 /** A batch takes every so-manyth block. */
 const BATCHES = spreadEvenly(Array.from({ length: 127 }, (_, i) => i));
-
-/** The percentage of candidates that are similar, or NaN if there are none. */
-export function estimateFrequency(context: WorkerContext, criteria: Criteria, window: Span): number {
-  const { slices, horizon } = criteria;
-  const { length } = window;
-  let allStarts = 0;
-  let overlapping = 0;
-  for (const slice of slices) {
-    const { series } = slice;
-    const starts = startsIn(slice, length, horizon);
-    allStarts += countUnbroken(series, starts, length + horizon);
-    const from = Math.max(starts.from, candlesBefore(series, window.startT) + 1 - length);
-    const to = Math.min(starts.to, candlesBefore(series, window.endT + 1));
-    overlapping += countUnbroken(series, { from, to }, length + horizon);
-  }
-  return (100 * estimateSimilar(context, criteria, window, allStarts)) / (allStarts - overlapping);
-}
 
 /**
  * Neighbouring starts are alike, so a block gives only those of one phase at a time. Its count is one draw of a
  * cluster sample, whose variance says when to stop.
  */
-function estimateSimilar(
-  context: WorkerContext,
-  criteria: Criteria,
-  window: Span,
-  allStarts: number,
-): number {
-  const { timeframe, slices, horizon, pattern } = criteria;
-  const [query] = criteria.queries;
-  const { length, usualWidth } = query;
-  const score = scorerFor(pattern);
-  let [scanned, hits, squares, blocks, lastRow, hitsInRow] = [0, 0, 0, 0, 0, 0];
-  const report: Scan['report'] = (series, start, lowest, _, row) => {
-    const span = spanOf(series, start, length);
-    if (shareTime(span, window) || (lowest < THRESHOLD && score(closesOf(span)) < THRESHOLD)) return;
-    if (row !== lastRow) [lastRow, hitsInRow, blocks] = [row, 0, blocks + 1];
-    squares += 2 * hitsInRow++ + 1;
-    hits++;
-  };
+export class FrequencySample {
+  readonly isRare: boolean;
+  readonly isSimilar: NonNullable<Criteria['isSimilar']>;
+  /** Candidates, and spans that would be if they did not share time with the window. */
+  private readonly allStarts: number;
+  private batches = 0;
+  private scanned = 0;
+  private hits = 0;
+  private squaredHits = 0;
+  private blocksWithHits = 0;
 
-  clearRivals(context);
-  selectStarts(context, slices, (slice) => startsIn(slice, length, horizon));
-  configureCorrelationTest(context, query, THRESHOLD);
-  const phases = configureSegmentTest(context, query, usualWidth, THRESHOLD) ? usualWidth : 1;
-  if (phases === 1) configureSegmentTest(context, query, 1, THRESHOLD);
-  const job = { query, threshold: THRESHOLD, reach: length + horizon, report };
-  const { from, to } = context.index.rows[timeframe];
-  for (let sample = 0; sample < phases; sample++) {
-    for (const batch of BATCHES) {
-      scanned += scanRows(
-        context,
-        job,
-        { from: from + batch * BLOCK_BYTES, to },
-        BATCHES.length * BLOCK_BYTES,
-        sample,
-      );
-      const share = scanned / allStarts;
-      const draws = (share * phases * (to - from)) / BLOCK_BYTES;
-      const variance = (1 - share) * (squares - hits ** 2 / draws);
-      if (blocks >= FEWEST_BLOCKS && variance <= (STANDARD_ERROR * hits) ** 2) return hits / share;
+  /** Takes the pilot sample. */
+  constructor(
+    private readonly context: WorkerContext,
+    private readonly criteria: Criteria,
+    private readonly window: Span,
+  ) {
+    const score = scorerFor(criteria.pattern);
+    this.isSimilar = (span, lowestScore) =>
+      !shareTime(span, window) && (lowestScore >= SIMILAR_SCORE || score(closesOf(span)) >= SIMILAR_SCORE);
+    this.allStarts = this.countStarts(-Infinity, Infinity);
+    this.extendTo(Math.max(PILOT.starts, PILOT.share * this.allStarts));
+    this.isRare = !this.isEnough() && this.estimateSoFar() < RARE_BELOW;
+  }
+
+  /** How many candidates are similar. */
+  estimate(): number {
+    this.extendTo(Infinity);
+    return this.estimateSoFar();
+  }
+
+  frequencyOf(similar: number): Frequency {
+    const candidates = this.allStarts - this.countStarts(this.window.startT, this.window.endT);
+    return { sharePct: candidates === 0 ? null : (100 * similar) / candidates };
+  }
+
+  private estimateSoFar(): number {
+    return this.hits && this.hits * (this.allStarts / this.scanned);
+  }
+
+  private isEnough(): boolean {
+    const { hits, scanned, allStarts } = this;
+    const { from, to } = this.context.index.rows[this.criteria.timeframe];
+    const draws = (this.batches / BATCHES.length) * ((to - from) / BLOCK_BYTES);
+    const variance = (1 - scanned / allStarts) * (this.squaredHits - hits ** 2 / draws);
+    return (
+      scanned === allStarts ||
+      (this.blocksWithHits >= FEWEST_BLOCKS && variance <= (STANDARD_ERROR * hits) ** 2)
+    );
+  }
+
+  private extendTo(starts: number): void {
+    if (this.isEnough()) return;
+    const { context } = this;
+    const { timeframe, slices, horizon, queries } = this.criteria;
+    const [query] = queries;
+    const { length } = query;
+    let lastRow = 0;
+    let hitsInRow = 0;
+    const report: Scan['report'] = (series, start, lowestScore, _, row) => {
+      if (!this.isSimilar(spanOf(series, start, length), lowestScore)) return;
+      hitsInRow = row === lastRow ? hitsInRow + 1 : 1;
+      lastRow = row;
+      this.blocksWithHits += Number(hitsInRow === 1);
+      this.squaredHits += 2 * hitsInRow - 1;
+      this.hits++;
+    };
+
+    clearRivals(context);
+    selectStarts(context, slices, (slice) => startsIn(slice, length, horizon));
+    configureCorrelationTest(context, query, SIMILAR_SCORE);
+    const phases = configureWidestTest(context, query, query.usualWidth, SIMILAR_SCORE);
+    const job = { query, threshold: SIMILAR_SCORE, reach: length + horizon, report };
+    const { from, to } = context.index.rows[timeframe];
+    for (
+      ;
+      this.batches < phases * BATCHES.length && this.scanned < starts && !this.isEnough();
+      this.batches++
+    ) {
+      const rows = { from: from + BATCHES[this.batches % BATCHES.length] * BLOCK_BYTES, to };
+      const sample = Math.floor(this.batches / BATCHES.length);
+      this.scanned += scanRows(context, job, rows, BATCHES.length * BLOCK_BYTES, sample);
     }
   }
-  return hits;
+
+  /** Counts the selected, unbroken spans that have a candle between these times. */
+  private countStarts(fromT: number, toT: number): number {
+    const { slices, horizon } = this.criteria;
+    const { length } = this.window;
+    const [fromOf, toOf] = [fromT, toT + 1].map(candlesBefore);
+    let count = 0;
+    for (const slice of slices) {
+      const starts = startsIn(slice, length, horizon);
+      const from = Math.max(starts.from, fromOf(slice.series) + 1 - length);
+      const to = Math.min(starts.to, toOf(slice.series));
+      count += countUnbroken(slice.series, { from, to }, length + horizon);
+    }
+    return count;
+  }
 }
 
 /** How many of these starts have `reach` unbroken candles from there. */

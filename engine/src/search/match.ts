@@ -20,7 +20,8 @@ import type { TrialResult } from '../types';
 import { describeMatch, describeWindow } from './describe';
 import { findEpisodes, helpFindEpisodes } from './episodes';
 import { criteriaFor } from './filters';
-import { estimateFrequency } from './frequency';
+import { FrequencySample } from './frequency';
+import type { Candidate } from './ranking';
 import type { Criteria } from './scanner';
 import { baselineOf, describeSearched } from './selection';
 import type { SharedScan } from './sharedScan';
@@ -35,14 +36,15 @@ export function searchWindow(
   const { horizon, filters } = request;
   const { window, span } = locateWindow(context.index, request);
   const criteria = criteriaFor(context.index, span, horizon, filters);
-  const matches = findMatches(context, criteria, MAX_MATCHES, shared);
-  const sharePct = shared?.frequency() ?? estimateFrequency(context, criteria, span);
+  const sample = startFrequency(context, criteria, span);
+  const { episodes, similar } = findEpisodes(context, criteria, MAX_MATCHES, shared);
+  const matches = describeMatches(episodes, criteria);
   return {
     window,
     matches,
     stats: outcomeStats(matches),
     range: rangeOf(matches),
-    frequency: { sharePct: Number.isNaN(sharePct) ? null : sharePct },
+    frequency: sample.frequencyOf(sample.isRare ? similar : (shared?.frequency() ?? sample.estimate())),
     baseline: baselineOf(criteria.slices, horizon),
     source: describeWindow(span, horizon),
     searched: describeSearched(criteria.slices, startedAt),
@@ -52,32 +54,34 @@ export function searchWindow(
 export function helpSearchWindow(context: WorkerContext, request: MatchRequest, shared: SharedScan): void {
   const { span } = locateWindow(context.index, request);
   const criteria = criteriaFor(context.index, span, request.horizon, request.filters);
-  shared.offerFrequency(() => estimateFrequency(context, criteria, span));
+  const sample = startFrequency(context, criteria, span);
+  if (!sample.isRare) shared.offerFrequency(() => sample.estimate());
   helpFindEpisodes(context, criteria, shared);
 }
 
 export function searchTrial(context: WorkerContext, request: MatchRequest): TrialResult {
   const { horizon, filters } = request;
   const { window, span } = locateWindow(context.index, request);
-  const matches = findMatches(context, criteriaFor(context.index, span, horizon, filters), TOP_MATCHES);
+  const criteria = criteriaFor(context.index, span, horizon, filters);
+  const matches = describeMatches(findEpisodes(context, criteria, TOP_MATCHES).episodes, criteria);
   const { outcome } = describeWindow(span, horizon);
   return { window, stats: outcomeStats(matches), range: rangeOf(matches), outcome };
 }
 
-function findMatches(
-  context: WorkerContext,
-  criteria: Criteria,
-  limit: number,
-  shared?: SharedScan,
-): ScaledMatch[] {
-  const matches = findEpisodes(context, criteria, limit, shared).map((one) =>
-    describeMatch(one, criteria.horizon),
-  );
-  return withScale(matches, criteria.pattern);
+/** Has the search itself count the spans that are similar to a rare shape. Every thread decides alike. */
+function startFrequency(context: WorkerContext, criteria: Criteria, window: Span): FrequencySample {
+  const sample = new FrequencySample(context, criteria, window);
+  if (sample.isRare) criteria.isSimilar = sample.isSimilar;
+  return sample;
+}
+
+function describeMatches(episodes: Candidate[], { horizon, pattern }: Criteria): ScaledMatch[] {
+  const matches = episodes.map((one) => describeMatch(one, horizon));
+  return withScale(matches, pattern);
 }
 
 /** Finds the framed candles, or refuses with the reason that they cannot be searched for. */
-function locateWindow(index: OpenIndex, request: MatchRequest): { window: PatternWindow; span: Span } {
+export function locateWindow(index: OpenIndex, request: MatchRequest): { window: PatternWindow; span: Span } {
   const { symbolId, timeframe } = request;
   const ticker = tickerOf(symbolId);
   const series = index.byTimeframe[timeframe].get(symbolId);

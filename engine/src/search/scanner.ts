@@ -1,4 +1,4 @@
-import type { Horizon, IndexRange, Timeframe } from '@echoes/core';
+import { FREQUENT_SIMILARITY, type Horizon, type IndexRange, type Timeframe } from '@echoes/core';
 import type { Series } from '../indexing/types';
 import { configureCorrelationTest, type Sizes } from '../pruning/configure';
 import { clearRivals, type WorkerContext } from '../pruning/context';
@@ -23,7 +23,11 @@ export interface Criteria {
   /** These two only save work: `accepts` must itself refuse all that shares the window's time or has another size. */
   window?: Span;
   sizes?: Sizes;
+  /** If given, scans count the spans that it is true of. It is asked of all that may reach SIMILAR_SCORE. */
+  isSimilar?: (span: Span, lowestScore: number) => boolean;
 }
+
+export const SIMILAR_SCORE = FREQUENT_SIMILARITY / 100;
 
 /** The archive is scanned in so many parts. Any first few are an even sample of it. */
 export const PARTS = 10_000;
@@ -33,6 +37,7 @@ export interface Batch {
   parts: IndexRange;
   threshold: number;
   candidates: Candidate[];
+  similar: number;
 }
 
 export interface Scanner {
@@ -79,10 +84,13 @@ export function candidateOf(series: Series, start: number, length: number, highe
 
 export function createScanner(context: WorkerContext, criteria: Criteria): Scanner {
   const { kernel, scratch } = context;
-  const { slices, queries, horizon, accepts, window, sizes } = criteria;
+  const { slices, queries, horizon, accepts, window, sizes, isSimilar } = criteria;
   const allRows = context.index.rows[criteria.timeframe];
   const candles = slices.reduce((sum, { from, to }) => sum + to - from, 0);
+  // No threshold, rival or size may hide a span that is to be counted.
+  const ceiling = isSimilar ? SIMILAR_SCORE - 1e-6 : 1;
   let found: Candidate[] = [];
+  let similar = 0;
   /** What the kernel is configured for. */
   let current:
     { query: Query; threshold: number; isLong: boolean; scan: (rows: IndexRange) => void } | undefined;
@@ -90,20 +98,21 @@ export function createScanner(context: WorkerContext, criteria: Criteria): Scann
 
   const jobFor = (query: Query, threshold: number): Scan => ({
     query,
-    threshold,
-    sizes,
+    threshold: Math.min(threshold, ceiling),
+    sizes: isSimilar ? undefined : sizes,
     reach: query.length + horizon,
     report(series, start, lowestScore, highestScore) {
       const candidate = candidateOf(series, start, query.length, highestScore);
-      if (!accepts(candidate)) return;
-      kernel.addRival(scratch, series.timesAt + start, query.length, lowestScore);
+      if (highestScore >= SIMILAR_SCORE && isSimilar?.(candidate, lowestScore)) similar++;
+      if (highestScore < threshold || !accepts(candidate)) return;
+      kernel.addRival(scratch, series.timesAt + start, query.length, Math.min(lowestScore, ceiling));
       found.push(candidate);
     },
   });
 
   return {
     scan(parts, threshold) {
-      found = [];
+      [found, similar] = [[], 0];
       const rows = rowsOf(allRows, parts.from / PARTS, parts.to / PARTS);
       const isLong = (candles * parts.to) / PARTS >= LONG_SCAN_CANDLES;
       for (const query of rows.from < rows.to ? queries : []) {
@@ -114,7 +123,7 @@ export function createScanner(context: WorkerContext, criteria: Criteria): Scann
         }
         current.scan(rows);
       }
-      return { parts, threshold, candidates: found };
+      return { parts, threshold, candidates: found, similar };
     },
 
     scanGaps(matches) {

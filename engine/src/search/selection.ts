@@ -1,5 +1,12 @@
 // The symbols and dates that a search covers, and what can be counted over them without scoring anything.
-import { TREND_CANDLES, type Baseline, type Horizon, type IndexRange, type Searched } from '@echoes/core';
+import {
+  HORIZONS,
+  TREND_CANDLES,
+  type Baseline,
+  type Horizon,
+  type IndexRange,
+  type Searched,
+} from '@echoes/core';
 import { countRises } from '../indexing/flags';
 import type { Series } from '../indexing/types';
 import { candlesBefore } from './span';
@@ -20,11 +27,12 @@ interface Dates {
 /** Leaves out a series with no candle within the dates. */
 export function sliceByDates(all: readonly Series[], dates: Dates = {}): SeriesSlice[] {
   const { fromT = -Infinity, toT = Infinity, horizonToT = Infinity } = dates;
+  const [fromOf, toOf, horizonToOf] = [fromT, toT + 1, horizonToT + 1].map(candlesBefore);
   const slices: SeriesSlice[] = [];
   for (const series of all) {
-    const from = candlesBefore(series, fromT);
-    const horizonTo = candlesBefore(series, horizonToT + 1);
-    const to = Math.min(horizonTo, candlesBefore(series, toT + 1));
+    const from = fromOf(series);
+    const horizonTo = horizonToOf(series);
+    const to = Math.min(horizonTo, toOf(series));
     if (from < to) slices.push({ series, from, to, horizonTo });
   }
   return slices;
@@ -39,19 +47,29 @@ export function startsIn({ from, to, horizonTo }: SeriesSlice, length: number, h
 }
 
 export function baselineOf(slices: readonly SeriesSlice[], horizon: Horizon): Baseline {
+  const place = HORIZONS.indexOf(horizon);
   let spans = 0;
   let risen = 0;
   for (const slice of slices) {
     const { series } = slice;
-    for (const unbroken of series.unbroken) {
-      const from = Math.max(slice.from, unbroken.from);
-      const to = Math.min(slice.to, unbroken.to) - horizon;
-      if (from >= to) continue;
-      spans += to - from;
-      risen += countRises(series, horizon, from, to);
-    }
+    const isWhole = slice.to - slice.from === series.count;
+    const count = isWhole ? (series.rises[place] ??= risesIn(slice, horizon)) : risesIn(slice, horizon);
+    spans += count.spans;
+    risen += count.risen;
   }
   return { upPct: spans === 0 ? null : (100 * risen) / spans };
+}
+
+function risesIn(slice: SeriesSlice, horizon: Horizon): Series['rises'][0] {
+  const count = { spans: 0, risen: 0 };
+  for (const unbroken of slice.series.unbroken) {
+    const from = Math.max(slice.from, unbroken.from);
+    const to = Math.min(slice.to, unbroken.to) - horizon;
+    if (from >= to) continue;
+    count.spans += to - from;
+    count.risen += countRises(slice.series, horizon, from, to);
+  }
+  return count;
 }
 
 export function describeSearched(slices: readonly SeriesSlice[], startedAt: number): Searched {

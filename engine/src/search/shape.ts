@@ -44,9 +44,8 @@ export function searchShape(
     return { mode, matches, stats: null, baseline: null, searched };
   }
 
-  const matches = findEpisodes(context, criteria, MAX_MATCHES, shared).map((one) =>
-    describeMatch(one, horizon),
-  );
+  const { episodes } = findEpisodes(context, criteria, MAX_MATCHES, shared);
+  const matches = episodes.map((one) => describeMatch(one, horizon));
   return {
     mode,
     matches,

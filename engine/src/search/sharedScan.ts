@@ -10,7 +10,7 @@ const HEADER_BYTES = 32;
 /** After the header come float64 values: the frequency, then a log of batches. */
 const [FREQUENCY, LOG] = [0, 1];
 const LOG_VALUES = 2 ** 18;
-const VALUES_PER_ITEM = 4;
+const [HEADING_VALUES, CANDIDATE_VALUES] = [5, 4];
 const THRESHOLD_STEPS = 1e9;
 /** Only a thread that has crashed keeps another waiting this long. */
 const PATIENCE_MS = 1000;
@@ -91,14 +91,14 @@ export class SharedScan {
     }
   }
 
-  /** A batch is a heading and then its candidates. The heading's count is written last. False if the log is full. */
-  report({ parts, threshold, candidates }: Batch): boolean {
-    const size = VALUES_PER_ITEM * (1 + candidates.length);
+  /** A batch is a heading and then its candidates. The heading's size is written last. False if the log is full. */
+  report({ parts, threshold, candidates, similar }: Batch): boolean {
+    const size = HEADING_VALUES + CANDIDATE_VALUES * candidates.length;
     const at = LOG + Atomics.add(this.state, LOG_END, size);
     if (at + size >= LOG_VALUES) return false;
-    this.values.set([parts.from, parts.to, threshold], at + 1);
+    this.values.set([parts.from, parts.to, threshold, similar], at + 1);
     candidates.forEach(({ series, start, length, score }, i) =>
-      this.values.set([series.number, start, length, score], at + VALUES_PER_ITEM * (1 + i)),
+      this.values.set([series.number, start, length, score], at + HEADING_VALUES + CANDIDATE_VALUES * i),
     );
     Atomics.store(this.state, sizePlace(at), size);
     return true;
@@ -111,12 +111,13 @@ export class SharedScan {
     for (let size; (size = Atomics.load(this.state, sizePlace(this.readTo))) > 0; this.readTo += size) {
       const at = this.readTo;
       const candidates: Batch['candidates'] = [];
-      for (let i = at + VALUES_PER_ITEM; i < at + size; i += VALUES_PER_ITEM) {
+      for (let i = at + HEADING_VALUES; i < at + size; i += CANDIDATE_VALUES) {
         candidates.push(candidateOf(series[values[i]], values[i + 1] | 0, values[i + 2] | 0, values[i + 3]));
       }
       batches.push({
         parts: { from: values[at + 1] | 0, to: values[at + 2] | 0 },
         threshold: values[at + 3],
+        similar: values[at + 4],
         candidates,
       });
     }

@@ -24,9 +24,16 @@ export function closesOf({ series, start, length }: Span, count = length): Float
   return closesIn(series, start + length - count, start + length);
 }
 
-export function candlesBefore({ t, count, firstT, lastT }: Series, time: number): number {
-  if (time <= firstT) return 0;
-  return time > lastT ? count : countBefore(t, time);
+/** Counts each series' candles before one time. Most have as many after it as the last one did, so that is tried first. */
+export function candlesBefore(time: number): (series: Series) => number {
+  let later = 0;
+  return ({ t, count, firstT, lastT }) => {
+    if (time <= firstT) return 0;
+    if (time > lastT) return count;
+    const isSame = later > 0 && later < count && t[count - later - 1] < time && time <= t[count - later];
+    if (!isSame) later = count - countBefore(t, time);
+    return count - later;
+  };
 }
 
 /** The first break between candles `first` and `last`. */
