@@ -98,7 +98,8 @@ export function filterBySegments(scratch: usize, row: usize, first: i32, last: i
 
 /** The same for one phase, whose cone takes the outer cone's place. The phase differs from block to block. */
 export function filterOnePhase(scratch: usize, row: usize, first: i32, last: i32, sample: u32): i32 {
-  const hash = ((load<u32>(row, layout.BLOCK_SERIES) + load<u32>(row, layout.BLOCK_FROM)) * 0x9e3779b1) >> 16;
+  // Any bits will do that depend on the block's prices alone.
+  const hash = load<u32>(row, layout.BLOCK_ROUGHNESS);
   const phase = <i32>((hash + sample) % width);
   const firstPosition = (first + phase + <i32>width - 1) / <i32>width;
   const lastPosition = (last + phase) / <i32>width;

@@ -10,8 +10,8 @@ import { packPrices } from './prices';
 import { blockWriter, orderRows, reserveIndex, spreadEvenly, type QuantisedIndex } from './quantised';
 import type { IndexedSeries, SharedIndex } from './types';
 
-/** Series are read in groups, and each is freed before the next: the allocator never gives back its peak. */
-const GROUP_CANDLES = 60_000;
+/** Garbage that piled up would stay with the allocator for good. */
+const CANDLES_PER_COLLECTION = 100_000;
 
 /** Does all three steps on this thread. The index serves `threads` searches at once. */
 export async function buildIndex(inputs: readonly SeriesInput[], threads: number): Promise<SharedIndex> {
@@ -19,7 +19,10 @@ export async function buildIndex(inputs: readonly SeriesInput[], threads: number
   return finishIndex(quantised, await indexSeries(quantised, inputs));
 }
 
-/** Holds its thread for a long time. A series shares what has not changed with its `earlier` self. */
+/**
+ * Holds its thread for a long time. It keeps nothing of what one symbol's reads returned once it reads the next.
+ * A series shares what has not changed with its `earlier` self.
+ */
 export async function indexSeries(
   quantised: QuantisedIndex,
   inputs: readonly SeriesInput[],
@@ -32,8 +35,9 @@ export async function indexSeries(
   const allFlags = new Int32Array(new SharedArrayBuffer(4 * words));
   let flagsAt = 0;
 
-  const indexOne = ({ read: _, ...symbol }: SeriesInput, prices: PriceColumns): IndexedSeries => {
-    const { symbolId, timeframe, count, pegged } = symbol;
+  const indexOne = (input: SeriesInput, prices: PriceColumns): IndexedSeries => {
+    const { symbolId, kind, ticker, name, timeframe, count, pegged, catalogued } = input;
+    const symbol = { symbolId, kind, ticker, name, timeframe, count, pegged, catalogued };
     if (prices.c.length !== count) {
       throw new Error(`${symbolId} has ${prices.c.length} ${timeframe} candles where ${count} were listed.`);
     }
@@ -47,12 +51,18 @@ export async function indexSeries(
     const exact = packPrices(prices, earlierByKey.get(keyOf(symbol)));
     return Object.assign(symbol, exact, { t: calendars.share(prices.t), breaks, flags, rows });
   };
-  const indexGroup = async (group: SeriesInput[]): Promise<IndexedSeries[]> =>
-    (await Promise.all(group.map(({ read }) => read()))).map((prices, i) => indexOne(group[i], prices));
 
   const indexed: IndexedSeries[] = [];
-  for (const group of groupLongestFirst(inputs)) {
-    indexed.push(...(await indexGroup(group)));
+  let uncollected = 0;
+  for (const timeframes of symbolsLongestFirst(inputs)) {
+    const all = await Promise.all(timeframes.map(({ read }) => read()));
+    // Objects of one layout keep V8 from compiling the loops over them again and again.
+    for (const [i, { t, h, l, c, splitTimes }] of all.entries()) {
+      indexed.push(indexOne(timeframes[i], { t, h, l, c, splitTimes }));
+      uncollected += c.length;
+    }
+    if (uncollected < CANDLES_PER_COLLECTION) continue;
+    uncollected = 0;
     collectGarbage('minor');
   }
   return indexed;
@@ -76,26 +86,11 @@ function keyOf({ symbolId, timeframe }: Omit<SeriesInput, 'read'>): string {
   return `${symbolId} ${timeframe}`;
 }
 
-/**
- * Shorter series then find their calendar already stored. A symbol's timeframes stay together, since they may
- * come from one file.
- */
-function groupLongestFirst(inputs: readonly SeriesInput[]): SeriesInput[][] {
-  const longest = new Map<string, number>();
-  for (const { symbolId, count } of inputs)
-    longest.set(symbolId, Math.max(count, longest.get(symbolId) ?? 0));
-  const ordered = inputs
-    .filter(({ count }) => count > 0)
-    .sort((a, b) => longest.get(b.symbolId)! - longest.get(a.symbolId)!);
-  const groups: SeriesInput[][] = [];
-  let candles = Infinity;
-  for (const [i, input] of ordered.entries()) {
-    if (candles >= GROUP_CANDLES && input.symbolId !== ordered[i - 1]?.symbolId) {
-      groups.push([]);
-      candles = 0;
-    }
-    groups.at(-1)!.push(input);
-    candles += input.count;
+/** Each symbol's series. Shorter ones then find their calendar already stored. */
+function symbolsLongestFirst(inputs: readonly SeriesInput[]): Iterable<SeriesInput[]> {
+  const symbols = new Map<string, SeriesInput[]>();
+  for (const input of inputs.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count)) {
+    symbols.set(input.symbolId, [...(symbols.get(input.symbolId) ?? []), input]);
   }
-  return groups;
+  return symbols.values();
 }

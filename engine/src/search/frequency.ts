@@ -13,8 +13,8 @@ import { scorerFor } from './score';
 import { startsIn } from './selection';
 import { candlesBefore, closesOf, shareTime, spanOf, type Span } from './span';
 
-/** Against the estimate. The promised error of a fifth is four of these. */
-const STANDARD_ERROR = 0.05;
+/** Against the estimate. The formula ignores how evenly the sample is spread, so real errors are about two thirds. */
+const STANDARD_ERROR = 0.06;
 /** The error cannot be judged from fewer blocks with a similar span in them. */
 const FEWEST_BLOCKS = 30;
 /** A shape is rare if a pilot sample of this size suggests fewer similar spans than this in all. */

@@ -87,7 +87,7 @@ it('finishes a request under way on SIGTERM, takes no new connection, and exits 
   expect(await exited).toEqual([0, null]);
 });
 
-it('replaces the search and index threads when they die', async () => {
+it('replaces a search thread when it dies', async () => {
   const preload = scratchFile(
     'crash.mjs',
     `const running = new Set();
@@ -102,7 +102,7 @@ it('replaces the search and index threads when they die', async () => {
   const { matches } = (await call<MatchResponse>('POST', '/match', window)).body;
   for (const round of [1, 2]) {
     server.process.kill('SIGUSR2');
-    await eventually(() => expect(server.output().match(/ended 2 threads/g)).toHaveLength(round));
+    await eventually(() => expect(server.output().match(/ended 1 threads/g)).toHaveLength(round));
     expect(await call('POST', '/match', window)).toMatchObject({ status: 200, body: { matches } });
   }
 });

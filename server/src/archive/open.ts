@@ -2,7 +2,7 @@ import { kindOf, Refusal, tickerOf } from '@echoes/core';
 import { catalogueWith, type Catalogue } from './catalogue';
 import type { CandleColumns } from './columns';
 import { readManifest, seriesFolder, type StoredSeries } from './manifest';
-import { readSeriesFile } from './seriesFile';
+import { readSeriesFile, type ReadBytes } from './seriesFile';
 import { coverageOf, entriesOf, type SeriesName, type SeriesSummary, type SeriesTable } from './summary';
 import { buildTimeframe, splitTimesOf } from './timeframes';
 import type { Archive, ArchiveOrigin, ArchiveSymbol } from './types';
@@ -15,7 +15,7 @@ export async function openArchive(dataDir: string): Promise<Archive> {
 }
 
 /** While the manifest lists no series, the starter archive stands in. */
-export async function archiveFrom(origin: ArchiveOrigin): Promise<Archive> {
+export async function archiveFrom(origin: ArchiveOrigin, readBytes?: ReadBytes): Promise<Archive> {
   const { generation, series, listings, updatedAt = null } = origin.manifest;
   if (Object.keys(series).length === 0) {
     const { readStarter, STARTER_LISTINGS } = await import('./starter');
@@ -30,7 +30,9 @@ export async function archiveFrom(origin: ArchiveOrigin): Promise<Archive> {
   const readOnce = (stored: StoredSeries, name: SeriesName): Promise<CandleColumns> => {
     const read =
       reads.get(stored) ??
-      readSeriesFile(seriesFolder(origin.dataDir), stored, name).finally(() => reads.delete(stored));
+      readSeriesFile(seriesFolder(origin.dataDir), stored, name, readBytes).finally(() =>
+        reads.delete(stored),
+      );
     reads.set(stored, read);
     return read;
   };

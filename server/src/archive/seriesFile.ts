@@ -31,13 +31,16 @@ export async function writeSeriesFile(
   return { ...summarise(candles, kindOf(symbolId), timeframe), file, crc32: checksum };
 }
 
+export type ReadBytes = (path: string, name: SeriesName) => Promise<Uint8Array>;
+
 export async function readSeriesFile(
   folder: string,
   stored: StoredSeries,
   name: SeriesName,
+  readBytes: ReadBytes = (path) => readFile(path),
 ): Promise<CandleColumns> {
   const path = join(folder, stored.file);
-  const bytes = await readFile(path).catch((error: NodeJS.ErrnoException) => {
+  const bytes = await readBytes(path, name).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'ENOENT') throw error;
     return readHeldFile(path);
   });

@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import { DEFAULT_HORIZON } from '@echoes/core';
 import {
   buildIndex,
   finishIndex,
@@ -22,6 +23,7 @@ type Indexer = (archive: Archive) => Promise<Generation>;
 /** A thread takes about as long to start as this many candles take to index. */
 const CANDLES_PER_THREAD = 1_500_000;
 const MOST_THREADS = 8;
+const WARM_UP_SEARCHES = 30;
 
 function indexingThreadsFor(series: readonly { count: number }[]): number {
   const wanted = Math.ceil(series.reduce((sum, { count }) => sum + count, 1) / CANDLES_PER_THREAD);
@@ -64,9 +66,22 @@ export function startIndexer(threads: number): Indexer {
   let earlier: IndexedSeries[] = [];
   return async (archive) => {
     const index = await indexInParallel(archive, threads, {}, earlier);
+    const engine = await startEngine(index);
+    // The first generation has none to serve in its place meanwhile.
+    if (earlier.length > 0) await warmUp(engine, archive);
     earlier = index.entries;
-    return { archive, engine: await startEngine(index) };
+    return { archive, engine };
   };
+}
+
+/** New threads search at half speed until V8 has compiled their code. */
+async function warmUp(engine: SearchEngine, { symbols }: Archive): Promise<void> {
+  const some = symbols.slice(0, WARM_UP_SEARCHES * engine.threads);
+  await Promise.allSettled(
+    some.map(({ id }) =>
+      engine.searchAsJson('match', { symbolId: id, timeframe: '1d', horizon: DEFAULT_HORIZON }),
+    ),
+  );
 }
 
 /** An engine for one command, over only the series that it will search. */
