@@ -23,7 +23,7 @@ it('tries a crashed screen again without the answer that it held', async () => {
 });
 
 it('keeps the other tabs working when one crashes', async () => {
-  queryCache.setQueryData(['symbols', ''], '<html>');
+  queryCache.setQueryData(['symbols', ''], { symbols: '<html>' });
   await launchApp();
   await screen.findByText(CRASHED);
   await press('Settings', 'tab');
