@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { flagWords, volatilityAt, writeFlags } from '../src/indexing/flags';
-import { searcherOf, seriesOf, windowOf } from './fixtures';
+import { arena, searcherOf, seriesOf, windowOf } from './fixtures';
 
 test.each([
   [1.00051, 'up'],
@@ -18,7 +18,7 @@ test.each([
 function labelsOf(rangeAt, closeAt) {
   const c = Float64Array.from({ length: 114 }, (_, i) => closeAt(i));
   const flags = new Int32Array(flagWords(c.length));
-  writeFlags({ t: c, c, l: c, h: c.map((close, i) => close + rangeAt(i)) }, flags);
+  writeFlags(arena, arena.begin({ t: c, c, l: c, h: c.map((close, i) => close + rangeAt(i)) }), flags);
   return Array.from(c, (_, i) => volatilityAt({ flags, count: c.length }, i)).slice(14);
 }
 

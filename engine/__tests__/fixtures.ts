@@ -3,6 +3,8 @@ import { DAY_MS } from '@echoes/core';
 import { seededRandom } from '../../testing/random';
 import { asReference, loadReference, referenceMatch, referenceShape, untimed } from '../../testing/reference';
 import { createContext } from '../src/pruning/context';
+import { Arena } from '../src/indexing/arena';
+import { loadKernel } from '../src/kernel';
 import { buildIndex } from '../src/indexing/build';
 import { searchWindow } from '../src/search/match';
 import { searchShape } from '../src/search/shape';
@@ -100,3 +102,5 @@ export async function copiesIn(others, request = REQUEST, source = SOURCE) {
     .filter(({ similarity }) => similarity === 100)
     .map((one) => `${one.ticker}@${offsetOf(one)}`);
 }
+
+export const arena = new Arena(await loadKernel(), 1000);

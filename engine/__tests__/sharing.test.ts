@@ -10,7 +10,7 @@ import { ThreadQueue } from '../src/pool/queue';
 import { createContext } from '../src/pruning/context';
 import { helpSearchWindow, searchWindow } from '../src/search/match';
 import { SharedScan } from '../src/search/sharedScan';
-import { awkwardCloses, searcherOf, seriesOf, walk, windowOf } from './fixtures';
+import { arena, awkwardCloses, searcherOf, seriesOf, walk, windowOf } from './fixtures';
 
 const inputs = Array.from({ length: 125 }, (_, i) => seriesOf(`stock:S${i}`, walk(i, 8000 - i), { from: i }));
 const alone = await searcherOf(inputs);
@@ -96,6 +96,7 @@ test('an index that is built in parts answers alike, and has one calendar', asyn
 
 describe('packed prices', () => {
   const pricesOf = (closes) => seriesOf('stock:A', closes).columns;
+  const pack = (prices, earlier) => packPrices(arena, arena.begin(prices), earlier);
   const expectWhole = (packed, { h, l, c }) => {
     expect(closesIn(packed, 0, c.length)).toEqual(c);
     for (const horizon of HORIZONS) {
@@ -113,10 +114,25 @@ describe('packed prices', () => {
     fc.assert(
       fc.property(fc.nat(), fc.integer({ min: 1, max: 400 }), (seed, count) => {
         const prices = pricesOf(awkwardCloses(seed, count));
-        expectWhole(packPrices(prices), prices);
+        expectWhole(pack(prices), prices);
       }),
       { seed: 1, numRuns: 60 },
     ));
+
+  test.each([
+    [100, 6, Int32Array],
+    [1e-8, 4, Int32Array],
+    [1e6, 8, Int32Array],
+    [100, 10, Float64Array],
+    [1e-14, 4, Float64Array],
+    [1e9, 2, Float64Array],
+  ])('near %d with %i digits take 32 bits only if that is exact', (price, digits, type) => {
+    const { t, h, l, c } = pricesOf(walk(1, 900, price, 0.2));
+    const round = (column) => column.map((value) => value.toPrecision(digits));
+    const prices = { t, h: round(h), l: round(l), c: round(c) };
+    expect(pack(prices).history).toBeInstanceOf(type);
+    expectWhole(pack(prices), prices);
+  });
 
   const closes = walk(1, 600);
   test.each([
@@ -126,8 +142,8 @@ describe('packed prices', () => {
     ['a much longer series', walk(1, 900), false],
     ['a much shorter one', closes.slice(0, 300), false],
   ])('are right after %s', (_, changed, isShared) => {
-    const earlier = packPrices(pricesOf(closes));
-    const packed = packPrices(pricesOf(changed), earlier);
+    const earlier = pack(pricesOf(closes));
+    const packed = pack(pricesOf(changed), earlier);
     expect(packed.history === earlier.history).toBe(isShared);
     expectWhole(packed, pricesOf(changed));
     expectWhole(earlier, pricesOf(closes));

@@ -5,6 +5,7 @@ import * as layout from './layout';
 import { addToCounter, filterBySegments, filterOnePhase } from './segments';
 
 export { addRival, configureCandidates, scoreToBeat } from './candidates';
+export { listExtremes, writeAtrShares, writeDecimals } from './columns';
 export { configureCorrelation } from './correlation';
 export { configureNormCache, configureSmoothing } from './norms';
 export { roughness, toSteps, toTotals, writeSegments } from './quantise';

@@ -13,6 +13,10 @@ export const CACHE_LINE = 64;
 /** Resampling shares are whole numbers out of 2 to this power. */
 export const SHARE_BITS = 14;
 
+/** A price that is stored as a decimal has this many bits for its places. */
+export const DECIMAL_PLACES_BITS = 4;
+export const MOST_DECIMAL_PLACES = 2 ** DECIMAL_PLACES_BITS - 1;
+
 // The table of blocks. These are byte offsets into a row; all but two hold 32-bit integers.
 
 /** Its segments of width w begin at slot ÷ w, rounded down, among all the segments of that width. */

@@ -12,11 +12,3 @@ export function collectGarbage(type: 'minor' | 'major'): void {
   if (type === 'minor') gc({ type });
   else gc();
 }
-
-let reused = new Float64Array(0);
-
-/** An array that leaves no garbage. It holds old values, and is the caller's only until the next call. */
-export function temporaryArray(length: number): Float64Array {
-  if (reused.length < length) reused = new Float64Array(length);
-  return reused.subarray(0, length);
-}

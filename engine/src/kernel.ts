@@ -3,6 +3,17 @@ import { fileURLToPath } from 'node:url';
 
 /** What the kernel exports. Its source, in engine/kernel, describes each call. */
 export interface Kernel {
+  writeAtrShares(h: number, l: number, c: number, count: number, period: number, shares: number): void;
+  listExtremes(
+    values: number,
+    count: number,
+    sign: number,
+    run: number,
+    spare: number,
+    flags: number,
+    list: number,
+  ): number;
+  writeDecimals(values: number, count: number, decimals: number): 0 | 1;
   toSteps(closes: number, count: number, centre: number, step: number): void;
   roughness(steps: number, count: number): number;
   toTotals(steps: number, count: number): void;
@@ -40,6 +51,13 @@ export interface Kernel {
 
 export async function loadKernel(): Promise<WebAssembly.Module> {
   return WebAssembly.compile(await readFile(builtFile('kernel.wasm')));
+}
+
+const PAGE_BYTES = 65_536;
+
+export function createMemory(bytes: number): WebAssembly.Memory {
+  const pages = Math.ceil(bytes / PAGE_BYTES);
+  return new WebAssembly.Memory({ initial: pages, maximum: pages, shared: true });
 }
 
 export function instantiateKernel(module: WebAssembly.Module, memory: WebAssembly.Memory): Kernel {

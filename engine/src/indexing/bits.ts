@@ -1,12 +1,13 @@
 // Bit vectors with rank: how many bits are set before any place is known without counting from the start.
+import type { Arena } from './arena';
 
 /** Each group is the count so far, then four words of bits. */
 const GROUP_BITS = 128;
 const GROUP_WORDS = 1 + GROUP_BITS / 32;
 
 /** Zeroed bytes, one for each bit, with room to fill the last group and to ask the rank of the very end. */
-export function flagsFor(count: number): Uint8Array {
-  return new Uint8Array(GROUP_BITS * (1 + Math.floor(count / GROUP_BITS)));
+export function flagsFor(arena: Arena, count: number): Uint8Array {
+  return arena.bytes(GROUP_BITS * (1 + Math.floor(count / GROUP_BITS)));
 }
 
 export function wordsFor(count: number): number {
@@ -15,7 +16,7 @@ export function wordsFor(count: number): number {
 
 /** Packs flags of 0 or 1 into the vector that begins at word `at`. */
 export function writeBits(flags: Uint8Array, words: Int32Array, at: number): void {
-  const fours = new Int32Array(flags.buffer);
+  const fours = new Int32Array(flags.buffer, flags.byteOffset, flags.length / 4);
   let rank = 0;
   for (let from = 0; from < fours.length; from += 8) {
     if ((4 * from) % GROUP_BITS === 0) words[at++] = rank;

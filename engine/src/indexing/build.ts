@@ -3,6 +3,7 @@
 import { findBreaks, rangesBetween, TIMEFRAMES } from '@echoes/core';
 import { collectGarbage } from '../garbage';
 import type { PriceColumns, SeriesInput } from '../types';
+import { Arena } from './arena';
 import { cutIntoBlocks } from './blocks';
 import { Calendars, mergeCalendars } from './calendars';
 import { flagWords, writeFlags } from './flags';
@@ -30,25 +31,30 @@ export async function indexSeries(
 ): Promise<IndexedSeries[]> {
   const earlierByKey = new Map(earlier.map((one) => [keyOf(one), one]));
   const calendars = new Calendars();
-  const writeBlocks = blockWriter(quantised);
+  const arena = new Arena(
+    quantised.module,
+    inputs.reduce((most, { count }) => Math.max(most, count), 0),
+  );
+  const writeBlocks = blockWriter(quantised, arena);
   const words = inputs.reduce((sum, { count }) => sum + flagWords(count), 0);
   const allFlags = new Int32Array(new SharedArrayBuffer(4 * words));
   let flagsAt = 0;
 
-  const indexOne = (input: SeriesInput, prices: PriceColumns): IndexedSeries => {
+  const indexOne = (input: SeriesInput, read: PriceColumns): IndexedSeries => {
     const { symbolId, kind, ticker, name, timeframe, count, pegged, catalogued } = input;
     const symbol = { symbolId, kind, ticker, name, timeframe, count, pegged, catalogued };
-    if (prices.c.length !== count) {
-      throw new Error(`${symbolId} has ${prices.c.length} ${timeframe} candles where ${count} were listed.`);
+    if (read.c.length !== count) {
+      throw new Error(`${symbolId} has ${read.c.length} ${timeframe} candles where ${count} were listed.`);
     }
+    const prices = arena.begin(read);
     const flags = allFlags.subarray(flagsAt, (flagsAt += flagWords(count)));
-    writeFlags(prices, flags);
+    writeFlags(arena, prices, flags);
     const breaks = findBreaks(prices, timeframe);
     const blocks = pegged
       ? []
       : rangesBetween(breaks, count).flatMap((range) => cutIntoBlocks(prices.c, range));
     const rows = writeBlocks(blocks, prices.c);
-    const exact = packPrices(prices, earlierByKey.get(keyOf(symbol)));
+    const exact = packPrices(arena, prices, earlierByKey.get(keyOf(symbol)));
     return Object.assign(symbol, exact, { t: calendars.share(prices.t), breaks, flags, rows });
   };
 
@@ -56,10 +62,9 @@ export async function indexSeries(
   let uncollected = 0;
   for (const timeframes of symbolsLongestFirst(inputs)) {
     const all = await Promise.all(timeframes.map(({ read }) => read()));
-    // Objects of one layout keep V8 from compiling the loops over them again and again.
-    for (const [i, { t, h, l, c, splitTimes }] of all.entries()) {
-      indexed.push(indexOne(timeframes[i], { t, h, l, c, splitTimes }));
-      uncollected += c.length;
+    for (const [i, input] of timeframes.entries()) {
+      indexed.push(indexOne(input, all[i]));
+      uncollected += input.count;
     }
     if (uncollected < CANDLES_PER_COLLECTION) continue;
     uncollected = 0;

@@ -2,6 +2,7 @@
 // horizon whether the close was higher by then.
 import { HORIZONS, type Horizon, type Volatility } from '@echoes/core';
 import type { PriceColumns } from '../types';
+import type { Arena } from './arena';
 import { flagsFor, isSet, rankOf, wordsFor, writeBits } from './bits';
 import { ATR_CANDLES, rankVolatility } from './volatility';
 
@@ -16,11 +17,11 @@ export function flagWords(count: number): number {
   return (RISES + HORIZONS.length) * wordsFor(count);
 }
 
-export function writeFlags(prices: PriceColumns, words: Int32Array): void {
+export function writeFlags(arena: Arena, prices: PriceColumns, words: Int32Array): void {
   const { c } = prices;
   const size = wordsFor(c.length);
-  const [flags, high] = [flagsFor(c.length), flagsFor(c.length)];
-  rankVolatility(prices, flags, high);
+  const [flags, high] = [flagsFor(arena, c.length), flagsFor(arena, c.length)];
+  rankVolatility(arena, prices, flags, high);
   writeBits(flags, words, LOW * size);
   writeBits(high, words, HIGH * size);
   for (const [place, horizon] of HORIZONS.entries()) {

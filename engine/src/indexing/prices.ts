@@ -3,14 +3,15 @@
 // horizon's extreme are kept: about a third.
 import { isDeepStrictEqual } from 'node:util';
 import { HORIZONS } from '@echoes/core';
-import { temporaryArray } from '../garbage';
+import { DECIMAL_PLACES_BITS, MOST_DECIMAL_PLACES } from '../../kernel/layout';
 import type { PriceColumns } from '../types';
+import type { Arena } from './arena';
 import { flagsFor, rankOf, wordsFor, writeBits } from './bits';
 
 export interface ExactPrices {
   historyCount: number;
-  /** The closes, the kept highs and the kept lows. */
-  history: Float64Array;
+  /** The closes, the kept highs and the kept lows: as 32-bit decimals, if that changes none of them. */
+  history: Float64Array | Int32Array;
   /** A bit vector over every high of the history and then every low, set for those that are kept. */
   kept: Int32Array;
   /** The close, high and low of each later candle. */
@@ -23,46 +24,52 @@ const RECENT_CANDLES = 16;
 const MOST_GROWTH = 1 / 16;
 const SHORTEST_HORIZON = Math.min(...HORIZONS);
 
-/** Lows are stored negated, so that both extremes are maxima. */
+const POWERS_OF_TEN = Array.from({ length: MOST_DECIMAL_PLACES + 1 }, (_, places) => Number(`1e${places}`));
 const [CLOSE, HIGH, LOW] = [0, 1, 2];
-
-export function packPrices(prices: PriceColumns, earlier?: ExactPrices): ExactPrices {
-  const { h, l, c } = prices;
-  const settled = Math.max(0, c.length - RECENT_CANDLES);
-  const mayFit =
-    earlier && earlier.historyCount <= c.length && earlier.historyCount * (1 + MOST_GROWTH) >= settled;
-  const { historyCount, history, kept } =
-    mayFit && isSameHistory(earlier, packHistory(prices, earlier.historyCount))
-      ? earlier
-      : toShared(packHistory(prices, settled));
-  const recent: number[] = [];
-  for (let i = historyCount; i < c.length; i++) recent.push(c[i], h[i], -l[i]);
-  return { historyCount, history, kept, recent: new Float64Array(recent) };
-}
 
 type History = Omit<ExactPrices, 'recent'>;
 
-function packHistory({ h, l, c }: PriceColumns, count: number): History {
-  const flags = flagsFor(2 * count);
-  const values = temporaryArray(3 * count);
-  values.set(c.subarray(0, count));
-  let end = count;
-  end += markMaxima(h.subarray(0, count), 1, flags, values.subarray(end));
-  end += markMaxima(l.subarray(0, count), -1, flags.subarray(count), values.subarray(end));
-  const kept = new Int32Array(wordsFor(2 * count));
-  writeBits(flags, kept, 0);
-  return { historyCount: count, history: values.subarray(0, end), kept };
+export function packPrices(arena: Arena, prices: PriceColumns, earlier?: ExactPrices): ExactPrices {
+  const { h, l, c } = prices;
+  const settled = Math.max(0, c.length - RECENT_CANDLES);
+  const isReusable = ({ historyCount, history, kept }: History): boolean =>
+    historyCount <= c.length &&
+    historyCount * (1 + MOST_GROWTH) >= settled &&
+    isDeepStrictEqual(packHistory(arena, prices, historyCount), { historyCount, history, kept });
+  const { historyCount, history, kept } =
+    earlier && isReusable(earlier) ? earlier : toShared(packHistory(arena, prices, settled));
+  const recent: number[] = [];
+  for (let i = historyCount; i < c.length; i++) recent.push(c[i], h[i], l[i]);
+  return { historyCount, history, kept, recent: new Float64Array(recent) };
 }
 
-function isSameHistory(a: History, b: History): boolean {
-  return isDeepStrictEqual(a.history, b.history) && isDeepStrictEqual(a.kept, b.kept);
+function packHistory(arena: Arena, { h, l, c }: PriceColumns, count: number): History {
+  const { kernel } = arena;
+  const flags = flagsFor(arena, 2 * count);
+  const spare = arena.floats(2 * (count + SHORTEST_HORIZON)).byteOffset;
+  const values = arena.floats(3 * count);
+  values.set(c.subarray(0, count));
+  let end = count;
+  for (const [i, { byteOffset }] of [h, l].entries()) {
+    const [flagsAt, listAt] = [flags.byteOffset + i * count, values.byteOffset + 8 * end];
+    end += kernel.listExtremes(byteOffset, count, i === 0 ? 1 : -1, SHORTEST_HORIZON, spare, flagsAt, listAt);
+  }
+  const kept = new Int32Array(wordsFor(2 * count));
+  writeBits(flags, kept, 0);
+  const history = kernel.writeDecimals(values.byteOffset, end, spare)
+    ? new Int32Array(values.buffer, spare, end)
+    : values.subarray(0, end);
+  return { historyCount: count, history, kept };
 }
 
 function toShared({ historyCount, history, kept }: History): History {
   const buffer = new SharedArrayBuffer(history.byteLength + kept.byteLength);
   const shared = {
     historyCount,
-    history: new Float64Array(buffer, 0, history.length),
+    history:
+      history instanceof Int32Array
+        ? new Int32Array(buffer, 0, history.length)
+        : new Float64Array(buffer, 0, history.length),
     kept: new Int32Array(buffer, history.byteLength),
   };
   shared.history.set(history);
@@ -70,58 +77,43 @@ function toShared({ historyCount, history, kept }: History): History {
   return shared;
 }
 
-/**
- * Flags, lists and counts the largest signed value of each run as long as the shortest horizon, and of each
- * shorter one at the end. A longer horizon's largest is the largest of one of its runs.
- */
-function markMaxima(values: Float64Array, sign: number, flags: Uint8Array, maxima: Float64Array): number {
-  let count = 0;
-  let best = -1;
-  let largest = 0;
-  for (let from = 0; from < values.length; from++) {
-    const last = Math.min(from + SHORTEST_HORIZON, values.length) - 1;
-    if (best < from) {
-      best = from;
-      largest = sign * values[from];
-      for (let i = from + 1; i <= last; i++)
-        if (sign * values[i] > largest) largest = sign * values[(best = i)];
-    } else if (sign * values[last] > largest) largest = sign * values[(best = last)];
-    else continue;
-    flags[best] = 1;
-    maxima[count++] = largest;
-  }
-  return count;
+function priceAt(history: History['history'], place: number): number {
+  if (history instanceof Float64Array) return history[place];
+  return (history[place] >> DECIMAL_PLACES_BITS) / POWERS_OF_TEN[history[place] & MOST_DECIMAL_PLACES];
 }
 
 export function closeAt({ historyCount, history, recent }: ExactPrices, index: number): number {
-  return index < historyCount ? history[index] : recent[3 * (index - historyCount) + CLOSE];
+  return index < historyCount ? priceAt(history, index) : recent[3 * (index - historyCount) + CLOSE];
 }
 
-/** Not to be written to. */
+const closesByCount: Float64Array[] = [];
+
+/** The next call for as many closes overwrites them. */
 export function closesIn(prices: ExactPrices, from: number, to: number): Float64Array {
-  if (to <= prices.historyCount) return prices.history.subarray(from, to);
-  const closes = new Float64Array(to - from);
+  const closes = (closesByCount[to - from] ??= new Float64Array(to - from));
   for (let i = from; i < to; i++) closes[i - from] = closeAt(prices, i);
   return closes;
 }
 
 /** The highest high and lowest low of a horizon's candles. */
 export function extremesIn(prices: ExactPrices, from: number, to: number): { high: number; low: number } {
-  return { high: maximumIn(prices, HIGH, from, to), low: -maximumIn(prices, LOW, from, to) };
+  return {
+    high: Math.max(...keptIn(prices, HIGH, from, to)),
+    low: Math.min(...keptIn(prices, LOW, from, to)),
+  };
 }
 
-function maximumIn(
+function keptIn(
   { historyCount, history, kept, recent }: ExactPrices,
   column: number,
   from: number,
   to: number,
-): number {
+): number[] {
   const placeOf = (index: number): number =>
     historyCount + rankOf(kept, 0, (column - HIGH) * historyCount + Math.min(index, historyCount));
-  let largest = -Infinity;
-  for (let i = placeOf(from), end = placeOf(to); i < end; i++) largest = Math.max(largest, history[i]);
-  for (let i = Math.max(from, historyCount); i < to; i++) {
-    largest = Math.max(largest, recent[3 * (i - historyCount) + column]);
-  }
-  return largest;
+  const values: number[] = [];
+  for (let i = placeOf(from), end = placeOf(to); i < end; i++) values.push(priceAt(history, i));
+  for (let i = Math.max(from, historyCount); i < to; i++)
+    values.push(recent[3 * (i - historyCount) + column]);
+  return values;
 }

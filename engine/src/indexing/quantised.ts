@@ -2,7 +2,8 @@
 // cache of norms. It is reserved for the most that the series could need; pages never written take no memory.
 import { TIMEFRAMES, WINDOW_LENGTH, type IndexRange, type Timeframe } from '@echoes/core';
 import * as layout from '../../kernel/layout';
-import { instantiateKernel, loadKernel } from '../kernel';
+import { createMemory, loadKernel } from '../kernel';
+import type { Arena } from './arena';
 import type { Block } from './blocks';
 import { reserveNormCache, type NormCache } from './normCache';
 
@@ -24,7 +25,6 @@ export interface QuantisedIndex {
 }
 
 const [ROWS, SLOTS] = [0, 1];
-const PAGE_BYTES = 65_536;
 /** Vector loads reach this far past the values that they use. */
 const OVERREACH = 512;
 /** What WebAssembly's 4 GiB can hold. */
@@ -51,10 +51,9 @@ export async function reserveIndex(
   for (const width of SEGMENT_WIDTHS) segmentsAt[width] = allocate((2 * slots) / width);
   const normCache = reserveNormCache({ candles, rows, slots, threads }, allocate);
 
-  const pages = Math.ceil((bytes + OVERREACH) / PAGE_BYTES);
   return {
     module: await loadKernel(),
-    memory: new WebAssembly.Memory({ initial: pages, maximum: pages, shared: true }),
+    memory: createMemory(bytes + OVERREACH),
     threads,
     scratchBytes: tableAt / threads,
     tableAt,
@@ -66,14 +65,13 @@ export async function reserveIndex(
 }
 
 /** Returns a function that stores one series' blocks and says where their rows are. Any thread may have one. */
-export function blockWriter(index: QuantisedIndex): (blocks: Block[], closes: Float64Array) => IndexRange {
+export function blockWriter(
+  index: QuantisedIndex,
+  arena: Arena,
+): (blocks: Block[], closes: Float64Array) => IndexRange {
   const table = new DataView(index.memory.buffer);
   const stored = new Int16Array(index.memory.buffer);
-  // The kernel works on a block in a small memory of this thread's own.
-  const workspace = new WebAssembly.Memory({ initial: 1, maximum: 1, shared: true });
-  const kernel = instantiateKernel(index.module, workspace);
-  const input = new Float64Array(workspace.buffer, 0, layout.BLOCK_STARTS + layout.LONGEST_WINDOW);
-  const output = new Int16Array(workspace.buffer, input.byteLength);
+  const { kernel } = arena;
 
   const take = (what: number, amount: number): number => {
     const first = Atomics.add(index.taken, what, amount);
@@ -83,6 +81,8 @@ export function blockWriter(index: QuantisedIndex): (blocks: Block[], closes: Fl
   };
 
   return (blocks, closes) => {
+    const input = arena.floats(layout.BLOCK_STARTS + layout.LONGEST_WINDOW);
+    const output = new Int16Array(input.buffer, arena.floats(input.length).byteOffset);
     const firstRow = index.tableAt + take(ROWS, blocks.length) * layout.BLOCK_BYTES;
     let row = firstRow;
     let slot = take(
@@ -91,18 +91,21 @@ export function blockWriter(index: QuantisedIndex): (blocks: Block[], closes: Fl
     );
     for (const { from, startsTo, unbrokenTo, count, centre, step } of blocks) {
       input.set(closes.subarray(from, from + count));
-      kernel.toSteps(0, count, centre, step);
+      kernel.toSteps(input.byteOffset, count, centre, step);
       table.setInt32(row + layout.BLOCK_SLOT, slot, true);
       table.setInt32(row + layout.BLOCK_COUNT, count, true);
       table.setInt32(row + layout.BLOCK_FROM, from, true);
       table.setInt32(row + layout.BLOCK_STARTS_TO, startsTo, true);
       table.setInt32(row + layout.BLOCK_UNBROKEN_TO, unbrokenTo, true);
-      table.setFloat32(row + layout.BLOCK_ROUGHNESS, kernel.roughness(0, count), true);
+      table.setFloat32(row + layout.BLOCK_ROUGHNESS, kernel.roughness(input.byteOffset, count), true);
       table.setFloat64(row + layout.BLOCK_CENTRE, centre / step, true);
-      kernel.toTotals(0, count);
+      kernel.toTotals(input.byteOffset, count);
       for (const width of SEGMENT_WIDTHS) {
-        kernel.writeSegments(0, count, width, output.byteOffset);
-        stored.set(output.subarray(0, count / width), index.segmentsAt[width] / 2 + Math.floor(slot / width));
+        // V8 copies shared memory byte by byte, unless both ends are aligned alike.
+        const to = index.segmentsAt[width] / 2 + Math.floor(slot / width);
+        const segments = output.subarray(to % 4, (to % 4) + count / width);
+        kernel.writeSegments(input.byteOffset, count, width, segments.byteOffset);
+        stored.set(segments, to);
       }
       slot += count;
       row += layout.BLOCK_BYTES;

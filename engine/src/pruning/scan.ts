@@ -17,6 +17,8 @@ export interface Scan {
 
 /** Each promising segment width is tried on this many rows, and the one that did least work is kept. */
 const TRIAL_BYTES = 24 * layout.BLOCK_BYTES;
+/** They are tried again once the threshold has moved by this share of its distance from 1. */
+const RETRIAL_SHIFT = 0.15;
 
 export function rowsOf({ from, to }: IndexRange, fromShare: number, toShare: number): IndexRange {
   const rowAt = (share: number): number =>
@@ -38,7 +40,8 @@ export function scanRows(
     const series = context.index.series[memory.getInt32(row + layout.BLOCK_SERIES, true)];
     for (let i = 0; i < ints[layout.CANDIDATE_COUNT / 4]; i++) {
       const at = scratch + layout.CANDIDATES + i * layout.CANDIDATE_BYTES;
-      const [lowest, highest] = [memory.getFloat32(at + 12, true), memory.getFloat64(at, true)];
+      const lowest = memory.getFloat32(at + 12, true);
+      const highest = memory.getFloat64(at, true);
       job.report(series, memory.getInt32(at + 8, true), lowest, highest, row);
     }
   }
@@ -52,8 +55,9 @@ export function scanRows(
 export function startScan(context: WorkerContext, job: Scan, isLong: boolean): (rows: IndexRange) => void {
   const { ints } = context;
   const { query, threshold } = job;
-  const untried = isLong && query.triedAt !== threshold ? [...query.widths] : [];
-  if (isLong) query.triedAt = threshold;
+  const retries = isLong && Math.abs(threshold - query.triedAt) > RETRIAL_SHIFT * (1 - threshold);
+  const untried = retries ? [...query.widths] : [];
+  if (retries) query.triedAt = threshold;
   let leastCost = correlationCost(query);
   let isSettled = false;
   configureCorrelationTest(context, query, threshold, job.sizes);

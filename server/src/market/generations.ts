@@ -12,7 +12,7 @@ import {
 } from '@echoes/engine';
 import type { Logger } from 'pino';
 import { Piscina } from 'piscina';
-import { watchArchive, type Archive } from '../archive';
+import { watchArchive, type Archive, type ArchiveOrigin } from '../archive';
 import { distPath } from '../paths';
 import type { IndexTask } from './index.worker';
 import type { Generation, Market } from './market';
@@ -38,20 +38,22 @@ async function indexInParallel(
   earlier: readonly IndexedSeries[] = [],
 ): Promise<SharedIndex> {
   const series = seriesOf(archive, choice);
-  const count = indexingThreadsFor(series);
+  // A server that is already serving leaves half the cores to its searches.
+  const count = Math.ceil(indexingThreadsFor(series) / (earlier.length > 0 ? 2 : 1));
   const quantised = await reserveIndex(series, searchThreads);
   const pool = new Piscina<IndexTask, IndexedSeries[]>({
     filename: distPath('server/index.worker.js'),
     minThreads: count,
     maxThreads: count,
     niceIncrement: POOL_NICENESS,
+    resourceLimits: { maxYoungGenerationSizeMb: 12 },
   });
   pool.on('error', (error: Error) => process.emitWarning(error));
   const ids = [...new Set(series.toSorted((a, b) => b.count - a.count).map(({ symbolId }) => symbolId))];
   const parts = Array.from({ length: count }, (_, part) => {
     const own = new Set(ids.filter((_, i) => i % count === part));
     return pool.run({
-      origin: archive.origin,
+      origin: narrowedTo(own, archive.origin),
       quantised,
       timeframes: choice.timeframes,
       symbolIds: [...own],
@@ -59,6 +61,12 @@ async function indexInParallel(
     });
   });
   return finishIndex(quantised, (await Promise.all(parts).finally(() => pool.destroy())).flat());
+}
+
+/** A large manifest is slow to copy to each thread. */
+function narrowedTo(symbolIds: Set<string>, origin: ArchiveOrigin): ArchiveOrigin {
+  const series = Object.entries(origin.manifest.series).filter(([id]) => symbolIds.has(id));
+  return { ...origin, manifest: { ...origin.manifest, series: Object.fromEntries(series) } };
 }
 
 /** Each generation shares its unchanged prices with the one before. */
