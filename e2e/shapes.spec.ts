@@ -32,7 +32,7 @@ test('a stroke drawn by touch is found in history, and opens as an echo', async 
   expect(points).toHaveLength(64);
   expect(points[32]).toBeLessThan(Math.min(points[0], points[63]));
 
-  await expect(page.getByText(/\d+ of 20 rose/)).toBeVisible();
+  await expect(page.getByText(/rose\s\(\d+\sof\s20\)/)).toBeVisible();
   await expect(page.getByText(/Up\s\d+% · Down\s\d+%/)).toBeVisible();
   await expectAccessible(page);
   await rows(page).nth(2).tap();
@@ -54,7 +54,7 @@ test('a Today result opens the echoes of that window', async ({ page }) => {
     30,
   );
   await searchButton(page).tap();
-  await expect(rows(page).first()).toContainText(/Last \d+ candles/);
+  await expect(rows(page).first()).toContainText(/\d+ candles · \d+% deep/);
   await expect(page.getByText(/^Searched \d+ symbols? · these charts end/)).toBeVisible();
   await rows(page).first().tap();
   await expect(page.getByRole('heading', { name: /Echo 1 of/ })).toBeVisible();

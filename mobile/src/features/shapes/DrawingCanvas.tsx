@@ -14,7 +14,7 @@ import { useTextScale } from '@/hooks/useTextScale';
 import type { StrokeFault, StrokePoint } from './stroke';
 
 /** A finger on the canvas draws, so a short screen must keep room beside it to scroll by. */
-const HEIGHT = { least: 150, most: 360, takenByTheRest: 520 };
+const HEIGHT = { least: 140, most: 360, takenByTheRest: 520 };
 /** Android takes a stroke that starts this near the screen's side for Back. */
 const BACK_GESTURE_WIDTH = 40;
 const AnimatedPath = Animated.createAnimatedComponent(Path);
