@@ -1,8 +1,8 @@
 import {
-  startTransition,
   useEffect,
   useLayoutEffect,
   useRef,
+  useTransition,
   type CSSProperties,
   type KeyboardEvent,
   type ReactElement,
@@ -36,12 +36,14 @@ export function Pager(props: PagerProps): ReactElement {
   const { count, index, width, height, label, onChange, renderPage } = props;
   const strip = useRef<HTMLDivElement>(null);
   const shown = useRef({ index: -1, width });
+  const [turning, startTransition] = useTransition();
 
   useLayoutEffect(() => {
-    if (shown.current.index === index && shown.current.width === width) return;
+    // On a slow device `index` can lag a whole swipe behind, and scrolling to it would undo that swipe.
+    if (turning || (shown.current.index === index && shown.current.width === width)) return;
     shown.current = { index, width };
     strip.current?.scrollTo({ left: index * width });
-  }, [index, width]);
+  }, [index, width, turning]);
 
   useMouseSwipe(strip);
 
