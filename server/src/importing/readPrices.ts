@@ -79,14 +79,18 @@ function tableSeries(source: TextTable, file: FileName, context: ReadContext, ta
   const [, longest] = instruments.reduce((a, b) => (b[1].wall.length > a[1].wall.length ? b : a));
   const names = [file.stem, ...file.folders.slice(0, 2)];
   const timeframe = timeframeOf(longest.wall, names, options.timeframe);
-  const facts = { timeframe, zone: options.zone ?? source.zone, now, table, longest };
+  const zone = options.zone ?? source.zone;
 
   return instruments.flatMap(([label, rows]) => {
     const ticker = label || (source.ticker ?? '');
     const symbolId = namer.symbolId(file, ticker, rows.line[0], layout.series < 0 ? undefined : 'stock');
     try {
       if (rows !== longest) timeframeOf(rows.wall, names, timeframe);
-      const read = toFileCandles(rows, { ...facts, kind: kindOf(symbolId) }, tally);
+      const read = toFileCandles(
+        rows,
+        { kind: kindOf(symbolId), timeframe, zone, now, table, longest },
+        tally,
+      );
       return read.candles.t.length > 0 ? [{ symbolId, timeframe, ...read }] : [];
     } catch (error) {
       if (error instanceof BadFile && instruments.length > 1)

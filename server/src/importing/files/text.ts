@@ -43,7 +43,9 @@ async function readBytes(path: string): Promise<Buffer> {
 function gunzip(packed: Buffer): Buffer {
   const limit = unpackedLimit(packed.length);
   try {
-    return gunzipSync(packed, { maxOutputLength: limit, chunkSize: 1 << 20 });
+    // A gzip ends with its unpacked size. One chunk that holds it all spares a copy.
+    const chunkSize = Math.min(limit, packed.readUInt32LE(packed.length - 4)) + 16_384;
+    return gunzipSync(packed, { maxOutputLength: limit, chunkSize });
   } catch (error) {
     throw (error as NodeJS.ErrnoException).code === 'ERR_BUFFER_TOO_LARGE'
       ? tooLarge('unpacks to', limit)

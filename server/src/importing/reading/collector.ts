@@ -33,6 +33,8 @@ export class RowCollector {
   /** The row's values by column, filled in before `accept`. */
   readonly numbers: Float64Array;
   private readonly lists = new Map<string, RowBuffer>();
+  /** Without a ticker column, each set of price columns has one list. */
+  private readonly bySet: RowBuffer[] = [];
   private count = 0;
   private lastLabel = '';
   private lastList: RowBuffer | undefined;
@@ -48,8 +50,10 @@ export class RowCollector {
 
   accept(time: WrittenTime, label: string, line: number): void {
     const { numbers, layout } = this;
-    for (const { ticker, open, high, low, close, adjusted, volume } of layout.prices) {
-      const list = this.listOf(layout.ticker < 0 ? (ticker ?? '') : label, line);
+    for (let set = 0; set < layout.prices.length; set++) {
+      const { ticker, open, high, low, close, adjusted, volume } = layout.prices[set];
+      const list =
+        layout.ticker < 0 ? (this.bySet[set] ??= this.listOf(ticker ?? '', line)) : this.listOf(label, line);
       if (++this.count > MAX_ROWS)
         throw new BadFile(`it passes the limit of ${MAX_ROWS} rows in a file; split it.`, line);
       if (this.count % PROGRESS_ROWS === 0) this.onProgress?.(line / this.lines);

@@ -25,24 +25,30 @@ function digitsAt(text: string, start: number, end: number): number {
 }
 
 /** A file repeats few clocks, and a daily one mostly the same. */
-function cached(read: (clock: string) => WrittenTime | undefined): typeof read {
-  const known = new Map<string, WrittenTime | undefined>();
-  let [lastText, lastClock] = ['', read('')];
-  return (clock) => {
-    if (clock === lastText) return lastClock;
-    lastText = clock;
-    if (known.size > MAX_CACHED) known.clear();
-    if (!known.has(clock)) known.set(clock, read(clock));
-    return (lastClock = known.get(clock));
-  };
+class ClockCache {
+  private readonly known = new Map<string, WrittenTime | undefined>();
+  private lastText = '';
+  private lastClock: WrittenTime | undefined;
+
+  constructor(private readonly read: (text: string) => WrittenTime | undefined) {
+    this.lastClock = read('');
+  }
+
+  at(clock: string): WrittenTime | undefined {
+    if (clock === this.lastText) return this.lastClock;
+    this.lastText = clock;
+    if (this.known.size > MAX_CACHED) this.known.clear();
+    if (!this.known.has(clock)) this.known.set(clock, this.read(clock));
+    return (this.lastClock = this.known.get(clock));
+  }
 }
 
 /** Gives what `readTime` does, with fast paths for ISO 8601 and for whole numbers. */
 export class TimeReader {
-  private readonly clockAfterDate = cached((rest) =>
+  private readonly clockAfterDate = new ClockCache((rest) =>
     /^([T ]\d\S{0,29})?$/.test(rest) ? readClock(rest) : undefined,
   );
-  private readonly clockCell = cached(readClockCell);
+  private readonly clockCell = new ClockCache(readClockCell);
   private month = NaN;
   private monthStart = NaN;
   private monthEnd = NaN;
@@ -56,7 +62,7 @@ export class TimeReader {
   /** Adds the cell of a clock column, unless the date brings its own clock. */
   withClock(date: WrittenTime, cell: string): WrittenTime | undefined {
     if (date.wall % DAY_MS !== 0) return date;
-    const clock = this.clockCell(cell);
+    const clock = this.clockCell.at(cell);
     return (
       clock && {
         wall: date.wall + clock.wall,
@@ -77,7 +83,7 @@ export class TimeReader {
         digitsAt(text, start + 5, start + 7),
         digitsAt(text, start + 8, start + 10),
       );
-      const clock = this.clockAfterDate(text.slice(start + ISO_DATE_LENGTH, end));
+      const clock = this.clockAfterDate.at(text.slice(start + ISO_DATE_LENGTH, end));
       return clock && !Number.isNaN(day) ? { wall: day + clock.wall, offset: clock.offset } : undefined;
     }
     const count = length > 0 && length <= 16 ? digitsAt(text, start, end) : NaN;
