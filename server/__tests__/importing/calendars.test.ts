@@ -94,10 +94,11 @@ describe('daily candles', () => {
     expect([...series[1].candles.t]).toEqual([WEEK[2]]);
   });
 
-  test('from midnight snapshots close the day before', () => {
+  test('from midnight snapshots close the day before, since CoinGecko began to take them', () => {
     const text =
       'snapped_at,price\n2024-01-16 00:00:00 UTC,5\n2024-01-17 00:02:11 UTC,6\n2024-01-18 00:00:00 UTC,7\n';
     expect(read(text).candles.map(({ t, c }) => [t, c])).toEqual([5, 6, 7].map((c, i) => [WEEK[i], c]));
+    expect(read(text.replaceAll('2024', '2017')).candles[0].t).toBe(at('2017-01-16'));
   });
 });
 

@@ -161,6 +161,12 @@ describe('Parquet', () => {
     });
   });
 
+  test('is read whole across its row groups', async () => {
+    const candles = walk(2500, { step: HOUR_MS });
+    const file = parquetOf([HEADER, ...candles.map(Object.values)], { rowGroupSize: 700 });
+    expect((await readAny(file)).candles).toEqual(candles);
+  });
+
   test('is held to the limit on unpacked size', async () => {
     const file = parquetOf([['note'], ['x'.repeat(17_000_000)]], {
       codec: 'GZIP',

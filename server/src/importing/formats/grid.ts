@@ -3,6 +3,9 @@ import { BadFile } from '../badFile';
 import { MAX_CELLS, MAX_FILE_BYTES, MAX_ROWS, tooLarge } from '../files/limits';
 import type { DecimalMark } from '../options';
 
+/** Lines are joined this many at a time, since each takes far more memory by itself. */
+const BLOCK_ROWS = 1000;
+
 /** A sheet of a workbook, a Parquet file, or a list found in JSON. */
 export interface Grid {
   /** The sheet's name, or the key that the list stands under. */
@@ -12,7 +15,8 @@ export interface Grid {
   zone?: string;
   /** The names of the columns, where they are not among the rows. */
   header?: readonly unknown[];
-  rows: readonly (readonly unknown[])[];
+  /** A list, or whatever makes its rows only as they are asked for. */
+  rows: { length: number; slice(start: number, end: number): unknown[][] };
 }
 
 export function checkGridSize(rows: number, cells: number): void {
@@ -29,7 +33,15 @@ export function gridText({ header, rows }: Grid, decimal: DecimalMark = 'point')
     if (length > MAX_FILE_BYTES) throw tooLarge('unpacks to', MAX_FILE_BYTES);
     return line;
   };
-  return [...(header ? [lineOf(header)] : []), ...rows.map(lineOf), ''].join('\n');
+  const blocks = header ? [lineOf(header)] : [];
+  for (let start = 0; start < rows.length; start += BLOCK_ROWS)
+    blocks.push(
+      rows
+        .slice(start, start + BLOCK_ROWS)
+        .map(lineOf)
+        .join('\n'),
+    );
+  return [...blocks, ''].join('\n');
 }
 
 function cellText(cell: unknown, decimal: DecimalMark): string {

@@ -66,7 +66,8 @@ export function jsonGrids(json: unknown): Grid[] {
   visit(json, '', {}, 0);
   // Pairs of a time and a volume or a profit look just like closes, so their key must vouch for them.
   return grids.filter(
-    ({ name, header, rows }) => header !== undefined || rows[0].length > 2 || CLOSES_KEY.test(name),
+    ({ name, header, rows }) =>
+      header !== undefined || rows.slice(0, 1)[0].length > 2 || CLOSES_KEY.test(name),
   );
 }
 

@@ -3,6 +3,7 @@ import {
   parquetMetadata,
   parquetRead,
   parquetSchema,
+  type ColumnData,
   type FileMetaData,
   type SchemaElement,
 } from 'hyparquet';
@@ -27,16 +28,27 @@ export async function parquetGrid(bytes: Buffer): Promise<Grid> {
   const columns = parquetSchema(metadata).children.map(({ element }) => element);
   checkSize(metadata, bytes.length);
 
-  let rows: unknown[][] = [];
-  await parquetRead({ file, metadata, compressors, onComplete: (all) => (rows = all) });
-  columns.forEach((column, at) => {
-    const write = timeWriter(column, metadata);
-    for (const row of rows) {
-      const cell = row[at];
-      if (cell instanceof Date) row[at] = write(cell.getTime());
+  const chunks: ColumnData[] = [];
+  await parquetRead({ file, metadata, compressors, onChunk: (chunk) => chunks.push(chunk) });
+  const length = chunks.reduce((most, { rowEnd }) => Math.max(most, rowEnd), 0);
+  const writers = columns.map((column) => timeWriter(column, metadata));
+  const positions = new Map(columns.map(({ name }, at) => [name, at]));
+  const slice = (start: number, end: number): unknown[][] => {
+    const rows = Array.from(
+      { length: Math.min(end, length) - start },
+      () => new Array<unknown>(columns.length),
+    );
+    for (const { columnName, columnData, rowStart, rowEnd } of chunks) {
+      const at = positions.get(columnName) as number;
+      for (let row = Math.max(start, rowStart); row < Math.min(end, rowEnd); row++) {
+        const cell: unknown = columnData[row - rowStart];
+        rows[row - start][at] = cell instanceof Date ? writers[at](cell.getTime()) : cell;
+      }
     }
-  });
-  return { name: '', header: columns.map(({ name }) => name.replace(/^__index_level_\d+__$/, '')), rows };
+    return rows;
+  };
+  const header = columns.map(({ name }) => name.replace(/^__index_level_\d+__$/, ''));
+  return { name: '', header, rows: { length, slice } };
 }
 
 function checkSize({ row_groups: groups }: FileMetaData, packedBytes: number): void {

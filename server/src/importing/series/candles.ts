@@ -17,6 +17,9 @@ const MAX_CORRECTED_SHARE = 0.1;
 /** Far outside any price, and far inside what the search's sums of squares can hold. */
 const PRICE_RANGE = { min: 1e-30, max: 1e30 };
 
+/** CoinGecko's earlier rows hold their own date's close, as Yahoo's closes of BTC, ETH, XRP and DOGE show. */
+const FIRST_SNAPSHOT_T = Date.UTC(2018, 0, 30);
+
 interface SeriesFacts {
   kind: SymbolKind;
   timeframe: StoredTimeframe;
@@ -62,9 +65,9 @@ function openingTimes(rows: Rows, facts: SeriesFacts, length: number, tally: Tal
   // A snapshot's volume is that of the last 24 hours.
   if (timeframe === '1h') rows.volume.fill(NaN);
   if (isFinerThanHours(spacingOf(times))) return times;
-  tally.snapshot += times.length;
+  tally.snapshot += times.filter((time) => time >= FIRST_SNAPSHOT_T).length;
   // One taken as a period begins, or a little late, closes the period before.
-  return times.map((time) => floorTo(time - length / 6, length));
+  return times.map((time) => floorTo(time < FIRST_SNAPSHOT_T ? time : time - length / 6, length));
 }
 
 /** A few hourly rows that end on a stray bar have a short gap too, but only the one. */
