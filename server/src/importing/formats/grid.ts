@@ -7,7 +7,7 @@ import type { DecimalMark } from '../options';
 const BLOCK_ROWS = 1000;
 
 /** A sheet of a workbook, a Parquet file, or a list found in JSON. */
-export interface Grid {
+export interface CellGrid {
   /** The sheet's name, or the key that the list stands under. */
   name: string;
   /** What the file says its ticker and its market's zone are, apart from the rows. */
@@ -25,7 +25,7 @@ export function checkGridSize(rows: number, cells: number): void {
 }
 
 /** One line for each row. Numbers take the decimal mark that the text will be read with. */
-export function gridText({ header, rows }: Grid, decimal: DecimalMark = 'point'): string {
+export function gridText({ header, rows }: CellGrid, decimal: DecimalMark = 'point'): string {
   let length = 0;
   const lineOf = (cells: readonly unknown[]): string => {
     const line = cells.map((cell) => cellText(cell, decimal)).join();

@@ -5,11 +5,11 @@ import { findColumn, plainName } from '../reading/columnNames';
 import { countOf } from '../reading/rows';
 import { looksLikeTime } from '../reading/times';
 import { zoneOffset } from '../series/openingTimes';
-import { checkGridSize, type Grid } from './grid';
+import { checkGridSize, type CellGrid } from './grid';
 
 type JsonObject = Record<string, unknown>;
-type Metadata = Pick<Grid, 'ticker' | 'zone'>;
-type Cells = Pick<Grid, 'header' | 'rows'>;
+type Metadata = Pick<CellGrid, 'ticker' | 'zone'>;
+type Cells = Pick<CellGrid, 'header' | 'rows'>;
 
 const MAX_DEPTH = 8;
 const METADATA_KEY = /^meta/i;
@@ -45,8 +45,8 @@ export function parseJson(fileText: string): unknown {
   }
 }
 
-export function jsonGrids(json: unknown): Grid[] {
-  const grids: Grid[] = [];
+export function jsonGrids(json: unknown): CellGrid[] {
+  const grids: CellGrid[] = [];
   const visit = (value: unknown, name: string, outer: Metadata, depth: number): void => {
     if (isScalar(value) || depth > MAX_DEPTH) return;
     const metadata = isObject(value) ? metadataIn(value, outer) : outer;
@@ -72,7 +72,7 @@ export function jsonGrids(json: unknown): Grid[] {
 }
 
 /** Services answer with a message in place of prices when a key is wrong or a quota is spent. */
-export function noPricesIn(json: unknown, grids: Grid[]): BadFile {
+export function noPricesIn(json: unknown, grids: CellGrid[]): BadFile {
   const message = messageIn(json, false, 0);
   if (message) return new BadFile(`it holds no prices, only the message ${quotedMessage(message)}.`);
   const names = grids.find(({ header }) => header)?.header?.join(', ');

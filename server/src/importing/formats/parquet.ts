@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@echoes/core';
+import { DAY_MS, MINUTE_MS } from '@echoes/core';
 import {
   parquetMetadata,
   parquetRead,
@@ -11,7 +11,7 @@ import { compressors } from 'hyparquet-compressors';
 import { z } from 'zod';
 import { tooLarge, unpackedLimit } from '../files/limits';
 import { offsetsIn, zoneOffset } from '../series/openingTimes';
-import { checkGridSize, wallText, type Grid } from './grid';
+import { checkGridSize, wallText, type CellGrid } from './grid';
 
 const pandasSchema = z.object({
   columns: z.array(
@@ -22,14 +22,22 @@ const pandasSchema = z.object({
   ),
 });
 
-export async function parquetGrid(bytes: Buffer): Promise<Grid> {
+/** Times as epoch milliseconds: a Date for each row would take more memory than its prices. */
+const parsers = {
+  dateFromDays: (days: number) => days * DAY_MS,
+  timestampFromMilliseconds: (count: bigint) => Number(count),
+  timestampFromMicroseconds: (count: bigint) => Number(count / 1000n),
+  timestampFromNanoseconds: (count: bigint) => Number(count / 1_000_000n),
+};
+
+export async function parquetGrid(bytes: Buffer): Promise<CellGrid> {
   const file = new Uint8Array(bytes).buffer;
   const metadata = parquetMetadata(file);
   const columns = parquetSchema(metadata).children.map(({ element }) => element);
   checkSize(metadata, bytes.length);
 
   const chunks: ColumnData[] = [];
-  await parquetRead({ file, metadata, compressors, onChunk: (chunk) => chunks.push(chunk) });
+  await parquetRead({ file, metadata, compressors, parsers, onChunk: (chunk) => chunks.push(chunk) });
   const length = chunks.reduce((most, { rowEnd }) => Math.max(most, rowEnd), 0);
   const writers = columns.map((column) => timeWriter(column, metadata));
   const positions = new Map(columns.map(({ name }, at) => [name, at]));
@@ -40,9 +48,10 @@ export async function parquetGrid(bytes: Buffer): Promise<Grid> {
     );
     for (const { columnName, columnData, rowStart, rowEnd } of chunks) {
       const at = positions.get(columnName) as number;
+      const write = writers[at];
       for (let row = Math.max(start, rowStart); row < Math.min(end, rowEnd); row++) {
         const cell: unknown = columnData[row - rowStart];
-        rows[row - start][at] = cell instanceof Date ? writers[at](cell.getTime()) : cell;
+        rows[row - start][at] = write && typeof cell === 'number' ? write(cell) : cell;
       }
     }
     return rows;
@@ -60,9 +69,13 @@ function checkSize({ row_groups: groups }: FileMetaData, packedBytes: number): v
   if (sum(chunks.map((chunk) => chunk?.total_uncompressed_size)) > limit) throw tooLarge('unpacks to', limit);
 }
 
-/** Parquet stores a zoned time in UTC. pandas notes the zone, in which a daily candle has its true date. */
-function timeWriter(column: SchemaElement, metadata: FileMetaData): (time: number) => string {
+/**
+ * Undefined for a column that holds no times. Parquet stores a zoned time in UTC; pandas notes the zone, in which
+ * a daily candle has its true date.
+ */
+function timeWriter(column: SchemaElement, metadata: FileMetaData): ((time: number) => string) | undefined {
   const { name, logical_type: logical, converted_type: converted } = column;
+  if (!/^(DATE|TIMESTAMP|INT96)/.test(logical?.type ?? converted ?? column.type ?? '')) return undefined;
   const inUtc = logical?.type === 'TIMESTAMP' ? logical.isAdjustedToUTC : converted?.startsWith('TIMESTAMP');
   if (!inUtc) return wallText;
   const pandas = metadata.key_value_metadata?.find(({ key }) => key === 'pandas')?.value ?? 'null';

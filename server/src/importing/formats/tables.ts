@@ -4,11 +4,11 @@ import { decodeText } from '../files/text';
 import type { DecimalMark } from '../options';
 import { findLayout, HEAD_ROWS } from '../reading/findLayout';
 import type { Layout } from '../reading/layout';
-import { gridText, type Grid } from './grid';
+import { gridText, type CellGrid } from './grid';
 import { jsonGrids, noPricesIn, parseJson } from './json';
 
 /** Delimited text, whatever format it came in. */
-export interface TextTable extends Pick<Grid, 'name' | 'ticker' | 'zone'> {
+export interface TextTable extends Pick<CellGrid, 'name' | 'ticker' | 'zone'> {
   text: string;
   /** For a format that has rows and no lines: how many lines of the text come before its row 1. */
   linesBeforeRows?: number;
@@ -24,7 +24,7 @@ const JSON_START = /^\s*(\{\s*["}]|\[\s*[[\]{"\d])/;
 const MARKUP_START = /^\s*<(!|\?xml|(html|head|body|meta|title|script|table|div|h1|p)[\s>])/i;
 
 export async function readTables(bytes: Buffer, decimal?: DecimalMark): Promise<TextTable[]> {
-  const toTable = (grid: Grid): TextTable => ({
+  const toTable = (grid: CellGrid): TextTable => ({
     name: grid.name,
     ticker: grid.ticker,
     zone: grid.zone,
@@ -59,13 +59,13 @@ export async function readTables(bytes: Buffer, decimal?: DecimalMark): Promise<
 }
 
 /** Those that name a date and a close or, failing that, those that only look like prices. */
-function priceGrids(grids: Grid[]): Grid[] {
+function priceGrids(grids: CellGrid[]): CellGrid[] {
   const layouts = grids.map(layoutOf);
   const named = grids.filter((_, i) => layouts[i]?.namesClose && layouts[i].date >= 0);
   return named.length > 0 ? named : grids.filter((_, i) => layouts[i]);
 }
 
-function layoutOf(grid: Grid): Layout | undefined {
+function layoutOf(grid: CellGrid): Layout | undefined {
   try {
     return findLayout(gridText({ ...grid, rows: grid.rows.slice(0, HEAD_ROWS) }));
   } catch (error) {

@@ -1,12 +1,12 @@
 import readWorkbook from 'read-excel-file/universal';
 import { BadFile } from '../badFile';
 import { unpackAll } from '../files/zip';
-import { checkGridSize, wallText, type Grid } from './grid';
+import { checkGridSize, wallText, type CellGrid } from './grid';
 
 /** A cell with only a time of day counts from a day in 1899, or from the first of 1904. */
 const CLOCK_ONLY = /^(1899-12-3\d|1904-01-01)T/;
 
-export async function workbookGrids(bytes: Buffer): Promise<Grid[]> {
+export async function workbookGrids(bytes: Buffer): Promise<CellGrid[]> {
   await checkWorkbook(bytes);
   const sheets = await readWorkbook(new Uint8Array(bytes).buffer);
   return sheets.map(({ sheet, data }) => ({

@@ -5,7 +5,7 @@ import type { DecimalMark } from '../options';
 import type { RowCollector } from './collector';
 import { isShareSeries } from './columnNames';
 import { numberColumns, type Layout } from './layout';
-import type { Cursor, FastPath } from './rows';
+import type { TextCursor, FastPath } from './rows';
 import type { TimeReader } from './timeReader';
 
 /** A safe integer divided by one of these rounds exactly as parsing would. */
@@ -32,7 +32,7 @@ export class PlainLines implements FastPath {
     this.starts = new Int32Array(layout.width + 1);
   }
 
-  advance(text: string, cursor: Cursor): void {
+  advance(text: string, cursor: TextCursor): void {
     const { starts, times } = this;
     const { width, date, clock, ticker, series, firstLine } = this.layout;
     if (cursor.line < firstLine || date < 0) return;

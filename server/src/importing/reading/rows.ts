@@ -20,14 +20,14 @@ export function countOf(text: string, character: string): number {
   return count;
 }
 
-export interface Cursor {
+export interface TextCursor {
   start: number;
   line: number;
 }
 
 export interface FastPath {
   /** May move `cursor` past whole lines that it has dealt with itself. */
-  advance(text: string, cursor: Cursor): void;
+  advance(text: string, cursor: TextCursor): void;
 }
 
 /** Parses block by block, so that a look at the first rows is cheap and a large file's cells never pile up. */
