@@ -16,6 +16,8 @@ export interface NormCache {
 
 /** An entry takes at most about a byte a candle. */
 const BUDGET_BYTES = 80e6;
+/** Windows of one length mostly choose between two widths. */
+const FEWEST_ENTRIES = 2;
 const MOST_ENTRIES = 16;
 const [LOCK, CLOCK] = [0, 1];
 
@@ -23,7 +25,7 @@ export function reserveNormCache(
   { candles, rows, slots, threads }: Record<'candles' | 'rows' | 'slots' | 'threads', number>,
   allocate: (bytes: number) => number,
 ): NormCache {
-  const count = Math.max(1, Math.min(MOST_ENTRIES, Math.floor(BUDGET_BYTES / candles)));
+  const count = Math.max(FEWEST_ENTRIES, Math.min(MOST_ENTRIES, Math.floor(BUDGET_BYTES / candles)));
   const shared = (length: number): Int32Array => new Int32Array(new SharedArrayBuffer(4 * length));
   return {
     entries: Array.from({ length: count }, () => ({ tagsAt: allocate(4 * rows), normsAt: allocate(slots) })),
@@ -36,7 +38,8 @@ export function reserveNormCache(
 }
 
 /**
- * Gives a thread the entry for `key`, until its next call. If there is none and it `mayEvict`, that is the
+ * Gives a thread the entry for `key`, until it claims another or releases it.
+ * If there is none and it `mayEvict`, that is the
  * least recently used one that nobody is reading. It never waits: without an entry a scan is only slower.
  */
 export function claimNorms(
@@ -58,4 +61,8 @@ export function claimNorms(
   if (entry >= 0) [inUse[thread], usedAt[entry]] = [entry, now];
   Atomics.store(header, LOCK, 0);
   return entry < 0 ? undefined : { ...entries[entry], tag: tags[entry] };
+}
+
+export function releaseNorms({ inUse }: NormCache, thread: number): void {
+  Atomics.store(inUse, thread, -1);
 }

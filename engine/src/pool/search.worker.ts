@@ -1,6 +1,7 @@
 import { Refusal, type ErrorCode } from '@echoes/core';
 import { workerData } from 'piscina';
 import { createContext, type WorkerContext } from '../pruning/context';
+import { releaseNorms } from '../indexing/normCache';
 import type { SharedIndex } from '../indexing/types';
 import { helpSearchWindow, searchTrial, searchWindow } from '../search/match';
 import { helpSearchShape, searchShape } from '../search/shape';
@@ -59,10 +60,13 @@ export function search<Name extends keyof Searches>({
   } catch (error) {
     if (error instanceof Refusal) return { refusal: { code: error.code, message: error.message } };
     throw error;
+  } finally {
+    releaseNorms(context.quantised.normCache, context.thread);
   }
 }
 
 export function help<Name extends keyof Searches>({ name, request, memory }: Task<Name>): void {
   const shared = new SharedScan(memory);
   shared.asHelper(() => SEARCHES[name].help?.(context, request, shared));
+  releaseNorms(context.quantised.normCache, context.thread);
 }

@@ -68,7 +68,9 @@ export function startScan(context: WorkerContext, job: Scan, isLong: boolean): (
       const segments = segmentCount(query.length, width);
       if (outerCost(width, segments) >= leastCost || !configureSegmentTest(context, query, width, threshold))
         continue;
-      const scanned = scanRows(context, job, { from, to: (from = Math.min(to, from + TRIAL_BYTES)) });
+      const rows = { from, to: Math.min(to, from + TRIAL_BYTES) };
+      const scanned = scanRows(context, job, rows);
+      from = rows.to;
       const laterCost =
         ints[layout.TESTED_POSITIONS / 4] * phasesCost(width, segments) +
         ints[layout.TESTED_STARTS / 4] * correlationCost(query);

@@ -27,7 +27,7 @@ export function spanScorerFor(pattern: Float64Array): (span: Span) => number {
     score(span.length === points.length ? closesOf(span) : resampleInto(points, closesOf(span)));
 }
 
-/** The pattern centred and at unit norm. It is centred twice: one pass leaves a mean if the level dwarfs the moves. */
+/** The pattern at unit norm, and centred twice: one pass leaves a mean if the level dwarfs the moves. */
 export function unitPattern(values: Float64Array): Vector {
   const pattern = centred(Array.from(offsetsOf(values, new Float64Array(values.length))));
   return scaled(pattern, 1 / norm(pattern));

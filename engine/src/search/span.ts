@@ -24,7 +24,7 @@ export function closesOf({ series, start, length }: Span, count = length): Float
   return closesIn(series, start + length - count, start + length);
 }
 
-/** Counts each series' candles before one time. Most have as many after it as the last one did, so that is tried first. */
+/** Counts each series' candles before one time. Most have as many after it as the series before had. */
 export function candlesBefore(time: number): (series: Series) => number {
   let later = 0;
   return ({ t, count, firstT, lastT }) => {

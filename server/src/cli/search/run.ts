@@ -23,6 +23,8 @@ interface Result<Answer> {
 }
 
 interface SearchCommand<Answer> {
+  /** SEARCH_THREADS by default. */
+  threads?: number;
   search(market: Market, request: RecordRequest): Promise<Answer>;
   text(symbol: MarketSymbol, answer: Answer, request: RecordRequest): string;
   json(result: Result<Answer>): object;
@@ -33,6 +35,8 @@ const CALLER = { device: 'command line' };
 
 export function runMatch(names: string[], options: SearchOptions): Promise<void> {
   return runEach<MatchResponse>(names, options, {
+    // A search takes less time than a second thread takes to start.
+    threads: 1,
     search: (market, request) => market.match(request, CALLER),
     text: formatMatches,
     json: ({ answer }) => answer,
@@ -78,7 +82,7 @@ async function runEach<Answer>(
 
   const searched = options.scope === 'symbol' ? [] : settings.filters?.symbolIds;
   const engine = await indexArchive(archive, {
-    threads: searchThreads,
+    threads: command.threads ?? searchThreads,
     timeframes: [settings.timeframe],
     symbolIds: searched && [...searched, ...ids],
   });
