@@ -98,7 +98,7 @@ export function FilterSheet({
                   onSubmitEditing={apply}
                   inputMode="numeric"
                   maxLength={4}
-                  selectTextOnFocus
+                  selectTextOnFocus={field.value !== ''}
                   error={
                     error &&
                     t(error.type === 'custom' ? 'matches.filters.yearOrder' : 'matches.filters.yearRule')
