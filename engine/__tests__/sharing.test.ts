@@ -72,7 +72,8 @@ test('cached norms give the same answers, also once other lengths have evicted t
 });
 
 test('norms that another thread is reading are not evicted', () => {
-  const cache = reserveNormCache({ candles: 1e9, rows: 1, slots: 1, threads: 2 }, () => 0);
+  const cache = reserveNormCache({ candles: 1e9, rows: 1, slots: 1, threads: 3 }, () => 0);
+  claimNorms(cache, 2, 6, true);
   const { tag } = claimNorms(cache, 0, 7, true);
   expect(claimNorms(cache, 1, 7, false).tag).toBe(tag);
   expect(claimNorms(cache, 1, 8, true)).toBeUndefined();

@@ -12,7 +12,7 @@ import { blockWriter, orderRows, reserveIndex, spreadEvenly, type QuantisedIndex
 import type { IndexedSeries, SharedIndex } from './types';
 
 /** Garbage that piled up would stay with the allocator for good. */
-const CANDLES_PER_COLLECTION = 100_000;
+const CANDLES_PER_COLLECTION = 250_000;
 
 /** Does all three steps on this thread. The index serves `threads` searches at once. */
 export async function buildIndex(inputs: readonly SeriesInput[], threads: number): Promise<SharedIndex> {

@@ -15,7 +15,7 @@ function openSeries(entry: SeriesEntry, number: number): Series {
   const [firstT, lastT, unbroken] = [t[0], t[count - 1], rangesBetween(breaks, count)];
   // prettier-ignore
   return {
-    number, count, firstT, lastT, t, timesAt, unbroken, rises: [], historyCount, history, flags,
+    number, count, firstT, lastT, t, timesAt, unbroken, historyCount, history, flags,
     pegged, kind, symbolId, ticker, name, timeframe, catalogued, breaks, rows, kept, recent,
   };
 }

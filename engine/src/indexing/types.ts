@@ -31,8 +31,6 @@ export interface Series extends SeriesEntry {
   firstT: number;
   lastT: number;
   unbroken: IndexRange[];
-  /** For each horizon that has been asked for: its unbroken spans in the whole series, and those that rose. */
-  rises: { spans: number; risen: number }[];
 }
 
 /** One thread's view of the shared index. */

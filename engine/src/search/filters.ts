@@ -1,12 +1,12 @@
 // Turns a framed search's filters into the criteria that its candidates must meet.
 import { ENDING, type FlagFilter, type Horizon, type MatchFilters } from '@echoes/core';
-import type { OpenIndex, Series } from '../indexing/types';
+import type { OpenIndex } from '../indexing/types';
 import type { Sizes } from '../pruning/configure';
 import { windowQuery } from '../pruning/query';
 import { trendOf, volatilityOf } from './labels';
 import type { Criteria } from './scanner';
 import { scorerFor, sizeOf, unitPattern } from './score';
-import { sliceByDates } from './selection';
+import { select } from './selection';
 import { closesOf, shareTime, type Span } from './span';
 
 const SIZE_FACTOR = 2;
@@ -37,14 +37,16 @@ export function criteriaFor(
   horizon: Horizon,
   filters: MatchFilters = {},
 ): Criteria {
-  const { scope = 'all', fromT, toT } = filters;
-  const { timeframe } = window.series;
-  const symbolIds = filters.symbolIds && new Set(filters.symbolIds);
-  const isSearched = (one: Series): boolean =>
-    !one.pegged &&
-    (scope === 'all' || scope === one.kind || (scope === 'symbol' && one === window.series)) &&
-    (symbolIds?.has(one.symbolId) ?? true);
-  const series = [...index.byTimeframe[timeframe].values()].filter(isSearched);
+  const { scope = 'all', symbolIds, fromT, toT } = filters;
+  const { timeframe, symbolId } = window.series;
+  const selection = select(index, {
+    timeframe,
+    kind: scope === 'all' || scope === 'symbol' ? undefined : scope,
+    symbolIds: scope === 'symbol' ? (symbolIds ?? [symbolId]).filter((id) => id === symbolId) : symbolIds,
+    fromT,
+    toT,
+    horizonToT: filters.earlierOnly ? window.endT : undefined,
+  });
   const tests = Object.entries(SPAN_FILTERS)
     .filter(([name]) => filters[name as FlagFilter])
     .map(([, makeTest]) => makeTest(window));
@@ -54,7 +56,7 @@ export function criteriaFor(
     horizon,
     pattern,
     queries: [windowQuery(unitPattern(pattern))],
-    slices: sliceByDates(series, { fromT, toT, horizonToT: filters.earlierOnly ? window.endT : undefined }),
+    selection,
     accepts: (span) => !shareTime(span, window) && tests.every((test) => test(span)),
     window,
     sizes: filters.similarSize ? sizesAround(window) : undefined,

@@ -4,13 +4,12 @@
 import type { Frequency, IndexRange } from '@echoes/core';
 import { BLOCK_BYTES } from '../../kernel/layout';
 import { spreadEvenly } from '../indexing/quantised';
-import type { Series } from '../indexing/types';
 import { configureCorrelationTest, configureWidestTest } from '../pruning/configure';
 import { clearRivals, type WorkerContext } from '../pruning/context';
 import { scanRows, type Scan } from '../pruning/scan';
-import { selectStarts, SIMILAR_SCORE, type Criteria } from './scanner';
+import { SIMILAR_SCORE, type Criteria } from './scanner';
 import { scorerFor } from './score';
-import { startsIn } from './selection';
+import { countUnbroken, startsIn } from './selection';
 import { candlesBefore, closesOf, shareTime, spanOf, type Span } from './span';
 
 /** Against the estimate. The formula ignores how evenly the sample is spread, so real errors are about two thirds. */
@@ -20,6 +19,7 @@ const FEWEST_BLOCKS = 30;
 /** A shape is rare if a pilot sample of this size suggests fewer similar spans than this in all. */
 const PILOT = { share: 0.005, starts: 8000 };
 const RARE_BELOW = 5000;
+const ENOUGH_CANDIDATES = 500_000;
 /** A batch takes every so-manyth block. */
 const BATCHES = spreadEvenly(Array.from({ length: 127 }, (_, i) => i));
 
@@ -47,7 +47,7 @@ export class FrequencySample {
     const score = scorerFor(criteria.pattern);
     this.isSimilar = (span, lowestScore) =>
       !shareTime(span, window) && (lowestScore >= SIMILAR_SCORE || score(closesOf(span)) >= SIMILAR_SCORE);
-    this.allStarts = this.countStarts(-Infinity, Infinity);
+    this.allStarts = criteria.selection.startsOf(window.length, criteria.horizon).count;
     this.extendTo(Math.max(PILOT.starts, PILOT.share * this.allStarts));
     this.isRare = !this.isEnough() && this.estimateSoFar() < RARE_BELOW;
   }
@@ -59,7 +59,7 @@ export class FrequencySample {
   }
 
   frequencyOf(similar: number): Frequency {
-    const candidates = this.allStarts - this.countStarts(this.window.startT, this.window.endT);
+    const candidates = Math.round(this.allStarts * this.candidateShare());
     return { sharePct: candidates === 0 ? null : (100 * similar) / candidates };
   }
 
@@ -81,7 +81,7 @@ export class FrequencySample {
   private extendTo(starts: number): void {
     if (this.isEnough()) return;
     const { context } = this;
-    const { timeframe, slices, horizon, queries } = this.criteria;
+    const { timeframe, selection, horizon, queries } = this.criteria;
     const [query] = queries;
     const { length } = query;
     let lastRow = 0;
@@ -96,7 +96,7 @@ export class FrequencySample {
     };
 
     clearRivals(context);
-    selectStarts(context, slices, (slice) => startsIn(slice, length, horizon));
+    context.startRanges.set(selection.startsOf(length, horizon).ranges);
     configureCorrelationTest(context, query, SIMILAR_SCORE);
     const phases = configureWidestTest(context, query, query.usualWidth, SIMILAR_SCORE);
     const job = { query, threshold: SIMILAR_SCORE, reach: length + horizon, report };
@@ -112,27 +112,21 @@ export class FrequencySample {
     }
   }
 
-  /** Counts the selected, unbroken spans that have a candle between these times. */
-  private countStarts(fromT: number, toT: number): number {
-    const { slices, horizon } = this.criteria;
-    const { length } = this.window;
-    const [fromOf, toOf] = [fromT, toT + 1].map(candlesBefore);
-    let count = 0;
-    for (const slice of slices) {
+  /** The share of all starts that share no time with the window. The first series are an even sample of all. */
+  private candidateShare(): number {
+    const { selection, horizon } = this.criteria;
+    const { length, startT, endT } = this.window;
+    const [fromOf, toOf] = [startT, endT + 1].map(candlesBefore);
+    let all = 0;
+    let overlapping = 0;
+    for (const slice of selection.slices) {
       const starts = startsIn(slice, length, horizon);
       const from = Math.max(starts.from, fromOf(slice.series) + 1 - length);
       const to = Math.min(starts.to, toOf(slice.series));
-      count += countUnbroken(slice.series, { from, to }, length + horizon);
+      all += countUnbroken(slice.series, starts, length + horizon);
+      overlapping += countUnbroken(slice.series, { from, to }, length + horizon);
+      if (all - overlapping > ENOUGH_CANDIDATES) break;
     }
-    return count;
+    return all && 1 - overlapping / all;
   }
-}
-
-/** How many of these starts have `reach` unbroken candles from there. */
-function countUnbroken(series: Series, starts: IndexRange, reach: number): number {
-  let count = 0;
-  for (const { from, to } of series.unbroken) {
-    count += Math.max(0, Math.min(starts.to, to + 1 - reach) - Math.max(starts.from, from));
-  }
-  return count;
 }

@@ -23,7 +23,6 @@ import { criteriaFor } from './filters';
 import { FrequencySample } from './frequency';
 import type { Candidate } from './ranking';
 import type { Criteria } from './scanner';
-import { baselineOf, describeSearched } from './selection';
 import type { SharedScan } from './sharedScan';
 import { breakBetween, closesOf, lastIndexOf, spanOf, type Span } from './span';
 
@@ -45,9 +44,9 @@ export function searchWindow(
     stats: outcomeStats(matches),
     range: rangeOf(matches),
     frequency: sample.frequencyOf(sample.isRare ? similar : (shared?.frequency() ?? sample.estimate())),
-    baseline: baselineOf(criteria.slices, horizon),
+    baseline: criteria.selection.baseline(horizon),
     source: describeWindow(span, horizon),
-    searched: describeSearched(criteria.slices, startedAt),
+    searched: criteria.selection.searchedSince(startedAt),
   };
 }
 

@@ -6,7 +6,7 @@ import type { Query } from '../pruning/query';
 import { rowsOf, scanRows, startScan, type Scan } from '../pruning/scan';
 import { gapsIn } from './gaps';
 import { MIN_SCORE, type Candidate } from './ranking';
-import { startsIn, type SeriesSlice } from './selection';
+import { startsIn, type Selection } from './selection';
 import type { Span } from './span';
 
 /** What to look for, and which spans may be matches. */
@@ -17,7 +17,7 @@ export interface Criteria {
   pattern: Float64Array;
   /** One for each length. */
   queries: readonly Query[];
-  slices: readonly SeriesSlice[];
+  selection: Selection;
   /** The only place for a filter. A span becomes a candidate, and can beat a rival, only once it has passed. */
   accepts: (span: Span) => boolean;
   /** These two only save work: `accepts` must itself refuse all that shares the window's time or has another size. */
@@ -54,21 +54,6 @@ const LONG_SCAN_CANDLES = 300_000;
 /** Of all starts, the most that it pays to put straight to the correlation test. */
 const WIDEST_GAPS = 0.25;
 
-/** Tells the kernel which starts of each series to scan. */
-export function selectStarts(
-  { startRanges }: WorkerContext,
-  slices: readonly SeriesSlice[],
-  startsOf: (slice: SeriesSlice, i: number) => IndexRange | undefined,
-): void {
-  startRanges.fill(0);
-  slices.forEach((slice, i) => {
-    const starts = startsOf(slice, i);
-    if (starts === undefined) return;
-    startRanges[2 * slice.series.number] = starts.from;
-    startRanges[2 * slice.series.number + 1] = starts.to;
-  });
-}
-
 export function candidateOf(series: Series, start: number, length: number, highestScore: number): Candidate {
   const { t } = series;
   return {
@@ -83,10 +68,10 @@ export function candidateOf(series: Series, start: number, length: number, highe
 }
 
 export function createScanner(context: WorkerContext, criteria: Criteria): Scanner {
-  const { kernel, scratch } = context;
-  const { slices, queries, horizon, accepts, window, sizes, isSimilar } = criteria;
+  const { kernel, scratch, startRanges } = context;
+  const { selection, queries, horizon, accepts, window, sizes, isSimilar } = criteria;
   const allRows = context.index.rows[criteria.timeframe];
-  const candles = slices.reduce((sum, { from, to }) => sum + to - from, 0);
+  const { candles } = selection.extent;
   // No threshold, rival or size may hide a span that is to be counted.
   const ceiling = isSimilar ? SIMILAR_SCORE - 1e-6 : 1;
   let found: Candidate[] = [];
@@ -116,8 +101,7 @@ export function createScanner(context: WorkerContext, criteria: Criteria): Scann
       const rows = rowsOf(allRows, parts.from / PARTS, parts.to / PARTS);
       const isLong = (candles * parts.to) / PARTS >= LONG_SCAN_CANDLES;
       for (const query of rows.from < rows.to ? queries : []) {
-        if (current?.query !== query)
-          selectStarts(context, slices, (slice) => startsIn(slice, query.length, horizon));
+        if (current?.query !== query) startRanges.set(selection.startsOf(query.length, horizon).ranges);
         if (current?.query !== query || current.threshold !== threshold || current.isLong !== isLong) {
           current = { query, threshold, isLong, scan: startScan(context, jobFor(query, threshold), isLong) };
         }
@@ -129,7 +113,7 @@ export function createScanner(context: WorkerContext, criteria: Criteria): Scann
     scanGaps(matches) {
       let room = WIDEST_GAPS * queries.length * candles;
       const gapsByQuery = queries.map((): IndexRange[][] => []);
-      for (const slice of slices) {
+      for (const slice of selection.slices) {
         for (const [q, { length }] of queries.entries()) {
           const gaps = gapsIn(slice.series.t, startsIn(slice, length, horizon), length, { matches, window });
           gapsByQuery[q].push(gaps);
@@ -145,7 +129,7 @@ export function createScanner(context: WorkerContext, criteria: Criteria): Scann
         configureCorrelationTest(context, query, MIN_SCORE, sizes);
         // A scan takes one range of each series.
         for (let turn = 0; gapsByQuery[q].some((gaps) => turn < gaps.length); turn++) {
-          selectStarts(context, slices, (_, i) => gapsByQuery[q][i].at(turn));
+          startRanges.set(selection.rangesBy((_, i) => gapsByQuery[q][i].at(turn)));
           scanRows(context, jobFor(query, MIN_SCORE), allRows);
         }
       }

@@ -18,7 +18,7 @@ import { findEpisodes, helpFindEpisodes } from './episodes';
 import { byRank, MIN_SCORE, type Candidate } from './ranking';
 import type { Criteria } from './scanner';
 import { spanScorerFor, unitPattern } from './score';
-import { baselineOf, describeSearched, sliceByDates } from './selection';
+import { select, Selection } from './selection';
 import type { SharedScan } from './sharedScan';
 import { breakBetween, spanOf, type Span } from './span';
 
@@ -32,7 +32,7 @@ export function searchShape(
   const startedAt = performance.now();
   const { mode } = request;
   const criteria = criteriaForShape(context.index, request);
-  const { pattern, queries, slices, horizon } = criteria;
+  const { pattern, queries, selection, horizon } = criteria;
 
   if (mode === 'today') {
     const series = currentSeries([...context.index.byTimeframe['1d'].values()]);
@@ -40,7 +40,7 @@ export function searchShape(
     const scoreOf = spanScorerFor(pattern);
     const best = series.flatMap((one) => bestEndingToday(one, lengths, scoreOf)).sort(byRank);
     const matches = best.slice(0, MAX_MATCHES).map((one) => describeTodayMatch(one));
-    const searched = describeSearched(sliceByDates(series), startedAt);
+    const searched = new Selection(context.index, series).searchedSince(startedAt);
     return { mode, matches, stats: null, baseline: null, searched };
   }
 
@@ -50,8 +50,8 @@ export function searchShape(
     mode,
     matches,
     stats: outcomeStats(matches),
-    baseline: baselineOf(slices, horizon),
-    searched: describeSearched(slices, startedAt),
+    baseline: selection.baseline(horizon),
+    searched: selection.searchedSince(startedAt),
   };
 }
 
@@ -69,7 +69,7 @@ function criteriaForShape(index: OpenIndex, { points, spans }: ShapeRequest): Cr
     horizon: DEFAULT_HORIZON,
     pattern,
     queries: lengths.map((length) => shapeQuery(unit, length)),
-    slices: sliceByDates([...index.byTimeframe['1d'].values()].filter(({ pegged }) => !pegged)),
+    selection: select(index, { timeframe: '1d' }),
     accepts: () => true,
   };
 }
