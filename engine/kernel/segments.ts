@@ -11,6 +11,9 @@ import { addProducts, append, prefetch, prefetchRange } from './vectors';
 type OneCone = i8;
 type TwoCones = i16;
 
+/** The outer pass prefetches two cache lines of closes a turn, which wider segments outrun. */
+const WIDEST_PREFETCHED_IN_PASSING: u32 = 4;
+
 let allSegments: usize = 0;
 let width: u32 = 0;
 let segments = 0;
@@ -63,6 +66,11 @@ export function filterBySegments(scratch: usize, row: usize, first: i32, last: i
   const lastPosition: usize = (last + width - 1) / width;
   const error = errorOf(row);
   const norms = normsOf(scratch, row, means, width, segments, error);
+  if (width > WIDEST_PREFETCHED_IN_PASSING) {
+    prefetchRange(scratch, means, 2 * (lastPosition + segments));
+    prefetchRange(scratch, norms, 2 * lastPosition);
+    prefetchRange(scratch, closesOf(row), 2 * (last + layout.LONGEST_WINDOW));
+  }
   const listEnd =
     width > 1
       ? passOuterCones<TwoCones>(

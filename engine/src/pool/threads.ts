@@ -29,8 +29,6 @@ function startThread(setup: Setup): Piscina {
     maxThreads: 1,
     niceIncrement: POOL_NICENESS,
     recordTiming: false,
-    // V8 would let each thread's garbage take 32 MB, and push the index out of the processor's cache.
-    resourceLimits: { maxYoungGenerationSizeMb: 6 },
   });
   // If the thread had no search to fail, nobody else hears of it.
   return thread.on('error', (error: Error) => process.emitWarning(error));

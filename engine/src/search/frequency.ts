@@ -1,7 +1,7 @@
 // How common a window's shape is. Counting every span that is similar to a common shape would take far longer than
 // the search, so a sample is counted, in a fixed order, until its estimate is close enough. A rare shape would
 // need most of the archive in its sample, so the search itself counts that one in full.
-import type { Frequency, IndexRange } from '@echoes/core';
+import type { Frequency } from '@echoes/core';
 import { BLOCK_BYTES } from '../../kernel/layout';
 import { spreadEvenly } from '../indexing/quantised';
 import { configureCorrelationTest, configureWidestTest } from '../pruning/configure';
