@@ -265,11 +265,12 @@ test('a drag lays out only the chart and the figures that change', async ({ page
   await page.mouse.down();
   await page.mouse.move(from.x - 10, from.y, { steps: 3 });
   await expect(screen.bestEcho).toHaveCount(0);
-  const before = await screen.readout.textContent();
+  const dates = text(page, /^\d+ \w+ (\d{4} )?– \d+ \w+ \d{4}$/);
+  const before = await dates.textContent();
 
   await browser.startTracing(page, { categories: ['devtools.timeline'] });
   await page.mouse.move(5, from.y, { steps: 20 });
-  await expect(screen.readout).not.toHaveText(before);
+  await expect(dates).not.toHaveText(before);
   const { traceEvents } = JSON.parse(String(await browser.stopTracing()));
   const layouts = traceEvents.filter(({ name }) => name === 'Layout');
   const whole = layouts.filter(({ args }) => !args.beginData.partialLayout);

@@ -132,7 +132,7 @@ describe('gestures', () => {
     const finger = await putFingerDown(x);
     await finger.moveTo(x + 3 * step);
     expectFramed(161, 200);
-    await wait(100);
+    await wait(160);
     expectFramed(164, 203);
     await finger.moveTo(x + 5 * step);
     await finger.lift();

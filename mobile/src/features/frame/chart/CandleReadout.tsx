@@ -40,14 +40,13 @@ export function CandleReadout(props: PlotProps & { series: Series; priceWidth: n
   const { chart, layout, crosshairPoint, series, timeframe, priceWidth, lineHeight } = props;
   const { t } = useTranslation();
   const { throttled, columns, held, settled } = chart;
-  // Null keeps the last figures, while a pan would change them every frame.
+  // Null keeps the last figures, while a moving view would keep changing them.
   const index = useDerivedValue(() => {
     const { end } = throttled.get();
     const { from, to } = layout.get();
-    const inView = held.get() || (end >= from && end <= to);
-    return (
-      crosshairPoint.get()?.index ?? (inView ? end : settled.get() ? clamp(end, from + 1, to - 1) : null)
-    );
+    const inView = end >= from && end <= to;
+    const steady = settled.get() || (inView && !held.get());
+    return crosshairPoint.get()?.index ?? (!steady ? null : inView ? end : clamp(end, from + 1, to - 1));
   });
   const reading = (name: keyof Candle) => (): number | undefined => {
     'worklet';

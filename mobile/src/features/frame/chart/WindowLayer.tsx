@@ -36,7 +36,7 @@ export function WindowHighlight({ chart, plotWidth }: { chart: Chart; plotWidth:
 
 /** The length, on the window itself. On a small screen the one under the chart may be out of view. */
 export function WindowCount({ chart, lineHeight }: { chart: Chart; lineHeight: number }): ReactElement {
-  const { view, framed } = chart;
+  const { view, framed, throttled } = chart;
   const size = 2.2 * lineHeight;
   const place = useAnimatedStyle(() => {
     const edges = edgesOf(view.get(), framed.get());
@@ -52,7 +52,7 @@ export function WindowCount({ chart, lineHeight }: { chart: Chart; lineHeight: n
         figures
         read={() => {
           'worklet';
-          return lengthOf(framed.get());
+          return lengthOf(throttled.get());
         }}
         format={(length) => ({ text: `${length}` })}
       />

@@ -19,7 +19,7 @@ import {
 import { viewOf, type Chart } from './useChart';
 
 /** How often text, and a chart that jumps, follow a finger. Nobody reads faster. */
-export const THROTTLE_MS = 100;
+export const THROTTLE_MS = 150;
 
 export function showView(chart: Chart, view: Viewport): void {
   'worklet';

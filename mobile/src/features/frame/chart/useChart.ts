@@ -34,7 +34,7 @@ export interface Chart {
   crosshair: SharedValue<{ x: number; y: number } | null>;
 }
 
-const SETTLE_MS = 120;
+const SETTLE_MS = 200;
 
 function useIsSettled(view: DerivedValue<Viewport>): DerivedValue<boolean> {
   const settledOn = useSharedValue<Viewport | null>(null);
