@@ -69,6 +69,8 @@ export async function serveFakes(page: Page) {
 }
 
 export async function expectAccessible(page: Page) {
+  // react-native-web gives a sheet its role only once it has faded in.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(

@@ -3,7 +3,6 @@ import {
   archiveStateSchema,
   candleSchema,
   candlesResponseSchema,
-  DAY_MS,
   matchResponseSchema,
   matchSchema,
   overviewResponseSchema,
