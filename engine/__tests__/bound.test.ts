@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { isFlat, isUnbroken, resample, SHAPE_SPANS } from '@echoes/core';
 import { SEGMENT_WIDTHS } from '../src/indexing/quantised';
-import { clearRivals } from '../src/pruning/context';
 import { windowQuery } from '../src/pruning/query';
 import { startScan } from '../src/pruning/scan';
 import { shapeQuery } from '../src/pruning/shapeQuery';
@@ -14,7 +13,7 @@ const COUNT = 2500;
 /** One series has no rivals, so the kernel must report every span at the threshold. */
 function reported(context, query, threshold) {
   const highestScores = new Map();
-  clearRivals(context);
+  context.kernel.clearRivals(context.scratch);
   context.startRanges.set([0, COUNT]);
   const report = (_series, start, _lowest, score) => highestScores.set(start, score);
   startScan(context, { query, threshold, reach: query.length, report }, false)(context.index.rows['1d']);

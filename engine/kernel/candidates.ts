@@ -82,6 +82,10 @@ export function addRival(scratch: usize, timesAt: i32, spanLength: i32, lowestSc
   store<f32>(slot, lowestScore, 4);
 }
 
+export function clearRivals(scratch: usize): void {
+  memory.fill(scratch + layout.RIVALS, 0, 8 * layout.RIVAL_SLOTS);
+}
+
 function rivalSlot(scratch: usize, timesAt: i32, spanLength: i32): usize {
   return scratch + layout.RIVALS + 8 * ((timesAt + spanLength * LENGTH_STRIDE) & (layout.RIVAL_SLOTS - 1));
 }

@@ -4,7 +4,7 @@ import { filterByCorrelation } from './correlation';
 import * as layout from './layout';
 import { addToCounter, filterBySegments, filterOnePhase } from './segments';
 
-export { addRival, configureCandidates, scoreToBeat } from './candidates';
+export { addRival, clearRivals, configureCandidates, scoreToBeat } from './candidates';
 export { listExtremes, writeAtrShares, writeDecimals } from './columns';
 export { configureCorrelation } from './correlation';
 export { configureNormCache, configureSmoothing } from './norms';

@@ -39,11 +39,11 @@ export const BLOCK_BYTES = 40;
 // Each search has a scratch area. These are byte offsets into it.
 
 /** Each pair of segments has two vectors of weights, and so eight columns. */
-export const CONES_BYTES = 16 * LONGEST_WINDOW;
-/** Two cones that between them hold the cones of every phase. Each fills four columns. */
-export const OUTER_CONES = 0;
+export const CONES_BYTES = 16 * (LONGEST_WINDOW + 4);
+/** The cone that holds the cones of every phase, in four columns. In the other four it lags by a segment. */
+export const OUTER_CONE = 0;
 /** The cone of each phase, a column each. */
-export const PHASE_CONES = OUTER_CONES + CONES_BYTES;
+export const PHASE_CONES = OUTER_CONE + CONES_BYTES;
 /** A weight for each value that is compared, then zeros to the end of the vector. */
 export const PATTERN_WEIGHTS = PHASE_CONES + CONES_BYTES;
 /** For each four resampled points: the bytes to pick, their shares, and the offset to pick them from. */
@@ -56,9 +56,11 @@ export const CLEAR_BITS = RESAMPLED + 2 * RESAMPLED_BYTES;
 /** Lists of one block, each with room for a vector past its end. */
 export const MIDPOINTS = CLEAR_BITS + 256 * 16;
 export const NORMS = MIDPOINTS + 2 * (BLOCK_STARTS + LONGEST_WINDOW) + 64;
-export const POSITIONS = NORMS + 2 * BLOCK_STARTS + 64;
+/** A bit for each position, set if it lies outside the outer cone. */
+export const OUTSIDE_BITS = NORMS + 2 * BLOCK_STARTS + 64;
+export const POSITIONS = OUTSIDE_BITS + BLOCK_STARTS / 8 + 8;
 export const STARTS = POSITIONS + 2 * BLOCK_STARTS + 64;
-/** Counters of the work done: by the outer cones, by the phases' cones and by the correlation test. */
+/** Counters of the work done: by the outer cone, by the phases' cones and by the correlation test. */
 export const SCANNED_STARTS = STARTS + 2 * BLOCK_STARTS + 256;
 export const TESTED_POSITIONS = SCANNED_STARTS + 4;
 export const TESTED_STARTS = TESTED_POSITIONS + 4;

@@ -7,11 +7,7 @@ import * as layout from './layout';
 import { normScale, normsOf } from './norms';
 import { addProducts, append, prefetch, prefetchRange } from './vectors';
 
-/** Types, since a generic function is compiled once for each. */
-type OneCone = i8;
-type TwoCones = i16;
-
-/** The outer pass prefetches two cache lines of closes a turn, which wider segments outrun. */
+/** The outer pass prefetches four cache lines of closes a turn, which wider segments outrun. */
 const WIDEST_PREFETCHED_IN_PASSING: u32 = 4;
 
 let allSegments: usize = 0;
@@ -71,26 +67,8 @@ export function filterBySegments(scratch: usize, row: usize, first: i32, last: i
     prefetchRange(scratch, norms, 2 * lastPosition);
     prefetchRange(scratch, closesOf(row), 2 * (last + layout.LONGEST_WINDOW));
   }
-  const listEnd =
-    width > 1
-      ? passOuterCones<TwoCones>(
-          scratch,
-          row,
-          means,
-          norms,
-          lastPosition,
-          allowance(outerSlack, error),
-          outerGain,
-        )
-      : passOuterCones<OneCone>(
-          scratch,
-          row,
-          means,
-          norms,
-          lastPosition,
-          allowance(outerSlack, error),
-          outerGain,
-        );
+  const allowed = allowance(outerSlack, error);
+  const listEnd = passOuterCone(scratch, row, means, norms, lastPosition, allowed, outerGain, true);
   const positions = (<i32>(listEnd - scratch - layout.POSITIONS)) >> 1;
   if (positions == 0) return 0;
   addToCounter(scratch + layout.TESTED_POSITIONS, positions);
@@ -112,23 +90,20 @@ export function filterOnePhase(scratch: usize, row: usize, first: i32, last: i32
   const firstPosition = (first + phase + <i32>width - 1) / <i32>width;
   const lastPosition = (last + phase) / <i32>width;
   addToCounter(scratch + layout.SCANNED_STARTS, lastPosition + 1 - firstPosition);
-  for (let at = scratch; at < scratch + 16 * segments; at += 32) {
-    v128.store(at, v128.load32_splat(at + 4 * phase, layout.PHASE_CONES), layout.OUTER_CONES);
+  let pairBefore: u32 = 0;
+  for (let at = scratch; at <= scratch + 16 * segments; at += 32) {
+    const pair = load<u32>(at + 4 * phase, layout.PHASE_CONES);
+    v128.store(at, i32x4.splat(pair), layout.OUTER_CONE);
+    v128.store(at, i32x4.splat((pair << 16) | (pairBefore >> 16)), layout.OUTER_CONE + 16);
+    pairBefore = pair;
   }
   const means = allSegments + 2 * (load<u32>(row, layout.BLOCK_SLOT) / width);
   const error = errorOf(row);
   const norms = normsOf(scratch, row, means, width, segments, error);
   prefetchRange(scratch, means, 2 * (lastPosition + segments));
   prefetchRange(scratch, norms, 2 * lastPosition);
-  const listEnd = passOuterCones<OneCone>(
-    scratch,
-    row,
-    means,
-    norms,
-    lastPosition,
-    allowance(phaseSlack, error),
-    phaseGain,
-  );
+  const allowed = allowance(phaseSlack, error);
+  const listEnd = passOuterCone(scratch, row, means, norms, lastPosition, allowed, phaseGain, false);
   let starts = 0;
   for (let list = scratch + layout.POSITIONS; list < listEnd; list += 2) {
     const position = <i32>load<u16>(list);
@@ -143,8 +118,11 @@ function errorOf(row: usize): f32 {
   return roundingError + errorPerRoughness * load<f32>(row, layout.BLOCK_ROUGHNESS);
 }
 
-/** Takes sixteen positions at a time: a vector holds a pair of segments for four even ones, or four odd ones. */
-function passOuterCones<Cones>(
+/**
+ * Takes 32 positions at a time, and returns the end of their list. A vector holds four pairs of segments. One set
+ * of weights gives the sums of four even positions from it, and the set that lags by a segment those of four odd.
+ */
+function passOuterCone(
   scratch: usize,
   row: usize,
   means: usize,
@@ -152,68 +130,71 @@ function passOuterCones<Cones>(
   lastPosition: usize,
   allowed: i32,
   gain: i32,
+  prefetchesCloses: bool,
 ): usize {
-  const hasLate = sizeof<Cones>() == sizeof<TwoCones>();
   const slack = i32x4.splat(allowed);
   const evenGain = i32x4.splat(gain);
   const oddGain = i32x4.splat(gain << 16);
-  const step = i16x8.splat(8);
-  const weightsEnd = scratch + layout.OUTER_CONES + 32 * ((segments + 1) >> 1);
+  const weightsEnd = scratch + layout.OUTER_CONE + 32 * (segments >> 1);
   const end = means + 2 * lastPosition;
-  let positions = i16x8(0, 2, 4, 6, 1, 3, 5, 7);
-  let list = scratch + layout.POSITIONS;
+  const closesStep: usize = prefetchesCloses ? 16 * width : 0;
   let closes = closesOf(row) + 2 * layout.LONGEST_WINDOW;
-  const closesStep: usize = 16 * width;
+  let masks = scratch;
   do {
-    if (hasLate) {
-      // For the correlation test, whose own scattered reads would wait one after another.
-      prefetch(scratch, closes);
-      prefetch(scratch, closes + closesStep);
-      closes += 2 * closesStep;
-    }
-    let a = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load(norms), evenGain));
-    let b = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load(norms), oddGain));
-    let c = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load(norms, 16), evenGain));
-    let d = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load(norms, 16), oddGain));
-    let lateA = a;
-    let lateB = b;
-    let lateC = c;
-    let lateD = d;
+    // For the correlation test, whose own scattered reads would wait one after another.
+    prefetch(scratch, closes);
+    prefetch(scratch, closes + closesStep);
+    prefetch(scratch, closes + 2 * closesStep);
+    prefetch(scratch, closes + 3 * closesStep);
+    closes += 4 * closesStep;
+    let evenA = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load(norms), evenGain));
+    let oddA = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load(norms), oddGain));
+    let evenB = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load(norms, 16), evenGain));
+    let oddB = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load(norms, 16), oddGain));
+    let evenC = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load(norms, 32), evenGain));
+    let oddC = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load(norms, 32), oddGain));
+    let evenD = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load(norms, 48), evenGain));
+    let oddD = i32x4.sub(slack, i32x4.dot_i16x8_s(v128.load(norms, 48), oddGain));
     let pair = means;
-    let weights = scratch + layout.OUTER_CONES;
+    let weights = scratch + layout.OUTER_CONE;
     do {
-      const early = v128.load(weights);
-      const late = hasLate ? v128.load(weights, 16) : early;
+      const even = v128.load(weights);
+      const odd = v128.load(weights, 16);
       let pairs = v128.load(pair);
-      a = addProducts(a, pairs, early);
-      if (hasLate) lateA = addProducts(lateA, pairs, late);
-      pairs = v128.load(pair, 2);
-      b = addProducts(b, pairs, early);
-      if (hasLate) lateB = addProducts(lateB, pairs, late);
+      evenA = addProducts(evenA, pairs, even);
+      oddA = addProducts(oddA, pairs, odd);
       pairs = v128.load(pair, 16);
-      c = addProducts(c, pairs, early);
-      if (hasLate) lateC = addProducts(lateC, pairs, late);
-      pairs = v128.load(pair, 18);
-      d = addProducts(d, pairs, early);
-      if (hasLate) lateD = addProducts(lateD, pairs, late);
+      evenB = addProducts(evenB, pairs, even);
+      oddB = addProducts(oddB, pairs, odd);
+      pairs = v128.load(pair, 32);
+      evenC = addProducts(evenC, pairs, even);
+      oddC = addProducts(oddC, pairs, odd);
+      pairs = v128.load(pair, 48);
+      evenD = addProducts(evenD, pairs, even);
+      oddD = addProducts(oddD, pairs, odd);
       pair += 4;
       weights += 32;
-    } while (weights < weightsEnd);
-    let low = i16x8.narrow_i32x4_s(a, b);
-    let high = i16x8.narrow_i32x4_s(c, d);
-    if (hasLate) {
-      low = v128.and(low, i16x8.narrow_i32x4_s(lateA, lateB));
-      high = v128.and(high, i16x8.narrow_i32x4_s(lateC, lateD));
-    }
-    const outside = i8x16.bitmask(i8x16.narrow_i16x8_s(low, high));
-    list = inline.always(append(scratch, list, positions, outside & 255));
-    positions = i16x8.add(positions, step);
-    list = inline.always(append(scratch, list, positions, outside >> 8));
-    positions = i16x8.add(positions, step);
-    norms += 32;
-    means += 32;
+    } while (weights <= weightsEnd);
+    store<u16>(masks, <u16>inline.always(signsOf(evenA, oddA, evenB, oddB)), layout.OUTSIDE_BITS);
+    store<u16>(masks, <u16>inline.always(signsOf(evenC, oddC, evenD, oddD)), layout.OUTSIDE_BITS + 2);
+    masks += 4;
+    norms += 64;
+    means += 64;
   } while (means <= end);
+
+  const step = i16x8.splat(8);
+  let positions = i16x8(0, 2, 4, 6, 1, 3, 5, 7);
+  let list = scratch + layout.POSITIONS;
+  masks = scratch;
+  do {
+    list = inline.always(append(scratch, list, positions, load<u8>(masks, layout.OUTSIDE_BITS)));
+    positions = i16x8.add(positions, step);
+  } while (++masks <= scratch + (lastPosition >> 3));
   return list;
+}
+
+function signsOf(a: v128, b: v128, c: v128, d: v128): i32 {
+  return i8x16.bitmask(i8x16.narrow_i16x8_s(i16x8.narrow_i32x4_s(a, b), i16x8.narrow_i32x4_s(c, d)));
 }
 
 /** Takes four positions at a time, with one of four phases in each lane. */

@@ -44,6 +44,7 @@ export interface Kernel {
     minSize: number,
     maxSize: number,
   ): void;
+  clearRivals(scratch: number): void;
   addRival(scratch: number, timesAt: number, length: number, lowestScore: number): void;
   scoreToBeat(scratch: number, timesAt: number, length: number): number;
   scan(scratch: number, row: number, end: number, stride: number, reach: number, sample: number): number;

@@ -78,8 +78,11 @@ function toShared({ historyCount, history, kept }: History): History {
 }
 
 function priceAt(history: History['history'], place: number): number {
-  if (history instanceof Float64Array) return history[place];
-  return (history[place] >> DECIMAL_PLACES_BITS) / POWERS_OF_TEN[history[place] & MOST_DECIMAL_PLACES];
+  return history instanceof Int32Array ? fromDecimal(history[place]) : history[place];
+}
+
+function fromDecimal(decimal: number): number {
+  return (decimal >> DECIMAL_PLACES_BITS) / POWERS_OF_TEN[decimal & MOST_DECIMAL_PLACES];
 }
 
 export function closeAt({ historyCount, history, recent }: ExactPrices, index: number): number {
@@ -91,7 +94,12 @@ const closesByCount: Float64Array[] = [];
 /** The next call for as many closes overwrites them. */
 export function closesIn(prices: ExactPrices, from: number, to: number): Float64Array {
   const closes = (closesByCount[to - from] ??= new Float64Array(to - from));
-  for (let i = from; i < to; i++) closes[i - from] = closeAt(prices, i);
+  const { history, historyCount } = prices;
+  let i = from;
+  // V8 checks the array's type at each turn of the general loop.
+  if (history instanceof Int32Array)
+    for (const end = Math.min(to, historyCount); i < end; i++) closes[i - from] = fromDecimal(history[i]);
+  for (; i < to; i++) closes[i - from] = closeAt(prices, i);
   return closes;
 }
 

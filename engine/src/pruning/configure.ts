@@ -24,7 +24,9 @@ export function configureSegmentTest(
   }
   const { outer, phases, smoothingLoss } = test;
   const segments = segmentCount(query.length, width);
-  writeCones(context, layout.OUTER_CONES, segments, (column) => outer.weights.at(column < 4 ? 0 : -1));
+  const [even] = outer.weights;
+  const odd = [0, ...even];
+  writeCones(context, layout.OUTER_CONE, segments, (column) => (column < 4 ? even : odd));
   writeCones(context, layout.PHASE_CONES, segments, (column) => phases.weights.at(column));
   context.kernel.configureSegments(
     context.quantised.segmentsAt[width],
@@ -69,7 +71,7 @@ function writeCones(
   for (let column = 0; column < 8; column++) {
     const weights = weightsOf(column) ?? [];
     const at = offset / 2 + 2 * column;
-    for (let segment = 0; segment < segments + (segments & 1); segment++) {
+    for (let segment = 0; segment <= (segments | 1); segment++) {
       shorts[at + 16 * (segment >> 1) + (segment & 1)] = segment < weights.length ? weights[segment] : 0;
     }
   }

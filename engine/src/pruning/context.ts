@@ -1,4 +1,4 @@
-import { RIVALS, START_RANGES } from '../../kernel/layout';
+import { START_RANGES } from '../../kernel/layout';
 import { openIndex } from '../indexing/open';
 import type { OpenIndex, SharedIndex } from '../indexing/types';
 import type { QuantisedIndex } from '../indexing/quantised';
@@ -37,8 +37,4 @@ export function createContext(shared: SharedIndex, thread: number): WorkerContex
     startRanges: new Int32Array(buffer, scratch + START_RANGES, (quantised.scratchBytes - START_RANGES) / 4),
     memory: new DataView(buffer),
   };
-}
-
-export function clearRivals({ ints }: WorkerContext): void {
-  ints.fill(0, RIVALS / 4, START_RANGES / 4);
 }

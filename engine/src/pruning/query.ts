@@ -52,10 +52,9 @@ export function viewOf(targets: Vector[], errorPerRoughness: number): SegmentVie
     const cones = targets.map((target) => coneAround(target, threshold));
     const phases = weighCones(cones);
     if (phases === undefined) return undefined;
-    const halves = [cones.slice(0, (width + 1) >> 1), cones.slice(width >> 1)];
     return {
       phases,
-      outer: weighCones(halves.map(enclosingCone)) ?? OPEN_CONES,
+      outer: weighCones([enclosingCone(cones)]) ?? OPEN_CONES,
       fixedError,
       errorPerRoughness,
     };

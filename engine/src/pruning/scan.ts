@@ -88,7 +88,7 @@ export function startScan(context: WorkerContext, job: Scan, isLong: boolean): (
 
 /** For each start. The norms of single closes are not cached. */
 function outerCost(width: number, segments: number): number {
-  return width > 1 ? (0.45 + 0.055 * segments) / width : 0.8 + 0.035 * segments;
+  return width > 1 ? (0.35 + 0.03 * segments) / width : 0.8 + 0.035 * segments;
 }
 
 /** For each position tested. */

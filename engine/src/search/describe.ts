@@ -6,7 +6,7 @@ import {
   type SourceWindow,
   type TodayMatch,
 } from '@echoes/core';
-import { closeAt, extremesIn } from '../indexing/prices';
+import { closeAt, closesIn, extremesIn } from '../indexing/prices';
 import { trendOf, volatilityOf } from './labels';
 import type { Candidate } from './ranking';
 import { toSimilarity } from './score';
@@ -65,7 +65,8 @@ function outcomeOf(span: Span, horizon: Horizon): Outcome {
 }
 
 function pathOf({ series, start, length }: Span, following: number): number[] {
+  const closes = closesIn(series, start, start + length + following);
   const path: number[] = [];
-  for (let i = start; i < start + length + following; i++) path.push(closeAt(series, i));
+  for (let i = 0; i < closes.length; i++) path.push(closes[i]);
   return path;
 }

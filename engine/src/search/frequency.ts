@@ -5,7 +5,7 @@ import type { Frequency } from '@echoes/core';
 import { BLOCK_BYTES } from '../../kernel/layout';
 import { spreadEvenly } from '../indexing/quantised';
 import { configureCorrelationTest, configureWidestTest } from '../pruning/configure';
-import { clearRivals, type WorkerContext } from '../pruning/context';
+import type { WorkerContext } from '../pruning/context';
 import { scanRows, type Scan } from '../pruning/scan';
 import { SIMILAR_SCORE, type Criteria } from './scanner';
 import { scorerFor } from './score';
@@ -19,6 +19,8 @@ const FEWEST_BLOCKS = 30;
 /** A shape is rare if a pilot sample of this size suggests fewer similar spans than this in all. */
 const PILOT = { share: 0.005, starts: 8000 };
 const RARE_BELOW = 5000;
+/** From here on, sampling errs far more than the kernel's rounding does, so exact scores would add nothing. */
+const ROUNDED_SCORES = { afterHits: 50, widestBounds: 0.1 };
 const ENOUGH_CANDIDATES = 500_000;
 /** A batch takes every so-manyth block. */
 const BATCHES = spreadEvenly(Array.from({ length: 127 }, (_, i) => i));
@@ -86,8 +88,12 @@ export class FrequencySample {
     const { length } = query;
     let lastRow = 0;
     let hitsInRow = 0;
-    const report: Scan['report'] = (series, start, lowestScore, _, row) => {
-      if (!this.isSimilar(spanOf(series, start, length), lowestScore)) return;
+    const report: Scan['report'] = (series, start, lowestScore, highestScore, row) => {
+      const isHit =
+        this.hits >= ROUNDED_SCORES.afterHits && highestScore - lowestScore < ROUNDED_SCORES.widestBounds
+          ? (lowestScore + highestScore) / 2 >= SIMILAR_SCORE
+          : this.isSimilar(spanOf(series, start, length), lowestScore);
+      if (!isHit) return;
       hitsInRow = row === lastRow ? hitsInRow + 1 : 1;
       lastRow = row;
       this.blocksWithHits += Number(hitsInRow === 1);
@@ -95,7 +101,7 @@ export class FrequencySample {
       this.hits++;
     };
 
-    clearRivals(context);
+    context.kernel.clearRivals(context.scratch);
     context.startRanges.set(selection.startsOf(length, horizon).ranges);
     configureCorrelationTest(context, query, SIMILAR_SCORE);
     const phases = configureWidestTest(context, query, query.usualWidth, SIMILAR_SCORE);

@@ -1,7 +1,7 @@
 import { FREQUENT_SIMILARITY, type Horizon, type IndexRange, type Timeframe } from '@echoes/core';
 import type { Series } from '../indexing/types';
 import { configureCorrelationTest, type Sizes } from '../pruning/configure';
-import { clearRivals, type WorkerContext } from '../pruning/context';
+import type { WorkerContext } from '../pruning/context';
 import type { Query } from '../pruning/query';
 import { rowsOf, scanRows, startScan, type Scan } from '../pruning/scan';
 import { gapsIn } from './gaps';
@@ -79,7 +79,7 @@ export function createScanner(context: WorkerContext, criteria: Criteria): Scann
   /** What the kernel is configured for. */
   let current:
     { query: Query; threshold: number; isLong: boolean; scan: (rows: IndexRange) => void } | undefined;
-  clearRivals(context);
+  kernel.clearRivals(scratch);
 
   const jobFor = (query: Query, threshold: number): Scan => ({
     query,
