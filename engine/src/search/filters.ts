@@ -11,16 +11,16 @@ import { closesOf, shareTime, type Span } from './span';
 
 const SIZE_FACTOR = 2;
 
-/** Makes the test that a candidate must pass. `earlierOnly` is not here, since it narrows the dates instead. */
+/** Each makes a test that candidates must pass, the cheapest first. `earlierOnly` narrows the dates instead. */
 const SPAN_FILTERS: Record<Exclude<FlagFilter, 'earlierOnly'>, (window: Span) => Criteria['accepts']> = {
-  sameEnding(window) {
-    const score = scorerFor(closesOf(window, ENDING.candles));
-    return (span) => score(closesOf(span, ENDING.candles)) >= ENDING.minR;
-  },
   sameContext(window) {
     const [trend, volatility] = [trendOf(window), volatilityOf(window)];
     return (span) =>
       (!volatility || volatilityOf(span) === volatility) && (!trend || trendOf(span) === trend);
+  },
+  sameEnding(window) {
+    const score = scorerFor(closesOf(window, ENDING.candles));
+    return (span) => score(closesOf(span, ENDING.candles)) >= ENDING.minR;
   },
   similarSize(window) {
     const { min, max } = sizesAround(window);

@@ -19,8 +19,8 @@ const FEWEST_BLOCKS = 30;
 /** A shape is rare if a pilot sample of this size suggests fewer similar spans than this in all. */
 const PILOT = { share: 0.005, starts: 8000 };
 const RARE_BELOW = 5000;
-/** From here on, sampling errs far more than the kernel's rounding does, so exact scores would add nothing. */
-const ROUNDED_SCORES = { afterHits: 50, widestBounds: 0.1 };
+/** Over this many starts, sampling errs far more than the kernel's rounding does, so exact scores would add nothing. */
+const ROUNDED_SCORES = { fromStarts: 200_000, widestBounds: 0.1 };
 const ENOUGH_CANDIDATES = 500_000;
 /** A batch takes every so-manyth block. */
 const BATCHES = spreadEvenly(Array.from({ length: 127 }, (_, i) => i));
@@ -90,7 +90,8 @@ export class FrequencySample {
     let hitsInRow = 0;
     const report: Scan['report'] = (series, start, lowestScore, highestScore, row) => {
       const isHit =
-        this.hits >= ROUNDED_SCORES.afterHits && highestScore - lowestScore < ROUNDED_SCORES.widestBounds
+        this.allStarts >= ROUNDED_SCORES.fromStarts &&
+        highestScore - lowestScore < ROUNDED_SCORES.widestBounds
           ? (lowestScore + highestScore) / 2 >= SIMILAR_SCORE
           : this.isSimilar(spanOf(series, start, length), lowestScore);
       if (!isHit) return;

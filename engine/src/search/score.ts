@@ -50,10 +50,11 @@ function offsetsOf(values: Float64Array, offsets: Float64Array): Float64Array {
   return offsets;
 }
 
-/** A power of two near the largest value. Dividing by it changes no digit, and keeps squares in float64's range. */
+/** A power of two. Dividing by it changes no digit, and keeps the values' squares in float64's range. */
 function unitOf(values: Float64Array): number {
   let largest = 0;
   for (let i = 0; i < values.length; i++) if (Math.abs(values[i]) > largest) largest = Math.abs(values[i]);
+  if (largest > 1e-30 && largest < 1e30) return 1;
   return 2 ** Math.min(1023, Math.ceil(Math.log2(largest)));
 }
 
