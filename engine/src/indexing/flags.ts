@@ -25,13 +25,14 @@ export function writeFlags(arena: Arena, prices: PriceColumns, words: Int32Array
   writeBits(flags, words, LOW * size);
   writeBits(high, words, HIGH * size);
   for (const [place, horizon] of HORIZONS.entries()) {
-    markRises(c, horizon, flags.fill(0));
+    markRises(c, horizon, flags);
     writeBits(flags, words, (RISES + place) * size);
   }
 }
 
 function markRises(closes: Float64Array, horizon: number, flags: Uint8Array): void {
   for (let i = horizon; i < closes.length; i++) flags[i - horizon] = +(closes[i] > closes[i - horizon]);
+  flags.fill(0, Math.max(0, closes.length - horizon));
 }
 
 export function volatilityAt({ flags, count }: FlaggedSeries, index: number): Volatility | null {

@@ -1,10 +1,9 @@
 import { Refusal, type ErrorCode } from '@echoes/core';
 import { workerData } from 'piscina';
-import { createContext, type WorkerContext } from '../pruning/context';
+import { createContext } from '../pruning/context';
 import { releaseNorms } from '../indexing/normCache';
 import type { SharedIndex } from '../indexing/types';
-import { helpSearchWindow, searchTrial, searchWindow } from '../search/match';
-import { helpSearchShape, searchShape } from '../search/shape';
+import { SEARCHES } from '../search/searches';
 import { SharedScan } from '../search/sharedScan';
 import type { Searches } from '../types';
 
@@ -24,23 +23,6 @@ export interface Task<Name extends keyof Searches> {
 
 /** A thrown error loses its class and code between threads, so a refusal travels as data. */
 export type Reply<Answer> = { answer: Answer } | { refusal: { code: ErrorCode; message: string } };
-
-type Search<Name extends keyof Searches, Shared, Result> = (
-  context: WorkerContext,
-  request: Searches[Name]['request'],
-  shared: Shared,
-) => Result;
-
-const SEARCHES: {
-  [Name in keyof Searches]: {
-    lead: Search<Name, SharedScan | undefined, Searches[Name]['response']>;
-    help?: Search<Name, SharedScan, void>;
-  };
-} = {
-  match: { lead: searchWindow, help: helpSearchWindow },
-  shape: { lead: searchShape, help: helpSearchShape },
-  trial: { lead: searchTrial },
-};
 
 const setup = workerData as Setup;
 const context = createContext(setup.index, setup.thread);

@@ -3,6 +3,7 @@ import { DEFAULT_HORIZON } from '@echoes/core';
 import {
   buildIndex,
   finishIndex,
+  inlineEngine,
   POOL_NICENESS,
   reserveIndex,
   startEngine,
@@ -65,7 +66,8 @@ async function indexInParallel(
 
 /** A large manifest is slow to copy to each thread. */
 function narrowedTo(symbolIds: Set<string>, origin: ArchiveOrigin): ArchiveOrigin {
-  const series = Object.entries(origin.manifest.series).filter(([id]) => symbolIds.has(id));
+  const all = origin.manifest.series;
+  const series = [...symbolIds].filter((id) => id in all).map((id) => [id, all[id]] as const);
   return { ...origin, manifest: { ...origin.manifest, series: Object.fromEntries(series) } };
 }
 
@@ -99,9 +101,8 @@ export async function indexArchive(
 ): Promise<SearchEngine> {
   const series = seriesOf(archive, choice);
   const isSmall = indexingThreadsFor(series) === 1;
-  return startEngine(
-    await (isSmall ? buildIndex(series, threads) : indexInParallel(archive, threads, choice)),
-  );
+  const index = await (isSmall ? buildIndex(series, threads) : indexInParallel(archive, threads, choice));
+  return threads === 1 ? inlineEngine(index) : startEngine(index);
 }
 
 /** Moves the market to each newly imported generation once that is indexed. Returns a function that stops it. */

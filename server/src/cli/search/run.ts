@@ -35,7 +35,6 @@ const CALLER = { device: 'command line' };
 
 export function runMatch(names: string[], options: SearchOptions): Promise<void> {
   return runEach<MatchResponse>(names, options, {
-    // A search takes less time than a second thread takes to start.
     threads: 1,
     search: (market, request) => market.match(request, CALLER),
     text: formatMatches,
