@@ -30,7 +30,7 @@ test('check 1: a new user finds Bitcoin and gets 40 daily candles framed', async
   await expect(page.getByRole('button', { name: /AAPL/ })).toHaveCount(0);
   await page.getByRole('button', { name: /Bitcoin/ }).tap();
   await expect(page.getByRole('radio', { name: '1d' })).toBeChecked();
-  await expect(text(page, /^Prices through 20 Sep 2025 · .+old$/)).toBeVisible();
+  await expect(text(page, /^Prices through 20 Sep 2025 \(.+old\)$/)).toBeVisible();
   await expect(text(page, '40 candles')).toBeVisible();
   await expect(text(page, '12 Aug – 20 Sep 2025')).toBeVisible();
   for (const colour of ['#16a34a', '#dc2626'])

@@ -176,7 +176,7 @@ it.each([
 
 it.each([
   [7, /^Prices through 22 Aug 2024$/],
-  [12, /^Prices through 22 Aug 2024 · 12 days old$/],
+  [12, /^Prices through 22 Aug 2024 \(12 days old\)$/],
 ])('dates prices that are %d days old', async (days, words) => {
   const now = Date.now();
   jest.setSystemTime(FAKE_CANDLES[599].t + days * DAY_MS);

@@ -70,7 +70,8 @@ it('leaves the user on the tab that they went to during a slow search', async ()
   expect(screen.queryByText('8 episodes in history')).toBeNull();
   await press('Shape Search', 'tab');
   await press('Last results');
-  expect(await screen.findByText(/^Top\s8: Up\s\d+%/)).toBeOnTheScreen();
+  expect(await screen.findByText('Top 8, after 20 candles')).toBeOnTheScreen();
+  expect(screen.getByText(/^Up\s\d+% · Down\s\d+%$/)).toBeOnTheScreen();
 });
 
 it('keeps the last results for offline, through a long wait and searches that find nothing', async () => {

@@ -1,7 +1,7 @@
 export const frame = {
   title: 'Frame',
   through: 'Prices through {{date}}',
-  throughAged: 'Prices through {{date}} · {{age}}',
+  throughAged: 'Prices through {{date}} ({{age}})',
   weekOf: 'the week of {{date}}',
   log: 'Log',
   noPrices: 'No {{timeframe}} prices for this symbol',

@@ -36,7 +36,8 @@ export const shapes = {
     'Only 1 symbol could be searched. Try a simpler shape, or another mode or length. This search was not counted.',
   noneHint_other:
     '{{count}} symbols were searched. Try a simpler shape, or another mode or length. This search was not counted.',
-  shares: 'Top\u00a0{{top}}: Up\u00a0{{up}}% · Down\u00a0{{down}}%',
+  direction: 'Direction',
+  shares: 'Up\u00a0{{up}}% · Down\u00a0{{down}}%',
   searchedToday_one: 'Searched 1 symbol · {{ends}}',
   searchedToday_other: 'Searched {{count}} symbols · {{ends}}',
   endOn: 'these charts end on {{day}}',

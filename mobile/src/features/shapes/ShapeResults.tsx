@@ -56,17 +56,13 @@ export function ShapeResults({
         header={
           <View style={styles.header}>
             {response.stats ? (
-              <>
-                <Label variant="title">
-                  {t('shapes.shares', { ...sharesOf(response.stats), top: response.stats.count })}
-                </Label>
-                <OutcomeSummary
-                  stats={response.stats}
-                  baseline={response.baseline}
-                  horizon={DEFAULT_HORIZON}
-                  searched={searched}
-                />
-              </>
+              <OutcomeSummary
+                stats={response.stats}
+                baseline={response.baseline}
+                horizon={DEFAULT_HORIZON}
+                searched={searched}
+                figure={{ label: t('shapes.direction'), value: t('shapes.shares', sharesOf(response.stats)) }}
+              />
             ) : (
               <TodayDates matches={matches} symbols={searched.symbols} />
             )}
