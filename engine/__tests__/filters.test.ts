@@ -86,3 +86,16 @@ test('frequency is repeatable, and the same under filters that leave the symbols
     expect(unchecked.match({ ...window, filters }).frequency).toEqual(frequency);
   }
 });
+
+test('a sampled frequency leaves out the charts that moved with the window', async () => {
+  const market = walk(1, 600, 100, 0.003).map((close, i) => close + Math.min(40, Math.max(0, i - 300)));
+  const many = Array.from({ length: 500 }, (_, i) => {
+    const own = walk(i + 2, 600, 1, 0.003);
+    return seriesOf(
+      `stock:S${i}`,
+      market.map((close, day) => close * own[day]),
+    );
+  });
+  const { match } = await searcherOf(many);
+  expect(match(windowOf(many[0], 300, 40)).frequency.sharePct).toBeGreaterThan(3);
+});

@@ -89,12 +89,12 @@ export class FrequencySample {
     let lastRow = 0;
     let hitsInRow = 0;
     const report: Scan['report'] = (series, start, lowestScore, highestScore, row) => {
-      const isHit =
+      const rounded = (lowestScore + highestScore) / 2;
+      const rounds =
         this.allStarts >= ROUNDED_SCORES.fromStarts &&
-        highestScore - lowestScore < ROUNDED_SCORES.widestBounds
-          ? (lowestScore + highestScore) / 2 >= SIMILAR_SCORE
-          : this.isSimilar(spanOf(series, start, length), lowestScore);
-      if (!isHit) return;
+        highestScore - lowestScore < ROUNDED_SCORES.widestBounds;
+      if (rounds && rounded < SIMILAR_SCORE) return;
+      if (!this.isSimilar(spanOf(series, start, length), rounds ? rounded : lowestScore)) return;
       hitsInRow = row === lastRow ? hitsInRow + 1 : 1;
       lastRow = row;
       this.blocksWithHits += Number(hitsInRow === 1);
