@@ -38,9 +38,8 @@ export function reserveNormCache(
 }
 
 /**
- * Gives a thread the entry for `key`, until it claims another or releases it.
- * If there is none and it `mayEvict`, that is the
- * least recently used one that nobody is reading. It never waits: without an entry a scan is only slower.
+ * Gives a thread the entry for `key`, until it claims another or releases it. If there is none and it `mayEvict`,
+ * that is the least recently used one that nobody is reading. It never waits: without an entry a scan is only slower.
  */
 export function claimNorms(
   { entries, header, keys, tags, usedAt, inUse }: NormCache,

@@ -41,11 +41,19 @@ export function configureSegmentTest(
   );
   context.kernel.configureSmoothing(smoothingLoss !== undefined, smoothingLoss ?? 0);
   const { normCache, tableAt } = context.quantised;
-  // A shape's norms are less its error, which depends on the length too.
-  const key = width | (segments << 8) | ((query.resampled ? query.length : 0) << 16);
+  const key = normsKey(query, width);
   const entry = width > 1 ? claimNorms(normCache, context.thread, key, cachesNorms) : undefined;
   context.kernel.configureNormCache(tableAt, entry?.tagsAt ?? 0, entry?.normsAt ?? 0, entry?.tag ?? 0);
   return true;
+}
+
+/** A shape's norms are less its error, which depends on the length too. */
+function normsKey({ length, resampled }: Query, width: number): number {
+  return width | (segmentCount(length, width) << 8) | ((resampled ? length : 0) << 16);
+}
+
+export function hasCachedNorms({ quantised }: WorkerContext, query: Query, width: number): boolean {
+  return quantised.normCache.keys.includes(normsKey(query, width));
 }
 
 /** Sets the test of the widest segments, up to `widest`, that can rule something out. Returns their width. */

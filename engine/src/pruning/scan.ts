@@ -1,7 +1,13 @@
 import type { IndexRange } from '@echoes/core';
 import * as layout from '../../kernel/layout';
 import type { Series } from '../indexing/types';
-import { configureCorrelationTest, configureSegmentTest, configureWidestTest, type Sizes } from './configure';
+import {
+  configureCorrelationTest,
+  configureSegmentTest,
+  configureWidestTest,
+  hasCachedNorms,
+  type Sizes,
+} from './configure';
 import type { WorkerContext } from './context';
 import { segmentCount, type Query } from './query';
 
@@ -66,15 +72,15 @@ export function startScan(context: WorkerContext, job: Scan, isLong: boolean): (
     while (untried.length > 0 && from < to) {
       const width = untried.shift()!;
       const segments = segmentCount(query.length, width);
-      if (outerCost(width, segments) >= leastCost || !configureSegmentTest(context, query, width, threshold))
-        continue;
+      const firstCost = outerCost(width, segments, hasCachedNorms(context, query, width));
+      if (firstCost >= leastCost || !configureSegmentTest(context, query, width, threshold)) continue;
       const rows = { from, to: Math.min(to, from + TRIAL_BYTES) };
       const scanned = scanRows(context, job, rows);
       from = rows.to;
       const laterCost =
         ints[layout.TESTED_POSITIONS / 4] * phasesCost(width, segments) +
         ints[layout.TESTED_STARTS / 4] * correlationCost(query);
-      const cost = outerCost(width, segments) + laterCost / scanned;
+      const cost = firstCost + laterCost / scanned;
       if (cost < leastCost) [leastCost, query.width] = [cost, width];
     }
     if (from === to) return;
@@ -86,9 +92,9 @@ export function startScan(context: WorkerContext, job: Scan, isLong: boolean): (
 
 // The measured cost of each test, about in nanoseconds. These steer the speed alone, never the result.
 
-/** For each start. The norms of single closes are not cached. */
-function outerCost(width: number, segments: number): number {
-  return width > 1 ? (0.35 + 0.03 * segments) / width : 0.8 + 0.035 * segments;
+/** For each start. */
+function outerCost(width: number, segments: number, hasNorms: boolean): number {
+  return ((hasNorms ? 0.35 : 1.4) + 0.03 * segments) / width;
 }
 
 /** For each position tested. */

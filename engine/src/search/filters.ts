@@ -1,5 +1,5 @@
 // Turns a framed search's filters into the criteria that its candidates must meet.
-import { ENDING, type FlagFilter, type Horizon, type MatchFilters } from '@echoes/core';
+import { ENDING, TREND_CANDLES, type FlagFilter, type Horizon, type MatchFilters } from '@echoes/core';
 import type { OpenIndex } from '../indexing/types';
 import type { Sizes } from '../pruning/configure';
 import { windowQuery } from '../pruning/query';
@@ -11,23 +11,32 @@ import { closesOf, shareTime, type Span } from './span';
 
 const SIZE_FACTOR = 2;
 
-/** Each makes a test that candidates must pass, the cheapest first. `earlierOnly` narrows the dates instead. */
-const SPAN_FILTERS: Record<Exclude<FlagFilter, 'earlierOnly'>, (window: Span) => Criteria['accepts']> = {
-  sameContext(window) {
-    const [trend, volatility] = [trendOf(window), volatilityOf(window)];
-    return (span) =>
-      (!volatility || volatilityOf(span) === volatility) && (!trend || trendOf(span) === trend);
-  },
+/** A test that candidates must pass, and how many closes it reads. The cheapest run first. */
+interface SpanTest {
+  cost: number;
+  accepts: Criteria['accepts'];
+}
+
+/** `earlierOnly` is not here, since it narrows the dates instead. */
+const SPAN_FILTERS: Record<Exclude<FlagFilter, 'earlierOnly'>, (window: Span) => SpanTest[]> = {
   sameEnding(window) {
     const score = scorerFor(closesOf(window, ENDING.candles));
-    return (span) => score(closesOf(span, ENDING.candles)) >= ENDING.minR;
+    return [
+      { cost: ENDING.candles, accepts: (span) => score(closesOf(span, ENDING.candles)) >= ENDING.minR },
+    ];
+  },
+  sameContext(window) {
+    const [trend, volatility] = [trendOf(window), volatilityOf(window)];
+    return [
+      { cost: 0, accepts: (span) => !volatility || volatilityOf(span) === volatility },
+      { cost: TREND_CANDLES, accepts: (span) => !trend || trendOf(span) === trend },
+    ];
   },
   similarSize(window) {
     const { min, max } = sizesAround(window);
-    return (span) => {
-      const size = sizeOf(closesOf(span));
-      return size >= min && size <= max;
-    };
+    const isWithin = (size: number): boolean => size >= min && size <= max;
+    // It goes last, since the kernel has already ruled out nearly all that would fail it.
+    return [{ cost: Infinity, accepts: (span) => isWithin(sizeOf(closesOf(span))) }];
   },
 };
 
@@ -49,7 +58,8 @@ export function criteriaFor(
   });
   const tests = Object.entries(SPAN_FILTERS)
     .filter(([name]) => filters[name as FlagFilter])
-    .map(([, makeTest]) => makeTest(window));
+    .flatMap(([, makeTests]) => makeTests(window))
+    .sort((a, b) => a.cost - b.cost);
   const pattern = closesOf(window).slice();
   return {
     timeframe,
@@ -57,7 +67,7 @@ export function criteriaFor(
     pattern,
     queries: [windowQuery(unitPattern(pattern))],
     selection,
-    accepts: (span) => !shareTime(span, window) && tests.every((test) => test(span)),
+    accepts: (span) => !shareTime(span, window) && tests.every((test) => test.accepts(span)),
     window,
     sizes: filters.similarSize ? sizesAround(window) : undefined,
   };
