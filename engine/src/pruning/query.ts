@@ -46,7 +46,6 @@ export function segmentCount(length: number, width: number): number {
 
 /** Each phase's target is the pattern's centred segments, scaled so that their residual is part of the whole one. */
 export function viewOf(targets: Vector[], errorPerRoughness: number): SegmentView {
-  const width = targets.length;
   const fixedError = STORED_ERROR * Math.sqrt(targets[0].length);
   return (threshold) => {
     const cones = targets.map((target) => coneAround(target, threshold));
