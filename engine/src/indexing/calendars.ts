@@ -21,11 +21,11 @@ export class Calendars {
         return part;
       }
     }
-    const calendar =
-      times.buffer instanceof SharedArrayBuffer
-        ? times
-        : new Float64Array(new SharedArrayBuffer(times.byteLength));
-    calendar.set(times);
+    let calendar = times;
+    if (!(times.buffer instanceof SharedArrayBuffer)) {
+      calendar = new Float64Array(new SharedArrayBuffer(times.byteLength));
+      calendar.set(times);
+    }
     this.recent.splice(CALENDARS_TRIED - 1, 1, calendar);
     return calendar;
   }

@@ -9,7 +9,7 @@ import { lock } from 'proper-lockfile';
 /** A lock that its holder has not touched for this long was left by a killed process. */
 const STALE_LOCK_MS = 5000;
 
-function hasCode(error: Error, ...codes: string[]): boolean {
+export function hasCode(error: unknown, ...codes: string[]): boolean {
   return codes.includes((error as NodeJS.ErrnoException).code ?? '');
 }
 

@@ -6,7 +6,7 @@ import { crc32 } from 'node:zlib';
 import { symbolIdSchema } from '@echoes/core';
 import { z } from 'zod';
 import { listingSchema } from './catalogue';
-import { namesIn, replaceFile } from './files';
+import { hasCode, namesIn, replaceFile } from './files';
 import { entriesOf, seriesSummarySchema } from './summary';
 import { STORED_TIMEFRAMES } from './timeframes';
 
@@ -89,7 +89,7 @@ async function readManifestFile(path: string): Promise<Manifest | undefined> {
   try {
     json = JSON.parse(await readFile(path, 'utf8')) as typeof json;
   } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return undefined;
+    if (hasCode(error, 'ENOENT')) return undefined;
     throw error instanceof SyntaxError ? new Damage(path, 'damaged') : error;
   }
   // Before 0.3.0, a manifest had no checksum and no `updatedAt`.

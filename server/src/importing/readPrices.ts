@@ -1,5 +1,6 @@
 // The whole way from a price file to candles.
 import { kindOf, tickerOf, timeText } from '@echoes/core';
+import { nameText } from '../archive/summary';
 import type { StoredTimeframe } from '../archive/timeframes';
 import { BadFile, quoted } from './badFile';
 import type { PriceFile } from './files/priceFiles';
@@ -143,7 +144,7 @@ function checkApart(
   series: ReadSeries,
   found: Map<string, [TextTable, ReadSeries][]>,
 ): void {
-  const key = `${series.symbolId} ${series.timeframe}`;
+  const key = nameText(series);
   const { t } = series.candles;
   const earlier = found.get(key) ?? [];
   for (const [other, { candles }] of earlier) {

@@ -4,7 +4,7 @@ import { mkdir, readFile, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { symbolIdSchema, symbolKindSchema } from '@echoes/core';
 import { z } from 'zod';
-import { namesIn, replaceFile, withLock } from '../archive/files';
+import { hasCode, namesIn, replaceFile, withLock } from '../archive/files';
 import { STORED_TIMEFRAMES } from '../archive/timeframes';
 import { DATE_ORDERS, DECIMAL_MARKS } from '../importing/options';
 
@@ -110,7 +110,7 @@ async function readChecked<Value>(path: string, schema: z.ZodType<Value>): Promi
   try {
     return schema.safeParse(JSON.parse(await readFile(path, 'utf8'))).data;
   } catch (error) {
-    if (error instanceof SyntaxError || (error as NodeJS.ErrnoException).code === 'ENOENT') return undefined;
+    if (error instanceof SyntaxError || hasCode(error, 'ENOENT')) return undefined;
     throw error;
   }
 }
